@@ -1,0 +1,5 @@
+"""The Rivetlog server."""
+
+from importlib.metadata import version
+
+SERVER_VERSION = version("rivetlog")

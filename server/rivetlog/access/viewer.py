@@ -1,0 +1,70 @@
+"""A user's role and grants, as the visibility filters and write rules read them."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from typing import Literal
+from uuid import UUID
+
+from sqlalchemy import select
+
+from rivetlog.access.models import AccessGrant
+from rivetlog.database import db
+from rivetlog.errors import ApiError
+from rivetlog.organisations.models import Organisation, User
+from rivetlog.organisations.modules import Module
+
+Right = Literal["view", "use"]
+
+
+@dataclass(frozen=True)
+class Viewer:
+    user_id: UUID
+    organisation_id: UUID
+    is_manager: bool
+    is_admin: bool
+    # The roots of the location subtrees in scope. None means every location.
+    location_ids: Sequence[UUID] | None
+    enabled_modules: Sequence[str]
+    grants: Sequence[AccessGrant]
+
+    def is_module_enabled(self, module: Module) -> bool:
+        return module in self.enabled_modules
+
+    def list_grants(self, right: Right) -> list[AccessGrant]:
+        """Return the grants that include `right`. A `use` grant includes `view`."""
+        return [grant for grant in self.grants if grant.right in (right, "use")]
+
+    def has_module_grant(self, module: Module, right: Right) -> bool:
+        return self.is_module_enabled(module) and any(
+            grant.scope == module for grant in self.list_grants(right)
+        )
+
+    def list_granted_ids(self, collection_name: str, right: Right) -> list[UUID]:
+        return [
+            UUID(grant.scope)
+            for grant in self.list_grants(right)
+            if grant.scope_collection == collection_name
+        ]
+
+    def require_manager(self, action: str) -> None:
+        if not self.is_manager:
+            raise ApiError("forbidden", f"Only a manager may {action}.")
+
+
+def list_active_grants(user_id: UUID) -> Sequence[AccessGrant]:
+    query = select(AccessGrant).filter_by(to_user_id=user_id, is_ended=False)
+    return db.session.scalars(query).all()
+
+
+def load_viewer(user: User) -> Viewer:
+    is_manager = user.role == "manager"
+    modules = select(Organisation.enabled_modules).filter_by(id=user.organisation_id)
+    return Viewer(
+        user_id=user.id,
+        organisation_id=user.organisation_id,
+        is_manager=is_manager,
+        is_admin=user.is_admin,
+        location_ids=None if is_manager else user.location_ids,
+        enabled_modules=db.session.scalars(modules).one(),
+        grants=[] if is_manager else list_active_grants(user.id),
+    )

@@ -1,0 +1,99 @@
+"""Signs and checks the access and refresh tokens."""
+
+from datetime import timedelta
+from typing import Any, Literal
+from uuid import UUID
+
+import jwt
+from pydantic import BaseModel
+
+from rivetlog.auth.models import DeviceSession
+from rivetlog.clock import get_current_time
+from rivetlog.config import get_settings
+from rivetlog.database import db
+from rivetlog.organisations.models import User
+
+ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
+REFRESH_TOKEN_LIFETIME = timedelta(days=90)
+ALGORITHM = "HS256"
+
+TokenKind = Literal["access", "refresh"]
+
+
+class TokenResponse(BaseModel):
+    """An OAuth 2 token response, so its field names are snake_case."""
+
+    access_token: str
+    refresh_token: str
+    token_type: Literal["Bearer"]
+    expires_in: int
+    user_id: UUID
+    organisation_id: UUID
+
+
+def load_signing_key() -> jwt.Key:
+    return jwt.Key.load(get_settings().secret_key, ALGORITHM)
+
+
+def encode_token(kind: TokenKind, session: DeviceSession, lifetime: timedelta) -> str:
+    claims = {
+        "aud": kind,
+        "sub": str(session.user_id),
+        "sid": str(session.id),
+        "num": session.refresh_number,
+        "exp": get_current_time() + lifetime,
+    }
+    return jwt.encode(claims, load_signing_key(), ALGORITHM)
+
+
+def decode_token(kind: TokenKind, token: str) -> dict[str, Any] | None:
+    try:
+        return jwt.decode(token, load_signing_key(), [ALGORITHM], audience=kind)
+    except jwt.InvalidTokenError:
+        return None
+
+
+def issue_tokens(session: DeviceSession, user: User) -> dict[str, Any]:
+    session.expires_at = get_current_time() + REFRESH_TOKEN_LIFETIME
+    return TokenResponse(
+        access_token=encode_token("access", session, ACCESS_TOKEN_LIFETIME),
+        refresh_token=encode_token("refresh", session, REFRESH_TOKEN_LIFETIME),
+        token_type="Bearer",  # noqa: S106
+        expires_in=int(ACCESS_TOKEN_LIFETIME.total_seconds()),
+        user_id=user.id,
+        organisation_id=user.organisation_id,
+    ).model_dump(mode="json")
+
+
+def find_active_user(user_id: UUID) -> User | None:
+    user = db.session.get(User, user_id)
+    return user if user and user.is_active else None
+
+
+def find_user_by_access_token(access_token: str) -> User | None:
+    claims = decode_token("access", access_token)
+    session = db.session.get(DeviceSession, UUID(claims["sid"])) if claims else None
+    return find_active_user(session.user_id) if session else None
+
+
+def rotate_session(refresh_token: str) -> DeviceSession | None:
+    """Return the session of a valid `refresh_token`, advanced to the token's successor.
+
+    A repeat of the previous token, after a lost reply, yields the same successor.
+    """
+    claims = decode_token("refresh", refresh_token)
+    if claims is None:
+        return None
+    session = db.session.get(DeviceSession, UUID(claims["sid"]), with_for_update=True)
+    if not session or claims["num"] < session.refresh_number - 1:
+        return None
+    if not find_active_user(session.user_id):
+        return None
+    session.refresh_number = claims["num"] + 1
+    return session
+
+
+def revoke_session(refresh_token: str) -> None:
+    claims = decode_token("refresh", refresh_token)
+    if claims and (session := db.session.get(DeviceSession, UUID(claims["sid"]))):
+        db.session.delete(session)

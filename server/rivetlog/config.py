@@ -1,0 +1,39 @@
+"""Settings, read from environment variables of the same names in upper case."""
+
+from pathlib import Path
+
+from flask import current_app
+from pydantic import Field, field_validator
+from pydantic_settings import BaseSettings
+from sqlalchemy import make_url
+
+APP_REDIRECT_URI = "rivetlog://auth/callback"
+MAX_BODY_BYTES = 4 * 1024 * 1024
+MAX_UPLOAD_BYTES = 50 * 1024 * 1024
+
+
+class Settings(BaseSettings):
+    database_url: str
+    secret_key: str = Field(min_length=32)
+    media_directory: Path
+    redis_url: str | None = None
+    allowed_origins: list[str] = []
+    redirect_uris: list[str] = [APP_REDIRECT_URI]
+    trusted_proxy_count: int = Field(default=0, ge=0)
+
+    @field_validator("database_url")
+    @classmethod
+    def select_driver(cls, database_url: str) -> str:
+        """Accept `postgres://` and `postgresql://`, and connect with psycopg 3."""
+        url = make_url(database_url).set(drivername="postgresql+psycopg")
+        return url.render_as_string(hide_password=False)
+
+    @field_validator("media_directory")
+    @classmethod
+    def resolve_directory(cls, media_directory: Path) -> Path:
+        return media_directory.resolve()
+
+
+def get_settings() -> Settings:
+    settings: Settings = current_app.config["SETTINGS"]
+    return settings

@@ -1,0 +1,57 @@
+"""The SQLAlchemy base class, session and column types."""
+
+from datetime import datetime
+from decimal import Decimal
+from typing import Any, TypeVar
+from uuid import UUID
+
+from flask_sqlalchemy import SQLAlchemy
+from pydantic import TypeAdapter
+from sqlalchemy import DateTime, Dialect, MetaData, Numeric, Text, TypeDecorator, Uuid
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
+from sqlalchemy.orm import DeclarativeBase
+
+ValueT = TypeVar("ValueT")
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_name)s",
+            "pk": "pk_%(table_name)s",
+        }
+    )
+    type_annotation_map = {  # noqa: RUF012
+        str: Text,
+        datetime: DateTime(timezone=True),
+        Decimal: Numeric(15, 4),
+        list[UUID]: ARRAY(Uuid),
+        list[str]: ARRAY(Text),
+        dict[str, Any]: JSONB,
+    }
+
+
+class PydanticJson(TypeDecorator[ValueT]):
+    """A JSONB column, stored in wire format and loaded as `value_type`."""
+
+    impl = JSONB
+    cache_ok = True
+
+    def __init__(self, value_type: type[ValueT]) -> None:
+        super().__init__()
+        self.value_type = value_type
+        self.adapter = TypeAdapter(value_type)
+
+    def process_bind_param(self, value: ValueT | None, dialect: Dialect) -> object:
+        if value is None:
+            return None
+        return self.adapter.dump_python(value, mode="json", by_alias=True)
+
+    def process_result_value(self, value: object, dialect: Dialect) -> ValueT | None:
+        return None if value is None else self.adapter.validate_python(value)
+
+
+db = SQLAlchemy(metadata=Base.metadata)

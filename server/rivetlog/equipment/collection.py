@@ -1,0 +1,103 @@
+"""The `equipment` collection."""
+
+from uuid import UUID
+
+from sqlalchemy import select, true
+
+from rivetlog.access.viewer import Right, Viewer
+from rivetlog.database import db
+from rivetlog.equipment.models import Equipment
+from rivetlog.equipment.schemas import EquipmentFields, EquipmentRecord
+from rivetlog.equipment.scope import (
+    build_equipment_filter_for_work,
+    build_equipment_scope_filter,
+    build_exposed_equipment_filter,
+    has_unlimited_scope,
+)
+from rivetlog.errors import ApiError
+from rivetlog.interventions.scope import build_open_work_filter
+from rivetlog.locations.models import Location
+from rivetlog.locations.scope import build_location_scope_filter
+from rivetlog.sync.collection import Collection, Filter, Reference
+from rivetlog.sync.queries import refuse_cycle, select_ancestor_ids, select_subtree_ids
+from rivetlog.sync.registry import get_collection
+from rivetlog.sync.transaction import WriteTransaction
+from rivetlog.sync.write import Write
+
+
+def renumber_location_paths(transaction: WriteTransaction, leaf_filter: Filter) -> None:
+    transaction.renumber(Location, db.session.scalars(select_ancestor_ids(Location, leaf_filter)))
+
+
+class EquipmentCollection(Collection[Equipment]):
+    name = "equipment"
+    model = Equipment
+    fields_schema = EquipmentFields
+    record_schema = EquipmentRecord
+    module = "equipment"
+    references = (
+        Reference(Equipment.location_id, Location, inherits_visibility=True),
+        Reference(Equipment.parent_id, Equipment, inherits_visibility=True),
+    )
+    is_grantable = True
+
+    def build_access_filter(self, viewer: Viewer, right: Right) -> Filter:
+        if right == "use":
+            return build_equipment_scope_filter(viewer, right)
+        if has_unlimited_scope(viewer):
+            return true()
+        in_locations = build_location_scope_filter(Equipment.location_id, viewer, right)
+        return in_locations | build_exposed_equipment_filter(viewer)
+
+    def build_priority_filter(self, viewer: Viewer) -> Filter:
+        return build_equipment_filter_for_work(viewer, build_open_work_filter(viewer))
+
+    def authorize_create(self, write: Write[Equipment]) -> None:
+        self.authorize_parent(write.viewer, write.record.parent_id)
+        if write.record.parent_id is None:
+            self.authorize_location(write.viewer, write.record.location_id)
+
+    def authorize_update(self, write: Write[Equipment]) -> None:
+        super().authorize_update(write)
+        self.authorize_parent(write.viewer, write.values.get("parent_id"))
+        if "location_id" in write.values:
+            self.authorize_location(write.viewer, write.values["location_id"])
+
+    def authorize_delete(self, write: Write[Equipment]) -> None:
+        write.viewer.require_manager("delete equipment")
+
+    def authorize_parent(self, viewer: Viewer, parent_id: UUID | None) -> None:
+        if parent_id and not viewer.is_manager:
+            self.require_right(viewer, parent_id, "use")
+
+    def authorize_location(self, viewer: Viewer, location_id: UUID | None) -> None:
+        if viewer.location_ids is None or viewer.has_module_grant("equipment", "use"):
+            return
+        if location_id is None:
+            raise ApiError("forbidden", "locationId must be one of the user's locations.")
+        get_collection(Location).require_right(viewer, location_id, "use")
+
+    def apply_rules(self, write: Write[Equipment]) -> None:
+        equipment = write.record
+        if write.has_changed("parent_id"):
+            refuse_cycle(equipment)
+        if write.is_create and equipment.parent_id:
+            parent = db.session.get_one(Equipment, equipment.parent_id)
+            equipment.location_id = equipment.location_id or parent.location_id
+            if equipment.location_id != parent.location_id:
+                self.authorize_location(write.viewer, equipment.location_id)
+
+    def apply_effects(self, write: Write[Equipment]) -> None:
+        equipment = write.record
+        if write.is_create:
+            if equipment.parent_id:
+                renumber_location_paths(write.transaction, Location.id == equipment.location_id)
+        elif write.has_changed("location_id", "parent_id"):
+            self.renumber_visible_set(write.transaction, equipment)
+            renumber_location_paths(write.transaction, Location.id == write.previous["location_id"])
+
+    def renumber_visible_set(self, transaction: WriteTransaction, record: Equipment) -> None:
+        super().renumber_visible_set(transaction, record)
+        subtree_ids = select_subtree_ids(Equipment, Equipment.id == record.id)
+        location_ids = select(Equipment.location_id).where(Equipment.id.in_(subtree_ids))
+        renumber_location_paths(transaction, Location.id.in_(location_ids))

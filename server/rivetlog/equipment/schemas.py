@@ -1,0 +1,28 @@
+"""The wire format of equipment."""
+
+from typing import Literal
+from uuid import UUID
+
+from pydantic import Field
+
+from rivetlog.schemas import MAX_LIST_LENGTH, Line, RequiredLine, Schema
+from rivetlog.sync.fields import RecordSchema
+
+
+class Characteristic(Schema):
+    key: RequiredLine
+    value: Line
+
+
+class EquipmentFields(Schema):
+    name: RequiredLine
+    code: Line = ""
+    tag_id: RequiredLine | None = None
+    location_id: UUID | None = None
+    parent_id: UUID | None = None
+    criticality: Literal["low", "normal", "high"] = "normal"
+    characteristics: list[Characteristic] = Field(default=[], max_length=MAX_LIST_LENGTH)
+
+
+class EquipmentRecord(EquipmentFields, RecordSchema):
+    pass

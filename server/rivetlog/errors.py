@@ -1,0 +1,101 @@
+"""The API's single error shape, and the handlers that produce it."""
+
+from http import HTTPStatus
+from typing import Literal
+
+from flask import Flask, Response, current_app, jsonify
+from flask_openapi3.types import ResponseDict
+from pydantic import ValidationError
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from werkzeug.exceptions import HTTPException
+
+from rivetlog.schemas import Schema
+
+ErrorCode = Literal[
+    "file_key_in_use",
+    "forbidden",
+    "internal_error",
+    "invalid_grant",
+    "invalid_payload",
+    "invalid_request",
+    "invalid_transition",
+    "last_administrator",
+    "missing_parent",
+    "module_disabled",
+    "not_found",
+    "organisation_not_found",
+    "rate_limited",
+    "record_missing",
+    "report_required",
+    "steps_required",
+    "too_large",
+    "tree_cycle",
+    "unauthorized",
+    "unavailable",
+    "unsupported_file_type",
+    "work_locked",
+]
+
+CODES_BY_STATUS: dict[int, ErrorCode] = {
+    HTTPStatus.NOT_FOUND: "not_found",
+    HTTPStatus.REQUEST_ENTITY_TOO_LARGE: "too_large",
+    HTTPStatus.TOO_MANY_REQUESTS: "rate_limited",
+    HTTPStatus.INTERNAL_SERVER_ERROR: "internal_error",
+}
+TRANSIENT_ERRORS = (OperationalError, PoolTimeoutError)
+
+
+class ErrorBody(Schema):
+    code: ErrorCode
+    message: str
+
+
+ERROR_RESPONSES: ResponseDict = {"default": ErrorBody, 400: ErrorBody}
+
+
+class ApiError(Exception):
+    """Ends a request with `status`. Raised while a push entry is applied, it rejects the entry."""
+
+    def __init__(self, code: ErrorCode, message: str, status: int = HTTPStatus.BAD_REQUEST) -> None:
+        super().__init__(message)
+        self.body = ErrorBody(code=code, message=message)
+        self.status = status
+
+
+def describe_validation_error(error: ValidationError) -> str:
+    """Name each invalid field, without echoing its value."""
+    return "; ".join(
+        f"{'.'.join(map(str, detail['loc'])) or 'body'}: {detail['msg']}"
+        for detail in error.errors()
+    )
+
+
+def render_api_error(error: ApiError) -> Response:
+    response = jsonify(error.body.model_dump())
+    response.status_code = error.status
+    return response
+
+
+def render_validation_error(error: ValidationError) -> Response:
+    return render_api_error(ApiError("invalid_request", describe_validation_error(error)))
+
+
+def render_http_error(error: HTTPException) -> Response:
+    status = error.code or HTTPStatus.INTERNAL_SERVER_ERROR
+    code = CODES_BY_STATUS.get(status, "invalid_request")
+    return render_api_error(ApiError(code, error.description or error.name, status))
+
+
+def render_transient_error(error: Exception) -> Response:
+    current_app.logger.error("Database unavailable", exc_info=error)
+    return render_api_error(
+        ApiError("unavailable", "The database is unavailable.", HTTPStatus.SERVICE_UNAVAILABLE)
+    )
+
+
+def register_error_handlers(app: Flask) -> None:
+    app.register_error_handler(ApiError, render_api_error)
+    app.register_error_handler(HTTPException, render_http_error)
+    for error_type in TRANSIENT_ERRORS:
+        app.register_error_handler(error_type, render_transient_error)

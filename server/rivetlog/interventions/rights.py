@@ -1,0 +1,81 @@
+"""Who may change what on an intervention."""
+
+from uuid import UUID
+
+from rivetlog.access.viewer import Viewer
+from rivetlog.database import db
+from rivetlog.equipment.models import Equipment
+from rivetlog.errors import ApiError
+from rivetlog.interventions.models import Intervention
+from rivetlog.sync.registry import get_collection
+from rivetlog.sync.write import Write
+
+# What a participant records while doing the work. Every other field defines the work.
+WORK_FIELDS = frozenset({"status", "report", "steps_done", "pause_reason"})
+PROCEDURE_FIELDS = frozenset({"procedure_id", "steps"})
+SCHEDULE_FIELDS = frozenset({"assignee_ids", "planned_start", "planned_end"})
+
+
+def can_plan_work(viewer: Viewer) -> bool:
+    return viewer.is_manager or viewer.has_module_grant("planning", "use")
+
+
+def authorize_equipment(viewer: Viewer, equipment_id: UUID) -> None:
+    if not (viewer.is_manager or viewer.has_module_grant("interventions", "use")):
+        get_collection(Equipment).require_right(viewer, equipment_id, "use")
+
+
+def authorize_new_work(write: Write[Intervention]) -> None:
+    viewer, intervention = write.viewer, write.record
+    authorize_equipment(viewer, intervention.equipment_id)
+    if set(intervention.assignee_ids) - {viewer.user_id} and not can_plan_work(viewer):
+        raise ApiError("forbidden", "A technician may only assign new work to themselves.")
+
+
+def authorize_assignment(write: Write[Intervention]) -> None:
+    """A technician may take or join work in scope, and leave or hand over their own."""
+    viewer, intervention = write.viewer, write.record
+    current_ids, new_ids = set(intervention.assignee_ids), set(write.values["assignee_ids"])
+    if current_ids - new_ids - {viewer.user_id}:
+        raise ApiError("forbidden", "A technician may not remove another assignee.")
+    if new_ids - current_ids - {viewer.user_id} and viewer.user_id not in current_ids:
+        if viewer.user_id not in intervention.participant_ids:
+            raise ApiError("forbidden", "Only an assignee may hand work over.")
+        write.mark_conflict("assignee_ids")
+    if viewer.user_id not in intervention.participant_ids or viewer.user_id in new_ids:
+        get_collection(Intervention).require_right(viewer, intervention.id, "use")
+
+
+def authorize_change(write: Write[Intervention]) -> None:
+    viewer, intervention = write.viewer, write.record
+    if viewer.is_manager:
+        return
+    fields = set(write.values)
+    if can_plan_work(viewer):
+        fields -= SCHEDULE_FIELDS
+    if "assignee_ids" in fields:
+        authorize_assignment(write)
+
+    is_participant = viewer.user_id in intervention.participant_ids
+    is_author = viewer.user_id == intervention.created_by_id
+    if fields & WORK_FIELDS and not is_participant:
+        raise ApiError("forbidden", "Only an assignee may work on an intervention.")
+    if fields & PROCEDURE_FIELDS and not is_author:
+        raise ApiError("forbidden", "Only a manager or the author may change the procedure.")
+    if fields - WORK_FIELDS - {"assignee_ids"}:
+        if not (is_author or viewer.user_id in intervention.assignee_ids):
+            raise ApiError("forbidden", "Only an assignee or the author may edit an intervention.")
+        get_collection(Intervention).require_right(viewer, intervention.id, "use")
+    if "equipment_id" in fields:
+        authorize_equipment(viewer, write.values["equipment_id"])
+
+
+def authorize_work_record(viewer: Viewer, intervention_id: UUID) -> Intervention:
+    """Check that `viewer` may record time, parts or photos on the intervention, and return it."""
+    intervention = db.session.get_one(Intervention, intervention_id)
+    involved_ids = [*intervention.participant_ids, intervention.created_by_id]
+    if not (viewer.is_manager or viewer.user_id in involved_ids):
+        raise ApiError("forbidden", f"The user is not assigned to {intervention.id}.")
+    if intervention.status == "validated":
+        raise ApiError("work_locked", f"{intervention.id} is validated; a manager must reopen it.")
+    return intervention

@@ -1,0 +1,53 @@
+"""The wire format of interventions and time entries."""
+
+from typing import Literal
+from uuid import UUID
+
+from pydantic import Field
+
+from rivetlog.procedures.schemas import Step
+from rivetlog.schemas import MAX_LIST_LENGTH, Instant, Line, Paragraph, RequiredLine, Schema
+from rivetlog.sync.fields import RecordSchema
+
+Status = Literal["planned", "assigned", "in_progress", "paused", "done", "validated", "cancelled"]
+
+
+class StepTick(Schema):
+    step_id: str
+    user_id: UUID
+    at: Instant
+
+
+class InterventionFields(Schema):
+    title: RequiredLine
+    equipment_id: UUID
+    description: Paragraph = ""
+    type: Literal["corrective", "preventive"] = "corrective"
+    priority: Literal[1, 2, 3, 4] = 3
+    status: Status = "planned"
+    assignee_ids: list[UUID] = Field(default=[], max_length=MAX_LIST_LENGTH)
+    planned_start: Instant | None = None
+    planned_end: Instant | None = None
+    procedure_id: UUID | None = None
+    steps: list[Step] = Field(default=[], max_length=MAX_LIST_LENGTH)
+    steps_done: list[RequiredLine] = Field(default=[], max_length=MAX_LIST_LENGTH)
+    report: Paragraph = ""
+    pause_reason: Line = ""
+
+
+class InterventionRecord(InterventionFields, RecordSchema):
+    number: str
+    step_ticks: list[StepTick]
+    created_by_id: UUID | None
+    created_at: Instant
+    completed_at: Instant | None
+
+
+class TimeEntryFields(Schema):
+    intervention_id: UUID
+    start: Instant
+    end: Instant | None = None
+
+
+class TimeEntryRecord(TimeEntryFields, RecordSchema):
+    user_id: UUID

@@ -1,0 +1,502 @@
+"""Create the initial schema"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "organisations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("enabled_modules", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("is_nfc_enabled", sa.Boolean(), nullable=False),
+        sa.Column("organisation_id", sa.Uuid(), nullable=False),
+        sa.Column("rev", sa.Integer(), nullable=False),
+        sa.Column("change_number", sa.BigInteger(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"], ["organisations.id"], name=op.f("fk_organisations_organisation_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_organisations")),
+        sa.UniqueConstraint("code", name=op.f("uq_organisations_code")),
+    )
+    op.create_index(
+        op.f("ix_organisations_organisation_id_change_number"),
+        "organisations",
+        ["organisation_id", "change_number"],
+        unique=False,
+    )
+    op.create_table(
+        "change_counters",
+        sa.Column("organisation_id", sa.Uuid(), nullable=False),
+        sa.Column("value", sa.BigInteger(), nullable=False),
+        sa.Column("generation", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"],
+            ["organisations.id"],
+            name=op.f("fk_change_counters_organisation_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("organisation_id", name=op.f("pk_change_counters")),
+    )
+    op.create_table(
+        "locations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("parent_id", sa.Uuid(), nullable=True),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("organisation_id", sa.Uuid(), nullable=False),
+        sa.Column("rev", sa.Integer(), nullable=False),
+        sa.Column("change_number", sa.BigInteger(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"], ["organisations.id"], name=op.f("fk_locations_organisation_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["parent_id"], ["locations.id"], name=op.f("fk_locations_parent_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_locations")),
+    )
+    op.create_index(
+        op.f("ix_locations_organisation_id_change_number"),
+        "locations",
+        ["organisation_id", "change_number"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_locations_parent_id"), "locations", ["parent_id"], unique=False)
+    op.create_table(
+        "number_sequences",
+        sa.Column("organisation_id", sa.Uuid(), nullable=False),
+        sa.Column("prefix", sa.Text(), nullable=False),
+        sa.Column("value", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"],
+            ["organisations.id"],
+            name=op.f("fk_number_sequences_organisation_id"),
+        ),
+        sa.PrimaryKeyConstraint("organisation_id", "prefix", name=op.f("pk_number_sequences")),
+    )
+    op.create_table(
+        "procedures",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("steps", postgresql.JSONB(), nullable=False),
+        sa.Column("organisation_id", sa.Uuid(), nullable=False),
+        sa.Column("rev", sa.Integer(), nullable=False),
+        sa.Column("change_number", sa.BigInteger(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"], ["organisations.id"], name=op.f("fk_procedures_organisation_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_procedures")),
+    )
+    op.create_index(
+        op.f("ix_procedures_organisation_id_change_number"),
+        "procedures",
+        ["organisation_id", "change_number"],
+        unique=False,
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column("role", sa.Text(), nullable=False),
+        sa.Column("is_admin", sa.Boolean(), nullable=False),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.Column("locale", sa.Text(), nullable=False),
+        sa.Column("location_ids", postgresql.ARRAY(sa.Uuid()), nullable=True),
+        sa.Column("scope_version", sa.Integer(), nullable=False),
+        sa.Column("organisation_id", sa.Uuid(), nullable=False),
+        sa.Column("rev", sa.Integer(), nullable=False),
+        sa.Column("change_number", sa.BigInteger(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"], ["organisations.id"], name=op.f("fk_users_organisation_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint(
+            "organisation_id", "email", name=op.f("uq_users_organisation_id_email")
+        ),
+    )
+    op.create_index(
+        op.f("ix_users_organisation_id_change_number"),
+        "users",
+        ["organisation_id", "change_number"],
+        unique=False,
+    )
+    op.create_table(
+        "access_grants",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("from_user_id", sa.Uuid(), nullable=False),
+        sa.Column("to_user_id", sa.Uuid(), nullable=False),
+        sa.Column("scope", sa.Text(), nullable=False),
+        sa.Column("scope_collection", sa.Text(), nullable=True),
+        sa.Column("right", sa.Text(), nullable=False),
+        sa.Column("until", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_ended", sa.Boolean(), nullable=False),
+        sa.Column("creation_number", sa.BigInteger(), nullable=False),
+        sa.Column("organisation_id", sa.Uuid(), nullable=False),
+        sa.Column("rev", sa.Integer(), nullable=False),
+        sa.Column("change_number", sa.BigInteger(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["from_user_id"], ["users.id"], name=op.f("fk_access_grants_from_user_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"], ["organisations.id"], name=op.f("fk_access_grants_organisation_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["to_user_id"], ["users.id"], name=op.f("fk_access_grants_to_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_access_grants")),
+    )
+    op.create_index(
+        op.f("ix_access_grants_organisation_id_change_number"),
+        "access_grants",
+        ["organisation_id", "change_number"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_access_grants_to_user_id"), "access_grants", ["to_user_id"], unique=False
+    )
+    op.create_table(
+        "authorization_codes",
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("redirect_uri", sa.Text(), nullable=True),
+        sa.Column("code_challenge", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_authorization_codes_user_id")
+        ),
+        sa.PrimaryKeyConstraint("code_hash", name=op.f("pk_authorization_codes")),
+    )
+    op.create_table(
+        "device_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("refresh_number", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_device_sessions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_device_sessions")),
+    )
+    op.create_index(
+        op.f("ix_device_sessions_user_id"), "device_sessions", ["user_id"], unique=False
+    )
+    op.create_table(
+        "equipment",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("tag_id", sa.Text(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("location_id", sa.Uuid(), nullable=True),
+        sa.Column("parent_id", sa.Uuid(), nullable=True),
+        sa.Column("criticality", sa.Text(), nullable=False),
+        sa.Column("characteristics", postgresql.JSONB(), nullable=False),
+        sa.Column("organisation_id", sa.Uuid(), nullable=False),
+        sa.Column("rev", sa.Integer(), nullable=False),
+        sa.Column("change_number", sa.BigInteger(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["location_id"], ["locations.id"], name=op.f("fk_equipment_location_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"], ["organisations.id"], name=op.f("fk_equipment_organisation_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["parent_id"], ["equipment.id"], name=op.f("fk_equipment_parent_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_equipment")),
+    )
+    op.create_index(op.f("ix_equipment_location_id"), "equipment", ["location_id"], unique=False)
+    op.create_index(
+        op.f("ix_equipment_organisation_id_change_number"),
+        "equipment",
+        ["organisation_id", "change_number"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_equipment_parent_id"), "equipment", ["parent_id"], unique=False)
+    op.create_table(
+        "history_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("collection", sa.Text(), nullable=False),
+        sa.Column("record_id", sa.Uuid(), nullable=False),
+        sa.Column("record_rev", sa.Integer(), nullable=False),
+        sa.Column("action", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("changes", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("lost_values", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("organisation_id", sa.Uuid(), nullable=False),
+        sa.Column("rev", sa.Integer(), nullable=False),
+        sa.Column("change_number", sa.BigInteger(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"],
+            ["organisations.id"],
+            name=op.f("fk_history_entries_organisation_id"),
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_history_entries_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_history_entries")),
+    )
+    op.create_index(
+        op.f("ix_history_entries_organisation_id_change_number"),
+        "history_entries",
+        ["organisation_id", "change_number"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_history_entries_record_id"), "history_entries", ["record_id"], unique=False
+    )
+    op.create_table(
+        "media_files",
+        sa.Column("key", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("mime", sa.Text(), nullable=True),
+        sa.Column("sha256", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_media_files_owner_id")),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_media_files")),
+    )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("ref_type", sa.Text(), nullable=False),
+        sa.Column("ref_id", sa.Uuid(), nullable=False),
+        sa.Column("label", sa.Text(), nullable=False),
+        sa.Column("module", sa.Text(), nullable=True),
+        sa.Column("read", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("organisation_id", sa.Uuid(), nullable=False),
+        sa.Column("rev", sa.Integer(), nullable=False),
+        sa.Column("change_number", sa.BigInteger(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["actor_id"], ["users.id"], name=op.f("fk_notifications_actor_id")),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"], ["organisations.id"], name=op.f("fk_notifications_organisation_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        op.f("ix_notifications_organisation_id_change_number"),
+        "notifications",
+        ["organisation_id", "change_number"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_notifications_user_id"), "notifications", ["user_id"], unique=False)
+    op.create_table(
+        "photos",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("parent_type", sa.Text(), nullable=False),
+        sa.Column("parent_id", sa.Uuid(), nullable=False),
+        sa.Column("file_key", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("taken_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("organisation_id", sa.Uuid(), nullable=False),
+        sa.Column("rev", sa.Integer(), nullable=False),
+        sa.Column("change_number", sa.BigInteger(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"], ["organisations.id"], name=op.f("fk_photos_organisation_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_photos_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_photos")),
+    )
+    op.create_index(op.f("ix_photos_file_key"), "photos", ["file_key"], unique=False)
+    op.create_index(
+        op.f("ix_photos_organisation_id_change_number"),
+        "photos",
+        ["organisation_id", "change_number"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_photos_parent_id"), "photos", ["parent_id"], unique=False)
+    op.create_table(
+        "push_receipts",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("entry_id", sa.Uuid(), nullable=False),
+        sa.Column("outcome", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_push_receipts_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "entry_id", name=op.f("pk_push_receipts")),
+    )
+    op.create_table(
+        "interventions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Text(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("equipment_id", sa.Uuid(), nullable=False),
+        sa.Column("type", sa.Text(), nullable=False),
+        sa.Column("priority", sa.Integer(), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("assignee_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("participant_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("planned_start", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("planned_end", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("procedure_id", sa.Uuid(), nullable=True),
+        sa.Column("steps", postgresql.JSONB(), nullable=False),
+        sa.Column("steps_done", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("step_ticks", postgresql.JSONB(), nullable=False),
+        sa.Column("report", sa.Text(), nullable=False),
+        sa.Column("pause_reason", sa.Text(), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("organisation_id", sa.Uuid(), nullable=False),
+        sa.Column("rev", sa.Integer(), nullable=False),
+        sa.Column("change_number", sa.BigInteger(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["created_by_id"], ["users.id"], name=op.f("fk_interventions_created_by_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["equipment_id"], ["equipment.id"], name=op.f("fk_interventions_equipment_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"], ["organisations.id"], name=op.f("fk_interventions_organisation_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["procedure_id"], ["procedures.id"], name=op.f("fk_interventions_procedure_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_interventions")),
+    )
+    op.create_index(
+        op.f("ix_interventions_assignee_ids"),
+        "interventions",
+        ["assignee_ids"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_index(
+        op.f("ix_interventions_equipment_id"), "interventions", ["equipment_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_interventions_organisation_id_change_number"),
+        "interventions",
+        ["organisation_id", "change_number"],
+        unique=False,
+    )
+    op.create_table(
+        "time_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("intervention_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_end_estimated", sa.Boolean(), nullable=False),
+        sa.Column("organisation_id", sa.Uuid(), nullable=False),
+        sa.Column("rev", sa.Integer(), nullable=False),
+        sa.Column("change_number", sa.BigInteger(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["intervention_id"], ["interventions.id"], name=op.f("fk_time_entries_intervention_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"], ["organisations.id"], name=op.f("fk_time_entries_organisation_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_time_entries_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_time_entries")),
+    )
+    op.create_index(
+        op.f("ix_time_entries_intervention_id"), "time_entries", ["intervention_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_time_entries_organisation_id_change_number"),
+        "time_entries",
+        ["organisation_id", "change_number"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_time_entries_user_id"),
+        "time_entries",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text('"end" IS NULL'),
+    )
+
+
+def downgrade() -> None:
+    op.drop_index(
+        op.f("ix_time_entries_user_id"),
+        table_name="time_entries",
+        postgresql_where=sa.text('"end" IS NULL'),
+    )
+    op.drop_index(op.f("ix_time_entries_organisation_id_change_number"), table_name="time_entries")
+    op.drop_index(op.f("ix_time_entries_intervention_id"), table_name="time_entries")
+    op.drop_table("time_entries")
+    op.drop_index(
+        op.f("ix_interventions_organisation_id_change_number"), table_name="interventions"
+    )
+    op.drop_index(op.f("ix_interventions_equipment_id"), table_name="interventions")
+    op.drop_index(
+        op.f("ix_interventions_assignee_ids"), table_name="interventions", postgresql_using="gin"
+    )
+    op.drop_table("interventions")
+    op.drop_table("push_receipts")
+    op.drop_index(op.f("ix_photos_parent_id"), table_name="photos")
+    op.drop_index(op.f("ix_photos_organisation_id_change_number"), table_name="photos")
+    op.drop_index(op.f("ix_photos_file_key"), table_name="photos")
+    op.drop_table("photos")
+    op.drop_index(op.f("ix_notifications_user_id"), table_name="notifications")
+    op.drop_index(
+        op.f("ix_notifications_organisation_id_change_number"), table_name="notifications"
+    )
+    op.drop_table("notifications")
+    op.drop_table("media_files")
+    op.drop_index(op.f("ix_history_entries_record_id"), table_name="history_entries")
+    op.drop_index(
+        op.f("ix_history_entries_organisation_id_change_number"), table_name="history_entries"
+    )
+    op.drop_table("history_entries")
+    op.drop_index(op.f("ix_equipment_parent_id"), table_name="equipment")
+    op.drop_index(op.f("ix_equipment_organisation_id_change_number"), table_name="equipment")
+    op.drop_index(op.f("ix_equipment_location_id"), table_name="equipment")
+    op.drop_table("equipment")
+    op.drop_index(op.f("ix_device_sessions_user_id"), table_name="device_sessions")
+    op.drop_table("device_sessions")
+    op.drop_table("authorization_codes")
+    op.drop_index(op.f("ix_access_grants_to_user_id"), table_name="access_grants")
+    op.drop_index(
+        op.f("ix_access_grants_organisation_id_change_number"), table_name="access_grants"
+    )
+    op.drop_table("access_grants")
+    op.drop_index(op.f("ix_users_organisation_id_change_number"), table_name="users")
+    op.drop_table("users")
+    op.drop_index(op.f("ix_procedures_organisation_id_change_number"), table_name="procedures")
+    op.drop_table("procedures")
+    op.drop_table("number_sequences")
+    op.drop_index(op.f("ix_locations_parent_id"), table_name="locations")
+    op.drop_index(op.f("ix_locations_organisation_id_change_number"), table_name="locations")
+    op.drop_table("locations")
+    op.drop_table("change_counters")
+    op.drop_index(
+        op.f("ix_organisations_organisation_id_change_number"), table_name="organisations"
+    )
+    op.drop_table("organisations")

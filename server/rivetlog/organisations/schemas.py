@@ -1,0 +1,58 @@
+"""The wire format of organisations and users."""
+
+from typing import Annotated, Literal
+from uuid import UUID
+from zoneinfo import available_timezones
+
+from pydantic import AfterValidator, Field, StringConstraints
+
+from rivetlog.organisations.modules import ALL_MODULES, Module
+from rivetlog.schemas import MAX_LIST_LENGTH, RequiredLine, Schema
+from rivetlog.sync.fields import RecordSchema
+
+TIME_ZONES = available_timezones()
+
+
+def check_time_zone(time_zone: str) -> str:
+    if time_zone not in TIME_ZONES:
+        raise ValueError("must be an IANA time zone name, such as Europe/Paris")
+    return time_zone
+
+
+OrganisationCode = Annotated[
+    str,
+    StringConstraints(strip_whitespace=True, to_lower=True, pattern=r"^[A-Za-z0-9-]{2,40}$"),
+]
+Email = Annotated[
+    str,
+    StringConstraints(
+        strip_whitespace=True, to_lower=True, max_length=254, pattern=r"^[^@\s\x00]+@[^@\s\x00]+$"
+    ),
+]
+Role = Literal["technician", "manager"]
+Locale = Literal["en", "fr"]
+
+
+class OrganisationFields(Schema):
+    name: RequiredLine
+    time_zone: Annotated[str, AfterValidator(check_time_zone)] = "UTC"
+    currency: str = Field(default="EUR", pattern=r"^[A-Z]{3}$")
+    enabled_modules: list[Module] = Field(default=list(ALL_MODULES), max_length=len(ALL_MODULES))
+    is_nfc_enabled: bool = False
+
+
+class OrganisationRecord(OrganisationFields, RecordSchema):
+    code: OrganisationCode
+
+
+class UserFields(Schema):
+    display_name: RequiredLine
+    role: Role = "technician"
+    is_admin: bool = False
+    is_active: bool = True
+    locale: Locale = "en"
+    location_ids: Annotated[list[UUID], Field(max_length=MAX_LIST_LENGTH)] | None = None
+
+
+class UserRecord(UserFields, RecordSchema):
+    email: Email

@@ -1,0 +1,30 @@
+"""Every synced collection, in the order that a pull lists them."""
+
+from typing import Any
+
+from rivetlog.access.collection import AccessGrants
+from rivetlog.activities.collection import Activities
+from rivetlog.equipment.collection import EquipmentCollection
+from rivetlog.interventions.collection import Interventions
+from rivetlog.interventions.time_entries import TimeEntries
+from rivetlog.locations.collection import Locations
+from rivetlog.notifications.collection import Notifications
+from rivetlog.organisations.collection import Organisations
+from rivetlog.organisations.users import Users
+from rivetlog.photos.collection import Photos
+from rivetlog.procedures.collection import Procedures
+from rivetlog.sync.collection import Collection
+
+COLLECTIONS: list[Collection[Any]] = [
+    Organisations(),
+    Users(),
+    AccessGrants(),
+    Locations(),
+    EquipmentCollection(),
+    Procedures(),
+    Interventions(),
+    TimeEntries(),
+    Photos(),
+    Activities(),
+    Notifications(),
+]

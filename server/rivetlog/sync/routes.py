@@ -1,0 +1,44 @@
+"""The push and pull routes."""
+
+from typing import Any
+
+from flask import Response
+from flask_openapi3.blueprint import APIBlueprint
+
+from rivetlog.auth.bearer import BEARER_SECURITY, authenticate_request
+from rivetlog.errors import ERROR_RESPONSES
+from rivetlog.sync.api_schemas import (
+    build_pull_response_schema,
+    build_push_request_schema,
+    build_push_response_schema,
+)
+from rivetlog.sync.cursor import Cursor
+from rivetlog.sync.protocol import PullQuery
+from rivetlog.sync.pull import pull_page
+from rivetlog.sync.push import push_entries
+
+
+def create_blueprint() -> APIBlueprint:
+    """Call this after the collections are registered: the route schemas list them."""
+    blueprint = APIBlueprint(
+        "sync",
+        __name__,
+        abp_responses=ERROR_RESPONSES,
+        url_prefix="/sync",
+        abp_security=BEARER_SECURITY,
+    )
+    push_request_schema: Any = build_push_request_schema()
+
+    @blueprint.post("/push", responses={200: build_push_response_schema()})
+    def push_changes(body: push_request_schema) -> dict[str, Any]:
+        """Apply outbox entries."""
+        user = authenticate_request()
+        return push_entries(user, body.entries, Cursor.decode(body.cursor), body.generation)
+
+    @blueprint.get("/pull", responses={200: build_pull_response_schema()})
+    def pull_changes(query: PullQuery) -> Response:
+        """Read the next page of changes."""
+        page = pull_page(authenticate_request(), Cursor.decode(query.since))
+        return Response(page, mimetype="application/json", headers={"Cache-Control": "no-store"})
+
+    return blueprint
