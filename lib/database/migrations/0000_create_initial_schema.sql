@@ -1,0 +1,229 @@
+CREATE TABLE `conflictNotes` (
+	`id` text PRIMARY KEY NOT NULL,
+	`collection` text NOT NULL,
+	`docId` text NOT NULL,
+	`label` text NOT NULL,
+	`mine` text NOT NULL,
+	`editedAt` text NOT NULL,
+	`keptAt` text
+);
+--> statement-breakpoint
+CREATE INDEX `conflictNotes_docId` ON `conflictNotes` (`docId`);--> statement-breakpoint
+CREATE TABLE `drafts` (
+	`key` text PRIMARY KEY NOT NULL,
+	`content` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `localFiles` (
+	`fileKey` text PRIMARY KEY NOT NULL,
+	`collection` text NOT NULL,
+	`docId` text NOT NULL,
+	`path` text NOT NULL,
+	`size` integer NOT NULL,
+	`state` text NOT NULL,
+	`attempts` integer DEFAULT 0 NOT NULL,
+	`transferredAt` text
+);
+--> statement-breakpoint
+CREATE INDEX `localFiles_state` ON `localFiles` (`state`);--> statement-breakpoint
+CREATE INDEX `localFiles_docId` ON `localFiles` (`docId`);--> statement-breakpoint
+CREATE TABLE `outbox` (
+	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`id` text NOT NULL,
+	`state` text DEFAULT 'queued' NOT NULL,
+	`collection` text NOT NULL,
+	`docId` text NOT NULL,
+	`op` text NOT NULL,
+	`baseRev` integer NOT NULL,
+	`payload` text NOT NULL,
+	`baseValues` text NOT NULL,
+	`localValues` text NOT NULL,
+	`resolvesConflict` integer DEFAULT false NOT NULL,
+	`label` text NOT NULL,
+	`editedAt` text NOT NULL,
+	`isSent` integer DEFAULT false NOT NULL,
+	`attempts` integer DEFAULT 0 NOT NULL,
+	`errorCode` text,
+	`settledAt` text
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `outbox_id_unique` ON `outbox` (`id`);--> statement-breakpoint
+CREATE INDEX `outbox_state` ON `outbox` (`state`,`sequence`);--> statement-breakpoint
+CREATE INDEX `outbox_docId` ON `outbox` (`docId`,`state`);--> statement-breakpoint
+CREATE INDEX `outbox_settledAt` ON `outbox` (`state`,`settledAt`);--> statement-breakpoint
+CREATE TABLE `syncState` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`cursor` text,
+	`generation` text,
+	`epoch` integer DEFAULT 0 NOT NULL,
+	`isDownloading` integer DEFAULT false NOT NULL,
+	`lastSyncedAt` text,
+	`searchSchema` text
+);
+--> statement-breakpoint
+CREATE TABLE `equipment` (
+	`id` text PRIMARY KEY NOT NULL,
+	`rev` integer NOT NULL,
+	`updatedAt` text NOT NULL,
+	`epoch` integer DEFAULT 0 NOT NULL,
+	`name` text NOT NULL,
+	`code` text DEFAULT '' NOT NULL,
+	`tagId` text,
+	`locationId` text,
+	`parentId` text,
+	`criticality` text DEFAULT 'normal' NOT NULL,
+	`characteristics` text DEFAULT '[]' NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `equipment_name` ON `equipment` ("name" collate nocase);--> statement-breakpoint
+CREATE INDEX `equipment_code` ON `equipment` ("code" collate nocase);--> statement-breakpoint
+CREATE INDEX `equipment_locationId` ON `equipment` (`locationId`);--> statement-breakpoint
+CREATE INDEX `equipment_parentId` ON `equipment` (`parentId`);--> statement-breakpoint
+CREATE TABLE `activities` (
+	`id` text PRIMARY KEY NOT NULL,
+	`rev` integer NOT NULL,
+	`updatedAt` text NOT NULL,
+	`epoch` integer DEFAULT 0 NOT NULL,
+	`recordId` text NOT NULL,
+	`recordRev` integer NOT NULL,
+	`action` text NOT NULL,
+	`userId` text,
+	`editedAt` text NOT NULL,
+	`changes` text NOT NULL,
+	`lostValues` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `activities_recordId` ON `activities` (`recordId`);--> statement-breakpoint
+CREATE TABLE `interventions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`rev` integer NOT NULL,
+	`updatedAt` text NOT NULL,
+	`epoch` integer DEFAULT 0 NOT NULL,
+	`number` text,
+	`title` text NOT NULL,
+	`description` text DEFAULT '' NOT NULL,
+	`equipmentId` text NOT NULL,
+	`type` text DEFAULT 'corrective' NOT NULL,
+	`priority` integer DEFAULT 3 NOT NULL,
+	`status` text DEFAULT 'planned' NOT NULL,
+	`assigneeIds` text DEFAULT '[]' NOT NULL,
+	`plannedStart` text,
+	`plannedEnd` text,
+	`procedureId` text,
+	`steps` text DEFAULT '[]' NOT NULL,
+	`stepsDone` text DEFAULT '[]' NOT NULL,
+	`stepTicks` text DEFAULT '[]' NOT NULL,
+	`report` text DEFAULT '' NOT NULL,
+	`pauseReason` text DEFAULT '' NOT NULL,
+	`createdById` text,
+	`createdAt` text NOT NULL,
+	`completedAt` text
+);
+--> statement-breakpoint
+CREATE INDEX `interventions_createdAt` ON `interventions` (`createdAt`);--> statement-breakpoint
+CREATE INDEX `interventions_status` ON `interventions` (`status`,`createdAt`);--> statement-breakpoint
+CREATE INDEX `interventions_equipmentId` ON `interventions` (`equipmentId`,`createdAt`);--> statement-breakpoint
+CREATE TABLE `timeEntries` (
+	`id` text PRIMARY KEY NOT NULL,
+	`rev` integer NOT NULL,
+	`updatedAt` text NOT NULL,
+	`epoch` integer DEFAULT 0 NOT NULL,
+	`interventionId` text NOT NULL,
+	`userId` text NOT NULL,
+	`start` text NOT NULL,
+	`end` text
+);
+--> statement-breakpoint
+CREATE INDEX `timeEntries_interventionId` ON `timeEntries` (`interventionId`);--> statement-breakpoint
+CREATE INDEX `timeEntries_open` ON `timeEntries` (`userId`) WHERE "timeEntries"."end" is null;--> statement-breakpoint
+CREATE TABLE `locations` (
+	`id` text PRIMARY KEY NOT NULL,
+	`rev` integer NOT NULL,
+	`updatedAt` text NOT NULL,
+	`epoch` integer DEFAULT 0 NOT NULL,
+	`name` text NOT NULL,
+	`parentId` text,
+	`lat` real,
+	`lng` real
+);
+--> statement-breakpoint
+CREATE INDEX `locations_parentId` ON `locations` (`parentId`);--> statement-breakpoint
+CREATE TABLE `notifications` (
+	`id` text PRIMARY KEY NOT NULL,
+	`rev` integer NOT NULL,
+	`updatedAt` text NOT NULL,
+	`epoch` integer DEFAULT 0 NOT NULL,
+	`userId` text NOT NULL,
+	`actorId` text,
+	`kind` text NOT NULL,
+	`refType` text NOT NULL,
+	`refId` text NOT NULL,
+	`label` text NOT NULL,
+	`read` integer DEFAULT false NOT NULL,
+	`createdAt` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `notifications_createdAt` ON `notifications` (`createdAt`);--> statement-breakpoint
+CREATE TABLE `accessGrants` (
+	`id` text PRIMARY KEY NOT NULL,
+	`rev` integer NOT NULL,
+	`updatedAt` text NOT NULL,
+	`epoch` integer DEFAULT 0 NOT NULL,
+	`fromUserId` text NOT NULL,
+	`toUserId` text NOT NULL,
+	`scope` text NOT NULL,
+	`scopeCollection` text,
+	`right` text NOT NULL,
+	`until` text NOT NULL,
+	`isEnded` integer DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `accessGrants_toUserId` ON `accessGrants` (`toUserId`);--> statement-breakpoint
+CREATE TABLE `organisations` (
+	`id` text PRIMARY KEY NOT NULL,
+	`rev` integer NOT NULL,
+	`updatedAt` text NOT NULL,
+	`epoch` integer DEFAULT 0 NOT NULL,
+	`code` text NOT NULL,
+	`name` text NOT NULL,
+	`timeZone` text NOT NULL,
+	`currency` text NOT NULL,
+	`enabledModules` text DEFAULT '[]' NOT NULL,
+	`isNfcEnabled` integer DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `users` (
+	`id` text PRIMARY KEY NOT NULL,
+	`rev` integer NOT NULL,
+	`updatedAt` text NOT NULL,
+	`epoch` integer DEFAULT 0 NOT NULL,
+	`email` text NOT NULL,
+	`displayName` text NOT NULL,
+	`role` text NOT NULL,
+	`isAdmin` integer DEFAULT false NOT NULL,
+	`isActive` integer DEFAULT false NOT NULL,
+	`locale` text NOT NULL,
+	`locationIds` text
+);
+--> statement-breakpoint
+CREATE TABLE `photos` (
+	`id` text PRIMARY KEY NOT NULL,
+	`rev` integer NOT NULL,
+	`updatedAt` text NOT NULL,
+	`epoch` integer DEFAULT 0 NOT NULL,
+	`parentType` text NOT NULL,
+	`parentId` text NOT NULL,
+	`fileKey` text NOT NULL,
+	`userId` text NOT NULL,
+	`takenAt` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `photos_parentId` ON `photos` (`parentId`);--> statement-breakpoint
+CREATE TABLE `procedures` (
+	`id` text PRIMARY KEY NOT NULL,
+	`rev` integer NOT NULL,
+	`updatedAt` text NOT NULL,
+	`epoch` integer DEFAULT 0 NOT NULL,
+	`name` text NOT NULL,
+	`steps` text DEFAULT '[]' NOT NULL
+);

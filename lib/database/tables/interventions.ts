@@ -1,0 +1,122 @@
+import { isNull } from 'drizzle-orm';
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import type { ApiRecord, Schemas } from '@/lib/api/types';
+
+import { defineJsonColumn, defineListColumn, defineTextColumn, recordColumns } from '../columns';
+import type { OptionsOf } from '../options';
+import type { Step } from './procedures';
+
+type InterventionRecord = ApiRecord<'interventions'>;
+
+export const interventions = sqliteTable(
+  'interventions',
+  {
+    ...recordColumns,
+    /** Null until the server numbers the intervention. */
+    number: text(),
+    title: text().notNull(),
+    description: defineTextColumn(),
+    equipmentId: text().notNull(),
+    type: text().$type<InterventionRecord['type']>().notNull().default('corrective'),
+    priority: integer().$type<InterventionRecord['priority']>().notNull().default(3),
+    status: text().$type<InterventionRecord['status']>().notNull().default('planned'),
+    assigneeIds: defineListColumn<string[]>(),
+    plannedStart: text(),
+    plannedEnd: text(),
+    procedureId: text(),
+    steps: defineListColumn<Step[]>(),
+    stepsDone: defineListColumn<string[]>(),
+    stepTicks: defineListColumn<Schemas['StepTick'][]>(),
+    report: defineTextColumn(),
+    pauseReason: defineTextColumn(),
+    createdById: text(),
+    createdAt: text().notNull(),
+    completedAt: text(),
+  },
+  (table) => [
+    index('interventions_createdAt').on(table.createdAt),
+    index('interventions_status').on(table.status, table.createdAt),
+    index('interventions_equipmentId').on(table.equipmentId, table.createdAt),
+  ],
+);
+
+export const timeEntries = sqliteTable(
+  'timeEntries',
+  {
+    ...recordColumns,
+    interventionId: text().notNull(),
+    userId: text().notNull(),
+    start: text().notNull(),
+    end: text(),
+  },
+  (table) => [
+    index('timeEntries_interventionId').on(table.interventionId),
+    index('timeEntries_open').on(table.userId).where(isNull(table.end)),
+  ],
+);
+
+export const activities = sqliteTable(
+  'activities',
+  {
+    ...recordColumns,
+    recordId: text().notNull(),
+    recordRev: integer().notNull(),
+    action: text().$type<ApiRecord<'activities'>['action']>().notNull(),
+    userId: text(),
+    editedAt: text().notNull(),
+    changes: defineJsonColumn<Record<string, unknown>>().notNull(),
+    lostValues: defineJsonColumn<Record<string, unknown>>().notNull(),
+  },
+  (table) => [index('activities_recordId').on(table.recordId)],
+);
+
+export type Intervention = typeof interventions.$inferSelect;
+export type TimeEntry = typeof timeEntries.$inferSelect;
+export type Activity = typeof activities.$inferSelect;
+
+export const interventionOptions: OptionsOf<'interventions', Intervention> = {
+  labelField: 'title',
+  searchFields: ['title', 'number'],
+  setFields: ['assigneeIds', 'stepsDone'],
+  fieldGroups: [
+    ['plannedStart', 'plannedEnd'],
+    ['procedureId', 'steps'],
+  ],
+  isLocked: ({ status }, field) =>
+    status === 'validated' ||
+    (status === 'done' && ['stepsDone', 'steps', 'assigneeIds'].includes(field)),
+  fields: {
+    title: { kind: 'line', labelKey: 'interventions.title' },
+    equipmentId: { kind: 'reference', collection: 'equipment', labelKey: 'collections.equipment' },
+    description: { kind: 'paragraph', labelKey: 'interventions.description' },
+    type: { kind: 'choice', keyPrefix: 'interventions.types', labelKey: 'interventions.type' },
+    priority: { kind: 'choice', keyPrefix: 'priorities', labelKey: 'interventions.priority' },
+    status: { kind: 'choice', keyPrefix: 'statuses', labelKey: 'interventions.status' },
+    assigneeIds: { kind: 'reference', collection: 'users', labelKey: 'interventions.assignees' },
+    plannedStart: { kind: 'instant', labelKey: 'interventions.plannedStart' },
+    plannedEnd: { kind: 'instant', labelKey: 'interventions.plannedEnd' },
+    procedureId: {
+      kind: 'reference',
+      collection: 'procedures',
+      labelKey: 'collections.procedures',
+    },
+    steps: null,
+    stepsDone: {
+      kind: 'custom',
+      describe: (stepId: string, work: Intervention | null) =>
+        work?.steps.find((step) => step.id === stepId)?.text ?? '',
+      labelKey: 'interventions.stepsDone',
+    },
+    report: { kind: 'paragraph', labelKey: 'interventions.report' },
+    pauseReason: { kind: 'line', labelKey: 'interventions.pauseReason' },
+  },
+};
+
+export const timeEntryOptions: OptionsOf<'timeEntries', TimeEntry> = {
+  fields: {
+    interventionId: null,
+    start: { kind: 'instant', labelKey: 'interventions.timeStart' },
+    end: { kind: 'instant', labelKey: 'interventions.timeEnd' },
+  },
+};

@@ -1,0 +1,110 @@
+import type { ComponentType } from 'react';
+
+export type SqlValue = string | number | null;
+
+/** One SQLite connection. Its caller never runs two statements at once. */
+export interface SqlConnection {
+  executeScript(sql: string): Promise<void>;
+  /** Resolves to the rows, each as an array of column values. */
+  query(sql: string, parameters: SqlValue[]): Promise<SqlValue[][]>;
+  close(): Promise<void>;
+}
+
+export interface DatabaseService {
+  open(name: string): Promise<SqlConnection>;
+  delete(name: string): Promise<void>;
+}
+
+export interface SecureStorage {
+  get(key: string): Promise<string | null>;
+  set(key: string, value: string): Promise<void>;
+  delete(key: string): Promise<void>;
+}
+
+export interface SignInBrowser {
+  redirectUri: string;
+  /** Resolves to the URL that the page redirected to, or to null if the user closed it. */
+  open(url: string): Promise<string | null>;
+}
+
+export interface NetworkService {
+  isOnline(): Promise<boolean>;
+  /** Returns a function that unsubscribes. */
+  subscribe(listener: (isOnline: boolean) => void): () => void;
+}
+
+export interface DownloadRequest {
+  url: string;
+  headers: Record<string, string>;
+  path: string;
+  onProgress?: (fraction: number) => void;
+}
+
+/** Every `path` is relative to the documents directory, whose absolute path can change. */
+export interface FileService {
+  /** Copies the file at `sourceUri` to `path`, and resolves to its size in bytes. */
+  copyIn(sourceUri: string, path: string): Promise<number>;
+  /** Resolves to a URI that views can display, or to null if there is no such file. */
+  getUri(path: string): Promise<string | null>;
+  /** Resolves to a value that `FormData` can send as a file part. */
+  readBlob(path: string): Promise<Blob>;
+  /** Writes `path` only if the whole file arrives with status 200. */
+  download(request: DownloadRequest): Promise<{ status: number; size: number }>;
+  /** Deletes a file or a directory tree. A missing `path` is not an error. */
+  delete(path: string): Promise<void>;
+}
+
+export interface PickedImage {
+  uri: string;
+  width: number;
+  height: number;
+}
+
+export interface ImageService {
+  /** Resolves to null if the user cancels. Throws `PermissionDeniedError` without the camera. */
+  takePhoto(): Promise<PickedImage | null>;
+  pickPhotos(maxCount: number): Promise<PickedImage[]>;
+  /** Resolves to the URI of a JPEG copy whose long edge is at most `maxEdge` pixels. */
+  resize(image: PickedImage, maxEdge: number): Promise<string>;
+}
+
+export interface DatePickerProps {
+  value: Date;
+  mode: 'date' | 'time';
+  label: string;
+  onChange: (value: Date) => void;
+  onDismiss: () => void;
+}
+
+export interface DatePickerService {
+  /** A `dialog` opens when mounted and reports once. An `inline` view needs a container. */
+  presentation: 'dialog' | 'inline';
+  View: ComponentType<DatePickerProps>;
+}
+
+export interface CryptoService {
+  createUuid(): string;
+  hashSha256Base64(text: string): Promise<string>;
+}
+
+export interface Clock {
+  now(): Date;
+}
+
+/** What sync needs. None of it depends on React Native. */
+export interface CoreServices {
+  apiUrl: string;
+  fetch: (url: string, init: RequestInit) => Promise<Response>;
+  clock: Clock;
+  crypto: CryptoService;
+  database: DatabaseService;
+  files: FileService;
+  network: NetworkService;
+  secureStorage: SecureStorage;
+}
+
+export interface DeviceServices extends CoreServices {
+  datePicker: DatePickerService;
+  images: ImageService;
+  signInBrowser: SignInBrowser;
+}

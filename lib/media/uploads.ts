@@ -1,0 +1,66 @@
+import { and, eq } from 'drizzle-orm';
+
+import { SessionExpiredError } from '@/lib/api/errors';
+import { type LocalFile, localFiles } from '@/lib/database/tables/device';
+import { getRetryDelayMs } from '@/lib/sync/backoff';
+import { getCurrentInstant, type Workspace } from '@/lib/workspace';
+
+export const MAX_UPLOAD_ATTEMPTS = 5;
+
+async function recordAttempt(
+  workspace: Workspace,
+  file: LocalFile,
+  state: LocalFile['state'],
+): Promise<void> {
+  await workspace.database.write((orm) =>
+    orm
+      .update(localFiles)
+      .set({ state, attempts: file.attempts + 1, transferredAt: getCurrentInstant(workspace) })
+      .where(and(eq(localFiles.fileKey, file.fileKey), eq(localFiles.state, 'pending'))),
+  );
+}
+
+/** Returns how long `file` must still wait after its last failed attempt. */
+function getRemainingDelayMs(workspace: Workspace, file: LocalFile): number {
+  if (file.attempts === 0 || !file.transferredAt) return 0;
+  const elapsedMs = workspace.services.clock.now().getTime() - Date.parse(file.transferredAt);
+  // A negative value means that the clock was set back, which must not postpone the upload.
+  return elapsedMs < 0 ? 0 : getRetryDelayMs(file.attempts) - elapsedMs;
+}
+
+/** Tries each due file once. Resolves to the delay until the next is due, or null if none is. */
+export async function uploadPendingFiles(workspace: Workspace): Promise<number | null> {
+  const files = await workspace.database.read((orm) =>
+    orm.select().from(localFiles).where(eq(localFiles.state, 'pending')),
+  );
+  const delaysMs: number[] = [];
+  for (const file of files) {
+    const remainingDelayMs = getRemainingDelayMs(workspace, file);
+    if (remainingDelayMs > 0) {
+      delaysMs.push(remainingDelayMs);
+      continue;
+    }
+    try {
+      await workspace.api.uploadFile(file.fileKey, file.path);
+      await recordAttempt(workspace, file, 'uploaded');
+    } catch (error) {
+      if (error instanceof SessionExpiredError) throw error;
+      // An attempt made offline does not count. Reconnecting starts the next one.
+      if (!(await workspace.services.network.isOnline())) return null;
+      const hasAttemptsLeft = file.attempts + 1 < MAX_UPLOAD_ATTEMPTS;
+      await recordAttempt(workspace, file, hasAttemptsLeft ? 'pending' : 'failed');
+      if (hasAttemptsLeft) delaysMs.push(getRetryDelayMs(file.attempts + 1));
+    }
+  }
+  return delaysMs.length > 0 ? Math.min(...delaysMs) : null;
+}
+
+/** Gives a failed upload a new set of attempts, starting with the next sync. */
+export async function resetFailedUpload(workspace: Workspace, fileKey: string): Promise<void> {
+  await workspace.database.write((orm) =>
+    orm
+      .update(localFiles)
+      .set({ state: 'pending', attempts: 0 })
+      .where(and(eq(localFiles.fileKey, fileKey), eq(localFiles.state, 'failed'))),
+  );
+}

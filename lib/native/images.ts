@@ -1,0 +1,41 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
+
+import { PermissionDeniedError } from '@/lib/device/errors';
+import type { ImageService } from '@/lib/device/types';
+
+const JPEG_QUALITY = 0.8;
+
+export const nativeImages: ImageService = {
+  async takePhoto() {
+    const { granted } = await requestCameraPermissionsAsync();
+    if (!granted) throw new PermissionDeniedError('camera');
+    const { assets } = await launchCameraAsync({ mediaTypes: 'images' });
+    return assets?.[0] ?? null;
+  },
+
+  async pickPhotos(maxCount) {
+    const { assets } = await launchImageLibraryAsync({
+      mediaTypes: 'images',
+      allowsMultipleSelection: maxCount > 1,
+      selectionLimit: maxCount,
+    });
+    return assets ?? [];
+  },
+
+  async resize({ uri, width, height }, maxEdge) {
+    const context = ImageManipulator.manipulate(uri);
+    if (Math.max(width, height) > maxEdge) {
+      context.resize(width >= height ? { width: maxEdge } : { height: maxEdge });
+    }
+    const image = await context.renderAsync();
+    const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+    image.release();
+    context.release();
+    return result.uri;
+  },
+};
