@@ -1,0 +1,81 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IfModuleEnabled } from '@/components/if-module-enabled';
+import { RecordScreen } from '@/components/record-screen';
+import { Screen } from '@/components/screen';
+import { TabStrip } from '@/components/tab-strip';
+import { useViewer } from '@/contexts/workspace';
+import type { ModuleName } from '@/data/modules';
+import {
+  Characteristics,
+  type EquipmentDetails,
+  EquipmentHeading,
+  EquipmentMenu,
+  useEquipmentDetails,
+} from '@/features/equipment';
+import { EquipmentHistory, NewInterventionButton, OpenWorkBadges } from '@/features/interventions';
+import { PhotoSection } from '@/features/photos';
+import { ConflictNotes } from '@/features/sync';
+import { isModuleEnabled } from '@/lib/viewer';
+
+import type { EquipmentRoutes } from './routes';
+import type { ScreenProps } from '../navigation/types';
+
+const TABS = [
+  { value: 'overview', module: 'equipment' },
+  { value: 'history', module: 'interventions' },
+] as const satisfies { value: string; module: ModuleName }[];
+
+type TabValue = (typeof TABS)[number]['value'];
+
+function EquipmentView({ details }: { details: EquipmentDetails }): ReactNode {
+  const { t } = useTranslation();
+  const viewer = useViewer();
+  const [tab, setTab] = useState<TabValue>('overview');
+
+  const { equipment, canUse } = details;
+  const tabOptions = TABS.filter(({ module }) => isModuleEnabled(viewer, module)).map(
+    ({ value }) => ({ value, label: t(`equipment.tabs.${value}`) }),
+  );
+  const canCreateWork = canUse && isModuleEnabled(viewer, 'interventions');
+  return (
+    <Screen
+      code={equipment.code}
+      actions={<EquipmentMenu details={details} />}
+      footer={canCreateWork && <NewInterventionButton equipmentId={equipment.id} />}
+      isRefreshable
+    >
+      <EquipmentHeading details={details}>
+        <IfModuleEnabled module="interventions">
+          <OpenWorkBadges equipmentId={equipment.id} />
+        </IfModuleEnabled>
+      </EquipmentHeading>
+      <ConflictNotes docId={equipment.id} />
+      <TabStrip options={tabOptions} value={tab} onChange={setTab} />
+      {tab === 'overview' && (
+        <>
+          <Characteristics equipment={equipment} />
+          <PhotoSection
+            parent={{ type: 'equipment', id: equipment.id, label: equipment.name }}
+            canEdit={canUse}
+          />
+        </>
+      )}
+      {tab === 'history' && <EquipmentHistory equipmentId={equipment.id} />}
+    </Screen>
+  );
+}
+
+export function EquipmentDetail({ id }: { id: string }): ReactNode {
+  const query = useEquipmentDetails(id);
+  return (
+    <RecordScreen query={query}>{(details) => <EquipmentView details={details} />}</RecordScreen>
+  );
+}
+
+export function EquipmentDetailScreen({
+  route,
+}: ScreenProps<EquipmentRoutes['EquipmentDetail']>): ReactNode {
+  return <EquipmentDetail key={route.params.id} id={route.params.id} />;
+}

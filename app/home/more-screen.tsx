@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListGroup, ListRow } from '@/components/list-row';
+import { Screen } from '@/components/screen';
+import { AccountCard } from '@/features/session';
+import { useShortcuts } from '@/hooks/use-shortcuts';
+
+export function MoreScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const shortcuts = useShortcuts();
+
+  return (
+    <Screen title={t('tabs.More')}>
+      <AccountCard />
+      {shortcuts.length > 0 && (
+        <ListGroup>
+          {shortcuts.map(({ label, icon, onPress }) => (
+            <ListRow key={label} title={label} icon={icon} onPress={onPress} />
+          ))}
+        </ListGroup>
+      )}
+      <ListGroup>
+        <ListRow title={t('sync.title')} icon="sync" onPress={() => navigation.navigate('Sync')} />
+        <ListRow
+          title={t('settings.title')}
+          icon="settings"
+          onPress={() => navigation.navigate('Settings')}
+        />
+      </ListGroup>
+    </Screen>
+  );
+}

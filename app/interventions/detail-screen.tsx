@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RecordScreen } from '@/components/record-screen';
+import { Screen } from '@/components/screen';
+import {
+  ActivitySection,
+  Checklist,
+  type InterventionDetails,
+  InterventionHeading,
+  InterventionMenu,
+  ReportSection,
+  TeamSection,
+  useInterventionDetails,
+  useReportEditor,
+  WorkActions,
+} from '@/features/interventions';
+import { PhotoSection } from '@/features/photos';
+import { ConflictNotes } from '@/features/sync';
+
+import type { InterventionRoutes } from './routes';
+import type { ScreenProps } from '../navigation/types';
+
+function InterventionView({ details }: { details: InterventionDetails }): ReactNode {
+  const { t } = useTranslation();
+  const { intervention, rights } = details;
+  const reportEditor = useReportEditor(intervention);
+
+  return (
+    <Screen
+      code={intervention.number ?? t('interventions.unnumbered')}
+      actions={<InterventionMenu details={details} />}
+      footer={rights.nextStep && <WorkActions details={details} reportEditor={reportEditor} />}
+      isRefreshable
+    >
+      <InterventionHeading details={details} />
+      <ConflictNotes docId={intervention.id} />
+      <Checklist details={details} />
+      <PhotoSection
+        parent={{ type: 'interventions', id: intervention.id, label: intervention.title }}
+        canEdit={rights.canAttach}
+      />
+      <ReportSection details={details} editor={reportEditor} />
+      <TeamSection details={details} />
+      <ActivitySection intervention={intervention} />
+    </Screen>
+  );
+}
+
+export function InterventionDetail({ id }: { id: string }): ReactNode {
+  const query = useInterventionDetails(id);
+  return (
+    <RecordScreen query={query}>{(details) => <InterventionView details={details} />}</RecordScreen>
+  );
+}
+
+export function InterventionDetailScreen({
+  route,
+}: ScreenProps<InterventionRoutes['InterventionDetail']>): ReactNode {
+  return <InterventionDetail key={route.params.id} id={route.params.id} />;
+}

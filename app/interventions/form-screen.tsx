@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+
+import { RecordScreen } from '@/components/record-screen';
+import { InterventionForm } from '@/features/interventions';
+import { useRecord } from '@/hooks/use-local-query';
+
+import type { InterventionRoutes } from './routes';
+import type { ScreenProps } from '../navigation/types';
+
+export function InterventionFormScreen({
+  route: { params = {} },
+}: ScreenProps<InterventionRoutes['InterventionForm']>): ReactNode {
+  const { id, ...presets } = params;
+  const query = useRecord('interventions', id);
+
+  if (!id) return <InterventionForm intervention={null} presets={presets} />;
+  return (
+    <RecordScreen query={query}>
+      {(intervention) => <InterventionForm intervention={intervention} />}
+    </RecordScreen>
+  );
+}

@@ -1,0 +1,98 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { SPACING, type Spacing } from '@/constants/tokens';
+import type { PagedQuery } from '@/hooks/use-local-query';
+
+import { Button } from './button';
+import { Column } from './layout';
+import { EmptyState, QueryView } from './states';
+import { SyncRefreshControl } from './sync-refresh-control';
+
+/** Holds the search field and filters above a `PagedList`. */
+export function ListHeader({ children }: { children: ReactNode }): ReactNode {
+  return <Column style={styles.header}>{children}</Column>;
+}
+
+interface PagedListProps<Item> {
+  query: PagedQuery<Item>;
+  renderItem: (item: Item, index: number) => ReactNode;
+  /** Shown when there are no items and no filter. */
+  emptyState: ReactNode;
+  /** Pass it while a search or filter is active. An empty list then offers to clear them. */
+  onClearFilters?: () => void;
+  gap?: Spacing;
+  /** These scroll with the items. */
+  header?: ReactNode;
+  footer?: ReactNode;
+}
+
+/** A virtualised list with its loading, empty, no-results and error states. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  renderItem,
+  emptyState,
+  onClearFilters,
+  gap = 'md',
+  header,
+  footer,
+}: PagedListProps<Item>): ReactNode {
+  const { t } = useTranslation();
+
+  function loadNextPage(): void {
+    if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
+  }
+
+  if (query.isSuccess && query.data.length > 0) {
+    return (
+      <FlashList
+        data={query.data}
+        keyExtractor={(item) => item.id}
+        renderItem={({ item, index }) => (
+          <View style={[styles.item, { paddingBottom: SPACING[gap] }]}>
+            {renderItem(item, index)}
+          </View>
+        )}
+        ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
+        ListFooterComponent={<Column style={styles.footer}>{footer}</Column>}
+        onEndReached={loadNextPage}
+        // By default, a row added at the top would stay scrolled out of view.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        refreshControl={<SyncRefreshControl />}
+      />
+    );
+  }
+
+  const noResultsState = onClearFilters && (
+    <EmptyState icon="search-off" title={t('states.noResults')} hint={t('states.noResultsHint')}>
+      <Button label={t('states.clearFilters')} onPress={onClearFilters} />
+    </EmptyState>
+  );
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      refreshControl={<SyncRefreshControl />}
+      contentContainerStyle={styles.stateContent}
+    >
+      {header}
+      <QueryView query={query}>{() => noResultsState ?? emptyState}</QueryView>
+      {footer}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  item: { paddingHorizontal: SPACING.lg },
+  footer: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xl },
+  stateContent: {
+    flexGrow: 1,
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.xxl,
+  },
+});

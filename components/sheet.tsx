@@ -1,0 +1,110 @@
+import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Modal, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { OUTLINE_WIDTH, RADIUS, SPACING } from '@/constants/tokens';
+import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
+import { usePalette } from '@/hooks/use-palette';
+
+import { IconButton } from './icon-button';
+import { Column, Row } from './layout';
+import { Text } from './text';
+
+const MAX_SHEET_WIDTH = 560;
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+  footer?: ReactNode;
+  /** `scroll` fits the sheet to its children. `fill` gives a list the full height. */
+  body?: 'scroll' | 'fill';
+}
+
+/** A bottom sheet, or a centred dialog on a tablet. It is open for as long as it is mounted. */
+export function Sheet({
+  title,
+  onClose,
+  children,
+  footer,
+  body = 'scroll',
+}: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWideLayout();
+
+  useEffect(() => Keyboard.dismiss(), []);
+
+  const sheetStyle = [
+    styles.sheet,
+    isWide ? styles.dialog : { paddingBottom: insets.bottom },
+    body === 'fill' && styles.fill,
+    { backgroundColor: palette.background, borderColor: palette.outline },
+  ];
+  return (
+    <Portal>
+      <Modal
+        visible
+        onDismiss={onClose}
+        overlayAccessibilityLabel={t('common.dismiss')}
+        style={styles.modal}
+        contentContainerStyle={styles.container}
+      >
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.container, isWide ? styles.centered : styles.atBottom]}
+        >
+          <View style={{ height: insets.top + SPACING.xl }} pointerEvents="none" />
+          <View role="dialog" aria-label={title} style={sheetStyle}>
+            <Row padding="lg">
+              <Text variant="heading" role="heading" isFlexible>
+                {title}
+              </Text>
+              <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+            </Row>
+            {body === 'fill' ? (
+              <View style={styles.fill}>{children}</View>
+            ) : (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+            )}
+            {footer && <Column style={styles.footer}>{footer}</Column>}
+          </View>
+        </KeyboardAvoidingView>
+      </Modal>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { marginTop: 0, marginBottom: 0 },
+  // Taps beside the sheet fall through to the backdrop, which closes it.
+  container: { flex: 1, pointerEvents: 'box-none', shadowOpacity: 0 },
+  centered: { justifyContent: 'center', alignItems: 'center' },
+  atBottom: { justifyContent: 'flex-end' },
+  fill: { flex: 1 },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    borderWidth: OUTLINE_WIDTH,
+    borderBottomWidth: 0,
+    borderTopLeftRadius: 2 * RADIUS.card,
+    borderTopRightRadius: 2 * RADIUS.card,
+  },
+  dialog: {
+    maxWidth: MAX_SHEET_WIDTH,
+    marginBottom: SPACING.xxl,
+    borderBottomWidth: OUTLINE_WIDTH,
+    borderRadius: 2 * RADIUS.card,
+  },
+  content: { gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  footer: { padding: SPACING.lg, paddingTop: SPACING.sm },
+});

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { type Palette, TEXT_STYLES } from '@/constants/tokens';
+import { usePalette } from '@/hooks/use-palette';
+
+/** A palette entry, or a hex colour such as the text colour of a tone. */
+export type Color = keyof Palette | (string & {});
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof TEXT_STYLES;
+  color?: Color;
+  align?: 'center' | 'right';
+  /** Takes the free width of a row. */
+  isFlexible?: boolean;
+  isStruckThrough?: boolean;
+}
+
+export function useColor(color: Color): string {
+  const palette: Record<string, string> = usePalette();
+  return palette[color] ?? color;
+}
+
+export function Text({
+  variant = 'body',
+  color = variant === 'secondary' ? 'secondaryText' : 'text',
+  align,
+  isFlexible,
+  isStruckThrough,
+  style,
+  ...props
+}: TextProps): ReactNode {
+  const textStyle = { color: useColor(color), textAlign: align, flexShrink: 1 };
+  return (
+    <NativeText
+      style={[
+        TEXT_STYLES[variant],
+        textStyle,
+        isFlexible && styles.flexible,
+        isStruckThrough && styles.struckThrough,
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  flexible: { flexGrow: 1, flexBasis: 0 },
+  struckThrough: { textDecorationLine: 'line-through' },
+});

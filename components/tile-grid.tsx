@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { RADIUS, SPACING } from '@/constants/tokens';
+import type { IconName } from '@/data/icons';
+
+import { Icon } from './icon';
+import { PressableSurface } from './pressable-surface';
+import { Text } from './text';
+
+const MIN_TILE_WIDTH = 88;
+const MAX_COLUMN_COUNT = 4;
+
+export interface Tile {
+  label: string;
+  icon: IconName;
+  onPress: () => void;
+}
+
+export function TileGrid({ tiles }: { tiles: Tile[] }): ReactNode {
+  const { width } = useSafeAreaFrame();
+  const { fontScale } = useWindowDimensions();
+
+  const fittingCount = Math.floor((width - SPACING.xl) / (MIN_TILE_WIDTH * fontScale));
+  const columnCount = Math.max(1, Math.min(fittingCount, MAX_COLUMN_COUNT, tiles.length));
+  return (
+    <View style={styles.grid}>
+      {tiles.map(({ label, icon, onPress }) => (
+        <View key={label} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
+          <PressableSurface onPress={onPress} radius={RADIUS.card} faceStyle={styles.tile}>
+            <Icon name={icon} size={28} color="link" />
+            <Text variant="caption" align="center" numberOfLines={1} style={styles.label}>
+              {label}
+            </Text>
+          </PressableSurface>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
+  cell: { padding: SPACING.xs },
+  tile: { minHeight: 70, alignItems: 'center', justifyContent: 'center', gap: SPACING.xs },
+  label: { fontSize: 12 },
+});

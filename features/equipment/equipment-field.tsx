@@ -1,0 +1,58 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { FieldProps } from '@/components/field';
+import { PickerSheet } from '@/components/picker-sheet';
+import { SelectField } from '@/components/select-field';
+import { useViewer } from '@/contexts/workspace';
+import { MODULE_ICONS } from '@/data/modules';
+import { useRecord } from '@/hooks/use-local-query';
+import { joinParts } from '@/lib/format';
+
+import { searchUsableEquipment } from './queries';
+
+interface EquipmentFieldProps extends FieldProps {
+  value: string | null;
+  onChange: (equipmentId: string) => void;
+  /** Makes the value optional. */
+  onClear?: () => void;
+}
+
+export function EquipmentField({ value, onChange, ...fieldProps }: EquipmentFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const viewer = useViewer();
+  const { data: selected } = useRecord('equipment', value);
+  const [isOpen, setIsOpen] = useState(false);
+
+  return (
+    <>
+      <SelectField
+        {...fieldProps}
+        icon={MODULE_ICONS.equipment}
+        text={joinParts(selected?.name, selected?.code)}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <PickerSheet
+          title={fieldProps.label}
+          searchLabel={t('equipment.search')}
+          icon={MODULE_ICONS.equipment}
+          emptyTitle={t('equipment.empty')}
+          queryKey={['usableEquipment', viewer]}
+          search={(orm, searchText, page) => searchUsableEquipment(orm, viewer, searchText, page)}
+          describeItem={({ name, code, locationName }) => ({
+            title: name,
+            subtitle: locationName ?? undefined,
+            code,
+          })}
+          selectedIds={[value]}
+          onPick={({ id }) => {
+            onChange(id);
+            setIsOpen(false);
+          }}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

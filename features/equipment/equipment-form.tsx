@@ -1,0 +1,121 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { type Control, useFieldArray } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/button';
+import { ChoiceGroup } from '@/components/choice-group';
+import { FormField, FormScreen, FormTextField } from '@/components/form';
+import { Column, Row } from '@/components/layout';
+import { Section } from '@/components/section';
+import { FieldButton } from '@/components/text-field';
+import { useViewer, useWorkspace } from '@/contexts/workspace';
+import { LocationField } from '@/features/locations';
+import { useDraftForm } from '@/hooks/use-draft-form';
+import type { Equipment } from '@/lib/database/tables/equipment';
+import { showToast } from '@/stores/toast';
+
+import { saveEquipment } from './mutations';
+import {
+  buildEquipmentSchema,
+  CRITICALITIES,
+  type EquipmentInput,
+  type EquipmentValues,
+} from './rules';
+
+type EquipmentControl = Control<EquipmentInput, unknown, EquipmentValues>;
+
+function CharacteristicFields({ control }: { control: EquipmentControl }): ReactNode {
+  const { t } = useTranslation();
+  const { fields, append, remove } = useFieldArray({ control, name: 'characteristics' });
+
+  return (
+    <Section title={t('equipment.characteristics')}>
+      {fields.map((field, index) => (
+        <Row key={field.id} align="flex-start">
+          {(['key', 'value'] as const).map((part) => (
+            <Column key={part} isFlexible>
+              <FormTextField
+                control={control}
+                name={`characteristics.${index}.${part}`}
+                label={t(`equipment.characteristic.${part}`, { number: index + 1 })}
+                placeholder={t(`equipment.characteristic.${part}Example`)}
+                isLabelHidden
+              />
+            </Column>
+          ))}
+          <FieldButton
+            icon="delete"
+            label={t('equipment.characteristic.remove', { number: index + 1 })}
+            onPress={() => remove(index)}
+          />
+        </Row>
+      ))}
+      <Button
+        variant="dashed"
+        icon="add"
+        label={t('equipment.characteristic.add')}
+        onPress={() => append({ key: '', value: '' })}
+      />
+    </Section>
+  );
+}
+
+/** Creates equipment when `equipment` is null. */
+export function EquipmentForm({ equipment }: { equipment: Equipment | null }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const workspace = useWorkspace();
+  const viewer = useViewer();
+  const draft = useDraftForm({
+    draftKey: `equipment/${equipment?.id ?? 'new'}`,
+    schema: buildEquipmentSchema(viewer),
+    base: equipment,
+    defaultValues: {
+      name: equipment?.name ?? '',
+      code: equipment?.code ?? '',
+      locationId: equipment?.locationId ?? null,
+      criticality: equipment?.criticality ?? 'normal',
+      characteristics: equipment?.characteristics ?? [],
+    },
+    save: (values, base) => saveEquipment(workspace, values, base),
+    onSaved: () => {
+      showToast(t('equipment.saved'));
+      navigation.goBack();
+    },
+  });
+
+  const { control } = draft.form;
+  return (
+    <FormScreen title={t(equipment ? 'equipment.edit' : 'equipment.new')} draft={draft}>
+      <FormTextField control={control} name="name" label={t('equipment.name')} />
+      <FormTextField
+        control={control}
+        name="code"
+        variant="code"
+        label={t('equipment.code')}
+        hint={t('equipment.codeHint')}
+      />
+      <FormField
+        control={control}
+        name="locationId"
+        render={(field) => <LocationField label={t('equipment.location')} {...field} />}
+      />
+      <FormField
+        control={control}
+        name="criticality"
+        render={(field) => (
+          <ChoiceGroup
+            label={t('equipment.criticality')}
+            options={CRITICALITIES.map((value) => ({
+              value,
+              label: t(`equipment.criticalities.${value}`),
+            }))}
+            {...field}
+          />
+        )}
+      />
+      <CharacteristicFields control={control} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,21 @@
+export { ActivitySection } from './detail/activity-section';
+export { Checklist } from './detail/checklist';
+export { InterventionHeading } from './detail/intervention-heading';
+export { InterventionMenu } from './detail/intervention-menu';
+export { ReportSection, useReportEditor } from './detail/report-section';
+export { TeamSection } from './detail/team-section';
+export { WorkActions } from './detail/work-actions';
+export { InterventionForm, type InterventionPresets } from './form/intervention-form';
+export { NewInterventionButton } from './form/new-intervention-button';
+export { EquipmentHistory, OpenWorkBadges } from './list/equipment-work';
+export { InterventionCard, InterventionCards } from './list/intervention-card';
+export { InterventionList } from './list/intervention-list';
+export { MyWork, SiteWork } from './list/today-work';
+export { createIntervention, updateAssignees } from './mutations';
+export {
+  type InterventionDetails,
+  type InterventionSummary,
+  listInterventions,
+  useInterventionDetails,
+} from './queries';
+export { getOverdueMs, isOpen } from './rules';

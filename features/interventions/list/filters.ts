@@ -1,0 +1,69 @@
+import { addDays, startOfDay, startOfISOWeek, subDays } from 'date-fns';
+import { and, eq, inArray, lt, type SQL, sql } from 'drizzle-orm';
+
+import { OPEN_STATUSES, type Priority, type Status } from '@/data/statuses';
+import { hasMember } from '@/lib/database/queries';
+import { matchSearchText } from '@/lib/database/search';
+import { interventions } from '@/lib/database/tables/interventions';
+
+export const PERIODS = ['any', 'overdue', 'today', 'thisWeek', 'nextWeek', 'last30Days'] as const;
+export type Period = (typeof PERIODS)[number];
+
+export interface WorkFilters {
+  searchText: string;
+  status: Status | 'open' | null;
+  priority: Priority | null;
+  period: Period;
+  assigneeId: string | null;
+}
+
+export const NO_FILTERS: WorkFilters = {
+  searchText: '',
+  status: null,
+  priority: null,
+  period: 'any',
+  assigneeId: null,
+};
+
+export const isOpenWork = inArray(interventions.status, OPEN_STATUSES);
+
+/** Matches work whose planned span touches the days. Unplanned work counts from its creation. */
+function matchDays(firstDay: Date, dayCount: number): SQL {
+  const { plannedStart, plannedEnd, createdAt } = interventions;
+  const from = startOfDay(firstDay).toISOString();
+  const until = addDays(startOfDay(firstDay), dayCount).toISOString();
+  return sql`coalesce(${plannedStart}, ${plannedEnd}, ${createdAt}) < ${until}
+    and coalesce(${plannedEnd}, ${plannedStart}, ${createdAt}) >= ${from}`;
+}
+
+function matchPeriod(period: Period, now: Date): SQL | undefined {
+  switch (period) {
+    case 'any':
+      return undefined;
+    case 'overdue':
+      return and(isOpenWork, lt(interventions.plannedEnd, now.toISOString()));
+    case 'today':
+      return matchDays(now, 1);
+    case 'thisWeek':
+      return matchDays(startOfISOWeek(now), 7);
+    case 'nextWeek':
+      return matchDays(addDays(startOfISOWeek(now), 7), 7);
+    case 'last30Days':
+      return matchDays(subDays(now, 29), 30);
+  }
+}
+
+function matchStatus(status: WorkFilters['status']): SQL | undefined {
+  if (status === null) return undefined;
+  return status === 'open' ? isOpenWork : eq(interventions.status, status);
+}
+
+export function matchWorkFilters(filters: WorkFilters, now: Date): SQL | undefined {
+  return and(
+    matchSearchText('interventions', filters.searchText),
+    matchStatus(filters.status),
+    matchPeriod(filters.period, now),
+    filters.priority ? eq(interventions.priority, filters.priority) : undefined,
+    filters.assigneeId ? hasMember(interventions.assigneeIds, filters.assigneeId) : undefined,
+  );
+}

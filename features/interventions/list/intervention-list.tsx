@@ -1,0 +1,71 @@
+import isEqual from 'fast-deep-equal';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListHeader, PagedList } from '@/components/paged-list';
+import { Screen } from '@/components/screen';
+import { EmptyState } from '@/components/states';
+import { SearchField } from '@/components/text-field';
+import type { ListSelection } from '@/components/two-panes';
+import { MODULE_ICONS } from '@/data/modules';
+import { usePagedQuery } from '@/hooks/use-local-query';
+import { useNow } from '@/hooks/use-now';
+
+import { NewInterventionButton } from '../form/new-intervention-button';
+import { listInterventions } from '../queries';
+import { FilterBar } from './filter-bar';
+import { matchWorkFilters, NO_FILTERS, type WorkFilters } from './filters';
+import { InterventionCard } from './intervention-card';
+
+export function InterventionList({ selectedId, onOpen }: ListSelection): ReactNode {
+  const { t } = useTranslation();
+  const now = useNow();
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const query = usePagedQuery(
+    ['interventionList', filters, filters.period !== 'any' && now],
+    (orm, page) => listInterventions(orm, matchWorkFilters(filters, now), page),
+  );
+
+  function updateFilters(changes: Partial<WorkFilters>): void {
+    setFilters({ ...filters, ...changes });
+  }
+
+  const isFiltered = !isEqual(filters, NO_FILTERS);
+  const isEmpty = query.data?.length === 0 && !isFiltered && !query.isPlaceholderData;
+  return (
+    <Screen title={t('tabs.Work')} body="fill" footer={!isEmpty && <NewInterventionButton />}>
+      {!isEmpty && (
+        <ListHeader>
+          <SearchField
+            label={t('interventions.search')}
+            value={filters.searchText}
+            onChangeText={(searchText) => updateFilters({ searchText })}
+          />
+          <FilterBar filters={filters} onChange={updateFilters} />
+        </ListHeader>
+      )}
+      <PagedList
+        query={query}
+        gap="lg"
+        renderItem={(summary) => (
+          <InterventionCard
+            summary={summary}
+            isSelected={summary.id === selectedId}
+            onPress={() => onOpen(summary.id)}
+          />
+        )}
+        emptyState={
+          <EmptyState
+            icon={MODULE_ICONS.interventions}
+            tagIcon="build"
+            title={t('interventions.empty')}
+            hint={t('interventions.emptyHint')}
+          >
+            <NewInterventionButton />
+          </EmptyState>
+        }
+        onClearFilters={isFiltered ? () => setFilters(NO_FILTERS) : undefined}
+      />
+    </Screen>
+  );
+}

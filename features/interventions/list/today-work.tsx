@@ -1,0 +1,95 @@
+import { startOfDay } from 'date-fns';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/button';
+import { Column } from '@/components/layout';
+import { ListCard } from '@/components/list-row';
+import { Section } from '@/components/section';
+import { QueryView } from '@/components/states';
+import { useViewer } from '@/contexts/workspace';
+import { useLocalQuery } from '@/hooks/use-local-query';
+import { useNow } from '@/hooks/use-now';
+
+import { InterventionCards } from './intervention-card';
+import { loadMyWork, loadSiteWork, type WorkPage } from './today-queries';
+import { NewInterventionButton } from '../form/new-intervention-button';
+
+const PAGE_SIZE = 20;
+const FIRST_SITE_PAGE_SIZE = 3;
+
+export function WorkCards({
+  page,
+  onShowMore,
+}: {
+  page: WorkPage;
+  onShowMore: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+
+  const hiddenCount = page.totalCount - page.summaries.length;
+  return (
+    <Column gap="lg">
+      <InterventionCards summaries={page.summaries} />
+      {hiddenCount > 0 && (
+        <Button
+          icon="expand-more"
+          label={t('common.showMore', { hiddenCount })}
+          onPress={onShowMore}
+        />
+      )}
+    </Column>
+  );
+}
+
+export function MyWork(): ReactNode {
+  const { t } = useTranslation();
+  const { user } = useViewer();
+  const day = startOfDay(useNow());
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  const query = useLocalQuery(
+    ['myWork', user.id, day, limit],
+    (orm) => loadMyWork(orm, user.id, day, limit),
+    { keepsPreviousData: true },
+  );
+
+  const emptyState = (
+    <Column>
+      <ListCard
+        icon="task-alt"
+        title={t('interventions.noWorkToday')}
+        subtitle={t('interventions.noWorkTodayHint')}
+      />
+      <NewInterventionButton />
+    </Column>
+  );
+  return (
+    <QueryView query={query}>
+      {(page) =>
+        page.totalCount === 0 ? (
+          emptyState
+        ) : (
+          <WorkCards page={page} onShowMore={() => setLimit(limit + PAGE_SIZE)} />
+        )
+      }
+    </QueryView>
+  );
+}
+
+export function SiteWork(): ReactNode {
+  const { t } = useTranslation();
+  const { user } = useViewer();
+  const [limit, setLimit] = useState(FIRST_SITE_PAGE_SIZE);
+  const { data: page } = useLocalQuery(
+    ['siteWork', user.id, limit],
+    (orm) => loadSiteWork(orm, user.id, limit),
+    { keepsPreviousData: true },
+  );
+
+  if (!page?.totalCount) return null;
+  return (
+    <Section title={t('interventions.siteWork')} note={String(page.totalCount)}>
+      <WorkCards page={page} onShowMore={() => setLimit(limit + PAGE_SIZE)} />
+    </Section>
+  );
+}

@@ -1,0 +1,2 @@
+export { LocationField } from './location-field';
+export { formatLocationPath, loadLocationPath, matchUsableLocation } from './queries';

@@ -1,0 +1,2 @@
+export { addPhoto, type PhotoParent } from './mutations';
+export { PhotoSection } from './photo-section';

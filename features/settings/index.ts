@@ -1,0 +1,2 @@
+export { LanguageChoice, ThemeChoice } from './preference-choices';
+export { PreferencesProvider } from './preferences-provider';

@@ -1,0 +1,75 @@
+import type { ParseKeys, TFunction } from 'i18next';
+
+import type { CollectionName } from '@/lib/api/types';
+import { getCollectionOptions } from '@/lib/database/collections';
+import type { Orm } from '@/lib/database/database';
+import type { FieldDescriptor } from '@/lib/database/options';
+import { findRow, getRecordLabel } from '@/lib/database/queries';
+import type { FieldValues } from '@/lib/database/tables/device';
+import type { Formatter } from '@/lib/format';
+
+interface DescriptionContext {
+  orm: Orm;
+  t: TFunction;
+  formatter: Formatter;
+  collection: CollectionName;
+  docId: string;
+}
+
+export interface DescribedField {
+  name: string;
+  label: string;
+  text: string;
+}
+
+async function describeValue(
+  context: DescriptionContext,
+  descriptor: FieldDescriptor,
+  value: unknown,
+): Promise<string> {
+  const { orm, t, formatter } = context;
+  if (value === null || value === undefined) return '';
+  switch (descriptor.kind) {
+    case 'line':
+    case 'paragraph':
+      return String(value);
+    case 'number':
+      return formatter.formatNumber(Number(value));
+    case 'boolean':
+      return t(value ? 'common.yes' : 'common.no');
+    case 'date':
+      return formatter.formatDate(String(value));
+    case 'instant':
+      return formatter.formatDayAndTime(String(value));
+    case 'choice':
+      return t(`${descriptor.keyPrefix}.${String(value)}` as ParseKeys);
+    case 'reference': {
+      const row = await findRow(orm, descriptor.collection, String(value));
+      return row ? getRecordLabel(descriptor.collection, row) : t('sync.unavailableRecord');
+    }
+    case 'custom':
+      return descriptor.describe(
+        value as never,
+        await findRow(orm, context.collection, context.docId),
+      );
+  }
+}
+
+/** A list shows one member per line. Fields that mean nothing to a user are left out. */
+export async function describeFields(
+  context: DescriptionContext,
+  values: FieldValues,
+): Promise<DescribedField[]> {
+  const describedFields: DescribedField[] = [];
+  for (const [name, descriptor] of Object.entries(
+    getCollectionOptions(context.collection).fields,
+  )) {
+    if (!descriptor || !(name in values)) continue;
+    const lines: string[] = [];
+    for (const member of [values[name]].flat()) {
+      lines.push(await describeValue(context, descriptor, member));
+    }
+    describedFields.push({ name, label: context.t(descriptor.labelKey), text: lines.join('\n') });
+  }
+  return describedFields;
+}

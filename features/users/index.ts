@@ -1,0 +1,2 @@
+export { UserPicker } from './user-picker';
+export { TeamPicker } from './team-picker';

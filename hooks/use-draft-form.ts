@@ -1,0 +1,103 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import isEqual from 'fast-deep-equal';
+import { useEffect, useState } from 'react';
+import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
+import type { z } from 'zod';
+
+import { useWorkspace } from '@/contexts/workspace';
+import { deleteDraft, loadDraft, saveDraft } from '@/lib/database/drafts';
+
+import { type Action, useAction } from './use-action';
+
+interface Draft<Input, Base> {
+  values: Input;
+  base: Base;
+}
+
+interface DraftFormOptions<Input extends FieldValues, Output, Base> {
+  /** Identifies the form and its record, such as `equipment/new`. */
+  draftKey: string;
+  schema: z.ZodType<Output, Input>;
+  defaultValues: Input;
+  /** The record being edited. `save` receives it as it was when the user began typing. */
+  base: Base;
+  /** Resolves to the value that `onSaved` receives. */
+  save: (values: Output, base: Base) => Promise<string>;
+  onSaved: (recordId: string) => void;
+}
+
+export interface DraftControls {
+  submit: Action<[]>;
+  /** True when the form opened with input left from an earlier visit. */
+  isRestored: boolean;
+  discardDraft: () => void;
+}
+
+export interface DraftForm<Input extends FieldValues, Output> extends DraftControls {
+  form: UseFormReturn<Input, unknown, Output>;
+}
+
+/** A form whose input is stored as it is typed, so leaving it or a dead battery loses nothing. */
+export function useDraftForm<Input extends FieldValues, Output extends FieldValues, Base>({
+  draftKey,
+  schema,
+  defaultValues,
+  base,
+  save,
+  onSaved,
+}: DraftFormOptions<Input, Output, Base>): DraftForm<Input, Output> {
+  const { database } = useWorkspace();
+  const form = useForm<Input, unknown, Output>({
+    resolver: zodResolver(schema),
+    defaultValues: defaultValues as DefaultValues<Input>,
+  });
+  const [initial] = useState<Draft<Input, Base>>({ values: defaultValues, base });
+  const [restored, setRestored] = useState<Draft<Input, Base> | null>(null);
+  const editBase = (restored ?? initial).base;
+
+  useEffect(() => {
+    void database
+      .read((orm) => loadDraft<Draft<Input, Base>>(orm, draftKey))
+      .then((draft) => {
+        if (!draft) return;
+        setRestored(draft);
+        form.reset({ ...initial.values, ...draft.values });
+      });
+  }, [database, draftKey, form, initial]);
+
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ values }) => {
+          database
+            .write((orm) =>
+              isEqual(values, initial.values)
+                ? deleteDraft(orm, draftKey)
+                : saveDraft(orm, draftKey, { values, base: editBase }),
+            )
+            .catch(() => {
+              // The input is still in the form, and saving it reports the storage error.
+            });
+        },
+      }),
+    [database, draftKey, editBase, form, initial],
+  );
+
+  const submit = useAction(async () => {
+    let recordId: string | undefined;
+    await form.handleSubmit(async (values) => {
+      recordId = await save(values, editBase);
+    })();
+    if (recordId === undefined) return;
+    await database.write((orm) => deleteDraft(orm, draftKey));
+    onSaved(recordId);
+  });
+
+  function discardDraft(): void {
+    setRestored(null);
+    form.reset(initial.values);
+  }
+
+  return { form, submit, isRestored: restored !== null, discardDraft };
+}

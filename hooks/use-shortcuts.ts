@@ -1,0 +1,19 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import type { Tile } from '@/components/tile-grid';
+import { useViewer } from '@/contexts/workspace';
+import { SHORTCUTS } from '@/data/modules';
+import { isInAudience } from '@/lib/viewer';
+
+/** The module screens that the user may open. */
+export function useShortcuts(): Tile[] {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const viewer = useViewer();
+  return SHORTCUTS.filter((shortcut) => isInAudience(viewer, shortcut)).map((shortcut) => ({
+    label: t(shortcut.labelKey),
+    icon: shortcut.icon,
+    onPress: () => navigation.dispatch(CommonActions.navigate(shortcut.route)),
+  }));
+}
