@@ -1,0 +1,2 @@
+export const TOOLBAR_HEIGHT = 36;
+export const PHONE_WIDTH = 390;

@@ -1,0 +1,40 @@
+import { App } from '@/app/app';
+import type { ReactNode } from 'react';
+
+import { useControls } from './controls';
+import { PHONE_WIDTH } from './dimensions';
+import { Toolbar } from './toolbar';
+import { createBrowserServices } from '../browser/services';
+
+const services = createBrowserServices();
+
+export function Preview(): ReactNode {
+  const isPhoneSized = useControls((controls) => controls.isPhoneSized);
+  return (
+    <div
+      style={{
+        display: 'flex',
+        flex: 1,
+        flexDirection: 'column',
+        minWidth: 0,
+        background: '#C9CED8',
+      }}
+    >
+      <Toolbar services={services} />
+      <main
+        id="app-frame"
+        style={{
+          display: 'flex',
+          flex: 1,
+          width: '100%',
+          maxWidth: isPhoneSized ? PHONE_WIDTH : undefined,
+          minHeight: 0,
+          alignSelf: 'center',
+          overflow: 'hidden',
+        }}
+      >
+        <App services={services} />
+      </main>
+    </div>
+  );
+}

@@ -1,0 +1,5 @@
+<!doctype html>
+<title>Signing in</title>
+<script>
+  new BroadcastChannel('rivetlog-sign-in').postMessage(location.href);
+</script>

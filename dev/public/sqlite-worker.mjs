@@ -1,0 +1,23 @@
+// Runs SQLite on the browser's private file system, which only a worker can use synchronously.
+import initializeSqlite from './vendor/sqlite/index.mjs';
+
+const poolPromise = initializeSqlite().then((sqlite) =>
+  sqlite.installOpfsSAHPoolVfs({ initialCapacity: 24 }),
+);
+const databases = new Map();
+
+const operations = {
+  open: (pool, name) => void databases.set(name, new pool.OpfsSAHPoolDb(`/${name}`)),
+  query: (pool, name, sql, bind) =>
+    databases.get(name).exec({ sql, bind, rowMode: 'array', returnValue: 'resultRows' }),
+  close: (pool, name) => databases.get(name).close(),
+  delete: (pool, name) => pool.unlink(`/${name}`),
+};
+
+self.onmessage = async ({ data: [operation, ...parameters], ports: [port] }) => {
+  try {
+    port.postMessage({ result: operations[operation](await poolPromise, ...parameters) });
+  } catch (error) {
+    port.postMessage({ errorMessage: error.message });
+  }
+};

@@ -1,0 +1,65 @@
+/** What `npm run dev` and the end-to-end tests share: paths, environment and commands. */
+import { execFileSync } from 'node:child_process';
+import { cpSync } from 'node:fs';
+import path from 'node:path';
+
+export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
+export const PYTHON = path.join(ROOT_DIRECTORY, 'server/.venv/bin/python');
+export const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+
+const VENDOR_DIRECTORIES = {
+  sqlite: '@sqlite.org/sqlite-wasm/dist',
+  canvaskit: 'canvaskit-wasm/bin/full',
+};
+
+/** Copies the WebAssembly builds that the preview loads as static files. */
+export function copyVendorFiles(): void {
+  for (const [name, source] of Object.entries(VENDOR_DIRECTORIES)) {
+    const destination = path.join(ROOT_DIRECTORY, 'dev/public/vendor', name);
+    cpSync(path.join(ROOT_DIRECTORY, 'node_modules', source), destination, { recursive: true });
+  }
+}
+
+interface ServerOptions {
+  databaseUrl: string;
+  secretKey: string;
+  /** Holds the uploaded files and whatever else the server writes. */
+  stateDirectory: string;
+  previewOrigins: string[];
+}
+
+export function buildServerEnvironment(options: ServerOptions): Record<string, string> {
+  const callbackUris = options.previewOrigins.map((origin) => `${origin}/auth-callback.html`);
+  return {
+    DATABASE_URL: options.databaseUrl,
+    SECRET_KEY: options.secretKey,
+    MEDIA_DIRECTORY: path.join(options.stateDirectory, 'media'),
+    ALLOWED_ORIGINS: JSON.stringify(options.previewOrigins),
+    REDIRECT_URIS: JSON.stringify(['rivetlog://auth/callback', ...callbackUris]),
+    // A phone on the local network reaches the API over plain HTTP.
+    AUTHLIB_INSECURE_TRANSPORT: '1',
+  };
+}
+
+export function buildApiArguments(address: string): string[] {
+  return [
+    ...['-m', 'gunicorn', 'rivetlog.app:create_app()', '--bind', address],
+    ...['--worker-class', 'gevent', '--worker-connections', '10000', '--graceful-timeout', '1'],
+  ];
+}
+
+export function buildWorkerArguments(stateDirectory: string): string[] {
+  return [
+    ...['-m', 'celery', '--quiet', '--app', 'rivetlog.worker', 'worker', '--concurrency', '1'],
+    ...['--beat', '--schedule', path.join(stateDirectory, 'beat-schedule')],
+  ];
+}
+
+/** Runs a command of `dev/seed`. It throws if the command fails. */
+export function runSeedCommand(serverEnvironment: Record<string, string>, ...args: string[]): void {
+  execFileSync(PYTHON, ['-m', 'dev.seed', ...args], {
+    cwd: ROOT_DIRECTORY,
+    env: { ...process.env, ...serverEnvironment },
+    stdio: 'inherit',
+  });
+}

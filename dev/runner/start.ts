@@ -1,0 +1,119 @@
+/** `npm run dev`: prepares the database, then runs the API, the worker, the preview and Metro. */
+import { randomBytes } from 'node:crypto';
+import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { networkInterfaces } from 'node:os';
+import path from 'node:path';
+
+import concurrently from 'concurrently';
+import getPort from 'get-port';
+
+import accounts from '../accounts.json';
+import {
+  buildApiArguments,
+  buildServerEnvironment,
+  buildWorkerArguments,
+  copyVendorFiles,
+  EXPO_ENVIRONMENT,
+  PYTHON,
+  ROOT_DIRECTORY,
+  runSeedCommand,
+} from './stack';
+
+const PORTS = { api: 8000, preview: 8081, metro: 8082 };
+const STATE_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/.state');
+
+function exitWithAdvice(advice: string): never {
+  console.error(advice);
+  process.exit(1);
+}
+
+async function checkPrerequisites(): Promise<void> {
+  if (!existsSync(PYTHON)) {
+    exitWithAdvice("The server's packages are missing. Run `poetry -C server install`.");
+  }
+  for (const port of Object.values(PORTS)) {
+    if ((await getPort({ port })) !== port) {
+      exitWithAdvice(`Port ${port} is in use. Stop the program that holds it, then try again.`);
+    }
+  }
+}
+
+/** The key is kept between runs, so that devices stay signed in. */
+function loadSecretKey(): string {
+  const keyPath = path.join(STATE_DIRECTORY, 'secret-key');
+  mkdirSync(STATE_DIRECTORY, { recursive: true });
+  if (!existsSync(keyPath))
+    writeFileSync(keyPath, randomBytes(32).toString('hex'), { mode: 0o600 });
+  return readFileSync(keyPath, 'utf8');
+}
+
+function findLanAddress(): string {
+  const addresses = Object.values(networkInterfaces()).flat();
+  return (
+    addresses.find((entry) => entry?.family === 'IPv4' && !entry.internal)?.address ?? 'localhost'
+  );
+}
+
+function printSummary(phoneApiUrl: string): void {
+  const logins = accounts.flatMap(({ organisationCode, users }) =>
+    users.map(
+      ({ email, password, role }) => `  ${organisationCode}  ${email}  ${password}  (${role})`,
+    ),
+  );
+  console.log(
+    [
+      `\nPreview  http://localhost:${PORTS.preview}`,
+      `API      http://localhost:${PORTS.api} (phones use ${phoneApiUrl})`,
+      `Metro    http://localhost:${PORTS.metro} (for a phone's development build)`,
+      '\nOrganisation code, email and password:',
+      ...logins,
+      '',
+    ].join('\n'),
+  );
+}
+
+function buildPythonCommand(args: string[]): string {
+  return [PYTHON, ...args].map((argument) => JSON.stringify(argument)).join(' ');
+}
+
+async function startDevelopment(): Promise<void> {
+  await checkPrerequisites();
+  const serverEnvironment = buildServerEnvironment({
+    databaseUrl: process.env.DATABASE_URL ?? 'postgresql:///rivetlog_dev',
+    secretKey: loadSecretKey(),
+    stateDirectory: STATE_DIRECTORY,
+    previewOrigins: ['localhost', '127.0.0.1'].map((host) => `http://${host}:${PORTS.preview}`),
+  });
+  runSeedCommand(serverEnvironment, 'prepare');
+  runSeedCommand(serverEnvironment, 'demo');
+  copyVendorFiles();
+
+  const phoneApiUrl = process.env.EXPO_PUBLIC_API_URL ?? `http://${findLanAddress()}:${PORTS.api}`;
+  printSummary(phoneApiUrl);
+  const apiArguments = [...buildApiArguments(`0.0.0.0:${PORTS.api}`), '--reload'];
+  const commands = [
+    { name: 'api', command: buildPythonCommand(apiArguments), env: serverEnvironment },
+    {
+      name: 'worker',
+      command: buildPythonCommand(buildWorkerArguments(STATE_DIRECTORY)),
+      env: serverEnvironment,
+    },
+    {
+      name: 'preview',
+      command: `expo start dev --web --port ${PORTS.preview}`,
+      env: { ...EXPO_ENVIRONMENT, BROWSER: 'none' },
+    },
+    {
+      name: 'metro',
+      command: `expo start --dev-client --port ${PORTS.metro}`,
+      env: { ...EXPO_ENVIRONMENT, EXPO_PUBLIC_API_URL: phoneApiUrl },
+    },
+  ];
+  await concurrently(commands, { cwd: ROOT_DIRECTORY, killOthersOn: ['failure', 'success'] })
+    .result;
+}
+
+startDevelopment().catch(() => {
+  // The failed command has printed its own reason.
+  process.exitCode = 1;
+});

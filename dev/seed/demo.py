@@ -1,0 +1,55 @@
+"""The demo plant. Each module adds its records in a file of its own."""
+
+from datetime import timedelta
+
+from sqlalchemy import update
+
+from dev.seed import equipment, interventions, procedures
+from dev.seed.plant import HISTORY_DAYS, Plant
+from rivetlog.database import db
+from rivetlog.notifications.models import Notification
+from rivetlog.organisations.models import User
+from rivetlog.sync.transaction import WriteTransaction, begin_write
+
+COLLEAGUE_NAMES = {"jonas": "Jonas Weber", "mei": "Mei Lin", "karim": "Karim Haddad"}
+SEEDERS = [equipment.seed_equipment, procedures.seed_procedures, interventions.seed_interventions]
+
+
+def create_colleague(transaction: WriteTransaction, local_part: str, name: str) -> User:
+    """Create a technician without a password, who fills out the team."""
+    user = User(
+        email=f"{local_part}@demo.example",
+        display_name=name,
+        role="technician",
+        is_admin=False,
+        is_active=True,
+        locale="en",
+    )
+    transaction.create(user)
+    return user
+
+
+def seed_demo_plant(users: list[User]) -> None:
+    administrator, manager, technician, south_technician = users
+    with begin_write(administrator.organisation_id) as transaction:
+        colleagues = [create_colleague(transaction, *item) for item in COLLEAGUE_NAMES.items()]
+        plant = Plant(
+            transaction,
+            transaction.now,
+            administrator,
+            manager,
+            technician,
+            south_technician,
+            colleagues,
+        )
+        for seed_module in SEEDERS:
+            plant.act_as(administrator, plant.get_time(-HISTORY_DAYS - 1, 8))
+            seed_module(plant)
+        db.session.execute(
+            update(Notification)
+            .where(
+                Notification.organisation_id == administrator.organisation_id,
+                Notification.created_at < plant.now - timedelta(days=1),
+            )
+            .values(read=True)
+        )

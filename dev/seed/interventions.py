@@ -1,0 +1,168 @@
+"""Months of finished work, and the open work around today."""
+
+from datetime import datetime, timedelta
+from typing import NamedTuple
+
+from dev.seed.equipment import AREAS, MACHINES
+from dev.seed.plant import HISTORY_DAYS, Plant
+from rivetlog.interventions.models import Intervention, TimeEntry
+from rivetlog.organisations.models import User
+
+
+class Job(NamedTuple):
+    code_prefix: str
+    title: str
+    report: str = ""
+    procedure: str | None = None
+    is_preventive: bool = False
+
+
+SEAL = Job(
+    "PMP",
+    "Replace mechanical seal",
+    "Seal faces were scored. Fitted a new seal and realigned. No leak after 20 minutes.",
+    "Mechanical seal replacement",
+)
+SERVICE = Job(
+    "CMP",
+    "500-hour service",
+    "Filter replaced, oil topped up.",
+    "Compressor 500-hour service",
+    True,
+)
+GREASING = Job(
+    "FAN",
+    "Grease fan bearings",
+    "Both bearings greased. No play found.",
+    "Bearing lubrication",
+    True,
+)
+INSPECTION = Job(
+    "CNV", "Conveyor inspection", "Tension adjusted. Guards in place.", "Conveyor inspection", True
+)
+LIFT_CHECK = Job("FLT", "Monthly forklift check", "No defect found.", "Monthly lift check", True)
+BELT = Job(
+    "CNV", "Conveyor belt drifts left", "Realigned the tail roller and retensioned the belt."
+)
+PAST_JOBS = [
+    *(SEAL, SERVICE, GREASING, INSPECTION, LIFT_CHECK, BELT),
+    Job("PKG", "Sensor fault stops the line", "The photocell was loose. Refixed and retaught it."),
+    Job("PKG", "Air leak at the valve block", "Replaced a split 8 mm tube and its fitting."),
+    Job("DCK", "Does not return to rest", "Bled the cylinder and topped up the hydraulic oil."),
+    Job("BLR", "Burner lockout", "Cleaned the flame sensor. Three clean starts."),
+    Job("MTR", "Motor runs hot", "The cowl was blocked with dust. Cleaned; now 58 °C under load."),
+]
+SOUTH_CODES = {
+    description.split()[0] for area in AREAS["South warehouse"] for description in MACHINES[area]
+}
+
+
+def plan_job(
+    plant: Plant,
+    job: Job,
+    code: str,
+    assignee: User | None,
+    start: datetime | None,
+    hours: float = 2,
+    priority: int = 3,
+) -> Intervention:
+    created_at = min(start or plant.now, plant.now) - timedelta(hours=20)
+    plant.act_as(plant.manager, created_at)
+    return plant.create(
+        Intervention,
+        title=job.title,
+        type="preventive" if job.is_preventive else "corrective",
+        priority=priority,
+        equipment_id=plant.ids[code],
+        procedure_id=plant.ids.get(job.procedure or ""),
+        assignee_ids=[assignee.id] if assignee else [],
+        planned_start=start,
+        planned_end=start and start + timedelta(hours=hours),
+    )
+
+
+def start_job(plant: Plant, work: Intervention, user: User, start: datetime) -> TimeEntry:
+    plant.act_as(user, start)
+    plant.update(work, status="in_progress")
+    return plant.create(TimeEntry, intervention_id=work.id, start=start)
+
+
+def pause_job(plant: Plant, work: Intervention, user: User, end: datetime, reason: str) -> None:
+    entry = start_job(plant, work, user, end - timedelta(minutes=25))
+    plant.act_as(user, end)
+    plant.update(work, pause_reason=reason)
+    plant.update(entry, end=end)
+
+
+def complete_job(plant: Plant, job: Job, work: Intervention, user: User, start: datetime) -> None:
+    start_job(plant, work, user, start)
+    plant.act_as(user, start + timedelta(minutes=plant.randomizer.randint(30, 170)))
+    plant.update(work, steps_done=[step.id for step in work.steps], report=job.report)
+    plant.update(work, status="done")
+
+
+def pick_job(plant: Plant) -> tuple[Job, str, User]:
+    """Pick a job, a machine that it suits, and a technician of that machine's site."""
+    job = plant.randomizer.choice(PAST_JOBS)
+    code = plant.randomizer.choice([code for code in plant.ids if code.startswith(job.code_prefix)])
+    north_team = [plant.technician, *plant.colleagues]
+    user = plant.south_technician if code in SOUTH_CODES else plant.randomizer.choice(north_team)
+    return job, code, user
+
+
+def seed_history(plant: Plant) -> None:
+    for day_offset in range(-HISTORY_DAYS, 0):
+        is_recent = day_offset > -4
+        if plant.get_time(day_offset, 0).weekday() >= 5 and not is_recent:
+            continue
+        for hour in plant.randomizer.sample([8, 11, 14], plant.randomizer.randint(1, 2)):
+            job, code, user = pick_job(plant)
+            start = plant.get_time(day_offset, hour)
+            priority = 3 if job.is_preventive else plant.randomizer.randint(1, 3)
+            work = plan_job(plant, job, code, user, start, 3, priority)
+            complete_job(plant, job, work, user, start)
+            if not is_recent:
+                plant.act_as(plant.manager, plant.get_time(day_offset + 1, 9))
+                plant.update(work, status="validated")
+
+
+def seed_coming_days(plant: Plant) -> None:
+    for day_offset in range(1, 10):
+        for hour in (8, 11, 14):
+            job, code, user = pick_job(plant)
+            plan_job(plant, job, code, user, plant.get_time(day_offset, hour), 2.5)
+
+
+def seed_today(plant: Plant) -> None:
+    technician, colleague = plant.technician, plant.colleagues[0]
+    quarter_hour = plant.now.replace(minute=plant.now.minute // 15 * 15, second=0, microsecond=0)
+
+    plan_job(plant, BELT, "CNV-0101", technician, plant.get_time(-1, 15), priority=1)
+    service = plan_job(plant, SERVICE, "CMP-0001", technician, quarter_hour - timedelta(hours=2), 6)
+    pause_job(plant, service, technician, plant.now - timedelta(hours=1), "Waiting for parts")
+    seal = plan_job(plant, SEAL, "PMP-0042", technician, quarter_hour - timedelta(hours=1), 4, 2)
+    start_job(plant, seal, technician, plant.now - timedelta(minutes=47))
+    plant.act_as(technician, plant.now - timedelta(minutes=10))
+    plant.update(seal, steps_done=[step.id for step in seal.steps[:3]])
+
+    greasing = plan_job(plant, GREASING, "FAN-0040", colleague, quarter_hour, 3)
+    start_job(plant, greasing, colleague, plant.now - timedelta(minutes=12))
+    plan_job(
+        plant, LIFT_CHECK, "FLT-0001", plant.south_technician, quarter_hour + timedelta(hours=1)
+    )
+    plan_job(plant, Job("PKG", "Replace guard switch"), "PKG-0106", None, None, priority=2)
+    plan_job(plant, Job("PMP", "Leak on line 2"), "PMP-0061", None, None, priority=2)
+
+    plant.act_as(plant.south_technician, plant.now - timedelta(hours=3))
+    plant.create(
+        Intervention,
+        title="Noisy dock leveller",
+        description="Grinding noise when the lip folds out. Still usable.",
+        equipment_id=plant.ids["DCK-0002"],
+    )
+
+
+def seed_interventions(plant: Plant) -> None:
+    seed_history(plant)
+    seed_coming_days(plant)
+    seed_today(plant)

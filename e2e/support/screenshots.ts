@@ -1,0 +1,41 @@
+import type { Login } from './api-user';
+import type { Device } from './device';
+import { expect, test } from './fixtures';
+import accounts from '../../dev/accounts.json';
+
+const [administrator, manager, technician, southTechnician] = accounts[0]!.users.map(
+  (user): Login => ({ ...user, organisationCode: 'demo' }),
+);
+
+/** Every variant shares the demo plant, so a test that changes it must stay offline. */
+export const DEMO = {
+  administrator: administrator!,
+  manager: manager!,
+  technician: technician!,
+  southTechnician: southTechnician!,
+};
+
+export function buildScreenshotPath(screen: string, state: string) {
+  const variant = test.info().project.name.replace('screenshots-', '');
+  return `screenshots/${screen}--${state}--${variant}.png`;
+}
+
+/** Saves the app's screen once it has loaded and stopped moving. */
+export async function captureScreen(device: Device, screen: string, state: string) {
+  await expect(
+    device.app.getByRole('progressbar', { name: device.t('states.loading') }),
+  ).toHaveCount(0);
+  let previous = Buffer.alloc(0);
+  const path = buildScreenshotPath(screen, state);
+  await expect
+    .poll(
+      async () => {
+        const current = await device.app.screenshot({ path, animations: 'disabled' });
+        const isStill = current.equals(previous);
+        previous = current;
+        return isStill;
+      },
+      { intervals: [100] },
+    )
+    .toBe(true);
+}
