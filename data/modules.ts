@@ -41,4 +41,26 @@ export interface Shortcut extends Audience {
   labelKey: ParseKeys;
 }
 
-export const SHORTCUTS: Shortcut[] = [];
+function buildShortcut(route: RouteWithoutParams, module: ModuleName): Shortcut {
+  return { route, module, icon: MODULE_ICONS[module], labelKey: `modules.${module}` };
+}
+
+export const SHORTCUTS: Shortcut[] = [
+  buildShortcut('Inventory', 'inventory'),
+  buildShortcut('Meters', 'meters'),
+  buildShortcut('Documents', 'documents'),
+  buildShortcut('Chat', 'chat'),
+  buildShortcut('Preventives', 'preventives'),
+  buildShortcut('Procedures', 'procedures'),
+  { route: 'Locations', module: 'equipment', icon: 'place', labelKey: 'shortcuts.locations' },
+  { route: 'Access', icon: 'vpn-key', labelKey: 'shortcuts.access' },
+  buildShortcut('Planning', 'planning'),
+  buildShortcut('Indicators', 'indicators'),
+  { ...buildShortcut('Questionnaires', 'questionnaires'), labelKey: 'shortcuts.questionnaires' },
+  {
+    route: 'Administration',
+    role: 'administrator',
+    icon: 'admin-panel-settings',
+    labelKey: 'shortcuts.administration',
+  },
+];

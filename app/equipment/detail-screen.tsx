@@ -7,6 +7,7 @@ import { Screen } from '@/components/screen';
 import { TabStrip } from '@/components/tab-strip';
 import { useViewer } from '@/contexts/workspace';
 import type { ModuleName } from '@/data/modules';
+import { EquipmentDocuments } from '@/features/documents';
 import {
   Characteristics,
   type EquipmentDetails,
@@ -15,7 +16,10 @@ import {
   useEquipmentDetails,
 } from '@/features/equipment';
 import { EquipmentHistory, NewInterventionButton, OpenWorkBadges } from '@/features/interventions';
+import { EquipmentParts } from '@/features/inventory';
+import { EquipmentMeters } from '@/features/meters';
 import { PhotoSection } from '@/features/photos';
+import { EquipmentPlans, ServiceOverdueBadge, useServiceValues } from '@/features/preventives';
 import { ConflictNotes } from '@/features/sync';
 import { isModuleEnabled } from '@/lib/viewer';
 
@@ -24,6 +28,8 @@ import type { ScreenProps } from '../navigation/types';
 
 const TABS = [
   { value: 'overview', module: 'equipment' },
+  { value: 'parts', module: 'equipment' },
+  { value: 'documents', module: 'documents' },
   { value: 'history', module: 'interventions' },
 ] as const satisfies { value: string; module: ModuleName }[];
 
@@ -33,6 +39,7 @@ function EquipmentView({ details }: { details: EquipmentDetails }): ReactNode {
   const { t } = useTranslation();
   const viewer = useViewer();
   const [tab, setTab] = useState<TabValue>('overview');
+  const serviceValues = useServiceValues(details.equipment.id);
 
   const { equipment, canUse } = details;
   const tabOptions = TABS.filter(({ module }) => isModuleEnabled(viewer, module)).map(
@@ -50,18 +57,37 @@ function EquipmentView({ details }: { details: EquipmentDetails }): ReactNode {
         <IfModuleEnabled module="interventions">
           <OpenWorkBadges equipmentId={equipment.id} />
         </IfModuleEnabled>
+        <IfModuleEnabled module="preventives">
+          <ServiceOverdueBadge equipmentId={equipment.id} />
+        </IfModuleEnabled>
       </EquipmentHeading>
       <ConflictNotes docId={equipment.id} />
       <TabStrip options={tabOptions} value={tab} onChange={setTab} />
       {tab === 'overview' && (
         <>
+          <IfModuleEnabled module="meters">
+            <EquipmentMeters
+              equipmentId={equipment.id}
+              canEdit={canUse}
+              serviceValues={serviceValues}
+            />
+          </IfModuleEnabled>
           <Characteristics equipment={equipment} />
+          <IfModuleEnabled module="preventives">
+            <EquipmentPlans equipmentId={equipment.id} />
+          </IfModuleEnabled>
           <PhotoSection
             parent={{ type: 'equipment', id: equipment.id, label: equipment.name }}
             canEdit={canUse}
           />
         </>
       )}
+      {tab === 'parts' && (
+        <IfModuleEnabled module="inventory">
+          <EquipmentParts equipment={equipment} canEdit={canUse} />
+        </IfModuleEnabled>
+      )}
+      {tab === 'documents' && <EquipmentDocuments equipment={equipment} canEdit={canUse} />}
       {tab === 'history' && <EquipmentHistory equipmentId={equipment.id} />}
     </Screen>
   );

@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { IfModuleEnabled } from '@/components/if-module-enabled';
 import { RecordScreen } from '@/components/record-screen';
 import { Screen } from '@/components/screen';
+import { ChatButton } from '@/features/chat';
+import { InterventionDocuments } from '@/features/documents';
 import {
   ActivitySection,
   Checklist,
@@ -15,7 +18,9 @@ import {
   useReportEditor,
   WorkActions,
 } from '@/features/interventions';
+import { PartsUsedSection } from '@/features/inventory';
 import { PhotoSection } from '@/features/photos';
+import { InterventionQuestionnaire } from '@/features/questionnaires';
 import { ConflictNotes } from '@/features/sync';
 
 import type { InterventionRoutes } from './routes';
@@ -29,18 +34,34 @@ function InterventionView({ details }: { details: InterventionDetails }): ReactN
   return (
     <Screen
       code={intervention.number ?? t('interventions.unnumbered')}
-      actions={<InterventionMenu details={details} />}
+      actions={
+        <>
+          <IfModuleEnabled module="chat">
+            <ChatButton intervention={intervention} />
+          </IfModuleEnabled>
+          <InterventionMenu details={details} />
+        </>
+      }
       footer={rights.nextStep && <WorkActions details={details} reportEditor={reportEditor} />}
       isRefreshable
     >
       <InterventionHeading details={details} />
       <ConflictNotes docId={intervention.id} />
       <Checklist details={details} />
+      <IfModuleEnabled module="questionnaires">
+        <InterventionQuestionnaire intervention={intervention} canWork={rights.canAttach} />
+      </IfModuleEnabled>
+      <IfModuleEnabled module="inventory">
+        <PartsUsedSection intervention={intervention} canEdit={rights.canAttach} />
+      </IfModuleEnabled>
       <PhotoSection
         parent={{ type: 'interventions', id: intervention.id, label: intervention.title }}
         canEdit={rights.canAttach}
       />
       <ReportSection details={details} editor={reportEditor} />
+      <IfModuleEnabled module="documents">
+        <InterventionDocuments intervention={intervention} canEdit={rights.canAttach} />
+      </IfModuleEnabled>
       <TeamSection details={details} />
       <ActivitySection intervention={intervention} />
     </Screen>

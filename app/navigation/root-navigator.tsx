@@ -10,6 +10,7 @@ import { NoPermissionState } from '@/components/states';
 import { ToastHost } from '@/components/toast-host';
 import { NAVIGATION_THEMES } from '@/constants/theme';
 import { useViewer } from '@/contexts/workspace';
+import { LiveUpdates } from '@/features/realtime';
 import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
 import { usePalette } from '@/hooks/use-palette';
 import { isInAudience } from '@/lib/viewer';
@@ -26,7 +27,7 @@ const LINKING: LinkingOptions<RootRoutes> = {
     initialRouteName: 'Tabs',
     screens: {
       Tabs: {
-        screens: { Today: '', Work: 'work', Equipment: 'equipment', More: 'more' },
+        screens: { Today: '', Work: 'work', Scan: 'scan', Equipment: 'equipment', More: 'more' },
       },
       ...Object.fromEntries(
         Object.entries(STACK_SCREENS).flatMap(([name, { path }]) => (path ? [[name, path]] : [])),
@@ -87,6 +88,7 @@ export function RootNavigator(): ReactNode {
         </Stack.Navigator>
       </Portal.Host>
       <ToastHost />
+      <LiveUpdates />
     </NavigationContainer>
   );
 }

@@ -11,12 +11,14 @@ import { EquipmentListScreen } from '../equipment/list-screen';
 import { MoreScreen } from '../home/more-screen';
 import { TodayScreen } from '../home/today-screen';
 import { InterventionListScreen } from '../interventions/list-screen';
+import { ScanScreen } from '../scan/scan-screen';
 
 const Tabs = createBottomTabNavigator();
 
 const TAB_SCREENS: Record<TabName, ComponentType> = {
   Today: TodayScreen,
   Work: InterventionListScreen,
+  Scan: ScanScreen,
   Equipment: EquipmentListScreen,
   More: MoreScreen,
 };

@@ -35,6 +35,13 @@ export const browserFiles: FileService = {
     return blob;
   },
 
+  async readBase64(path) {
+    const reader = new FileReader();
+    reader.readAsDataURL(await browserFiles.readBlob(path));
+    await new Promise((resolve) => reader.addEventListener('load', resolve));
+    return String(reader.result).replace(/^.*,/, '');
+  },
+
   async download({ url, headers, path, onProgress }) {
     const response = await fetchWithFaults(url, { headers });
     if (response.status !== 200 || !response.body) return { status: response.status, size: 0 };

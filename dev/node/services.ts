@@ -49,6 +49,7 @@ export function createNodeFiles(directory: string, fetchFile: CoreServices['fetc
     getUri: async (relativePath) =>
       existsSync(resolvePath(relativePath)) ? pathToFileURL(resolvePath(relativePath)).href : null,
     readBlob: async (relativePath) => new Blob([await readFile(resolvePath(relativePath))]),
+    readBase64: (relativePath) => readFile(resolvePath(relativePath), 'base64'),
     async download({ url, headers, path: relativePath }) {
       const response = await fetchFile(url, { headers });
       const size = response.ok ? await storeFile(relativePath, await response.bytes()) : 0;

@@ -10,6 +10,7 @@ export const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 const VENDOR_DIRECTORIES = {
   sqlite: '@sqlite.org/sqlite-wasm/dist',
   canvaskit: 'canvaskit-wasm/bin/full',
+  pdfjs: 'pdfjs-dist/build',
 };
 
 /** Copies the WebAssembly builds that the preview loads as static files. */

@@ -4,7 +4,18 @@ from datetime import timedelta
 
 from sqlalchemy import update
 
-from dev.seed import equipment, interventions, procedures
+from dev.seed import (
+    chat,
+    documents,
+    equipment,
+    interventions,
+    inventory,
+    meters,
+    planning,
+    preventives,
+    procedures,
+    questionnaires,
+)
 from dev.seed.plant import HISTORY_DAYS, Plant
 from rivetlog.database import db
 from rivetlog.notifications.models import Notification
@@ -12,7 +23,18 @@ from rivetlog.organisations.models import User
 from rivetlog.sync.transaction import WriteTransaction, begin_write
 
 COLLEAGUE_NAMES = {"jonas": "Jonas Weber", "mei": "Mei Lin", "karim": "Karim Haddad"}
-SEEDERS = [equipment.seed_equipment, procedures.seed_procedures, interventions.seed_interventions]
+SEEDERS = [
+    equipment.seed_equipment,
+    procedures.seed_procedures,
+    interventions.seed_interventions,
+    inventory.seed_inventory,
+    meters.seed_meters,
+    documents.seed_documents,
+    preventives.seed_preventives,
+    questionnaires.seed_questionnaires,
+    planning.seed_planning,
+    chat.seed_chat,
+]
 
 
 def create_colleague(transaction: WriteTransaction, local_part: str, name: str) -> User:
@@ -24,6 +46,7 @@ def create_colleague(transaction: WriteTransaction, local_part: str, name: str) 
         is_admin=False,
         is_active=True,
         locale="en",
+        weekly_hours=35,
     )
     transaction.create(user)
     return user

@@ -19,3 +19,4 @@ export {
   useInterventionDetails,
 } from './queries';
 export { getOverdueMs, isOpen } from './rules';
+export { ManagerWork } from './list/manager-work';

@@ -1,6 +1,15 @@
 import type { ApiRecord, CollectionName } from '@/lib/api/types';
 
 import type { CollectionOptions } from './options';
+import {
+  chatThreads,
+  chatThreadOptions,
+  chatMessages,
+  chatMessageOptions,
+  chatReadMarks,
+  chatReadMarkOptions,
+} from './tables/chat';
+import { documents, documentOptions } from './tables/documents';
 import { equipment, equipmentOptions } from './tables/equipment';
 import {
   activities,
@@ -9,7 +18,18 @@ import {
   timeEntries,
   timeEntryOptions,
 } from './tables/interventions';
+import {
+  items,
+  itemOptions,
+  stores,
+  storeOptions,
+  stocks,
+  stockOptions,
+  stockMoves,
+  stockMoveOptions,
+} from './tables/inventory';
 import { locationOptions, locations } from './tables/locations';
+import { meters, meterOptions, meterReadings, meterReadingOptions } from './tables/meters';
 import { notificationOptions, notifications } from './tables/notifications';
 import {
   accessGrantOptions,
@@ -20,7 +40,15 @@ import {
   users,
 } from './tables/organisations';
 import { photoOptions, photos } from './tables/photos';
+import { absences, absenceOptions } from './tables/planning';
+import { preventivePlans, preventivePlanOptions } from './tables/preventives';
 import { procedureOptions, procedures } from './tables/procedures';
+import {
+  questionnaires,
+  questionnaireOptions,
+  questionnaireResponses,
+  questionnaireResponseOptions,
+} from './tables/questionnaires';
 
 const COLLECTIONS = {
   accessGrants: { table: accessGrants, options: accessGrantOptions },
@@ -33,6 +61,20 @@ const COLLECTIONS = {
   photos: { table: photos, options: photoOptions },
   procedures: { table: procedures, options: procedureOptions },
   timeEntries: { table: timeEntries, options: timeEntryOptions },
+  items: { table: items, options: itemOptions },
+  stores: { table: stores, options: storeOptions },
+  stocks: { table: stocks, options: stockOptions },
+  stockMoves: { table: stockMoves, options: stockMoveOptions },
+  meters: { table: meters, options: meterOptions },
+  meterReadings: { table: meterReadings, options: meterReadingOptions },
+  documents: { table: documents, options: documentOptions },
+  preventivePlans: { table: preventivePlans, options: preventivePlanOptions },
+  questionnaires: { table: questionnaires, options: questionnaireOptions },
+  questionnaireResponses: { table: questionnaireResponses, options: questionnaireResponseOptions },
+  absences: { table: absences, options: absenceOptions },
+  chatThreads: { table: chatThreads, options: chatThreadOptions },
+  chatMessages: { table: chatMessages, options: chatMessageOptions },
+  chatReadMarks: { table: chatReadMarks, options: chatReadMarkOptions },
   users: { table: users, options: userOptions },
 };
 

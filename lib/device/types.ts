@@ -1,5 +1,9 @@
 import type { ComponentType } from 'react';
 
+import type { DocumentServices } from './document';
+import type { RealtimeServices } from './realtime';
+import type { ScanServices } from './scan';
+
 export type SqlValue = string | number | null;
 
 /** One SQLite connection. Its caller never runs two statements at once. */
@@ -48,6 +52,7 @@ export interface FileService {
   getUri(path: string): Promise<string | null>;
   /** Resolves to a value that `FormData` can send as a file part. */
   readBlob(path: string): Promise<Blob>;
+  readBase64(path: string): Promise<string>;
   /** Writes `path` only if the whole file arrives with status 200. */
   download(request: DownloadRequest): Promise<{ status: number; size: number }>;
   /** Deletes a file or a directory tree. A missing `path` is not an error. */
@@ -82,6 +87,16 @@ export interface DatePickerService {
   View: ComponentType<DatePickerProps>;
 }
 
+export interface PrintService {
+  /** Renders an HTML document to an A4 PDF in the cache. Resolves to its URI. */
+  createPdf(html: string): Promise<string>;
+}
+
+export interface SharingService {
+  /** Offers the file at `uri` to the share sheet, under `fileName`. */
+  shareFile(file: { uri: string; fileName: string; mime: string }): Promise<void>;
+}
+
 export interface CryptoService {
   createUuid(): string;
   hashSha256Base64(text: string): Promise<string>;
@@ -103,8 +118,11 @@ export interface CoreServices {
   secureStorage: SecureStorage;
 }
 
-export interface DeviceServices extends CoreServices {
+export interface DeviceServices
+  extends CoreServices, RealtimeServices, DocumentServices, ScanServices {
   datePicker: DatePickerService;
   images: ImageService;
+  printing: PrintService;
+  sharing: SharingService;
   signInBrowser: SignInBrowser;
 }

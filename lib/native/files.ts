@@ -5,6 +5,7 @@ import {
   exists,
   mkdir,
   moveFile,
+  readFile,
   stat,
   unlink,
 } from '@dr.pogodin/react-native-fs';
@@ -43,6 +44,8 @@ export const nativeFiles: FileService = {
 
   // Expo's fetch refuses `{uri, name, type}` form parts, and reads this class's bytes instead.
   readBlob: async (path) => new File(convertToUri(path)),
+
+  readBase64: (path) => readFile(resolvePath(path), 'base64'),
 
   async download({ url, headers, path, onProgress }) {
     const partialPath = `${path}.${randomUUID()}.partial`;

@@ -6,9 +6,13 @@ import type { DeviceServices, SecureStorage, SignInBrowser } from '@/lib/device/
 import { nativeCrypto } from './crypto';
 import { nativeDatabase } from './database';
 import { nativeDatePicker } from './date-picker';
+import { nativeDocumentServices } from './document';
 import { nativeFiles } from './files';
 import { nativeImages } from './images';
 import { createNativeNetwork } from './network';
+import { nativePrinting, nativeSharing } from './output';
+import { nativeRealtimeServices } from './realtime';
+import { nativeScanServices } from './scan';
 
 const REDIRECT_URI = 'rivetlog://auth/callback';
 
@@ -41,7 +45,12 @@ export function createNativeServices(apiUrl: string | undefined): DeviceServices
     files: nativeFiles,
     images: nativeImages,
     network: createNativeNetwork(),
+    ...nativeScanServices,
+    ...nativeDocumentServices,
+    ...nativeRealtimeServices,
+    printing: nativePrinting,
     secureStorage,
+    sharing: nativeSharing,
     signInBrowser,
   };
 }

@@ -18,6 +18,7 @@ from rivetlog.database import db
 from rivetlog.errors import ErrorBody, register_error_handlers, render_validation_error
 from rivetlog.media import routes as media_routes
 from rivetlog.organisations import cli as organisations_cli
+from rivetlog.realtime.server import register_realtime
 from rivetlog.registry import COLLECTIONS
 from rivetlog.sync import cli as sync_cli
 from rivetlog.sync import routes as sync_routes
@@ -64,6 +65,7 @@ def create_app(settings: Settings | None = None) -> OpenAPI:
     CORS(app, origins=settings.allowed_origins, max_age=600)
     register_error_handlers(app)
     register_collections(COLLECTIONS)
+    register_realtime(app)
 
     app.register_api(health.blueprint)
     app.register_api(auth_routes.blueprint)

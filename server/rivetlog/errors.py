@@ -13,8 +13,11 @@ from werkzeug.exceptions import HTTPException
 from rivetlog.schemas import Schema
 
 ErrorCode = Literal[
+    "answers_required",
+    "email_in_use",
     "file_key_in_use",
     "forbidden",
+    "insufficient_stock",
     "internal_error",
     "invalid_grant",
     "invalid_payload",
@@ -26,6 +29,8 @@ ErrorCode = Literal[
     "not_found",
     "organisation_not_found",
     "rate_limited",
+    "reading_out_of_order",
+    "record_locked",
     "record_missing",
     "report_required",
     "steps_required",

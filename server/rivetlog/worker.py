@@ -8,10 +8,14 @@ from celery import Celery
 from rivetlog.app import create_app
 from rivetlog.auth.cleanup import delete_expired_credentials
 from rivetlog.config import Settings
+from rivetlog.mail.sending import send_queued_mail
+from rivetlog.preventives.generation import generate_due_work
 
 # Each job must be idempotent: the PostgreSQL broker can lose a task, and the next run covers it.
 PERIODIC_JOBS: dict[Callable[[], None], timedelta] = {
     delete_expired_credentials: timedelta(hours=1),
+    generate_due_work: timedelta(minutes=15),
+    send_queued_mail: timedelta(seconds=10),
 }
 
 settings = Settings()

@@ -73,6 +73,7 @@ export function buildUserFields(fields: Partial<ApiRecord<'users'>> = {}) {
     isAdmin: false,
     isActive: true,
     locale: 'en' as const,
+    weeklyHours: 35,
     locationIds: null,
     ...fields,
   };

@@ -6,6 +6,9 @@ import { FAKE_ACCOUNT } from '@/dev/stand-ins/auth';
 import type { DeviceServices } from '@/lib/device/types';
 
 import { addCleanup, type createTestServices, type TestDevice } from './device';
+import { createDocumentServices } from './document-services';
+import { createRealtimeServices } from './realtime-services';
+import { createScanServices } from './scan-services';
 
 type TestServices = ReturnType<typeof createTestServices>;
 
@@ -14,12 +17,17 @@ function buildDeviceServices({ services, createCacheFile }: TestServices): Devic
   const createImage = () => ({ uri: createCacheFile(), width: 4000, height: 3000 });
   return {
     ...services,
+    ...createRealtimeServices(),
+    ...createDocumentServices(),
+    ...createScanServices(),
     datePicker: { presentation: 'inline', View: () => null },
     images: {
       takePhoto: async () => createImage(),
       pickPhotos: async () => [createImage()],
       resize: async (image) => image.uri,
     },
+    printing: { createPdf: async (html) => createCacheFile(html) },
+    sharing: { shareFile: async () => undefined },
     signInBrowser: {
       redirectUri: 'rivetlog://auth/callback',
       open: async (url) =>

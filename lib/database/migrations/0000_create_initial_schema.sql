@@ -1,3 +1,32 @@
+CREATE TABLE `chatMessages` (
+	`id` text PRIMARY KEY NOT NULL,
+	`rev` integer NOT NULL,
+	`updatedAt` text NOT NULL,
+	`epoch` integer DEFAULT 0 NOT NULL,
+	`threadId` text NOT NULL,
+	`text` text DEFAULT '' NOT NULL,
+	`sentAt` text NOT NULL,
+	`userId` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `chatReadMarks` (
+	`id` text PRIMARY KEY NOT NULL,
+	`rev` integer NOT NULL,
+	`updatedAt` text NOT NULL,
+	`epoch` integer DEFAULT 0 NOT NULL,
+	`threadId` text NOT NULL,
+	`userId` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `chatThreads` (
+	`id` text PRIMARY KEY NOT NULL,
+	`rev` integer NOT NULL,
+	`updatedAt` text NOT NULL,
+	`epoch` integer DEFAULT 0 NOT NULL,
+	`name` text DEFAULT '' NOT NULL,
+	`interventionId` text
+);
+--> statement-breakpoint
 CREATE TABLE `conflictNotes` (
 	`id` text PRIMARY KEY NOT NULL,
 	`collection` text NOT NULL,
@@ -61,6 +90,17 @@ CREATE TABLE `syncState` (
 	`searchSchema` text
 );
 --> statement-breakpoint
+CREATE TABLE `documents` (
+	`id` text PRIMARY KEY NOT NULL,
+	`rev` integer NOT NULL,
+	`updatedAt` text NOT NULL,
+	`epoch` integer DEFAULT 0 NOT NULL,
+	`name` text NOT NULL,
+	`mime` text NOT NULL,
+	`fileKey` text NOT NULL,
+	`size` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `equipment` (
 	`id` text PRIMARY KEY NOT NULL,
 	`rev` integer NOT NULL,
@@ -72,7 +112,9 @@ CREATE TABLE `equipment` (
 	`locationId` text,
 	`parentId` text,
 	`criticality` text DEFAULT 'normal' NOT NULL,
-	`characteristics` text DEFAULT '[]' NOT NULL
+	`characteristics` text DEFAULT '[]' NOT NULL,
+	`parts` text DEFAULT '[]' NOT NULL,
+	`documentIds` text DEFAULT '[]' NOT NULL
 );
 --> statement-breakpoint
 CREATE INDEX `equipment_name` ON `equipment` ("name" collate nocase);--> statement-breakpoint
@@ -115,12 +157,22 @@ CREATE TABLE `interventions` (
 	`stepTicks` text DEFAULT '[]' NOT NULL,
 	`report` text DEFAULT '' NOT NULL,
 	`pauseReason` text DEFAULT '' NOT NULL,
+	`failureCause` text DEFAULT '' NOT NULL,
+	`downtimeStart` text,
+	`downtimeEnd` text,
+	`questionnaireId` text,
+	`preventivePlanId` text,
+	`dueDate` text,
+	`missedCount` integer DEFAULT 0 NOT NULL,
 	`createdById` text,
 	`createdAt` text NOT NULL,
 	`completedAt` text
 );
 --> statement-breakpoint
 CREATE INDEX `interventions_createdAt` ON `interventions` (`createdAt`);--> statement-breakpoint
+CREATE INDEX `interventions_preventivePlanId` ON `interventions` (`preventivePlanId`);--> statement-breakpoint
+CREATE INDEX `interventions_plannedStart` ON `interventions` (`plannedStart`);--> statement-breakpoint
+CREATE INDEX `interventions_completedAt` ON `interventions` (`completedAt`);--> statement-breakpoint
 CREATE INDEX `interventions_status` ON `interventions` (`status`,`createdAt`);--> statement-breakpoint
 CREATE INDEX `interventions_equipmentId` ON `interventions` (`equipmentId`,`createdAt`);--> statement-breakpoint
 CREATE TABLE `timeEntries` (
@@ -136,6 +188,51 @@ CREATE TABLE `timeEntries` (
 --> statement-breakpoint
 CREATE INDEX `timeEntries_interventionId` ON `timeEntries` (`interventionId`);--> statement-breakpoint
 CREATE INDEX `timeEntries_open` ON `timeEntries` (`userId`) WHERE "timeEntries"."end" is null;--> statement-breakpoint
+CREATE TABLE `items` (
+	`id` text PRIMARY KEY NOT NULL,
+	`rev` integer NOT NULL,
+	`updatedAt` text NOT NULL,
+	`epoch` integer DEFAULT 0 NOT NULL,
+	`name` text NOT NULL,
+	`code` text DEFAULT '' NOT NULL,
+	`unit` text DEFAULT '' NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `stockMoves` (
+	`id` text PRIMARY KEY NOT NULL,
+	`rev` integer NOT NULL,
+	`updatedAt` text NOT NULL,
+	`epoch` integer DEFAULT 0 NOT NULL,
+	`itemId` text NOT NULL,
+	`storeId` text NOT NULL,
+	`qty` real NOT NULL,
+	`kind` text NOT NULL,
+	`interventionId` text,
+	`at` text NOT NULL,
+	`userId` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `stocks` (
+	`id` text PRIMARY KEY NOT NULL,
+	`rev` integer NOT NULL,
+	`updatedAt` text NOT NULL,
+	`epoch` integer DEFAULT 0 NOT NULL,
+	`itemId` text NOT NULL,
+	`storeId` text NOT NULL,
+	`minQty` real NOT NULL,
+	`bin` text DEFAULT '' NOT NULL,
+	`qty` real NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `stores` (
+	`id` text PRIMARY KEY NOT NULL,
+	`rev` integer NOT NULL,
+	`updatedAt` text NOT NULL,
+	`epoch` integer DEFAULT 0 NOT NULL,
+	`name` text NOT NULL,
+	`locationId` text
+);
+--> statement-breakpoint
 CREATE TABLE `locations` (
 	`id` text PRIMARY KEY NOT NULL,
 	`rev` integer NOT NULL,
@@ -148,6 +245,30 @@ CREATE TABLE `locations` (
 );
 --> statement-breakpoint
 CREATE INDEX `locations_parentId` ON `locations` (`parentId`);--> statement-breakpoint
+CREATE TABLE `meterReadings` (
+	`id` text PRIMARY KEY NOT NULL,
+	`rev` integer NOT NULL,
+	`updatedAt` text NOT NULL,
+	`epoch` integer DEFAULT 0 NOT NULL,
+	`meterId` text NOT NULL,
+	`value` real NOT NULL,
+	`takenAt` text NOT NULL,
+	`replaced` integer DEFAULT false NOT NULL,
+	`finalValue` real,
+	`userId` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `meters` (
+	`id` text PRIMARY KEY NOT NULL,
+	`rev` integer NOT NULL,
+	`updatedAt` text NOT NULL,
+	`epoch` integer DEFAULT 0 NOT NULL,
+	`equipmentId` text NOT NULL,
+	`name` text NOT NULL,
+	`unit` text DEFAULT '' NOT NULL,
+	`lastValue` real
+);
+--> statement-breakpoint
 CREATE TABLE `notifications` (
 	`id` text PRIMARY KEY NOT NULL,
 	`rev` integer NOT NULL,
@@ -203,6 +324,7 @@ CREATE TABLE `users` (
 	`isAdmin` integer DEFAULT false NOT NULL,
 	`isActive` integer DEFAULT false NOT NULL,
 	`locale` text NOT NULL,
+	`weeklyHours` real DEFAULT 35 NOT NULL,
 	`locationIds` text
 );
 --> statement-breakpoint
@@ -219,6 +341,25 @@ CREATE TABLE `photos` (
 );
 --> statement-breakpoint
 CREATE INDEX `photos_parentId` ON `photos` (`parentId`);--> statement-breakpoint
+CREATE TABLE `absences` (
+	`id` text PRIMARY KEY NOT NULL,
+	`rev` integer NOT NULL,
+	`updatedAt` text NOT NULL,
+	`epoch` integer DEFAULT 0 NOT NULL,
+	`userId` text NOT NULL,
+	`start` text NOT NULL,
+	`end` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `preventivePlans` (
+	`id` text PRIMARY KEY NOT NULL,
+	`rev` integer NOT NULL,
+	`updatedAt` text NOT NULL,
+	`epoch` integer DEFAULT 0 NOT NULL,
+	`title` text NOT NULL,
+	`equipmentId` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `procedures` (
 	`id` text PRIMARY KEY NOT NULL,
 	`rev` integer NOT NULL,
@@ -226,4 +367,23 @@ CREATE TABLE `procedures` (
 	`epoch` integer DEFAULT 0 NOT NULL,
 	`name` text NOT NULL,
 	`steps` text DEFAULT '[]' NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `questionnaireResponses` (
+	`id` text PRIMARY KEY NOT NULL,
+	`rev` integer NOT NULL,
+	`updatedAt` text NOT NULL,
+	`epoch` integer DEFAULT 0 NOT NULL,
+	`questionnaireId` text NOT NULL,
+	`interventionId` text NOT NULL,
+	`status` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `questionnaires` (
+	`id` text PRIMARY KEY NOT NULL,
+	`rev` integer NOT NULL,
+	`updatedAt` text NOT NULL,
+	`epoch` integer DEFAULT 0 NOT NULL,
+	`title` text NOT NULL,
+	`status` text NOT NULL
 );

@@ -17,6 +17,8 @@ export const equipment = sqliteTable(
     parentId: text(),
     criticality: text().$type<ApiRecord<'equipment'>['criticality']>().notNull().default('normal'),
     characteristics: defineListColumn<Schemas['Characteristic'][]>(),
+    parts: defineListColumn<Schemas['EquipmentPart'][]>(),
+    documentIds: defineListColumn<string[]>(),
   },
   (table) => [
     index('equipment_name').on(sql`${table.name} collate nocase`),
@@ -31,7 +33,10 @@ export type Equipment = typeof equipment.$inferSelect;
 export const equipmentOptions: OptionsOf<'equipment', Equipment> = {
   labelField: 'name',
   searchFields: ['name', 'code'],
+  setFields: ['documentIds'],
   fields: {
+    parts: null,
+    documentIds: { kind: 'reference', collection: 'documents', labelKey: 'modules.documents' },
     name: { kind: 'line', labelKey: 'equipment.name' },
     code: { kind: 'line', labelKey: 'equipment.code' },
     tagId: { kind: 'line', labelKey: 'equipment.tag' },

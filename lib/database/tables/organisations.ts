@@ -1,4 +1,4 @@
-import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { ModuleName } from '@/data/modules';
 import type { ApiRecord } from '@/lib/api/types';
@@ -24,6 +24,7 @@ export const users = sqliteTable('users', {
   isAdmin: defineBooleanColumn(),
   isActive: defineBooleanColumn(),
   locale: text().$type<ApiRecord<'users'>['locale']>().notNull(),
+  weeklyHours: real().notNull().default(35),
   locationIds: defineJsonColumn<string[]>(),
 });
 
@@ -65,6 +66,7 @@ export const userOptions: OptionsOf<'users', User> = {
     displayName: { kind: 'line', labelKey: 'administration.displayName' },
     role: { kind: 'choice', keyPrefix: 'roles', labelKey: 'administration.role' },
     isAdmin: { kind: 'boolean', labelKey: 'roles.administrator' },
+    weeklyHours: { kind: 'number', labelKey: 'administration.weeklyHours' },
     isActive: { kind: 'boolean', labelKey: 'administration.isActive' },
     locale: { kind: 'choice', keyPrefix: 'settings.languages', labelKey: 'settings.language' },
     locationIds: {

@@ -6,6 +6,7 @@ from sqlalchemy import select, true
 
 from rivetlog.access.viewer import Right, Viewer
 from rivetlog.database import db
+from rivetlog.documents.models import Document
 from rivetlog.equipment.models import Equipment
 from rivetlog.equipment.schemas import EquipmentFields, EquipmentRecord
 from rivetlog.equipment.scope import (
@@ -38,7 +39,9 @@ class EquipmentCollection(Collection[Equipment]):
     references = (
         Reference(Equipment.location_id, Location, inherits_visibility=True),
         Reference(Equipment.parent_id, Equipment, inherits_visibility=True),
+        Reference(Equipment.document_ids, Document, on_delete="keep"),
     )
+    set_fields = frozenset({"document_ids"})
     is_grantable = True
 
     def build_access_filter(self, viewer: Viewer, right: Right) -> Filter:

@@ -6,7 +6,7 @@ from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from rivetlog.database import PydanticJson
-from rivetlog.equipment.schemas import Characteristic
+from rivetlog.equipment.schemas import Characteristic, EquipmentPart
 from rivetlog.sync.queries import TreeRecord
 
 
@@ -22,3 +22,5 @@ class Equipment(TreeRecord):
     characteristics: Mapped[list[Characteristic]] = mapped_column(
         PydanticJson(list[Characteristic])
     )
+    parts: Mapped[list[EquipmentPart]] = mapped_column(PydanticJson(list[EquipmentPart]))
+    document_ids: Mapped[list[UUID]]

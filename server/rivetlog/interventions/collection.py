@@ -12,7 +12,9 @@ from rivetlog.interventions.schemas import InterventionFields, InterventionRecor
 from rivetlog.interventions.scope import build_open_work_filter
 from rivetlog.interventions.status import FINISHED_STATUSES
 from rivetlog.organisations.models import User
+from rivetlog.preventives.models import PreventivePlan
 from rivetlog.procedures.models import Procedure
+from rivetlog.questionnaires.models import Questionnaire
 from rivetlog.sync.collection import Collection, Filter, Reference
 from rivetlog.sync.queries import is_any_of
 from rivetlog.sync.transaction import WriteTransaction
@@ -29,6 +31,8 @@ class Interventions(Collection[Intervention]):
         Reference(Intervention.equipment_id, Equipment, inherits_visibility=True),
         Reference(Intervention.assignee_ids, User, on_delete="keep"),
         Reference(Intervention.procedure_id, Procedure, on_delete="keep"),
+        Reference(Intervention.questionnaire_id, Questionnaire, on_delete="keep"),
+        Reference(Intervention.preventive_plan_id, PreventivePlan, on_delete="keep"),
     )
     set_fields = frozenset({"assignee_ids", "steps_done"})
     field_groups = (frozenset({"planned_start", "planned_end"}), rights.PROCEDURE_FIELDS)

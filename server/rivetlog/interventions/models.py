@@ -1,6 +1,6 @@
 """Interventions and the time spent on them."""
 
-from datetime import datetime
+from datetime import date, datetime
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index, text
@@ -35,6 +35,17 @@ class Intervention(SyncedRecord):
     step_ticks: Mapped[list[StepTick]] = mapped_column(PydanticJson(list[StepTick]))
     report: Mapped[str]
     pause_reason: Mapped[str]
+    failure_cause: Mapped[str]
+    downtime_start: Mapped[datetime | None]
+    downtime_end: Mapped[datetime | None]
+    questionnaire_id: Mapped[UUID | None] = mapped_column(ForeignKey("questionnaires.id"))
+    preventive_plan_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("preventive_plans.id"), index=True
+    )
+    # A preventive occurrence's due day, which rescheduling the work does not move.
+    due_date: Mapped[date | None]
+    # The earlier occurrences of the plan that were skipped in favour of this one.
+    missed_count: Mapped[int]
     created_by_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     created_at: Mapped[datetime]
     completed_at: Mapped[datetime | None]

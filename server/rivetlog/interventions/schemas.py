@@ -1,5 +1,6 @@
 """The wire format of interventions and time entries."""
 
+from datetime import date
 from typing import Literal
 from uuid import UUID
 
@@ -33,6 +34,13 @@ class InterventionFields(Schema):
     steps_done: list[RequiredLine] = Field(default=[], max_length=MAX_LIST_LENGTH)
     report: Paragraph = ""
     pause_reason: Line = ""
+    failure_cause: Line = ""
+    downtime_start: Instant | None = None
+    downtime_end: Instant | None = None
+    questionnaire_id: UUID | None = None
+    preventive_plan_id: UUID | None = None
+    due_date: date | None = None
+    missed_count: int = Field(default=0, ge=0, le=100_000)
 
 
 class InterventionRecord(InterventionFields, RecordSchema):

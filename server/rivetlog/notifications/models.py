@@ -12,6 +12,11 @@ from rivetlog.sync.models import SyncedRecord
 NotificationKind = Literal[
     "access_granted",
     "assignment",
+    "low_stock",
+    "preventive_due",
+    "questionnaire_rejected",
+    "questionnaire_validated",
+    "recount",
     "work_done",
     "work_overridden",
     "work_reopened",

@@ -1,5 +1,6 @@
 """Organisations and their users."""
 
+from decimal import Decimal
 from uuid import UUID
 
 from sqlalchemy import UniqueConstraint
@@ -30,6 +31,7 @@ class User(SyncedRecord):
     is_admin: Mapped[bool]
     is_active: Mapped[bool]
     locale: Mapped[str]
+    weekly_hours: Mapped[Decimal]
     # None means every location.
     location_ids: Mapped[list[UUID] | None]
     # Raised when the set of records that the user may see changes wholesale.

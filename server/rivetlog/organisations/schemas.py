@@ -1,5 +1,6 @@
 """The wire format of organisations and users."""
 
+from decimal import Decimal
 from typing import Annotated, Literal
 from uuid import UUID
 from zoneinfo import available_timezones
@@ -7,7 +8,7 @@ from zoneinfo import available_timezones
 from pydantic import AfterValidator, Field, StringConstraints
 
 from rivetlog.organisations.modules import ALL_MODULES, Module
-from rivetlog.schemas import MAX_LIST_LENGTH, RequiredLine, Schema
+from rivetlog.schemas import MAX_LIST_LENGTH, Quantity, RequiredLine, Schema
 from rivetlog.sync.fields import RecordSchema
 
 TIME_ZONES = available_timezones()
@@ -51,6 +52,7 @@ class UserFields(Schema):
     is_admin: bool = False
     is_active: bool = True
     locale: Locale = "en"
+    weekly_hours: Annotated[Quantity, Field(ge=0, le=168)] = Decimal(35)
     location_ids: Annotated[list[UUID], Field(max_length=MAX_LIST_LENGTH)] | None = None
 
 

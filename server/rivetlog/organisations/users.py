@@ -29,8 +29,12 @@ class Users(Collection[User]):
         return true()
 
     def authorize_update(self, write: Write[User]) -> None:
-        is_own_record = write.record.id == write.viewer.user_id
-        if not (is_own_record and write.values.keys() <= SELF_SERVICE_FIELDS):
+        viewer, fields = write.viewer, set(write.values)
+        if write.record.id == viewer.user_id:
+            fields -= SELF_SERVICE_FIELDS
+        if viewer.is_manager or viewer.has_module_grant("planning", "use"):
+            fields.discard("weekly_hours")
+        if fields:
             super().authorize_update(write)
 
     def apply_rules(self, write: Write[User]) -> None:

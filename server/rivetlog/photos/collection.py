@@ -6,12 +6,14 @@ from uuid import UUID
 from sqlalchemy import or_
 
 from rivetlog.access.viewer import Right, Viewer
+from rivetlog.chat.models import ChatMessage
 from rivetlog.database import db
 from rivetlog.equipment.models import Equipment
 from rivetlog.errors import ApiError
 from rivetlog.interventions.models import Intervention
 from rivetlog.interventions.scope import build_open_work_child_filter
 from rivetlog.photos.models import Photo
+from rivetlog.questionnaires.models import QuestionnaireResponse
 from rivetlog.schemas import Instant, Schema
 from rivetlog.sync.collection import Collection, Filter, Reference
 from rivetlog.sync.fields import RecordSchema
@@ -22,11 +24,13 @@ from rivetlog.sync.write import Write
 PARENT_MODELS: dict[str, type[SyncedRecord]] = {
     "equipment": Equipment,
     "interventions": Intervention,
+    "questionnaireResponses": QuestionnaireResponse,
+    "chatMessages": ChatMessage,
 }
 
 
 class PhotoFields(Schema):
-    parent_type: Literal["equipment", "interventions"]
+    parent_type: Literal["equipment", "interventions", "questionnaireResponses", "chatMessages"]
     parent_id: UUID
     file_key: UUID
 

@@ -19,7 +19,7 @@ from rivetlog.sync.references import (
     delete_with_children,
     has_restricting_children,
 )
-from rivetlog.sync.registry import find_collection
+from rivetlog.sync.registry import find_collection, list_collections
 from rivetlog.sync.transaction import WriteTransaction, read_values
 from rivetlog.sync.write import Write
 
@@ -62,6 +62,13 @@ def claim_file(collection: Collection[Any], write: Write[Any]) -> None:
         claim_file_key(getattr(write.record, attribute), write.viewer.user_id)
 
 
+def apply_effects(collection: Collection[Any], write: Write[Any]) -> None:
+    collection.apply_effects(write)
+    for observer in list_collections():
+        if collection.model in observer.observed_models:
+            observer.observe_write(write)
+
+
 def apply_create(collection: Collection[Any], write: Write[Any]) -> Outcome:
     cascading_parents = check_references(collection, write)
     collection.authorize_create(write)
@@ -70,7 +77,7 @@ def apply_create(collection: Collection[Any], write: Write[Any]) -> Outcome:
     write.transaction.create(write.record)
     for parent in cascading_parents:
         write.transaction.mark_attached(parent, write.record)
-    collection.apply_effects(write)
+    apply_effects(collection, write)
     return OK
 
 
@@ -100,7 +107,7 @@ def apply_update(collection: Collection[Any], write: Write[Any]) -> Outcome:
     lost_values = {name: write.values[name] for name in write.conflict_fields}
     write.transaction.save(write.record, write.previous, lost_values)
     if not write.record.deleted:
-        collection.apply_effects(write)
+        apply_effects(collection, write)
     if not lost_values:
         return OK
     return Outcome(status="conflict", conflict_fields=sorted(map(to_camel, lost_values)))
@@ -125,5 +132,5 @@ def apply_delete(collection: Collection[Any], write: Write[Any], base_rev: int) 
         write.transaction.save(record, write.previous, {"deleted": True})
         return Outcome(status="conflict", conflict_fields=["deleted"])
     delete_with_children(write.transaction, record)
-    collection.apply_effects(write)
+    apply_effects(collection, write)
     return OK

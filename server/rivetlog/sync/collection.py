@@ -12,11 +12,13 @@ from sqlalchemy.orm import InstrumentedAttribute
 
 from rivetlog.access.viewer import Right, Viewer
 from rivetlog.database import db
-from rivetlog.errors import ApiError
+from rivetlog.errors import ApiError, ErrorBody
 from rivetlog.organisations.modules import Module
 from rivetlog.schemas import Schema
 from rivetlog.sync.fields import RecordSchema, get_field_types
 from rivetlog.sync.models import SyncedRecord
+from rivetlog.sync.protocol import Entry
+from rivetlog.sync.queries import is_any_of
 
 if TYPE_CHECKING:
     from rivetlog.sync.transaction import WriteTransaction
@@ -59,6 +61,8 @@ class Collection(ABC, Generic[RecordT]):
     file_key_attribute: ClassVar[str | None] = None
     # True when an access grant may name a single record of this collection.
     is_grantable: ClassVar[bool] = False
+    # The models of other modules whose writes `observe_write` receives.
+    observed_models: ClassVar[tuple[type[SyncedRecord], ...]] = ()
 
     @cached_property
     def payload_schema(self) -> type[Schema]:
@@ -135,6 +139,23 @@ class Collection(ABC, Generic[RecordT]):
 
     def apply_effects(self, write: "Write[RecordT]") -> None:
         """Change other records after a create, update or delete was stored."""
+
+    def observe_write(self, write: "Write[Any]") -> None:
+        """React to a stored write to one of `observed_models`, after that write's own effects."""
+
+    def observe_rejection(
+        self, transaction: "WriteTransaction", entry: Entry, error: ErrorBody
+    ) -> None:
+        """React to a rejected entry of this collection, whose own writes were rolled back."""
+
+    def list_dependant_ids(self, model: type[SyncedRecord], ids: set[UUID]) -> set[UUID]:
+        """Return this collection's records whose visibility depends on the `ids` of `model`."""
+        dependant_ids: set[UUID] = set()
+        for reference in self.references:
+            if reference.target is model and reference.inherits_visibility:
+                query = select(self.model.id).where(is_any_of(reference.column, ids))
+                dependant_ids.update(db.session.scalars(query))
+        return dependant_ids
 
     def renumber_visible_set(self, transaction: "WriteTransaction", record: RecordT) -> None:
         """Renumber everything that a user gains or loses together with `record`."""

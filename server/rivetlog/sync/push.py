@@ -17,7 +17,7 @@ from rivetlog.sync.cursor import Cursor
 from rivetlog.sync.models import PushReceipt
 from rivetlog.sync.protocol import Entry, EntryHeader, Outcome, SyncStatus
 from rivetlog.sync.queries import is_any_of
-from rivetlog.sync.registry import list_available_collections
+from rivetlog.sync.registry import find_collection, list_available_collections
 from rivetlog.sync.serialization import load_visible_records
 from rivetlog.sync.transaction import WriteTransaction, begin_write
 
@@ -77,6 +77,8 @@ def apply_once(transaction: WriteTransaction, user: User, entry: Entry) -> dict[
         raise
     except Exception as error:  # noqa: BLE001
         outcome = build_rejection(error)
+    if outcome.error and (collection := find_collection(entry.collection)):
+        collection.observe_rejection(transaction, entry, outcome.error)
     receipt = PushReceipt(
         user_id=user.id, entry_id=entry.id, outcome=outcome.model_dump(), created_at=transaction.now
     )

@@ -7,7 +7,7 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID, uuid4
 
-from sqlalchemy import Uuid, func, inspect, literal, select, update
+from sqlalchemy import Uuid, func, inspect, literal, update
 from sqlalchemy.dialects.postgresql import ARRAY, insert
 
 from rivetlog.clock import get_current_time
@@ -15,8 +15,7 @@ from rivetlog.database import db
 from rivetlog.schemas import MAX_LINE_LENGTH
 from rivetlog.sync.fields import RecordSchema, Values, serialize_fields
 from rivetlog.sync.models import ChangeCounter, HistoryEntry, NumberSequence, SyncedRecord
-from rivetlog.sync.queries import is_any_of
-from rivetlog.sync.registry import get_collection, list_references_to
+from rivetlog.sync.registry import get_collection, list_collections
 
 HistoryAction = Literal["create", "update", "delete", "attach", "conflict"]
 BOOKKEEPING_ATTRIBUTES = {*RecordSchema.model_fields, "organisation_id", "change_number"}
@@ -126,10 +125,10 @@ class WriteTransaction:
             if not ids:
                 continue
             visited[current_model] |= ids
-            for child_model, reference in list_references_to(current_model):
-                if reference.inherits_visibility:
-                    query = select(child_model.id).where(is_any_of(reference.column, ids))
-                    pending.append((child_model, set(db.session.scalars(query))))
+            pending += [
+                (collection.model, collection.list_dependant_ids(current_model, ids))
+                for collection in list_collections()
+            ]
         for visited_model, ids in visited.items():
             self.renumber(visited_model, ids)
 

@@ -50,6 +50,51 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("organisation_id", name=op.f("pk_change_counters")),
     )
     op.create_table(
+        "documents",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("mime", sa.Text(), nullable=False),
+        sa.Column("file_key", sa.Uuid(), nullable=False),
+        sa.Column("size", sa.Integer(), nullable=False),
+        sa.Column("organisation_id", sa.Uuid(), nullable=False),
+        sa.Column("rev", sa.Integer(), nullable=False),
+        sa.Column("change_number", sa.BigInteger(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"], ["organisations.id"], name=op.f("fk_documents_organisation_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_documents")),
+    )
+    op.create_index(
+        op.f("ix_documents_organisation_id_change_number"),
+        "documents",
+        ["organisation_id", "change_number"],
+        unique=False,
+    )
+    op.create_table(
+        "items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("unit", sa.Text(), nullable=False),
+        sa.Column("organisation_id", sa.Uuid(), nullable=False),
+        sa.Column("rev", sa.Integer(), nullable=False),
+        sa.Column("change_number", sa.BigInteger(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"], ["organisations.id"], name=op.f("fk_items_organisation_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_items")),
+    )
+    op.create_index(
+        op.f("ix_items_organisation_id_change_number"),
+        "items",
+        ["organisation_id", "change_number"],
+        unique=False,
+    )
+    op.create_table(
         "locations",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -110,6 +155,29 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "questionnaires",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("organisation_id", sa.Uuid(), nullable=False),
+        sa.Column("rev", sa.Integer(), nullable=False),
+        sa.Column("change_number", sa.BigInteger(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"],
+            ["organisations.id"],
+            name=op.f("fk_questionnaires_organisation_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_questionnaires")),
+    )
+    op.create_index(
+        op.f("ix_questionnaires_organisation_id_change_number"),
+        "questionnaires",
+        ["organisation_id", "change_number"],
+        unique=False,
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
@@ -119,6 +187,7 @@ def upgrade() -> None:
         sa.Column("is_admin", sa.Boolean(), nullable=False),
         sa.Column("is_active", sa.Boolean(), nullable=False),
         sa.Column("locale", sa.Text(), nullable=False),
+        sa.Column("weekly_hours", sa.Numeric(precision=15, scale=4), nullable=False),
         sa.Column("location_ids", postgresql.ARRAY(sa.Uuid()), nullable=True),
         sa.Column("scope_version", sa.Integer(), nullable=False),
         sa.Column("organisation_id", sa.Uuid(), nullable=False),
@@ -140,6 +209,30 @@ def upgrade() -> None:
         ["organisation_id", "change_number"],
         unique=False,
     )
+    op.create_table(
+        "absences",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("start", sa.Date(), nullable=False),
+        sa.Column("end", sa.Date(), nullable=False),
+        sa.Column("organisation_id", sa.Uuid(), nullable=False),
+        sa.Column("rev", sa.Integer(), nullable=False),
+        sa.Column("change_number", sa.BigInteger(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"], ["organisations.id"], name=op.f("fk_absences_organisation_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_absences_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_absences")),
+    )
+    op.create_index(
+        op.f("ix_absences_organisation_id_change_number"),
+        "absences",
+        ["organisation_id", "change_number"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_absences_user_id"), "absences", ["user_id"], unique=False)
     op.create_table(
         "access_grants",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -210,6 +303,8 @@ def upgrade() -> None:
         sa.Column("parent_id", sa.Uuid(), nullable=True),
         sa.Column("criticality", sa.Text(), nullable=False),
         sa.Column("characteristics", postgresql.JSONB(), nullable=False),
+        sa.Column("parts", postgresql.JSONB(), nullable=False),
+        sa.Column("document_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
         sa.Column("organisation_id", sa.Uuid(), nullable=False),
         sa.Column("rev", sa.Integer(), nullable=False),
         sa.Column("change_number", sa.BigInteger(), nullable=False),
@@ -345,6 +440,115 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "entry_id", name=op.f("pk_push_receipts")),
     )
     op.create_table(
+        "stores",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("location_id", sa.Uuid(), nullable=True),
+        sa.Column("organisation_id", sa.Uuid(), nullable=False),
+        sa.Column("rev", sa.Integer(), nullable=False),
+        sa.Column("change_number", sa.BigInteger(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["location_id"], ["locations.id"], name=op.f("fk_stores_location_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"], ["organisations.id"], name=op.f("fk_stores_organisation_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stores")),
+    )
+    op.create_index(op.f("ix_stores_location_id"), "stores", ["location_id"], unique=False)
+    op.create_index(
+        op.f("ix_stores_organisation_id_change_number"),
+        "stores",
+        ["organisation_id", "change_number"],
+        unique=False,
+    )
+    op.create_table(
+        "meters",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("equipment_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("unit", sa.Text(), nullable=False),
+        sa.Column("last_value", sa.Numeric(precision=15, scale=4), nullable=True),
+        sa.Column("organisation_id", sa.Uuid(), nullable=False),
+        sa.Column("rev", sa.Integer(), nullable=False),
+        sa.Column("change_number", sa.BigInteger(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["equipment_id"], ["equipment.id"], name=op.f("fk_meters_equipment_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"], ["organisations.id"], name=op.f("fk_meters_organisation_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_meters")),
+    )
+    op.create_index(op.f("ix_meters_equipment_id"), "meters", ["equipment_id"], unique=False)
+    op.create_index(
+        op.f("ix_meters_organisation_id_change_number"),
+        "meters",
+        ["organisation_id", "change_number"],
+        unique=False,
+    )
+    op.create_table(
+        "preventive_plans",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("equipment_id", sa.Uuid(), nullable=False),
+        sa.Column("organisation_id", sa.Uuid(), nullable=False),
+        sa.Column("rev", sa.Integer(), nullable=False),
+        sa.Column("change_number", sa.BigInteger(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["equipment_id"], ["equipment.id"], name=op.f("fk_preventive_plans_equipment_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"],
+            ["organisations.id"],
+            name=op.f("fk_preventive_plans_organisation_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_preventive_plans")),
+    )
+    op.create_index(
+        op.f("ix_preventive_plans_equipment_id"), "preventive_plans", ["equipment_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_preventive_plans_organisation_id_change_number"),
+        "preventive_plans",
+        ["organisation_id", "change_number"],
+        unique=False,
+    )
+    op.create_table(
+        "stocks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("min_qty", sa.Numeric(precision=15, scale=4), nullable=False),
+        sa.Column("bin", sa.Text(), nullable=False),
+        sa.Column("qty", sa.Numeric(precision=15, scale=4), nullable=False),
+        sa.Column("organisation_id", sa.Uuid(), nullable=False),
+        sa.Column("rev", sa.Integer(), nullable=False),
+        sa.Column("change_number", sa.BigInteger(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["item_id"], ["items.id"], name=op.f("fk_stocks_item_id")),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"], ["organisations.id"], name=op.f("fk_stocks_organisation_id")
+        ),
+        sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_stocks_store_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stocks")),
+    )
+    op.create_index(op.f("ix_stocks_item_id"), "stocks", ["item_id"], unique=False)
+    op.create_index(
+        op.f("ix_stocks_organisation_id_change_number"),
+        "stocks",
+        ["organisation_id", "change_number"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_stocks_store_id"), "stocks", ["store_id"], unique=False)
+    op.create_table(
         "interventions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("number", sa.Text(), nullable=False),
@@ -364,6 +568,13 @@ def upgrade() -> None:
         sa.Column("step_ticks", postgresql.JSONB(), nullable=False),
         sa.Column("report", sa.Text(), nullable=False),
         sa.Column("pause_reason", sa.Text(), nullable=False),
+        sa.Column("failure_cause", sa.Text(), nullable=False),
+        sa.Column("downtime_start", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("downtime_end", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("questionnaire_id", sa.Uuid(), nullable=True),
+        sa.Column("preventive_plan_id", sa.Uuid(), nullable=True),
+        sa.Column("due_date", sa.Date(), nullable=True),
+        sa.Column("missed_count", sa.Integer(), nullable=False),
         sa.Column("created_by_id", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
@@ -382,7 +593,17 @@ def upgrade() -> None:
             ["organisation_id"], ["organisations.id"], name=op.f("fk_interventions_organisation_id")
         ),
         sa.ForeignKeyConstraint(
+            ["preventive_plan_id"],
+            ["preventive_plans.id"],
+            name=op.f("fk_interventions_preventive_plan_id"),
+        ),
+        sa.ForeignKeyConstraint(
             ["procedure_id"], ["procedures.id"], name=op.f("fk_interventions_procedure_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["questionnaire_id"],
+            ["questionnaires.id"],
+            name=op.f("fk_interventions_questionnaire_id"),
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_interventions")),
     )
@@ -402,6 +623,158 @@ def upgrade() -> None:
         ["organisation_id", "change_number"],
         unique=False,
     )
+    op.create_index(
+        op.f("ix_interventions_preventive_plan_id"),
+        "interventions",
+        ["preventive_plan_id"],
+        unique=False,
+    )
+    op.create_table(
+        "meter_readings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("meter_id", sa.Uuid(), nullable=False),
+        sa.Column("value", sa.Numeric(precision=15, scale=4), nullable=False),
+        sa.Column("taken_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("replaced", sa.Boolean(), nullable=False),
+        sa.Column("final_value", sa.Numeric(precision=15, scale=4), nullable=True),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("organisation_id", sa.Uuid(), nullable=False),
+        sa.Column("rev", sa.Integer(), nullable=False),
+        sa.Column("change_number", sa.BigInteger(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["meter_id"], ["meters.id"], name=op.f("fk_meter_readings_meter_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"],
+            ["organisations.id"],
+            name=op.f("fk_meter_readings_organisation_id"),
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_meter_readings_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_meter_readings")),
+    )
+    op.create_index(
+        op.f("ix_meter_readings_meter_id"), "meter_readings", ["meter_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_meter_readings_organisation_id_change_number"),
+        "meter_readings",
+        ["organisation_id", "change_number"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_meter_readings_user_id"), "meter_readings", ["user_id"], unique=False)
+    op.create_table(
+        "chat_threads",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("intervention_id", sa.Uuid(), nullable=True),
+        sa.Column("organisation_id", sa.Uuid(), nullable=False),
+        sa.Column("rev", sa.Integer(), nullable=False),
+        sa.Column("change_number", sa.BigInteger(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["intervention_id"], ["interventions.id"], name=op.f("fk_chat_threads_intervention_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"], ["organisations.id"], name=op.f("fk_chat_threads_organisation_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_chat_threads")),
+    )
+    op.create_index(
+        op.f("ix_chat_threads_intervention_id"), "chat_threads", ["intervention_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_chat_threads_organisation_id_change_number"),
+        "chat_threads",
+        ["organisation_id", "change_number"],
+        unique=False,
+    )
+    op.create_table(
+        "questionnaire_responses",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("questionnaire_id", sa.Uuid(), nullable=False),
+        sa.Column("intervention_id", sa.Uuid(), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("organisation_id", sa.Uuid(), nullable=False),
+        sa.Column("rev", sa.Integer(), nullable=False),
+        sa.Column("change_number", sa.BigInteger(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["intervention_id"],
+            ["interventions.id"],
+            name=op.f("fk_questionnaire_responses_intervention_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"],
+            ["organisations.id"],
+            name=op.f("fk_questionnaire_responses_organisation_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["questionnaire_id"],
+            ["questionnaires.id"],
+            name=op.f("fk_questionnaire_responses_questionnaire_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_questionnaire_responses")),
+    )
+    op.create_index(
+        op.f("ix_questionnaire_responses_intervention_id"),
+        "questionnaire_responses",
+        ["intervention_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_questionnaire_responses_organisation_id_change_number"),
+        "questionnaire_responses",
+        ["organisation_id", "change_number"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_questionnaire_responses_questionnaire_id"),
+        "questionnaire_responses",
+        ["questionnaire_id"],
+        unique=False,
+    )
+    op.create_table(
+        "stock_moves",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("qty", sa.Numeric(precision=15, scale=4), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("intervention_id", sa.Uuid(), nullable=True),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("organisation_id", sa.Uuid(), nullable=False),
+        sa.Column("rev", sa.Integer(), nullable=False),
+        sa.Column("change_number", sa.BigInteger(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["intervention_id"], ["interventions.id"], name=op.f("fk_stock_moves_intervention_id")
+        ),
+        sa.ForeignKeyConstraint(["item_id"], ["items.id"], name=op.f("fk_stock_moves_item_id")),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"], ["organisations.id"], name=op.f("fk_stock_moves_organisation_id")
+        ),
+        sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_stock_moves_store_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_stock_moves_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stock_moves")),
+    )
+    op.create_index(
+        op.f("ix_stock_moves_intervention_id"), "stock_moves", ["intervention_id"], unique=False
+    )
+    op.create_index(op.f("ix_stock_moves_item_id"), "stock_moves", ["item_id"], unique=False)
+    op.create_index(
+        op.f("ix_stock_moves_organisation_id_change_number"),
+        "stock_moves",
+        ["organisation_id", "change_number"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_stock_moves_store_id"), "stock_moves", ["store_id"], unique=False)
+    op.create_index(op.f("ix_stock_moves_user_id"), "stock_moves", ["user_id"], unique=False)
     op.create_table(
         "time_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -440,9 +813,85 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text('"end" IS NULL'),
     )
+    op.create_table(
+        "chat_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("organisation_id", sa.Uuid(), nullable=False),
+        sa.Column("rev", sa.Integer(), nullable=False),
+        sa.Column("change_number", sa.BigInteger(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"], ["organisations.id"], name=op.f("fk_chat_messages_organisation_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["thread_id"], ["chat_threads.id"], name=op.f("fk_chat_messages_thread_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_chat_messages_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_chat_messages")),
+    )
+    op.create_index(
+        op.f("ix_chat_messages_organisation_id_change_number"),
+        "chat_messages",
+        ["organisation_id", "change_number"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_chat_messages_thread_id"), "chat_messages", ["thread_id"], unique=False
+    )
+    op.create_index(op.f("ix_chat_messages_user_id"), "chat_messages", ["user_id"], unique=False)
+    op.create_table(
+        "chat_read_marks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("organisation_id", sa.Uuid(), nullable=False),
+        sa.Column("rev", sa.Integer(), nullable=False),
+        sa.Column("change_number", sa.BigInteger(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"],
+            ["organisations.id"],
+            name=op.f("fk_chat_read_marks_organisation_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["thread_id"], ["chat_threads.id"], name=op.f("fk_chat_read_marks_thread_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_chat_read_marks_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_chat_read_marks")),
+    )
+    op.create_index(
+        op.f("ix_chat_read_marks_organisation_id_change_number"),
+        "chat_read_marks",
+        ["organisation_id", "change_number"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_chat_read_marks_thread_id"), "chat_read_marks", ["thread_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_chat_read_marks_user_id"), "chat_read_marks", ["user_id"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_chat_read_marks_user_id"), table_name="chat_read_marks")
+    op.drop_index(op.f("ix_chat_read_marks_thread_id"), table_name="chat_read_marks")
+    op.drop_index(
+        op.f("ix_chat_read_marks_organisation_id_change_number"), table_name="chat_read_marks"
+    )
+    op.drop_table("chat_read_marks")
+    op.drop_index(op.f("ix_chat_messages_user_id"), table_name="chat_messages")
+    op.drop_index(op.f("ix_chat_messages_thread_id"), table_name="chat_messages")
+    op.drop_index(
+        op.f("ix_chat_messages_organisation_id_change_number"), table_name="chat_messages"
+    )
+    op.drop_table("chat_messages")
     op.drop_index(
         op.f("ix_time_entries_user_id"),
         table_name="time_entries",
@@ -451,6 +900,33 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_time_entries_organisation_id_change_number"), table_name="time_entries")
     op.drop_index(op.f("ix_time_entries_intervention_id"), table_name="time_entries")
     op.drop_table("time_entries")
+    op.drop_index(op.f("ix_stock_moves_user_id"), table_name="stock_moves")
+    op.drop_index(op.f("ix_stock_moves_store_id"), table_name="stock_moves")
+    op.drop_index(op.f("ix_stock_moves_organisation_id_change_number"), table_name="stock_moves")
+    op.drop_index(op.f("ix_stock_moves_item_id"), table_name="stock_moves")
+    op.drop_index(op.f("ix_stock_moves_intervention_id"), table_name="stock_moves")
+    op.drop_table("stock_moves")
+    op.drop_index(
+        op.f("ix_questionnaire_responses_questionnaire_id"), table_name="questionnaire_responses"
+    )
+    op.drop_index(
+        op.f("ix_questionnaire_responses_organisation_id_change_number"),
+        table_name="questionnaire_responses",
+    )
+    op.drop_index(
+        op.f("ix_questionnaire_responses_intervention_id"), table_name="questionnaire_responses"
+    )
+    op.drop_table("questionnaire_responses")
+    op.drop_index(op.f("ix_chat_threads_organisation_id_change_number"), table_name="chat_threads")
+    op.drop_index(op.f("ix_chat_threads_intervention_id"), table_name="chat_threads")
+    op.drop_table("chat_threads")
+    op.drop_index(op.f("ix_meter_readings_user_id"), table_name="meter_readings")
+    op.drop_index(
+        op.f("ix_meter_readings_organisation_id_change_number"), table_name="meter_readings"
+    )
+    op.drop_index(op.f("ix_meter_readings_meter_id"), table_name="meter_readings")
+    op.drop_table("meter_readings")
+    op.drop_index(op.f("ix_interventions_preventive_plan_id"), table_name="interventions")
     op.drop_index(
         op.f("ix_interventions_organisation_id_change_number"), table_name="interventions"
     )
@@ -459,6 +935,21 @@ def downgrade() -> None:
         op.f("ix_interventions_assignee_ids"), table_name="interventions", postgresql_using="gin"
     )
     op.drop_table("interventions")
+    op.drop_index(op.f("ix_stocks_store_id"), table_name="stocks")
+    op.drop_index(op.f("ix_stocks_organisation_id_change_number"), table_name="stocks")
+    op.drop_index(op.f("ix_stocks_item_id"), table_name="stocks")
+    op.drop_table("stocks")
+    op.drop_index(
+        op.f("ix_preventive_plans_organisation_id_change_number"), table_name="preventive_plans"
+    )
+    op.drop_index(op.f("ix_preventive_plans_equipment_id"), table_name="preventive_plans")
+    op.drop_table("preventive_plans")
+    op.drop_index(op.f("ix_meters_organisation_id_change_number"), table_name="meters")
+    op.drop_index(op.f("ix_meters_equipment_id"), table_name="meters")
+    op.drop_table("meters")
+    op.drop_index(op.f("ix_stores_organisation_id_change_number"), table_name="stores")
+    op.drop_index(op.f("ix_stores_location_id"), table_name="stores")
+    op.drop_table("stores")
     op.drop_table("push_receipts")
     op.drop_index(op.f("ix_photos_parent_id"), table_name="photos")
     op.drop_index(op.f("ix_photos_organisation_id_change_number"), table_name="photos")
@@ -487,14 +978,25 @@ def downgrade() -> None:
         op.f("ix_access_grants_organisation_id_change_number"), table_name="access_grants"
     )
     op.drop_table("access_grants")
+    op.drop_index(op.f("ix_absences_user_id"), table_name="absences")
+    op.drop_index(op.f("ix_absences_organisation_id_change_number"), table_name="absences")
+    op.drop_table("absences")
     op.drop_index(op.f("ix_users_organisation_id_change_number"), table_name="users")
     op.drop_table("users")
+    op.drop_index(
+        op.f("ix_questionnaires_organisation_id_change_number"), table_name="questionnaires"
+    )
+    op.drop_table("questionnaires")
     op.drop_index(op.f("ix_procedures_organisation_id_change_number"), table_name="procedures")
     op.drop_table("procedures")
     op.drop_table("number_sequences")
     op.drop_index(op.f("ix_locations_parent_id"), table_name="locations")
     op.drop_index(op.f("ix_locations_organisation_id_change_number"), table_name="locations")
     op.drop_table("locations")
+    op.drop_index(op.f("ix_items_organisation_id_change_number"), table_name="items")
+    op.drop_table("items")
+    op.drop_index(op.f("ix_documents_organisation_id_change_number"), table_name="documents")
+    op.drop_table("documents")
     op.drop_table("change_counters")
     op.drop_index(
         op.f("ix_organisations_organisation_id_change_number"), table_name="organisations"

@@ -1,0 +1,9 @@
+import type { ScreenDefinitions } from '../navigation/types';
+
+export interface NotificationRoutes {
+  Notifications: undefined;
+}
+
+export const NOTIFICATION_SCREENS: ScreenDefinitions<NotificationRoutes> = {
+  Notifications: { component: () => null },
+};

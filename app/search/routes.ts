@@ -1,0 +1,9 @@
+import type { ScreenDefinitions } from '../navigation/types';
+
+export interface SearchRoutes {
+  Search: undefined;
+}
+
+export const SEARCH_SCREENS: ScreenDefinitions<SearchRoutes> = {
+  Search: { component: () => null },
+};

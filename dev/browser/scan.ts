@@ -1,0 +1,3 @@
+import type { ScanServices } from '@/lib/device/scan';
+
+export const browserScanServices: ScanServices = {};

@@ -1,0 +1,2 @@
+export { EquipmentDocuments } from './equipment-documents';
+export { InterventionDocuments } from './intervention-documents';

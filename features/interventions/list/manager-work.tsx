@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function ManagerWork(): ReactNode {
+  return null;
+}

@@ -1,0 +1,1 @@
+export { EquipmentMeters } from './equipment-meters';

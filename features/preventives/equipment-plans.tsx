@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function EquipmentPlans(props: { equipmentId: string }): ReactNode {
+  return null;
+}

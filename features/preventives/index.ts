@@ -1,0 +1,3 @@
+export { ServiceOverdueBadge } from './service-overdue-badge';
+export { EquipmentPlans } from './equipment-plans';
+export { useServiceValues } from './use-service-values';

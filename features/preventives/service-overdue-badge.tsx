@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function ServiceOverdueBadge(props: { equipmentId: string }): ReactNode {
+  return null;
+}

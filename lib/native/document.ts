@@ -1,0 +1,3 @@
+import type { DocumentServices } from '@/lib/device/document';
+
+export const nativeDocumentServices: DocumentServices = {};

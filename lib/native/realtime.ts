@@ -1,0 +1,3 @@
+import type { RealtimeServices } from '@/lib/device/realtime';
+
+export const nativeRealtimeServices: RealtimeServices = {};

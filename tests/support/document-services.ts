@@ -1,0 +1,5 @@
+import type { DocumentServices } from '@/lib/device/document';
+
+export function createDocumentServices(): DocumentServices {
+  return {};
+}

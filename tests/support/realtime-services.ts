@@ -1,0 +1,5 @@
+import type { RealtimeServices } from '@/lib/device/realtime';
+
+export function createRealtimeServices(): RealtimeServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ScanServices } from '@/lib/device/scan';
+
+export function createScanServices(): ScanServices {
+  return {};
+}
