@@ -54,6 +54,7 @@ def has_unlimited_scope(viewer: Viewer) -> bool:
         viewer.location_ids is None
         or viewer.has_module_grant("equipment", "view")
         or viewer.has_module_grant("interventions", "view")
+        or viewer.has_module_grant("meters", "view")
     )
 
 

@@ -1,9 +1,14 @@
-"""The wire format of the meters module."""
+"""The wire format of meters and readings."""
 
+from typing import Annotated
 from uuid import UUID
+
+from pydantic import Field
 
 from rivetlog.schemas import Instant, Line, Quantity, RequiredLine, Schema
 from rivetlog.sync.fields import RecordSchema
+
+MeterValue = Annotated[Quantity, Field(ge=0)]
 
 
 class MeterFields(Schema):
@@ -18,10 +23,10 @@ class MeterRecord(MeterFields, RecordSchema):
 
 class MeterReadingFields(Schema):
     meter_id: UUID
-    value: Quantity
+    value: MeterValue
     taken_at: Instant
     replaced: bool = False
-    final_value: Quantity | None = None
+    final_value: MeterValue | None = None
 
 
 class MeterReadingRecord(MeterReadingFields, RecordSchema):

@@ -655,7 +655,10 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_meter_readings")),
     )
     op.create_index(
-        op.f("ix_meter_readings_meter_id"), "meter_readings", ["meter_id"], unique=False
+        op.f("ix_meter_readings_meter_id_taken_at"),
+        "meter_readings",
+        ["meter_id", "taken_at"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_meter_readings_organisation_id_change_number"),
@@ -924,7 +927,7 @@ def downgrade() -> None:
     op.drop_index(
         op.f("ix_meter_readings_organisation_id_change_number"), table_name="meter_readings"
     )
-    op.drop_index(op.f("ix_meter_readings_meter_id"), table_name="meter_readings")
+    op.drop_index(op.f("ix_meter_readings_meter_id_taken_at"), table_name="meter_readings")
     op.drop_table("meter_readings")
     op.drop_index(op.f("ix_interventions_preventive_plan_id"), table_name="interventions")
     op.drop_index(
