@@ -6,6 +6,7 @@ from typing import NamedTuple
 from dev.seed.equipment import AREAS, MACHINES
 from dev.seed.plant import HISTORY_DAYS, Plant
 from rivetlog.interventions.models import Intervention, TimeEntry
+from rivetlog.interventions.schemas import FailureCause
 from rivetlog.organisations.models import User
 
 
@@ -15,6 +16,7 @@ class Job(NamedTuple):
     report: str = ""
     procedure: str | None = None
     is_preventive: bool = False
+    failure_cause: FailureCause = ""
 
 
 SEAL = Job(
@@ -22,6 +24,7 @@ SEAL = Job(
     "Replace mechanical seal",
     "Seal faces were scored. Fitted a new seal and realigned. No leak after 20 minutes.",
     "Mechanical seal replacement",
+    failure_cause="wear",
 )
 SERVICE = Job(
     "CMP",
@@ -42,16 +45,49 @@ INSPECTION = Job(
 )
 LIFT_CHECK = Job("FLT", "Monthly forklift check", "No defect found.", "Monthly lift check", True)
 BELT = Job(
-    "CNV", "Conveyor belt drifts left", "Realigned the tail roller and retensioned the belt."
+    "CNV",
+    "Conveyor belt drifts left",
+    "Realigned the tail roller and retensioned the belt.",
+    failure_cause="adjustment",
 )
 PAST_JOBS = [
     *(SEAL, SERVICE, GREASING, INSPECTION, LIFT_CHECK, BELT),
-    Job("PKG", "Sensor fault stops the line", "The photocell was loose. Refixed and retaught it."),
-    Job("PKG", "Air leak at the valve block", "Replaced a split 8 mm tube and its fitting."),
-    Job("DCK", "Does not return to rest", "Bled the cylinder and topped up the hydraulic oil."),
-    Job("BLR", "Burner lockout", "Cleaned the flame sensor. Three clean starts."),
-    Job("MTR", "Motor runs hot", "The cowl was blocked with dust. Cleaned; now 58 °C under load."),
+    Job(
+        "PKG",
+        "Sensor fault stops the line",
+        "The photocell was loose. Refixed and retaught it.",
+        failure_cause="electrical",
+    ),
+    Job(
+        "PKG",
+        "Air leak at the valve block",
+        "Replaced a split 8 mm tube and its fitting.",
+        failure_cause="wear",
+    ),
+    Job(
+        "DCK",
+        "Does not return to rest",
+        "Bled the cylinder and topped up the hydraulic oil.",
+        failure_cause="lubrication",
+    ),
+    Job(
+        "BLR",
+        "Burner lockout",
+        "Cleaned the flame sensor. Three clean starts.",
+        failure_cause="contamination",
+    ),
+    Job(
+        "MTR",
+        "Motor runs hot",
+        "The cowl was blocked with dust. Cleaned; now 58 °C under load.",
+        failure_cause="contamination",
+    ),
+    Job(
+        "FLT", "Mast guard bent", "Hit a rack upright. Replaced the guard.", failure_cause="misuse"
+    ),
 ]
+# The share of corrective work for which the machine stopped.
+STOPPAGE_RATE = 0.7
 SOUTH_CODES = {
     description.split()[0] for area in AREAS["South warehouse"] for description in MACHINES[area]
 }
@@ -96,8 +132,18 @@ def pause_job(plant: Plant, work: Intervention, user: User, end: datetime, reaso
 
 def complete_job(plant: Plant, job: Job, work: Intervention, user: User, start: datetime) -> None:
     start_job(plant, work, user, start)
-    plant.act_as(user, start + timedelta(minutes=plant.randomizer.randint(30, 170)))
-    plant.update(work, steps_done=[step.id for step in work.steps], report=job.report)
+    end = start + timedelta(minutes=plant.randomizer.randint(30, 170))
+    has_stopped = not job.is_preventive and plant.randomizer.random() < STOPPAGE_RATE
+    stopped_at = start - timedelta(minutes=plant.randomizer.randrange(10, 240, 5))
+    plant.act_as(user, end)
+    plant.update(
+        work,
+        steps_done=[step.id for step in work.steps],
+        report=job.report,
+        failure_cause=job.failure_cause,
+        downtime_start=stopped_at if has_stopped else None,
+        downtime_end=end if has_stopped else None,
+    )
     plant.update(work, status="done")
 
 

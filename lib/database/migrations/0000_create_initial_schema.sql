@@ -160,6 +160,10 @@ CREATE TABLE `interventions` (
 	`failureCause` text DEFAULT '' NOT NULL,
 	`downtimeStart` text,
 	`downtimeEnd` text,
+	`signatureFileId` text,
+	`signerName` text DEFAULT '' NOT NULL,
+	`signedAt` text,
+	`followUpOfId` text,
 	`questionnaireId` text,
 	`preventivePlanId` text,
 	`dueDate` text,
@@ -171,6 +175,7 @@ CREATE TABLE `interventions` (
 --> statement-breakpoint
 CREATE INDEX `interventions_createdAt` ON `interventions` (`createdAt`);--> statement-breakpoint
 CREATE INDEX `interventions_preventivePlanId` ON `interventions` (`preventivePlanId`);--> statement-breakpoint
+CREATE INDEX `interventions_followUpOfId` ON `interventions` (`followUpOfId`);--> statement-breakpoint
 CREATE INDEX `interventions_plannedStart` ON `interventions` (`plannedStart`);--> statement-breakpoint
 CREATE INDEX `interventions_completedAt` ON `interventions` (`completedAt`);--> statement-breakpoint
 CREATE INDEX `interventions_status` ON `interventions` (`status`,`createdAt`);--> statement-breakpoint
@@ -187,6 +192,7 @@ CREATE TABLE `timeEntries` (
 );
 --> statement-breakpoint
 CREATE INDEX `timeEntries_interventionId` ON `timeEntries` (`interventionId`);--> statement-breakpoint
+CREATE INDEX `timeEntries_userId` ON `timeEntries` (`userId`,`end`);--> statement-breakpoint
 CREATE INDEX `timeEntries_open` ON `timeEntries` (`userId`) WHERE "timeEntries"."end" is null;--> statement-breakpoint
 CREATE TABLE `items` (
 	`id` text PRIMARY KEY NOT NULL,

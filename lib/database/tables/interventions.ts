@@ -30,9 +30,13 @@ export const interventions = sqliteTable(
     stepTicks: defineListColumn<Schemas['StepTick'][]>(),
     report: defineTextColumn(),
     pauseReason: defineTextColumn(),
-    failureCause: defineTextColumn(),
+    failureCause: text().$type<InterventionRecord['failureCause']>().notNull().default(''),
     downtimeStart: text(),
     downtimeEnd: text(),
+    signatureFileId: text(),
+    signerName: defineTextColumn(),
+    signedAt: text(),
+    followUpOfId: text(),
     questionnaireId: text(),
     preventivePlanId: text(),
     dueDate: text(),
@@ -44,6 +48,7 @@ export const interventions = sqliteTable(
   (table) => [
     index('interventions_createdAt').on(table.createdAt),
     index('interventions_preventivePlanId').on(table.preventivePlanId),
+    index('interventions_followUpOfId').on(table.followUpOfId),
     index('interventions_plannedStart').on(table.plannedStart),
     index('interventions_completedAt').on(table.completedAt),
     index('interventions_status').on(table.status, table.createdAt),
@@ -62,6 +67,7 @@ export const timeEntries = sqliteTable(
   },
   (table) => [
     index('timeEntries_interventionId').on(table.interventionId),
+    index('timeEntries_userId').on(table.userId, table.end),
     index('timeEntries_open').on(table.userId).where(isNull(table.end)),
   ],
 );
@@ -85,6 +91,14 @@ export type Intervention = typeof interventions.$inferSelect;
 export type TimeEntry = typeof timeEntries.$inferSelect;
 export type Activity = typeof activities.$inferSelect;
 
+const FIELDS_LOCKED_WHEN_DONE = [
+  'stepsDone',
+  'steps',
+  'procedureId',
+  'questionnaireId',
+  'assigneeIds',
+];
+
 export const interventionOptions: OptionsOf<'interventions', Intervention> = {
   labelField: 'title',
   searchFields: ['title', 'number'],
@@ -92,10 +106,11 @@ export const interventionOptions: OptionsOf<'interventions', Intervention> = {
   fieldGroups: [
     ['plannedStart', 'plannedEnd'],
     ['procedureId', 'steps'],
+    ['downtimeStart', 'downtimeEnd'],
+    ['signatureFileId', 'signerName'],
   ],
   isLocked: ({ status }, field) =>
-    status === 'validated' ||
-    (status === 'done' && ['stepsDone', 'steps', 'assigneeIds'].includes(field)),
+    status === 'validated' || (status === 'done' && FIELDS_LOCKED_WHEN_DONE.includes(field)),
   fields: {
     title: { kind: 'line', labelKey: 'interventions.title' },
     equipmentId: { kind: 'reference', collection: 'equipment', labelKey: 'collections.equipment' },
@@ -112,16 +127,27 @@ export const interventionOptions: OptionsOf<'interventions', Intervention> = {
       labelKey: 'collections.procedures',
     },
     steps: null,
-    failureCause: null,
-    downtimeStart: null,
-    downtimeEnd: null,
+    failureCause: {
+      kind: 'choice',
+      keyPrefix: 'interventions.failureCauses',
+      labelKey: 'interventions.failureCause',
+    },
+    downtimeStart: { kind: 'instant', labelKey: 'interventions.downtimeStart' },
+    downtimeEnd: { kind: 'instant', labelKey: 'interventions.downtimeEnd' },
+    signatureFileId: null,
+    signerName: { kind: 'line', labelKey: 'interventions.signature.signedBy' },
+    followUpOfId: {
+      kind: 'reference',
+      collection: 'interventions',
+      labelKey: 'interventions.followUpOf',
+    },
     questionnaireId: {
       kind: 'reference',
       collection: 'questionnaires',
       labelKey: 'collections.questionnaires',
     },
     preventivePlanId: null,
-    dueDate: null,
+    dueDate: { kind: 'date', labelKey: 'interventions.plannedEnd' },
     missedCount: null,
     stepsDone: {
       kind: 'custom',

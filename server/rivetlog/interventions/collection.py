@@ -31,11 +31,18 @@ class Interventions(Collection[Intervention]):
         Reference(Intervention.equipment_id, Equipment, inherits_visibility=True),
         Reference(Intervention.assignee_ids, User, on_delete="keep"),
         Reference(Intervention.procedure_id, Procedure, on_delete="keep"),
+        Reference(Intervention.follow_up_of_id, Intervention, on_delete="keep"),
         Reference(Intervention.questionnaire_id, Questionnaire, on_delete="keep"),
         Reference(Intervention.preventive_plan_id, PreventivePlan, on_delete="keep"),
     )
     set_fields = frozenset({"assignee_ids", "steps_done"})
-    field_groups = (frozenset({"planned_start", "planned_end"}), rights.PROCEDURE_FIELDS)
+    field_groups = (
+        frozenset({"planned_start", "planned_end"}),
+        rights.PROCEDURE_FIELDS,
+        rights.DOWNTIME_FIELDS,
+        rights.SIGNATURE_FIELDS,
+    )
+    file_key_attribute = "signature_file_id"
     is_grantable = True
 
     def build_access_filter(self, viewer: Viewer, right: Right) -> Filter:
@@ -54,6 +61,7 @@ class Interventions(Collection[Intervention]):
 
     def authorize_update(self, write: Write[Intervention]) -> None:
         rights.authorize_change(write)
+        write.refuse_changes(*rights.OCCURRENCE_FIELDS, "follow_up_of_id")
 
     def authorize_delete(self, write: Write[Intervention]) -> None:
         intervention = write.record

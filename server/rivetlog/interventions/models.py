@@ -38,6 +38,11 @@ class Intervention(SyncedRecord):
     failure_cause: Mapped[str]
     downtime_start: Mapped[datetime | None]
     downtime_end: Mapped[datetime | None]
+    # A signer who cannot draw signs by name alone, without a file.
+    signature_file_id: Mapped[UUID | None] = mapped_column(index=True)
+    signer_name: Mapped[str] = mapped_column(default="")
+    signed_at: Mapped[datetime | None]
+    follow_up_of_id: Mapped[UUID | None] = mapped_column(ForeignKey("interventions.id"))
     questionnaire_id: Mapped[UUID | None] = mapped_column(ForeignKey("questionnaires.id"))
     preventive_plan_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("preventive_plans.id"), index=True

@@ -10,9 +10,19 @@ from rivetlog.interventions.models import Intervention
 from rivetlog.sync.registry import get_collection
 from rivetlog.sync.write import Write
 
+DOWNTIME_FIELDS = frozenset({"downtime_start", "downtime_end"})
+SIGNATURE_FIELDS = frozenset({"signature_file_id", "signer_name"})
 # What a participant records while doing the work. Every other field defines the work.
-WORK_FIELDS = frozenset({"status", "report", "steps_done", "pause_reason"})
+WORK_FIELDS = (
+    frozenset({"status", "report", "steps_done", "pause_reason", "failure_cause"})
+    | DOWNTIME_FIELDS
+    | SIGNATURE_FIELDS
+)
 PROCEDURE_FIELDS = frozenset({"procedure_id", "steps"})
+# What the work requires of its assignees, who therefore may not change it.
+INSTRUCTION_FIELDS = PROCEDURE_FIELDS | {"questionnaire_id"}
+# What makes the work an occurrence of a preventive plan.
+OCCURRENCE_FIELDS = ("preventive_plan_id", "due_date", "missed_count")
 SCHEDULE_FIELDS = frozenset({"assignee_ids", "planned_start", "planned_end"})
 
 
@@ -28,7 +38,12 @@ def authorize_equipment(viewer: Viewer, equipment_id: UUID) -> None:
 def authorize_new_work(write: Write[Intervention]) -> None:
     viewer, intervention = write.viewer, write.record
     authorize_equipment(viewer, intervention.equipment_id)
-    if set(intervention.assignee_ids) - {viewer.user_id} and not can_plan_work(viewer):
+    is_occurrence = any(getattr(intervention, name) for name in OCCURRENCE_FIELDS)
+    if is_occurrence and not viewer.has_module_grant("preventives", "use"):
+        viewer.require_manager("generate preventive work")
+    # An occurrence goes to its plan's default assignee, whoever generates it.
+    can_assign_others = can_plan_work(viewer) or intervention.preventive_plan_id is not None
+    if set(intervention.assignee_ids) - {viewer.user_id} and not can_assign_others:
         raise ApiError("forbidden", "A technician may only assign new work to themselves.")
 
 
@@ -60,8 +75,10 @@ def authorize_change(write: Write[Intervention]) -> None:
     is_author = viewer.user_id == intervention.created_by_id
     if fields & WORK_FIELDS and not is_participant:
         raise ApiError("forbidden", "Only an assignee may work on an intervention.")
-    if fields & PROCEDURE_FIELDS and not is_author:
-        raise ApiError("forbidden", "Only a manager or the author may change the procedure.")
+    if fields & INSTRUCTION_FIELDS and not is_author:
+        raise ApiError(
+            "forbidden", "Only a manager or the author may change the procedure or questionnaire."
+        )
     if fields - WORK_FIELDS - {"assignee_ids"}:
         if not (is_author or viewer.user_id in intervention.assignee_ids):
             raise ApiError("forbidden", "Only an assignee or the author may edit an intervention.")

@@ -1,9 +1,11 @@
 """Merge rules, validation and server-owned fields of an intervention."""
 
+from datetime import datetime
+
 from rivetlog.database import db
 from rivetlog.errors import ApiError
 from rivetlog.interventions.models import Intervention, TimeEntry
-from rivetlog.interventions.rights import PROCEDURE_FIELDS, WORK_FIELDS
+from rivetlog.interventions.rights import INSTRUCTION_FIELDS, SIGNATURE_FIELDS
 from rivetlog.interventions.schemas import StepTick
 from rivetlog.interventions.status import (
     FINISHED_STATUSES,
@@ -24,11 +26,11 @@ def prepare_merge(write: Write[Intervention]) -> None:
     if status == "validated":
         write.mark_conflict(*(write.values.keys() - {"status", "pause_reason"}))
     elif status == "done":
-        write.mark_conflict(*(WORK_FIELDS | PROCEDURE_FIELDS) - {"status", "pause_reason"})
+        write.mark_conflict("report", "steps_done", *INSTRUCTION_FIELDS)
         if write.resolves_conflict:
             write.conflict_fields.discard("report")
     if status not in OPEN_STATUSES and not write.viewer.is_manager:
-        write.mark_conflict("assignee_ids")
+        refuse_late_assignment(write)
 
     # The latest reason stands, and only while the work is started.
     write.rebase("pause_reason")
@@ -36,6 +38,14 @@ def prepare_merge(write: Write[Intervention]) -> None:
         write.values.pop("pause_reason", None)
     if "status" in write.values:
         prepare_status_merge(write)
+
+
+def refuse_late_assignment(write: Write[Intervention]) -> None:
+    """Keep the team of closed work, but accept the work of a technician who took it offline."""
+    write.mark_conflict("assignee_ids")
+    intervention, user_id = write.record, write.viewer.user_id
+    if user_id in write.values.get("assignee_ids", []):
+        intervention.participant_ids = list(dict.fromkeys([*intervention.participant_ids, user_id]))
 
 
 def prepare_status_merge(write: Write[Intervention]) -> None:
@@ -77,12 +87,23 @@ def initialize_intervention(transaction: WriteTransaction, intervention: Interve
     derive_assignment_fields(intervention)
 
 
+def check_span(name: str, start: datetime | None, end: datetime | None) -> None:
+    if start and end and end < start:
+        raise ApiError("invalid_payload", f"{name}End must not be before {name}Start.")
+
+
+def check_values(intervention: Intervention) -> None:
+    check_span("planned", intervention.planned_start, intervention.planned_end)
+    check_span("downtime", intervention.downtime_start, intervention.downtime_end)
+    if (intervention.downtime_start is None) != (intervention.downtime_end is None):
+        raise ApiError("invalid_payload", "downtimeStart and downtimeEnd must be set together.")
+    if intervention.signature_file_id and not intervention.signer_name:
+        raise ApiError("invalid_payload", "signatureFileId requires a signerName.")
+
+
 def apply_rules(write: Write[Intervention]) -> None:
     intervention = write.record
-    start, end = intervention.planned_start, intervention.planned_end
-    if start and end and end < start:
-        raise ApiError("invalid_payload", "plannedEnd must not be before plannedStart.")
-
+    check_values(intervention)
     if write.is_create:
         if intervention.status not in UNSTARTED_STATUSES:
             raise ApiError("invalid_transition", "A new intervention is planned or assigned.")
@@ -92,6 +113,9 @@ def apply_rules(write: Write[Intervention]) -> None:
     derive_assignment_fields(intervention)
     if write.has_changed("steps_done"):
         record_step_ticks(write)
+    if write.has_changed(*SIGNATURE_FIELDS):
+        is_signed = bool(intervention.signer_name)
+        intervention.signed_at = write.transaction.effective_time if is_signed else None
 
 
 def apply_transition(write: Write[Intervention]) -> None:

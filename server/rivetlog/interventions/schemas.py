@@ -6,11 +6,15 @@ from uuid import UUID
 
 from pydantic import Field
 
-from rivetlog.procedures.schemas import Step
+from rivetlog.procedures.schemas import Steps
 from rivetlog.schemas import MAX_LIST_LENGTH, Instant, Line, Paragraph, RequiredLine, Schema
 from rivetlog.sync.fields import RecordSchema
 
 Status = Literal["planned", "assigned", "in_progress", "paused", "done", "validated", "cancelled"]
+# Empty when nobody named a cause.
+FailureCause = Literal[
+    "", "wear", "lubrication", "contamination", "adjustment", "electrical", "misuse", "other"
+]
 
 
 class StepTick(Schema):
@@ -30,13 +34,16 @@ class InterventionFields(Schema):
     planned_start: Instant | None = None
     planned_end: Instant | None = None
     procedure_id: UUID | None = None
-    steps: list[Step] = Field(default=[], max_length=MAX_LIST_LENGTH)
+    steps: Steps = Field(default=[])
     steps_done: list[RequiredLine] = Field(default=[], max_length=MAX_LIST_LENGTH)
     report: Paragraph = ""
     pause_reason: Line = ""
-    failure_cause: Line = ""
+    failure_cause: FailureCause = ""
     downtime_start: Instant | None = None
     downtime_end: Instant | None = None
+    signature_file_id: UUID | None = None
+    signer_name: Line = ""
+    follow_up_of_id: UUID | None = None
     questionnaire_id: UUID | None = None
     preventive_plan_id: UUID | None = None
     due_date: date | None = None
@@ -49,6 +56,7 @@ class InterventionRecord(InterventionFields, RecordSchema):
     created_by_id: UUID | None
     created_at: Instant
     completed_at: Instant | None
+    signed_at: Instant | None
 
 
 class TimeEntryFields(Schema):

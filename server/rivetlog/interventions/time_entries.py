@@ -80,7 +80,7 @@ class TimeEntries(Collection[TimeEntry]):
         is_running = entry.end is None and not entry.deleted
         was_running = not write.is_create and write.previous["end"] is None
         if is_running:
-            is_assigned = entry.user_id in intervention.assignee_ids or write.viewer.is_manager
+            is_assigned = entry.user_id in intervention.assignee_ids
             if is_assigned and intervention.status in OPEN_STATUSES:
                 stop_other_timers(transaction, entry)
             else:

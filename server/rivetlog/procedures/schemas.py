@@ -1,6 +1,8 @@
 """The wire format of procedures."""
 
-from pydantic import Field
+from typing import Annotated
+
+from pydantic import AfterValidator, Field
 
 from rivetlog.schemas import MAX_LIST_LENGTH, Paragraph, RequiredLine, Schema
 from rivetlog.sync.fields import RecordSchema
@@ -12,9 +14,18 @@ class Step(Schema):
     required: bool = True
 
 
+def require_unique_ids(steps: list[Step]) -> list[Step]:
+    if len({step.id for step in steps}) < len(steps):
+        raise ValueError("each step must have a unique id")
+    return steps
+
+
+Steps = Annotated[list[Step], Field(max_length=MAX_LIST_LENGTH), AfterValidator(require_unique_ids)]
+
+
 class ProcedureFields(Schema):
     name: RequiredLine
-    steps: list[Step] = Field(default=[], max_length=MAX_LIST_LENGTH)
+    steps: Steps = Field(default=[])
 
 
 class ProcedureRecord(ProcedureFields, RecordSchema):

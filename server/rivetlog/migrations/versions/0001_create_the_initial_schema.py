@@ -571,6 +571,10 @@ def upgrade() -> None:
         sa.Column("failure_cause", sa.Text(), nullable=False),
         sa.Column("downtime_start", sa.DateTime(timezone=True), nullable=True),
         sa.Column("downtime_end", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("signature_file_id", sa.Uuid(), nullable=True),
+        sa.Column("signer_name", sa.Text(), nullable=False),
+        sa.Column("signed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("follow_up_of_id", sa.Uuid(), nullable=True),
         sa.Column("questionnaire_id", sa.Uuid(), nullable=True),
         sa.Column("preventive_plan_id", sa.Uuid(), nullable=True),
         sa.Column("due_date", sa.Date(), nullable=True),
@@ -588,6 +592,9 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(
             ["equipment_id"], ["equipment.id"], name=op.f("fk_interventions_equipment_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["follow_up_of_id"], ["interventions.id"], name=op.f("fk_interventions_follow_up_of_id")
         ),
         sa.ForeignKeyConstraint(
             ["organisation_id"], ["organisations.id"], name=op.f("fk_interventions_organisation_id")
@@ -627,6 +634,12 @@ def upgrade() -> None:
         op.f("ix_interventions_preventive_plan_id"),
         "interventions",
         ["preventive_plan_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_interventions_signature_file_id"),
+        "interventions",
+        ["signature_file_id"],
         unique=False,
     )
     op.create_table(
@@ -929,6 +942,7 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_meter_readings_meter_id_taken_at"), table_name="meter_readings")
     op.drop_table("meter_readings")
+    op.drop_index(op.f("ix_interventions_signature_file_id"), table_name="interventions")
     op.drop_index(op.f("ix_interventions_preventive_plan_id"), table_name="interventions")
     op.drop_index(
         op.f("ix_interventions_organisation_id_change_number"), table_name="interventions"
