@@ -1,15 +1,13 @@
-import { PermissionDeniedError } from '@/lib/device/errors';
-import type { ImageService, PickedImage } from '@/lib/device/types';
-import { nativeImages } from '@/lib/native/images';
-
-import { useControls } from '../preview/controls';
+import type { PickedImage } from '@/lib/device/types';
 
 const PHOTO_SIZE = { width: 3200, height: 2400 };
+
+export const SCENE_URL = '/gauge.svg';
 
 /** Stands in for the camera with a drawn pressure gauge, at a phone camera's size. */
 export async function drawPhoto(): Promise<PickedImage> {
   const image = new Image();
-  image.src = '/gauge.svg';
+  image.src = SCENE_URL;
   await image.decode();
   const canvas = new OffscreenCanvas(PHOTO_SIZE.width, PHOTO_SIZE.height);
   canvas.getContext('2d')?.drawImage(image, 0, 0, PHOTO_SIZE.width, PHOTO_SIZE.height);
@@ -19,11 +17,5 @@ export async function drawPhoto(): Promise<PickedImage> {
   };
 }
 
-export const browserImages: ImageService = {
-  ...nativeImages,
-
-  async takePhoto() {
-    if (useControls.getState().isCameraDenied) throw new PermissionDeniedError('camera');
-    return drawPhoto();
-  },
-};
+/** The picker and the resizer have browser builds of their own. */
+export { nativeImages as browserImages } from '@/lib/native/images';

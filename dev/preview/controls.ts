@@ -7,6 +7,7 @@ export interface Controls {
   isPhoneSized: boolean;
   isAirplaneMode: boolean;
   isCameraDenied: boolean;
+  isShutterManual: boolean;
   forcesConflicts: boolean;
   forcesServerErrors: boolean;
   forcesDelays: boolean;
@@ -19,6 +20,7 @@ export const useControls = create<Controls>()(
       isPhoneSized: true,
       isAirplaneMode: false,
       isCameraDenied: false,
+      isShutterManual: false,
       forcesConflicts: false,
       forcesServerErrors: false,
       forcesDelays: false,
@@ -26,3 +28,9 @@ export const useControls = create<Controls>()(
     { name: 'preview-controls' },
   ),
 );
+
+/** What the toolbar holds in front of the camera or against the NFC reader. */
+export const usePresented = create<{ code: string | null; tagId: string | null }>(() => ({
+  code: null,
+  tagId: null,
+}));

@@ -1,10 +1,10 @@
 import { signIn } from '@/features/session';
 import type { DeviceServices } from '@/lib/device/types';
 import { useSession } from '@/stores/session';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import accounts from '../accounts.json';
-import { type Controls, useControls } from './controls';
+import { type Controls, useControls, usePresented } from './controls';
 import { TOOLBAR_HEIGHT } from './dimensions';
 import { invalidateTokens } from '../browser/secure-storage';
 import { createSignInBrowser } from '../browser/sign-in-browser';
@@ -12,6 +12,7 @@ import { createSignInBrowser } from '../browser/sign-in-browser';
 const SWITCHES: [keyof Omit<Controls, 'apiUrl'>, string][] = [
   ['isAirplaneMode', 'Airplane mode'],
   ['isCameraDenied', 'Deny the camera'],
+  ['isShutterManual', 'Manual shutter'],
   ['forcesConflicts', 'Force conflicts'],
   ['forcesServerErrors', 'Force 5xx'],
   ['forcesDelays', 'Force delays'],
@@ -40,6 +41,22 @@ function TestLogins({ services }: { services: DeviceServices }): ReactNode {
   );
 }
 
+function ScanControls(): ReactNode {
+  const [value, setValue] = useState('PMP-0042');
+  return (
+    <>
+      <input
+        aria-label="Code or tag"
+        size={10}
+        value={value}
+        onChange={(event) => setValue(event.target.value)}
+      />
+      <button onClick={() => usePresented.setState({ code: value })}>Scan a code</button>
+      <button onClick={() => usePresented.setState({ tagId: value })}>Present a tag</button>
+    </>
+  );
+}
+
 export function Toolbar({ services }: { services: DeviceServices }): ReactNode {
   const controls = useControls();
   const isSignedIn = useSession((session) => session.account !== null);
@@ -59,7 +76,7 @@ export function Toolbar({ services }: { services: DeviceServices }): ReactNode {
         font: '13px sans-serif',
       }}
     >
-      {!isSignedIn && <TestLogins services={services} />}
+      {isSignedIn ? <ScanControls /> : <TestLogins services={services} />}
       {SWITCHES.map(([name, label]) => (
         <label key={name}>
           <input

@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import type { FieldProps } from '@/components/field';
 import { PickerSheet } from '@/components/picker-sheet';
+import { ScanButton } from '@/components/scan-button';
 import { SelectField } from '@/components/select-field';
 import { useViewer } from '@/contexts/workspace';
 import { MODULE_ICONS } from '@/data/modules';
 import { useRecord } from '@/hooks/use-local-query';
 import { joinParts } from '@/lib/format';
 
-import { searchUsableEquipment } from './queries';
+import { canUseEquipment, searchUsableEquipment } from './queries';
 
 interface EquipmentFieldProps extends FieldProps {
   value: string | null;
@@ -23,6 +24,11 @@ export function EquipmentField({ value, onChange, ...fieldProps }: EquipmentFiel
   const viewer = useViewer();
   const { data: selected } = useRecord('equipment', value);
   const [isOpen, setIsOpen] = useState(false);
+
+  function handlePick(equipmentId: string): void {
+    onChange(equipmentId);
+    setIsOpen(false);
+  }
 
   return (
     <>
@@ -46,10 +52,14 @@ export function EquipmentField({ value, onChange, ...fieldProps }: EquipmentFiel
             code,
           })}
           selectedIds={[value]}
-          onPick={({ id }) => {
-            onChange(id);
-            setIsOpen(false);
-          }}
+          onPick={({ id }) => handlePick(id)}
+          searchAction={
+            <ScanButton
+              collection="equipment"
+              isAllowed={(orm, id) => canUseEquipment(orm, viewer, id)}
+              onPick={handlePick}
+            />
+          }
           onClose={() => setIsOpen(false)}
         />
       )}

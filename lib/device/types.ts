@@ -2,7 +2,7 @@ import type { ComponentType } from 'react';
 
 import type { DocumentServices } from './document';
 import type { RealtimeServices } from './realtime';
-import type { ScanServices } from './scan';
+import type { CapturedImage, ScanServices } from './scan';
 
 export type SqlValue = string | number | null;
 
@@ -59,15 +59,11 @@ export interface FileService {
   delete(path: string): Promise<void>;
 }
 
-export interface PickedImage {
-  uri: string;
-  width: number;
-  height: number;
-}
+/** A picture from the camera or the photo library. */
+export type PickedImage = CapturedImage;
 
 export interface ImageService {
-  /** Resolves to null if the user cancels. Throws `PermissionDeniedError` without the camera. */
-  takePhoto(): Promise<PickedImage | null>;
+  /** Resolves to no images if the user cancels. */
   pickPhotos(maxCount: number): Promise<PickedImage[]>;
   /** Resolves to the URI of a JPEG copy whose long edge is at most `maxEdge` pixels. */
   resize(image: PickedImage, maxEdge: number): Promise<string>;

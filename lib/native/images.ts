@@ -1,23 +1,11 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import {
-  launchCameraAsync,
-  launchImageLibraryAsync,
-  requestCameraPermissionsAsync,
-} from 'expo-image-picker';
+import { launchImageLibraryAsync } from 'expo-image-picker';
 
-import { PermissionDeniedError } from '@/lib/device/errors';
 import type { ImageService } from '@/lib/device/types';
 
 const JPEG_QUALITY = 0.8;
 
 export const nativeImages: ImageService = {
-  async takePhoto() {
-    const { granted } = await requestCameraPermissionsAsync();
-    if (!granted) throw new PermissionDeniedError('camera');
-    const { assets } = await launchCameraAsync({ mediaTypes: 'images' });
-    return assets?.[0] ?? null;
-  },
-
   async pickPhotos(maxCount) {
     const { assets } = await launchImageLibraryAsync({
       mediaTypes: 'images',

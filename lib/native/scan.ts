@@ -1,3 +1,11 @@
 import type { ScanServices } from '@/lib/device/scan';
 
-export const nativeScanServices: ScanServices = {};
+import { nativeCamera } from './camera';
+import { nativePosition } from './position';
+import { nativeTagReader } from './tag-reader';
+
+export const nativeScanServices: ScanServices = {
+  camera: nativeCamera,
+  tagReader: nativeTagReader,
+  position: nativePosition,
+};

@@ -19,10 +19,9 @@ function buildDeviceServices({ services, createCacheFile }: TestServices): Devic
     ...services,
     ...createRealtimeServices(),
     ...createDocumentServices(),
-    ...createScanServices(),
+    ...createScanServices(createImage),
     datePicker: { presentation: 'inline', View: () => null },
     images: {
-      takePhoto: async () => createImage(),
       pickPhotos: async () => [createImage()],
       resize: async (image) => image.uri,
     },

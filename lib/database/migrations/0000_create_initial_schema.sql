@@ -119,6 +119,7 @@ CREATE TABLE `equipment` (
 --> statement-breakpoint
 CREATE INDEX `equipment_name` ON `equipment` ("name" collate nocase);--> statement-breakpoint
 CREATE INDEX `equipment_code` ON `equipment` ("code" collate nocase);--> statement-breakpoint
+CREATE INDEX `equipment_tagId` ON `equipment` ("tagId" collate nocase);--> statement-breakpoint
 CREATE INDEX `equipment_locationId` ON `equipment` (`locationId`);--> statement-breakpoint
 CREATE INDEX `equipment_parentId` ON `equipment` (`parentId`);--> statement-breakpoint
 CREATE TABLE `activities` (

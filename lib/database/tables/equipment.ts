@@ -23,6 +23,7 @@ export const equipment = sqliteTable(
   (table) => [
     index('equipment_name').on(sql`${table.name} collate nocase`),
     index('equipment_code').on(sql`${table.code} collate nocase`),
+    index('equipment_tagId').on(sql`${table.tagId} collate nocase`),
     index('equipment_locationId').on(table.locationId),
     index('equipment_parentId').on(table.parentId),
   ],
