@@ -205,6 +205,8 @@ CREATE TABLE `items` (
 	`unit` text DEFAULT '' NOT NULL
 );
 --> statement-breakpoint
+CREATE INDEX `items_name` ON `items` ("name" collate nocase);--> statement-breakpoint
+CREATE INDEX `items_code` ON `items` ("code" collate nocase);--> statement-breakpoint
 CREATE TABLE `stockMoves` (
 	`id` text PRIMARY KEY NOT NULL,
 	`rev` integer NOT NULL,
@@ -212,13 +214,18 @@ CREATE TABLE `stockMoves` (
 	`epoch` integer DEFAULT 0 NOT NULL,
 	`itemId` text NOT NULL,
 	`storeId` text NOT NULL,
+	`toStoreId` text,
 	`qty` real NOT NULL,
 	`kind` text NOT NULL,
 	`interventionId` text,
 	`at` text NOT NULL,
-	`userId` text NOT NULL
+	`userId` text NOT NULL,
+	`creationNumber` integer
 );
 --> statement-breakpoint
+CREATE INDEX `stockMoves_at` ON `stockMoves` (`at`);--> statement-breakpoint
+CREATE INDEX `stockMoves_itemId` ON `stockMoves` (`itemId`,`at`);--> statement-breakpoint
+CREATE INDEX `stockMoves_interventionId` ON `stockMoves` (`interventionId`);--> statement-breakpoint
 CREATE TABLE `stocks` (
 	`id` text PRIMARY KEY NOT NULL,
 	`rev` integer NOT NULL,
@@ -226,11 +233,15 @@ CREATE TABLE `stocks` (
 	`epoch` integer DEFAULT 0 NOT NULL,
 	`itemId` text NOT NULL,
 	`storeId` text NOT NULL,
-	`minQty` real NOT NULL,
+	`minQty` real DEFAULT 0 NOT NULL,
 	`bin` text DEFAULT '' NOT NULL,
-	`qty` real NOT NULL
+	`qty` real DEFAULT 0 NOT NULL,
+	`lastMoveNumber` integer DEFAULT 0 NOT NULL,
+	`needsRecount` integer DEFAULT false NOT NULL
 );
 --> statement-breakpoint
+CREATE INDEX `stocks_itemId` ON `stocks` (`itemId`,`storeId`);--> statement-breakpoint
+CREATE INDEX `stocks_storeId` ON `stocks` (`storeId`);--> statement-breakpoint
 CREATE TABLE `stores` (
 	`id` text PRIMARY KEY NOT NULL,
 	`rev` integer NOT NULL,

@@ -1,21 +1,35 @@
-import { real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { sql } from 'drizzle-orm';
+import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { defineTextColumn, recordColumns } from '../columns';
+import type { ApiRecord } from '@/lib/api/types';
+
+import { defineBooleanColumn, defineTextColumn, recordColumns } from '../columns';
 import type { OptionsOf } from '../options';
 
-export const items = sqliteTable('items', {
-  ...recordColumns,
-  name: text().notNull(),
-  code: defineTextColumn(),
-  unit: defineTextColumn(),
-});
+export const items = sqliteTable(
+  'items',
+  {
+    ...recordColumns,
+    name: text().notNull(),
+    code: defineTextColumn(),
+    unit: defineTextColumn(),
+  },
+  (table) => [
+    index('items_name').on(sql`${table.name} collate nocase`),
+    index('items_code').on(sql`${table.code} collate nocase`),
+  ],
+);
 
 export type Item = typeof items.$inferSelect;
 
 export const itemOptions: OptionsOf<'items', Item> = {
   labelField: 'name',
   searchFields: ['name', 'code'],
-  fields: { name: null, code: null, unit: null },
+  fields: {
+    name: { kind: 'line', labelKey: 'inventory.name' },
+    code: { kind: 'line', labelKey: 'inventory.code' },
+    unit: { kind: 'line', labelKey: 'inventory.unit' },
+  },
 };
 
 export const stores = sqliteTable('stores', {
@@ -28,37 +42,82 @@ export type Store = typeof stores.$inferSelect;
 
 export const storeOptions: OptionsOf<'stores', Store> = {
   labelField: 'name',
-  fields: { name: null, locationId: null },
+  searchFields: ['name'],
+  fields: {
+    name: { kind: 'line', labelKey: 'inventory.name' },
+    locationId: { kind: 'reference', collection: 'locations', labelKey: 'inventory.location' },
+  },
 };
 
-export const stocks = sqliteTable('stocks', {
-  ...recordColumns,
-  itemId: text().notNull(),
-  storeId: text().notNull(),
-  minQty: real().notNull(),
-  bin: defineTextColumn(),
-  qty: real().notNull(),
-});
+export const stocks = sqliteTable(
+  'stocks',
+  {
+    ...recordColumns,
+    itemId: text().notNull(),
+    storeId: text().notNull(),
+    minQty: real().notNull().default(0),
+    bin: defineTextColumn(),
+    /** The server's value. `listStockLevels` adds this device's later moves. */
+    qty: real().notNull().default(0),
+    /** The `creationNumber` of the last move that `qty` reflects. */
+    lastMoveNumber: integer().notNull().default(0),
+    needsRecount: defineBooleanColumn(),
+  },
+  (table) => [
+    index('stocks_itemId').on(table.itemId, table.storeId),
+    index('stocks_storeId').on(table.storeId),
+  ],
+);
 
 export type Stock = typeof stocks.$inferSelect;
 
 export const stockOptions: OptionsOf<'stocks', Stock> = {
-  fields: { itemId: null, storeId: null, minQty: null, bin: null },
+  fields: {
+    itemId: { kind: 'reference', collection: 'items', labelKey: 'collections.items' },
+    storeId: { kind: 'reference', collection: 'stores', labelKey: 'collections.stores' },
+    minQty: { kind: 'number', labelKey: 'inventory.minimum' },
+    bin: { kind: 'line', labelKey: 'inventory.bin' },
+  },
 };
 
-export const stockMoves = sqliteTable('stockMoves', {
-  ...recordColumns,
-  itemId: text().notNull(),
-  storeId: text().notNull(),
-  qty: real().notNull(),
-  kind: text().notNull(),
-  interventionId: text(),
-  at: text().notNull(),
-  userId: text().notNull(),
-});
+export const stockMoves = sqliteTable(
+  'stockMoves',
+  {
+    ...recordColumns,
+    itemId: text().notNull(),
+    storeId: text().notNull(),
+    /** The destination of a transfer. */
+    toStoreId: text(),
+    /** The change in `storeId` or, for a count, the quantity counted. */
+    qty: real().notNull(),
+    kind: text().$type<ApiRecord<'stockMoves'>['kind']>().notNull(),
+    interventionId: text(),
+    at: text().notNull(),
+    userId: text().notNull(),
+    /** Null until the server has accepted the move. */
+    creationNumber: integer(),
+  },
+  (table) => [
+    index('stockMoves_at').on(table.at),
+    index('stockMoves_itemId').on(table.itemId, table.at),
+    index('stockMoves_interventionId').on(table.interventionId),
+  ],
+);
 
 export type StockMove = typeof stockMoves.$inferSelect;
 
 export const stockMoveOptions: OptionsOf<'stockMoves', StockMove> = {
-  fields: { itemId: null, storeId: null, qty: null, kind: null, interventionId: null, at: null },
+  fields: {
+    kind: { kind: 'choice', keyPrefix: 'inventory.kinds', labelKey: 'inventory.kind' },
+    itemId: { kind: 'reference', collection: 'items', labelKey: 'collections.items' },
+    qty: { kind: 'number', labelKey: 'inventory.signedQuantity' },
+    storeId: { kind: 'reference', collection: 'stores', labelKey: 'collections.stores' },
+    toStoreId: { kind: 'reference', collection: 'stores', labelKey: 'inventory.toStore' },
+    interventionId: {
+      kind: 'reference',
+      collection: 'interventions',
+      labelKey: 'collections.interventions',
+    },
+    at: { kind: 'instant', labelKey: 'inventory.time' },
+  },
 };

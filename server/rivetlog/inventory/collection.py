@@ -1,65 +1,136 @@
-"""The collections of the inventory module."""
+"""The `items`, `stores`, `stocks` and `stockMoves` collections."""
 
 from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Select, select, true
 
 from rivetlog.access.viewer import Right, Viewer
+from rivetlog.errors import ApiError, ErrorBody
+from rivetlog.interventions.models import Intervention
+from rivetlog.interventions.scope import build_open_work_child_filter
+from rivetlog.inventory import rules, schemas, stock
 from rivetlog.inventory.models import Item, Stock, StockMove, Store
-from rivetlog.inventory.schemas import (
-    ItemFields,
-    ItemRecord,
-    StockFields,
-    StockMoveFields,
-    StockMoveRecord,
-    StockRecord,
-    StoreFields,
-    StoreRecord,
-)
-from rivetlog.sync.collection import Collection, Filter
+from rivetlog.locations.models import Location
+from rivetlog.sync.collection import Collection, Filter, RecordT, Reference
+from rivetlog.sync.protocol import Entry
 from rivetlog.sync.queries import match_all_if
+from rivetlog.sync.transaction import WriteTransaction
+from rivetlog.sync.write import Write
 
 
-class Items(Collection[Item]):
+def select_open_work_item_ids(viewer: Viewer) -> Select[UUID]:
+    is_for_open_work = build_open_work_child_filter(StockMove.intervention_id, viewer)
+    return select(StockMove.item_id).where(is_for_open_work)
+
+
+class InventoryCollection(Collection[RecordT]):
+    """Everyone sees the whole inventory. Managers, and holders of a `use` grant, change it."""
+
+    module = "inventory"
+
+    def build_access_filter(self, viewer: Viewer, right: Right) -> Filter:
+        return match_all_if(right == "view" or rules.can_manage_inventory(viewer))
+
+    def authorize_create(self, write: Write[RecordT]) -> None:
+        rules.require_inventory_manager(write.viewer, f"create {self.name}")
+
+
+class Items(InventoryCollection[Item]):
     name = "items"
     model = Item
-    fields_schema = ItemFields
-    record_schema = ItemRecord
-    module = "inventory"
+    fields_schema = schemas.ItemFields
+    record_schema = schemas.ItemRecord
 
-    def build_access_filter(self, viewer: Viewer, right: Right) -> Filter:
-        return match_all_if(viewer.is_manager)
+    def build_priority_filter(self, viewer: Viewer) -> Filter:
+        return Item.id.in_(select_open_work_item_ids(viewer))
+
+    def authorize_delete(self, write: Write[Item]) -> None:
+        rules.require_inventory_manager(write.viewer, "delete an item")
 
 
-class Stores(Collection[Store]):
+class Stores(InventoryCollection[Store]):
     name = "stores"
     model = Store
-    fields_schema = StoreFields
-    record_schema = StoreRecord
-    module = "inventory"
+    fields_schema = schemas.StoreFields
+    record_schema = schemas.StoreRecord
+    references = (Reference(Store.location_id, Location, on_delete="keep"),)
 
-    def build_access_filter(self, viewer: Viewer, right: Right) -> Filter:
-        return match_all_if(viewer.is_manager)
+    def build_priority_filter(self, viewer: Viewer) -> Filter:
+        return true()
+
+    def authorize_delete(self, write: Write[Store]) -> None:
+        rules.require_inventory_manager(write.viewer, "delete a store")
 
 
-class Stocks(Collection[Stock]):
+class Stocks(InventoryCollection[Stock]):
     name = "stocks"
     model = Stock
-    fields_schema = StockFields
-    record_schema = StockRecord
-    module = "inventory"
+    fields_schema = schemas.StockFields
+    record_schema = schemas.StockRecord
+    references = (
+        Reference(Stock.item_id, Item, on_delete="cascade"),
+        Reference(Stock.store_id, Store, on_delete="cascade"),
+    )
 
-    def build_access_filter(self, viewer: Viewer, right: Right) -> Filter:
-        return match_all_if(viewer.is_manager)
+    def build_priority_filter(self, viewer: Viewer) -> Filter:
+        return Stock.item_id.in_(select_open_work_item_ids(viewer))
+
+    def authorize_update(self, write: Write[Stock]) -> None:
+        super().authorize_update(write)
+        write.refuse_changes("item_id", "store_id")
+
+    def apply_rules(self, write: Write[Stock]) -> None:
+        if write.is_create:
+            if stock.find_stock(write.record.item_id, write.record.store_id):
+                raise ApiError("invalid_payload", "itemId already has a stock in storeId.")
+            stock.initialize_stock(write.record)
+
+    def apply_effects(self, write: Write[Stock]) -> None:
+        # A stock without moves is being set up: its quantity of 0 is not news.
+        if write.record.last_move_number and write.has_changed("min_qty"):
+            stock.report_low_stock(write.transaction, write.record)
 
 
-class StockMoves(Collection[StockMove]):
+class StockMoves(InventoryCollection[StockMove]):
     name = "stockMoves"
     model = StockMove
-    fields_schema = StockMoveFields
-    record_schema = StockMoveRecord
-    module = "inventory"
+    fields_schema = schemas.StockMoveFields
+    record_schema = schemas.StockMoveRecord
+    references = (
+        Reference(StockMove.item_id, Item),
+        Reference(StockMove.store_id, Store),
+        Reference(StockMove.to_store_id, Store),
+        Reference(StockMove.intervention_id, Intervention),
+    )
 
-    def build_access_filter(self, viewer: Viewer, right: Right) -> Filter:
-        return match_all_if(viewer.is_manager)
+    def build_priority_filter(self, viewer: Viewer) -> Filter:
+        return build_open_work_child_filter(StockMove.intervention_id, viewer)
+
+    def authorize_create(self, write: Write[StockMove]) -> None:
+        rules.authorize_move(write.viewer, write.record)
+
+    def authorize_update(self, write: Write[StockMove]) -> None:
+        raise ApiError("record_locked", "A stock move is immutable; record a count or a return.")
+
+    def apply_rules(self, write: Write[StockMove]) -> None:
+        move, transaction = write.record, write.transaction
+        rules.validate_move(move)
+        move.user_id = write.viewer.user_id
+        move.creation_number = transaction.last_change_number + 1
+        # A count dated in the future would absorb every move made until then.
+        move.at = min(move.at, transaction.now)
+
+    def apply_effects(self, write: Write[StockMove]) -> None:
+        stock.apply_move(write.transaction, write.record)
+
+    def observe_rejection(
+        self, transaction: WriteTransaction, entry: Entry, error: ErrorBody
+    ) -> None:
+        if error.code == "insufficient_stock":
+            move = schemas.StockMoveFields.model_validate(entry.payload)
+            short_stock = stock.ensure_stock(transaction, move.item_id, move.store_id)
+            stock.request_recount(transaction, short_stock)
 
 
 COLLECTIONS: list[Collection[Any]] = [Items(), Stores(), Stocks(), StockMoves()]

@@ -1,6 +1,10 @@
 """The wire format of the inventory module."""
 
+from decimal import Decimal
+from typing import Annotated, Literal
 from uuid import UUID
+
+from pydantic import Field
 
 from rivetlog.schemas import Instant, Line, Quantity, RequiredLine, Schema
 from rivetlog.sync.fields import RecordSchema
@@ -28,22 +32,29 @@ class StoreRecord(StoreFields, RecordSchema):
 class StockFields(Schema):
     item_id: UUID
     store_id: UUID
-    min_qty: Quantity
+    min_qty: Annotated[Quantity, Field(ge=0)] = Decimal(0)
     bin: Line = ""
 
 
 class StockRecord(StockFields, RecordSchema):
     qty: Quantity
+    last_move_number: int
+    needs_recount: bool
 
 
 class StockMoveFields(Schema):
     item_id: UUID
     store_id: UUID
-    qty: Quantity
-    kind: RequiredLine
+    to_store_id: UUID | None = Field(default=None, description="The destination of a transfer.")
+    qty: Quantity = Field(
+        description="The change in `storeId`, negative for an issue or a transfer. "
+        "For a count, the quantity counted."
+    )
+    kind: Literal["issue", "return", "receipt", "transfer", "count"]
     intervention_id: UUID | None = None
     at: Instant
 
 
 class StockMoveRecord(StockMoveFields, RecordSchema):
     user_id: UUID
+    creation_number: int

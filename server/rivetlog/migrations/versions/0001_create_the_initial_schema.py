@@ -528,6 +528,9 @@ def upgrade() -> None:
         sa.Column("min_qty", sa.Numeric(precision=15, scale=4), nullable=False),
         sa.Column("bin", sa.Text(), nullable=False),
         sa.Column("qty", sa.Numeric(precision=15, scale=4), nullable=False),
+        sa.Column("last_move_number", sa.BigInteger(), nullable=False),
+        sa.Column("needs_recount", sa.Boolean(), nullable=False),
+        sa.Column("is_low_notified", sa.Boolean(), nullable=False),
         sa.Column("organisation_id", sa.Uuid(), nullable=False),
         sa.Column("rev", sa.Integer(), nullable=False),
         sa.Column("change_number", sa.BigInteger(), nullable=False),
@@ -539,8 +542,8 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_stocks_store_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_stocks")),
+        sa.UniqueConstraint("item_id", "store_id", name=op.f("uq_stocks_item_id_store_id")),
     )
-    op.create_index(op.f("ix_stocks_item_id"), "stocks", ["item_id"], unique=False)
     op.create_index(
         op.f("ix_stocks_organisation_id_change_number"),
         "stocks",
@@ -758,11 +761,13 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("item_id", sa.Uuid(), nullable=False),
         sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("to_store_id", sa.Uuid(), nullable=True),
         sa.Column("qty", sa.Numeric(precision=15, scale=4), nullable=False),
         sa.Column("kind", sa.Text(), nullable=False),
         sa.Column("intervention_id", sa.Uuid(), nullable=True),
         sa.Column("at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("creation_number", sa.BigInteger(), nullable=False),
         sa.Column("organisation_id", sa.Uuid(), nullable=False),
         sa.Column("rev", sa.Integer(), nullable=False),
         sa.Column("change_number", sa.BigInteger(), nullable=False),
@@ -776,13 +781,18 @@ def upgrade() -> None:
             ["organisation_id"], ["organisations.id"], name=op.f("fk_stock_moves_organisation_id")
         ),
         sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_stock_moves_store_id")),
+        sa.ForeignKeyConstraint(
+            ["to_store_id"], ["stores.id"], name=op.f("fk_stock_moves_to_store_id")
+        ),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_stock_moves_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_stock_moves")),
     )
     op.create_index(
         op.f("ix_stock_moves_intervention_id"), "stock_moves", ["intervention_id"], unique=False
     )
-    op.create_index(op.f("ix_stock_moves_item_id"), "stock_moves", ["item_id"], unique=False)
+    op.create_index(
+        op.f("ix_stock_moves_item_id_at"), "stock_moves", ["item_id", "at"], unique=False
+    )
     op.create_index(
         op.f("ix_stock_moves_organisation_id_change_number"),
         "stock_moves",
@@ -790,7 +800,9 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(op.f("ix_stock_moves_store_id"), "stock_moves", ["store_id"], unique=False)
-    op.create_index(op.f("ix_stock_moves_user_id"), "stock_moves", ["user_id"], unique=False)
+    op.create_index(
+        op.f("ix_stock_moves_to_store_id"), "stock_moves", ["to_store_id"], unique=False
+    )
     op.create_table(
         "time_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -916,10 +928,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_time_entries_organisation_id_change_number"), table_name="time_entries")
     op.drop_index(op.f("ix_time_entries_intervention_id"), table_name="time_entries")
     op.drop_table("time_entries")
-    op.drop_index(op.f("ix_stock_moves_user_id"), table_name="stock_moves")
+    op.drop_index(op.f("ix_stock_moves_to_store_id"), table_name="stock_moves")
     op.drop_index(op.f("ix_stock_moves_store_id"), table_name="stock_moves")
     op.drop_index(op.f("ix_stock_moves_organisation_id_change_number"), table_name="stock_moves")
-    op.drop_index(op.f("ix_stock_moves_item_id"), table_name="stock_moves")
+    op.drop_index(op.f("ix_stock_moves_item_id_at"), table_name="stock_moves")
     op.drop_index(op.f("ix_stock_moves_intervention_id"), table_name="stock_moves")
     op.drop_table("stock_moves")
     op.drop_index(
@@ -954,7 +966,6 @@ def downgrade() -> None:
     op.drop_table("interventions")
     op.drop_index(op.f("ix_stocks_store_id"), table_name="stocks")
     op.drop_index(op.f("ix_stocks_organisation_id_change_number"), table_name="stocks")
-    op.drop_index(op.f("ix_stocks_item_id"), table_name="stocks")
     op.drop_table("stocks")
     op.drop_index(
         op.f("ix_preventive_plans_organisation_id_change_number"), table_name="preventive_plans"
