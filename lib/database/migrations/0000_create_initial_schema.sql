@@ -366,9 +366,11 @@ CREATE TABLE `absences` (
 	`epoch` integer DEFAULT 0 NOT NULL,
 	`userId` text NOT NULL,
 	`start` text NOT NULL,
-	`end` text NOT NULL
+	`end` text NOT NULL,
+	`reason` text DEFAULT 'leave' NOT NULL
 );
 --> statement-breakpoint
+CREATE INDEX `absences_end` ON `absences` (`end`);--> statement-breakpoint
 CREATE TABLE `preventivePlans` (
 	`id` text PRIMARY KEY NOT NULL,
 	`rev` integer NOT NULL,
@@ -394,14 +396,26 @@ CREATE TABLE `questionnaireResponses` (
 	`epoch` integer DEFAULT 0 NOT NULL,
 	`questionnaireId` text NOT NULL,
 	`interventionId` text NOT NULL,
-	`status` text NOT NULL
+	`userId` text NOT NULL,
+	`title` text DEFAULT '' NOT NULL,
+	`questions` text DEFAULT '[]' NOT NULL,
+	`answers` text DEFAULT '[]' NOT NULL,
+	`status` text DEFAULT 'submitted' NOT NULL,
+	`submittedAt` text,
+	`reviewerNote` text DEFAULT '' NOT NULL,
+	`reviewerId` text,
+	`reviewedAt` text
 );
 --> statement-breakpoint
+CREATE INDEX `questionnaireResponses_interventionId` ON `questionnaireResponses` (`interventionId`);--> statement-breakpoint
+CREATE INDEX `questionnaireResponses_questionnaireId` ON `questionnaireResponses` (`questionnaireId`,`submittedAt`);--> statement-breakpoint
+CREATE INDEX `questionnaireResponses_status` ON `questionnaireResponses` (`status`,`submittedAt`);--> statement-breakpoint
 CREATE TABLE `questionnaires` (
 	`id` text PRIMARY KEY NOT NULL,
 	`rev` integer NOT NULL,
 	`updatedAt` text NOT NULL,
 	`epoch` integer DEFAULT 0 NOT NULL,
 	`title` text NOT NULL,
-	`status` text NOT NULL
+	`questions` text DEFAULT '[]' NOT NULL,
+	`status` text DEFAULT 'draft' NOT NULL
 );

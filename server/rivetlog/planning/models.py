@@ -1,4 +1,4 @@
-"""The tables of the planning module."""
+"""The days on which a person cannot be given work."""
 
 from datetime import date
 from uuid import UUID
@@ -14,4 +14,6 @@ class Absence(SyncedRecord):
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     start: Mapped[date]
+    # Inclusive.
     end: Mapped[date]
+    reason: Mapped[str]

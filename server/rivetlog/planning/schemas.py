@@ -1,6 +1,7 @@
-"""The wire format of the planning module."""
+"""The wire format of absences."""
 
 from datetime import date
+from typing import Literal
 from uuid import UUID
 
 from rivetlog.schemas import Schema
@@ -11,6 +12,7 @@ class AbsenceFields(Schema):
     user_id: UUID
     start: date
     end: date
+    reason: Literal["leave", "sick", "training", "other"] = "leave"
 
 
 class AbsenceRecord(AbsenceFields, RecordSchema):
