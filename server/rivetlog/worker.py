@@ -14,7 +14,7 @@ from rivetlog.preventives.generation import generate_due_work
 # Each job must be idempotent: the PostgreSQL broker can lose a task, and the next run covers it.
 PERIODIC_JOBS: dict[Callable[[], None], timedelta] = {
     delete_expired_credentials: timedelta(hours=1),
-    generate_due_work: timedelta(minutes=15),
+    generate_due_work: timedelta(minutes=5),
     send_queued_mail: timedelta(seconds=10),
 }
 

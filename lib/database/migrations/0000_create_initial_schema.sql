@@ -377,9 +377,27 @@ CREATE TABLE `preventivePlans` (
 	`updatedAt` text NOT NULL,
 	`epoch` integer DEFAULT 0 NOT NULL,
 	`title` text NOT NULL,
-	`equipmentId` text NOT NULL
+	`equipmentId` text NOT NULL,
+	`procedureId` text,
+	`questionnaireId` text,
+	`assigneeId` text,
+	`intervalDays` integer,
+	`calendar` text,
+	`meterId` text,
+	`meterInterval` real,
+	`firstDueDate` text,
+	`leadDays` integer DEFAULT 0 NOT NULL,
+	`durationMinutes` integer DEFAULT 60 NOT NULL,
+	`lastDoneAt` text,
+	`lastDoneValue` real,
+	`occurrenceId` text NOT NULL,
+	`settledDate` text,
+	`skippedAt` text,
+	`skippedValue` real,
+	`createdAt` text NOT NULL
 );
 --> statement-breakpoint
+CREATE INDEX `preventivePlans_equipmentId` ON `preventivePlans` (`equipmentId`);--> statement-breakpoint
 CREATE TABLE `procedures` (
 	`id` text PRIMARY KEY NOT NULL,
 	`rev` integer NOT NULL,

@@ -1,12 +1,65 @@
-"""The collections of the preventives module."""
+"""The `preventivePlans` collection."""
 
 from typing import Any
 
+from sqlalchemy import false, true
+
 from rivetlog.access.viewer import Right, Viewer
+from rivetlog.database import db
+from rivetlog.equipment.models import Equipment
+from rivetlog.equipment.scope import build_dependant_filter
+from rivetlog.errors import ApiError
+from rivetlog.interventions.models import Intervention
+from rivetlog.interventions.status import OPEN_STATUSES
+from rivetlog.meters.models import Meter, MeterReading
+from rivetlog.organisations.models import User
 from rivetlog.preventives.models import PreventivePlan
+from rivetlog.preventives.progress import close_occurrence, correct_last_done_values
+from rivetlog.preventives.schedule import clear_skip, derive_occurrence_id
 from rivetlog.preventives.schemas import PreventivePlanFields, PreventivePlanRecord
-from rivetlog.sync.collection import Collection, Filter
-from rivetlog.sync.queries import match_all_if
+from rivetlog.procedures.models import Procedure
+from rivetlog.questionnaires.models import Questionnaire
+from rivetlog.sync.collection import Collection, Filter, Reference
+from rivetlog.sync.registry import get_collection
+from rivetlog.sync.write import Write
+
+
+def can_manage_plans(viewer: Viewer) -> bool:
+    return viewer.is_manager or viewer.has_module_grant("preventives", "use")
+
+
+def validate_triggers(plan: PreventivePlan) -> None:
+    if (plan.meter_id is None) != (plan.meter_interval is None):
+        raise ApiError("invalid_payload", "meterId and meterInterval must be set together.")
+    if not (plan.interval_days or plan.calendar or plan.meter_id):
+        raise ApiError("invalid_payload", "One of intervalDays, calendar or meterId is required.")
+    if plan.calendar and (plan.interval_days or plan.meter_id or not plan.first_due_date):
+        raise ApiError(
+            "invalid_payload", "calendar requires firstDueDate, and no intervalDays or meterId."
+        )
+    if plan.meter_id and db.session.get_one(Meter, plan.meter_id).equipment_id != plan.equipment_id:
+        raise ApiError("invalid_payload", "meterId must name a meter of equipmentId.")
+
+
+def observe_new_work(write: Write[Intervention]) -> None:
+    work = write.record
+    if work.preventive_plan_id is None:
+        return
+    if not can_manage_plans(write.viewer):
+        raise ApiError("forbidden", "Generating work requires the 'use' right on preventives.")
+    plan = db.session.get_one(PreventivePlan, work.preventive_plan_id)
+    if plan.equipment_id != work.equipment_id:
+        raise ApiError("invalid_payload", "equipmentId must be that of preventivePlanId.")
+
+
+def observe_changed_work(write: Write[Intervention]) -> None:
+    write.refuse_changes("preventive_plan_id", "due_date", "missed_count")
+    work = write.record
+    was_open = write.previous["status"] in OPEN_STATUSES
+    if work.preventive_plan_id and was_open and (work.deleted or work.status not in OPEN_STATUSES):
+        plan = db.session.get_one(PreventivePlan, work.preventive_plan_id)
+        if not plan.deleted:
+            close_occurrence(write.transaction, plan, work)
 
 
 class PreventivePlans(Collection[PreventivePlan]):
@@ -15,9 +68,55 @@ class PreventivePlans(Collection[PreventivePlan]):
     fields_schema = PreventivePlanFields
     record_schema = PreventivePlanRecord
     module = "preventives"
+    references = (
+        Reference(
+            PreventivePlan.equipment_id, Equipment, on_delete="cascade", inherits_visibility=True
+        ),
+        Reference(PreventivePlan.meter_id, Meter),
+        Reference(PreventivePlan.procedure_id, Procedure, on_delete="keep"),
+        Reference(PreventivePlan.questionnaire_id, Questionnaire, on_delete="keep"),
+        Reference(PreventivePlan.assignee_id, User, on_delete="keep"),
+    )
+    field_groups = (
+        frozenset({"interval_days", "calendar", "meter_id", "meter_interval", "first_due_date"}),
+    )
+    observed_models = (Intervention, MeterReading)
 
     def build_access_filter(self, viewer: Viewer, right: Right) -> Filter:
-        return match_all_if(viewer.is_manager)
+        if viewer.is_manager or viewer.has_module_grant("preventives", right):
+            return true()
+        if right == "use":
+            return false()
+        return build_dependant_filter(PreventivePlan.equipment_id, viewer, right)
+
+    def authorize_create(self, write: Write[PreventivePlan]) -> None:
+        if not can_manage_plans(write.viewer):
+            raise ApiError("forbidden", "No 'use' right on preventives.")
+        get_collection(Equipment).require_right(write.viewer, write.record.equipment_id, "view")
+
+    def authorize_update(self, write: Write[PreventivePlan]) -> None:
+        super().authorize_update(write)
+        write.refuse_changes("equipment_id")
+
+    def authorize_delete(self, write: Write[PreventivePlan]) -> None:
+        self.require_right(write.viewer, write.record.id, "use")
+
+    def apply_rules(self, write: Write[PreventivePlan]) -> None:
+        plan = write.record
+        validate_triggers(plan)
+        if write.is_create:
+            plan.created_at = write.transaction.effective_time
+            plan.occurrence_id = derive_occurrence_id(plan.id)
+        if write.has_changed("last_done_at", "last_done_value", "meter_id", "first_due_date"):
+            clear_skip(plan)
+
+    def observe_write(self, write: Write[Any]) -> None:
+        if isinstance(write.record, MeterReading):
+            correct_last_done_values(write.transaction, write.record)
+        elif write.is_create:
+            observe_new_work(write)
+        else:
+            observe_changed_work(write)
 
 
 COLLECTIONS: list[Collection[Any]] = [PreventivePlans()]

@@ -494,35 +494,6 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
-        "preventive_plans",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("title", sa.Text(), nullable=False),
-        sa.Column("equipment_id", sa.Uuid(), nullable=False),
-        sa.Column("organisation_id", sa.Uuid(), nullable=False),
-        sa.Column("rev", sa.Integer(), nullable=False),
-        sa.Column("change_number", sa.BigInteger(), nullable=False),
-        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("deleted", sa.Boolean(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["equipment_id"], ["equipment.id"], name=op.f("fk_preventive_plans_equipment_id")
-        ),
-        sa.ForeignKeyConstraint(
-            ["organisation_id"],
-            ["organisations.id"],
-            name=op.f("fk_preventive_plans_organisation_id"),
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_preventive_plans")),
-    )
-    op.create_index(
-        op.f("ix_preventive_plans_equipment_id"), "preventive_plans", ["equipment_id"], unique=False
-    )
-    op.create_index(
-        op.f("ix_preventive_plans_organisation_id_change_number"),
-        "preventive_plans",
-        ["organisation_id", "change_number"],
-        unique=False,
-    )
-    op.create_table(
         "stocks",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("item_id", sa.Uuid(), nullable=False),
@@ -553,6 +524,107 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(op.f("ix_stocks_store_id"), "stocks", ["store_id"], unique=False)
+    op.create_table(
+        "meter_readings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("meter_id", sa.Uuid(), nullable=False),
+        sa.Column("value", sa.Numeric(precision=15, scale=4), nullable=False),
+        sa.Column("taken_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("replaced", sa.Boolean(), nullable=False),
+        sa.Column("final_value", sa.Numeric(precision=15, scale=4), nullable=True),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("organisation_id", sa.Uuid(), nullable=False),
+        sa.Column("rev", sa.Integer(), nullable=False),
+        sa.Column("change_number", sa.BigInteger(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["meter_id"], ["meters.id"], name=op.f("fk_meter_readings_meter_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"],
+            ["organisations.id"],
+            name=op.f("fk_meter_readings_organisation_id"),
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_meter_readings_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_meter_readings")),
+    )
+    op.create_index(
+        op.f("ix_meter_readings_meter_id_taken_at"),
+        "meter_readings",
+        ["meter_id", "taken_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_meter_readings_organisation_id_change_number"),
+        "meter_readings",
+        ["organisation_id", "change_number"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_meter_readings_user_id"), "meter_readings", ["user_id"], unique=False)
+    op.create_table(
+        "preventive_plans",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("equipment_id", sa.Uuid(), nullable=False),
+        sa.Column("procedure_id", sa.Uuid(), nullable=True),
+        sa.Column("questionnaire_id", sa.Uuid(), nullable=True),
+        sa.Column("assignee_id", sa.Uuid(), nullable=True),
+        sa.Column("interval_days", sa.Integer(), nullable=True),
+        sa.Column("calendar", sa.Text(), nullable=True),
+        sa.Column("meter_id", sa.Uuid(), nullable=True),
+        sa.Column("meter_interval", sa.Numeric(precision=15, scale=4), nullable=True),
+        sa.Column("first_due_date", sa.Date(), nullable=True),
+        sa.Column("lead_days", sa.Integer(), nullable=False),
+        sa.Column("duration_minutes", sa.Integer(), nullable=False),
+        sa.Column("last_done_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_done_value", sa.Numeric(precision=15, scale=4), nullable=True),
+        sa.Column("occurrence_id", sa.Uuid(), nullable=False),
+        sa.Column("settled_date", sa.Date(), nullable=True),
+        sa.Column("skipped_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("skipped_value", sa.Numeric(precision=15, scale=4), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("organisation_id", sa.Uuid(), nullable=False),
+        sa.Column("rev", sa.Integer(), nullable=False),
+        sa.Column("change_number", sa.BigInteger(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["assignee_id"], ["users.id"], name=op.f("fk_preventive_plans_assignee_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["equipment_id"], ["equipment.id"], name=op.f("fk_preventive_plans_equipment_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["meter_id"], ["meters.id"], name=op.f("fk_preventive_plans_meter_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"],
+            ["organisations.id"],
+            name=op.f("fk_preventive_plans_organisation_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["procedure_id"], ["procedures.id"], name=op.f("fk_preventive_plans_procedure_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["questionnaire_id"],
+            ["questionnaires.id"],
+            name=op.f("fk_preventive_plans_questionnaire_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_preventive_plans")),
+    )
+    op.create_index(
+        op.f("ix_preventive_plans_equipment_id"), "preventive_plans", ["equipment_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_preventive_plans_meter_id"), "preventive_plans", ["meter_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_preventive_plans_organisation_id_change_number"),
+        "preventive_plans",
+        ["organisation_id", "change_number"],
+        unique=False,
+    )
     op.create_table(
         "interventions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -647,44 +719,6 @@ def upgrade() -> None:
         ["signature_file_id"],
         unique=False,
     )
-    op.create_table(
-        "meter_readings",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("meter_id", sa.Uuid(), nullable=False),
-        sa.Column("value", sa.Numeric(precision=15, scale=4), nullable=False),
-        sa.Column("taken_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("replaced", sa.Boolean(), nullable=False),
-        sa.Column("final_value", sa.Numeric(precision=15, scale=4), nullable=True),
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("organisation_id", sa.Uuid(), nullable=False),
-        sa.Column("rev", sa.Integer(), nullable=False),
-        sa.Column("change_number", sa.BigInteger(), nullable=False),
-        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("deleted", sa.Boolean(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["meter_id"], ["meters.id"], name=op.f("fk_meter_readings_meter_id")
-        ),
-        sa.ForeignKeyConstraint(
-            ["organisation_id"],
-            ["organisations.id"],
-            name=op.f("fk_meter_readings_organisation_id"),
-        ),
-        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_meter_readings_user_id")),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_meter_readings")),
-    )
-    op.create_index(
-        op.f("ix_meter_readings_meter_id_taken_at"),
-        "meter_readings",
-        ["meter_id", "taken_at"],
-        unique=False,
-    )
-    op.create_index(
-        op.f("ix_meter_readings_organisation_id_change_number"),
-        "meter_readings",
-        ["organisation_id", "change_number"],
-        unique=False,
-    )
-    op.create_index(op.f("ix_meter_readings_user_id"), "meter_readings", ["user_id"], unique=False)
     op.create_table(
         "chat_threads",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -964,12 +998,6 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_chat_threads_organisation_id_change_number"), table_name="chat_threads")
     op.drop_index(op.f("ix_chat_threads_intervention_id"), table_name="chat_threads")
     op.drop_table("chat_threads")
-    op.drop_index(op.f("ix_meter_readings_user_id"), table_name="meter_readings")
-    op.drop_index(
-        op.f("ix_meter_readings_organisation_id_change_number"), table_name="meter_readings"
-    )
-    op.drop_index(op.f("ix_meter_readings_meter_id_taken_at"), table_name="meter_readings")
-    op.drop_table("meter_readings")
     op.drop_index(op.f("ix_interventions_signature_file_id"), table_name="interventions")
     op.drop_index(op.f("ix_interventions_preventive_plan_id"), table_name="interventions")
     op.drop_index(
@@ -980,14 +1008,21 @@ def downgrade() -> None:
         op.f("ix_interventions_assignee_ids"), table_name="interventions", postgresql_using="gin"
     )
     op.drop_table("interventions")
-    op.drop_index(op.f("ix_stocks_store_id"), table_name="stocks")
-    op.drop_index(op.f("ix_stocks_organisation_id_change_number"), table_name="stocks")
-    op.drop_table("stocks")
     op.drop_index(
         op.f("ix_preventive_plans_organisation_id_change_number"), table_name="preventive_plans"
     )
+    op.drop_index(op.f("ix_preventive_plans_meter_id"), table_name="preventive_plans")
     op.drop_index(op.f("ix_preventive_plans_equipment_id"), table_name="preventive_plans")
     op.drop_table("preventive_plans")
+    op.drop_index(op.f("ix_meter_readings_user_id"), table_name="meter_readings")
+    op.drop_index(
+        op.f("ix_meter_readings_organisation_id_change_number"), table_name="meter_readings"
+    )
+    op.drop_index(op.f("ix_meter_readings_meter_id_taken_at"), table_name="meter_readings")
+    op.drop_table("meter_readings")
+    op.drop_index(op.f("ix_stocks_store_id"), table_name="stocks")
+    op.drop_index(op.f("ix_stocks_organisation_id_change_number"), table_name="stocks")
+    op.drop_table("stocks")
     op.drop_index(op.f("ix_meters_organisation_id_change_number"), table_name="meters")
     op.drop_index(op.f("ix_meters_equipment_id"), table_name="meters")
     op.drop_table("meters")
