@@ -11,6 +11,7 @@ const ESM_PACKAGE_PREFIXES = [
   'd3-',
   'internmap',
   'its-fine',
+  'uuid',
 ];
 
 const transformIgnorePatterns = [

@@ -26,9 +26,10 @@ async function describeValue(
   context: DescriptionContext,
   descriptor: FieldDescriptor,
   value: unknown,
+  row: FieldValues,
 ): Promise<string> {
   const { orm, t, formatter } = context;
-  if (value === null || value === undefined) return '';
+  if (value === null || value === undefined || value === '') return '';
   switch (descriptor.kind) {
     case 'line':
     case 'paragraph':
@@ -44,14 +45,11 @@ async function describeValue(
     case 'choice':
       return t(`${descriptor.keyPrefix}.${String(value)}` as ParseKeys);
     case 'reference': {
-      const row = await findRow(orm, descriptor.collection, String(value));
-      return row ? getRecordLabel(descriptor.collection, row) : t('sync.unavailableRecord');
+      const target = await findRow(orm, descriptor.collection, String(value));
+      return target ? getRecordLabel(descriptor.collection, target) : t('sync.unavailableRecord');
     }
     case 'custom':
-      return descriptor.describe(
-        value as never,
-        await findRow(orm, context.collection, context.docId),
-      );
+      return descriptor.describe(value as never, row, t);
   }
 }
 
@@ -60,6 +58,7 @@ export async function describeFields(
   context: DescriptionContext,
   values: FieldValues,
 ): Promise<DescribedField[]> {
+  const row = (await findRow(context.orm, context.collection, context.docId)) ?? values;
   const describedFields: DescribedField[] = [];
   for (const [name, descriptor] of Object.entries(
     getCollectionOptions(context.collection).fields,
@@ -67,7 +66,7 @@ export async function describeFields(
     if (!descriptor || !(name in values)) continue;
     const lines: string[] = [];
     for (const member of [values[name]].flat()) {
-      lines.push(await describeValue(context, descriptor, member));
+      lines.push(await describeValue(context, descriptor, member, row));
     }
     describedFields.push({ name, label: context.t(descriptor.labelKey), text: lines.join('\n') });
   }

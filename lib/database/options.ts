@@ -1,4 +1,4 @@
-import type { ParseKeys } from 'i18next';
+import type { ParseKeys, TFunction } from 'i18next';
 
 import type { CollectionName, Payload, WritableCollectionName } from '@/lib/api/types';
 
@@ -8,7 +8,8 @@ export type FieldDescriptor = { labelKey: ParseKeys } & (
   /** The text of a value is the translation of `<keyPrefix>.<value>`. */
   | { kind: 'choice'; keyPrefix: string }
   | { kind: 'reference'; collection: CollectionName }
-  | { kind: 'custom'; describe(value: never, row: unknown): string }
+  /** `row` is the record or, where the device has none, the values being described. */
+  | { kind: 'custom'; describe(value: never, row: unknown, t: TFunction): string }
 );
 
 export interface CollectionOptions<Row = Record<string, unknown>, Field extends string = string> {

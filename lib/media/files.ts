@@ -4,7 +4,7 @@ import { and, eq, notExists } from 'drizzle-orm';
 import type { WritableCollectionName } from '@/lib/api/types';
 import { getTable } from '@/lib/database/collections';
 import type { Orm } from '@/lib/database/database';
-import { type LocalFile, localFiles } from '@/lib/database/tables/device';
+import { type LocalFile, localFiles, outbox } from '@/lib/database/tables/device';
 import { type ChangeWriter, saveChanges } from '@/lib/sync/save-changes';
 import { getCurrentInstant, getStorageName, type Workspace } from '@/lib/workspace';
 
@@ -86,6 +86,11 @@ async function listOrphanedFiles(orm: Orm): Promise<LocalFile[]> {
     .selectDistinct({ collection: localFiles.collection })
     .from(localFiles)
     .where(isCachedCopy);
+  // A rejected record has no row, but the user can still send it again.
+  const rejectedEntry = orm
+    .select({ id: outbox.id })
+    .from(outbox)
+    .where(and(eq(outbox.docId, localFiles.docId), eq(outbox.state, 'rejected')));
   const orphanedFiles: LocalFile[] = [];
   for (const { collection } of owners) {
     const table = getTable(collection);
@@ -93,7 +98,14 @@ async function listOrphanedFiles(orm: Orm): Promise<LocalFile[]> {
     const files = await orm
       .select()
       .from(localFiles)
-      .where(and(isCachedCopy, eq(localFiles.collection, collection), notExists(owner)));
+      .where(
+        and(
+          isCachedCopy,
+          eq(localFiles.collection, collection),
+          notExists(owner),
+          notExists(rejectedEntry),
+        ),
+      );
     orphanedFiles.push(...files);
   }
   return orphanedFiles;

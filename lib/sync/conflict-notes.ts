@@ -13,18 +13,22 @@ import {
 } from '@/lib/database/tables/device';
 import type { Workspace } from '@/lib/workspace';
 
-import { pickFields } from './entries';
+import { pickFields, rebaseValues } from './entries';
 import { saveChanges } from './save-changes';
 
 export type Resolution = 'useMine' | 'keepBoth' | 'dismiss';
 
-/** Deletes the note that `entry` continues, such as an earlier state of the same report. */
-async function deleteSupersededNote(orm: Orm, entry: OutboxEntry, fields: string[]): Promise<void> {
+/** Removes the note that `entry` continues, such as an earlier state of the same report. */
+async function takeSupersededNote(
+  orm: Orm,
+  entry: OutboxEntry,
+  fields: string[],
+): Promise<ConflictNote | undefined> {
   const baseValues = pickFields(entry.baseValues, fields);
   const notes = await orm.select().from(conflictNotes).where(eq(conflictNotes.docId, entry.docId));
-  const supersededNote = notes.find((note) => isEqual(note.mine, baseValues));
-  if (supersededNote)
-    await orm.delete(conflictNotes).where(eq(conflictNotes.id, supersededNote.id));
+  const note = notes.find(({ mine }) => isEqual(mine, baseValues));
+  if (note) await orm.delete(conflictNotes).where(eq(conflictNotes.id, note.id));
+  return note;
 }
 
 export async function addConflictNotes(
@@ -35,7 +39,7 @@ export async function addConflictNotes(
   const values: FieldValues = entry.op === 'delete' ? { deleted: true } : entry.payload;
   for (const field of conflictFields) {
     const fields = getFieldGroup(entry.collection, field);
-    await deleteSupersededNote(orm, entry, fields);
+    const supersededNote = await takeSupersededNote(orm, entry, fields);
     await orm
       .insert(conflictNotes)
       .values({
@@ -44,6 +48,7 @@ export async function addConflictNotes(
         docId: entry.docId,
         label: entry.label,
         mine: pickFields(values, fields),
+        baseValues: supersededNote?.baseValues ?? pickFields(entry.baseValues, fields),
         editedAt: entry.editedAt,
         keptAt: record?.updatedAt,
       })
@@ -77,7 +82,10 @@ export function resolveConflictNote(
 
     const row = await requireRow(writer.orm, note.collection, note.docId);
     if ('deleted' in note.mine) return writer.delete(note.collection, row);
-    const values = resolution === 'keepBoth' ? joinTexts(note, row) : note.mine;
+    const values =
+      resolution === 'keepBoth'
+        ? joinTexts(note, row)
+        : rebaseValues(note.collection, row, note.baseValues, note.mine);
     await writer.update(note.collection, row, values, { resolvesConflict: true });
   });
 }

@@ -1,5 +1,7 @@
 import isEqual from 'fast-deep-equal';
 
+import type { CollectionName } from '@/lib/api/types';
+import { getCollectionOptions } from '@/lib/database/collections';
 import type { FieldValues, OutboxEntry } from '@/lib/database/tables/device';
 
 /** The parts of an outbox entry that describe the change itself. */
@@ -26,8 +28,27 @@ export function pickFields(values: FieldValues, fields: readonly string[]): Fiel
 }
 
 /** Applies to `current` the additions and removals that turn `base` into `next`. */
-export function mergeMembers(current: unknown[], base: unknown[], next: unknown[]): unknown[] {
+function mergeMembers(current: unknown[], base: unknown[], next: unknown[]): unknown[] {
   const added = next.filter((member) => !base.includes(member));
   const isRemoved = (member: unknown): boolean => base.includes(member) && !next.includes(member);
   return [...new Set([...current, ...added])].filter((member) => !isRemoved(member));
+}
+
+/** Returns `values` as an edit of `row`: its set fields merge per member, the rest replace. */
+export function rebaseValues(
+  collection: CollectionName,
+  row: FieldValues,
+  baseValues: FieldValues,
+  values: FieldValues,
+): FieldValues {
+  const rebasedValues = { ...values };
+  for (const field of getCollectionOptions(collection).setFields ?? []) {
+    if (!(field in values)) continue;
+    rebasedValues[field] = mergeMembers(
+      row[field] as unknown[],
+      baseValues[field] as unknown[],
+      values[field] as unknown[],
+    );
+  }
+  return rebasedValues;
 }

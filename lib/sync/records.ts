@@ -2,29 +2,12 @@
 import { and, eq, getTableColumns, notExists, type SQL, sql } from 'drizzle-orm';
 
 import type { ApiRecord, CollectionName } from '@/lib/api/types';
-import { getCollectionOptions, type RecordTable, getTable } from '@/lib/database/collections';
+import { type RecordTable, getTable } from '@/lib/database/collections';
 import type { Orm } from '@/lib/database/database';
 import { findRow, isAnyOf } from '@/lib/database/queries';
-import { type FieldValues, outbox } from '@/lib/database/tables/device';
+import { outbox } from '@/lib/database/tables/device';
 
-import { type Change, isCreate, mergeMembers } from './entries';
-
-async function buildUpdatedValues(orm: Orm, change: Change): Promise<FieldValues> {
-  const values = { ...change.payload, ...change.localValues };
-  const { setFields = [] } = getCollectionOptions(change.collection);
-  const changedSetFields = setFields.filter((field) => field in change.payload);
-  const row: FieldValues | null =
-    changedSetFields.length > 0 ? await findRow(orm, change.collection, change.docId) : null;
-  if (!row) return values;
-  for (const field of changedSetFields) {
-    values[field] = mergeMembers(
-      row[field] as unknown[],
-      change.baseValues[field] as unknown[],
-      change.payload[field] as unknown[],
-    );
-  }
-  return values;
-}
+import { type Change, isCreate, rebaseValues } from './entries';
 
 export async function applyChange(orm: Orm, change: Change): Promise<void> {
   const table = getTable(change.collection);
@@ -38,8 +21,13 @@ export async function applyChange(orm: Orm, change: Change): Promise<void> {
       .values(row as RecordTable['$inferInsert'])
       .onConflictDoNothing();
   } else {
-    const values = await buildUpdatedValues(orm, change);
-    await orm.update(table).set(values).where(eq(table.id, change.docId));
+    const row = await findRow(orm, change.collection, change.docId);
+    if (!row) return;
+    const values = rebaseValues(change.collection, row, change.baseValues, change.payload);
+    await orm
+      .update(table)
+      .set({ ...values, ...change.localValues })
+      .where(eq(table.id, change.docId));
   }
 }
 

@@ -15,6 +15,7 @@ from rivetlog.schemas import Schema
 ErrorCode = Literal[
     "answers_required",
     "email_in_use",
+    "excessive_return",
     "file_key_in_use",
     "forbidden",
     "insufficient_stock",

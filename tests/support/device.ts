@@ -18,6 +18,9 @@ import { openWorkspace, type Workspace } from '@/lib/workspace';
 
 export const { userId: USER_ID, organisationId: ORGANISATION_ID } = FAKE_ACCOUNT;
 
+// openapi-fetch tests `headers.get instanceof Function`, which is false across Jest's realms.
+Object.setPrototypeOf(Headers.prototype.get, Function.prototype);
+
 const cleanups: (() => unknown)[] = [];
 
 afterEach(async () => {

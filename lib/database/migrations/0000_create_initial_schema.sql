@@ -33,6 +33,7 @@ CREATE TABLE `conflictNotes` (
 	`docId` text NOT NULL,
 	`label` text NOT NULL,
 	`mine` text NOT NULL,
+	`baseValues` text NOT NULL,
 	`editedAt` text NOT NULL,
 	`keptAt` text
 );

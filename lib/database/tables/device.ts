@@ -50,6 +50,7 @@ export const conflictNotes = sqliteTable(
     label: text().notNull(),
     /** One field, or a group of fields that lose together. */
     mine: defineJsonColumn<FieldValues>().notNull(),
+    baseValues: defineJsonColumn<FieldValues>().notNull(),
     editedAt: text().notNull(),
     /** When the version that won was saved. That version is the record itself. */
     keptAt: text(),
