@@ -4,27 +4,35 @@ CREATE TABLE `chatMessages` (
 	`updatedAt` text NOT NULL,
 	`epoch` integer DEFAULT 0 NOT NULL,
 	`threadId` text NOT NULL,
+	`userId` text NOT NULL,
 	`text` text DEFAULT '' NOT NULL,
+	`photoId` text,
 	`sentAt` text NOT NULL,
-	`userId` text NOT NULL
+	`position` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE INDEX `chatMessages_threadId` ON `chatMessages` (`threadId`,`position`,`userId`);--> statement-breakpoint
+CREATE INDEX `chatMessages_provisional` ON `chatMessages` (`epoch`) WHERE epoch < 0;--> statement-breakpoint
 CREATE TABLE `chatReadMarks` (
 	`id` text PRIMARY KEY NOT NULL,
 	`rev` integer NOT NULL,
 	`updatedAt` text NOT NULL,
 	`epoch` integer DEFAULT 0 NOT NULL,
 	`threadId` text NOT NULL,
-	`userId` text NOT NULL
+	`userId` text NOT NULL,
+	`position` integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
+CREATE INDEX `chatReadMarks_threadId` ON `chatReadMarks` (`threadId`);--> statement-breakpoint
 CREATE TABLE `chatThreads` (
 	`id` text PRIMARY KEY NOT NULL,
 	`rev` integer NOT NULL,
 	`updatedAt` text NOT NULL,
 	`epoch` integer DEFAULT 0 NOT NULL,
 	`name` text DEFAULT '' NOT NULL,
-	`interventionId` text
+	`interventionId` text,
+	`memberIds` text DEFAULT '[]' NOT NULL,
+	`createdById` text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `conflictNotes` (
@@ -304,6 +312,8 @@ CREATE TABLE `notifications` (
 );
 --> statement-breakpoint
 CREATE INDEX `notifications_createdAt` ON `notifications` (`createdAt`);--> statement-breakpoint
+CREATE INDEX `notifications_read` ON `notifications` (`read`);--> statement-breakpoint
+CREATE INDEX `notifications_provisional` ON `notifications` (`epoch`) WHERE epoch < 0;--> statement-breakpoint
 CREATE TABLE `accessGrants` (
 	`id` text PRIMARY KEY NOT NULL,
 	`rev` integer NOT NULL,

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { ApiRecord } from '@/lib/api/types';
@@ -18,7 +19,13 @@ export const notifications = sqliteTable(
     read: defineBooleanColumn(),
     createdAt: text().notNull(),
   },
-  (table) => [index('notifications_createdAt').on(table.createdAt)],
+  (table) => [
+    index('notifications_createdAt').on(table.createdAt),
+    index('notifications_read').on(table.read),
+    index('notifications_provisional')
+      .on(table.epoch)
+      .where(sql`epoch < 0`),
+  ],
 );
 
 export type Notification = typeof notifications.$inferSelect;

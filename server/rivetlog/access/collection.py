@@ -8,14 +8,17 @@ from sqlalchemy import true
 from rivetlog.access.grants import holds_scope, is_backed_by_grantor, publish_visibility_change
 from rivetlog.access.models import AccessGrant
 from rivetlog.access.viewer import Right, Viewer
+from rivetlog.database import db
 from rivetlog.errors import ApiError
+from rivetlog.interventions.models import Intervention
 from rivetlog.notifications.sending import notify_users
 from rivetlog.organisations.models import User
 from rivetlog.organisations.modules import ALL_MODULES
 from rivetlog.schemas import Instant, RequiredLine, Schema
 from rivetlog.sync.collection import Collection, Filter, Reference
 from rivetlog.sync.fields import RecordSchema
-from rivetlog.sync.registry import list_collections
+from rivetlog.sync.registry import find_collection, list_collections
+from rivetlog.sync.transaction import WriteTransaction
 from rivetlog.sync.write import Write
 
 RECORD_ID = TypeAdapter(UUID)
@@ -39,6 +42,17 @@ def find_scope_collection(viewer: Viewer, record_id: UUID) -> str:
         if collection.is_grantable and collection.has_right(viewer, record_id, "view"):
             return collection.name
     raise ApiError("forbidden", f"scope {record_id} is not a record that the user can share.")
+
+
+def notify_grantee(transaction: WriteTransaction, grant: AccessGrant) -> None:
+    """The label of a module grant is empty: the app names the module in the reader's language."""
+    label = ""
+    module: str | None = grant.scope
+    if collection := find_collection(grant.scope_collection or ""):
+        record = db.session.get_one(collection.model, UUID(grant.scope))
+        label = record.title if isinstance(record, Intervention) else record.name
+        module = collection.module
+    notify_users(transaction, [grant.to_user_id], "access_granted", grant, label, module=module)
 
 
 class AccessGrants(Collection[AccessGrant]):
@@ -86,11 +100,17 @@ class AccessGrants(Collection[AccessGrant]):
     def authorize_delete(self, write: Write[AccessGrant]) -> None:
         self.require_right(write.viewer, write.record.id, "use")
 
+    def apply_rules(self, write: Write[AccessGrant]) -> None:
+        # A grant that was made offline can arrive after its end.
+        write.record.is_ended |= write.record.until <= write.transaction.now
+
     def apply_effects(self, write: Write[AccessGrant]) -> None:
         grant = write.record
+        if write.is_create and grant.is_ended:
+            return
         if grant.deleted:
             grant.is_ended = True
         if write.has_changed("is_ended"):
             publish_visibility_change(write.transaction, grant)
         if write.is_create:
-            notify_users(write.transaction, [grant.to_user_id], "access_granted", grant, label="")
+            notify_grantee(write.transaction, grant)

@@ -12,7 +12,7 @@ from rivetlog.sync.models import SyncedRecord
 class AccessGrant(SyncedRecord):
     __tablename__ = "access_grants"
 
-    from_user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    from_user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     to_user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     # A module name, or the id of a record of `scope_collection`.
     scope: Mapped[str]

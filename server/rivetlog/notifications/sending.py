@@ -16,8 +16,12 @@ def notify_users(
     record: SyncedRecord,
     label: str,
     includes_author: bool = False,
+    module: str | None = None,
 ) -> None:
-    """Notify `user_ids` about `record`. The change's author is skipped by default."""
+    """Notify `user_ids` about `record`. The change's author is skipped by default.
+
+    Disabling `module`, which defaults to that of `record`, hides the notification.
+    """
     collection = get_collection(type(record))
     for user_id in dict.fromkeys(user_ids):
         if includes_author or user_id != transaction.user_id:
@@ -28,7 +32,7 @@ def notify_users(
                 ref_type=collection.name,
                 ref_id=record.id,
                 label=label,
-                module=collection.module,
+                module=module or collection.module,
                 read=False,
                 created_at=transaction.now,
             )

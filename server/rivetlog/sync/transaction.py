@@ -1,12 +1,13 @@
 """The one way to write synced records, shared by routes, jobs and the CLI."""
 
 from collections import defaultdict
-from collections.abc import Iterable, Iterator
+from collections.abc import Callable, Iterable, Iterator
 from contextlib import contextmanager
 from datetime import datetime
 from typing import Literal
 from uuid import UUID, uuid4
 
+from flask import current_app
 from sqlalchemy import Uuid, func, inspect, literal, update
 from sqlalchemy.dialects.postgresql import ARRAY, insert
 
@@ -46,6 +47,8 @@ class WriteTransaction:
         # The author of the current change and their device's time. A job has no author.
         self.user_id: UUID | None = None
         self.edited_at = self.now
+        # The records written so far. It can name some whose savepoint was rolled back.
+        self.written_ids: defaultdict[type[SyncedRecord], set[UUID]] = defaultdict(set)
 
     @property
     def effective_time(self) -> datetime:
@@ -144,6 +147,7 @@ class WriteTransaction:
         record.change_number = self.last_change_number
         record.rev += 1
         record.updated_at = self.now
+        self.written_ids[type(record)].add(record.id)
 
     def _add_history(
         self, record: SyncedRecord, action: HistoryAction, changes: Values, lost_values: Values
@@ -166,6 +170,25 @@ class WriteTransaction:
         return entry
 
 
+CommitListener = Callable[[WriteTransaction], None]
+_commit_listeners: set[CommitListener] = set()
+
+
+def add_commit_listener(listener: CommitListener) -> None:
+    """Call `listener` after each commit that wrote records, once the lock is released."""
+    _commit_listeners.add(listener)
+
+
+def call_commit_listeners(transaction: WriteTransaction) -> None:
+    for listener in _commit_listeners:
+        try:
+            listener(transaction)
+        except Exception:
+            # The write is already committed, so its caller must not see a failure.
+            current_app.logger.exception("A commit listener failed")
+            db.session.rollback()
+
+
 @contextmanager
 def begin_write(organisation_id: UUID) -> Iterator[WriteTransaction]:
     """Lock the organisation's change counter, and commit when the block ends.
@@ -184,3 +207,5 @@ def begin_write(organisation_id: UUID) -> Iterator[WriteTransaction]:
     except BaseException:
         db.session.rollback()
         raise
+    if transaction.written_ids:
+        call_commit_listeners(transaction)

@@ -263,6 +263,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_access_grants")),
     )
     op.create_index(
+        op.f("ix_access_grants_from_user_id"), "access_grants", ["from_user_id"], unique=False
+    )
+    op.create_index(
         op.f("ix_access_grants_organisation_id_change_number"),
         "access_grants",
         ["organisation_id", "change_number"],
@@ -724,11 +727,16 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("intervention_id", sa.Uuid(), nullable=True),
+        sa.Column("member_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
         sa.Column("organisation_id", sa.Uuid(), nullable=False),
         sa.Column("rev", sa.Integer(), nullable=False),
         sa.Column("change_number", sa.BigInteger(), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("deleted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["created_by_id"], ["users.id"], name=op.f("fk_chat_threads_created_by_id")
+        ),
         sa.ForeignKeyConstraint(
             ["intervention_id"], ["interventions.id"], name=op.f("fk_chat_threads_intervention_id")
         ),
@@ -895,9 +903,11 @@ def upgrade() -> None:
         "chat_messages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("thread_id", sa.Uuid(), nullable=False),
-        sa.Column("text", sa.Text(), nullable=False),
-        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("photo_id", sa.Uuid(), nullable=True),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("position", sa.BigInteger(), nullable=False),
         sa.Column("organisation_id", sa.Uuid(), nullable=False),
         sa.Column("rev", sa.Integer(), nullable=False),
         sa.Column("change_number", sa.BigInteger(), nullable=False),
@@ -921,12 +931,12 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_chat_messages_thread_id"), "chat_messages", ["thread_id"], unique=False
     )
-    op.create_index(op.f("ix_chat_messages_user_id"), "chat_messages", ["user_id"], unique=False)
     op.create_table(
         "chat_read_marks",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("thread_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.BigInteger(), nullable=False),
         sa.Column("organisation_id", sa.Uuid(), nullable=False),
         sa.Column("rev", sa.Integer(), nullable=False),
         sa.Column("change_number", sa.BigInteger(), nullable=False),
@@ -949,22 +959,13 @@ def upgrade() -> None:
         ["organisation_id", "change_number"],
         unique=False,
     )
-    op.create_index(
-        op.f("ix_chat_read_marks_thread_id"), "chat_read_marks", ["thread_id"], unique=False
-    )
-    op.create_index(
-        op.f("ix_chat_read_marks_user_id"), "chat_read_marks", ["user_id"], unique=False
-    )
 
 
 def downgrade() -> None:
-    op.drop_index(op.f("ix_chat_read_marks_user_id"), table_name="chat_read_marks")
-    op.drop_index(op.f("ix_chat_read_marks_thread_id"), table_name="chat_read_marks")
     op.drop_index(
         op.f("ix_chat_read_marks_organisation_id_change_number"), table_name="chat_read_marks"
     )
     op.drop_table("chat_read_marks")
-    op.drop_index(op.f("ix_chat_messages_user_id"), table_name="chat_messages")
     op.drop_index(op.f("ix_chat_messages_thread_id"), table_name="chat_messages")
     op.drop_index(
         op.f("ix_chat_messages_organisation_id_change_number"), table_name="chat_messages"
@@ -1056,6 +1057,7 @@ def downgrade() -> None:
     op.drop_index(
         op.f("ix_access_grants_organisation_id_change_number"), table_name="access_grants"
     )
+    op.drop_index(op.f("ix_access_grants_from_user_id"), table_name="access_grants")
     op.drop_table("access_grants")
     op.drop_index(op.f("ix_absences_user_id"), table_name="absences")
     op.drop_index(op.f("ix_absences_organisation_id_change_number"), table_name="absences")

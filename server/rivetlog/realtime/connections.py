@@ -1,0 +1,119 @@
+"""The sockets that are connected to this process."""
+
+from dataclasses import dataclass
+from datetime import UTC, datetime, timedelta
+from uuid import UUID
+
+from flask import Flask, current_app
+from flask_socketio import SocketIO, disconnect, join_room
+from sqlalchemy import select
+
+from rivetlog.auth.models import DeviceSession
+from rivetlog.auth.tokens import decode_token, find_user_by_access_token
+from rivetlog.clock import get_current_time
+from rivetlog.database import db
+from rivetlog.organisations.models import User
+from rivetlog.sync.models import ChangeCounter
+from rivetlog.sync.queries import is_any_of
+
+SWEEP_INTERVAL_SECONDS = 5
+ANNOUNCEMENT_INTERVAL = timedelta(seconds=30)
+# Each device waits a random part of this, so that an organisation does not pull all at once.
+ANNOUNCEMENT_JITTER_MS = 10_000
+
+
+@dataclass
+class Connection:
+    session_id: UUID
+    organisation_id: UUID
+    token_expires_at: datetime
+    # The organisation's change number when the device last had a reason to pull, and when.
+    announced_change_number: int
+    announced_at: datetime
+
+
+class Connections:
+    """Each socket is in the room of its device session, which is how events are addressed."""
+
+    def __init__(self, app: Flask, socketio: SocketIO) -> None:
+        self.app = app
+        self.socketio = socketio
+        self.by_socket_id: dict[str, Connection] = {}
+        self.is_sweeping = False
+
+    def add(self, socket_id: str, access_token: str) -> bool:
+        """Return False if `access_token` is refused."""
+        claims = decode_token("access", access_token)
+        user = find_user_by_access_token(access_token)
+        if claims is None or user is None:
+            return False
+        counter = db.session.get_one(ChangeCounter, user.organisation_id)
+        join_room(claims["sid"])
+        self.by_socket_id[socket_id] = Connection(
+            session_id=UUID(claims["sid"]),
+            organisation_id=user.organisation_id,
+            token_expires_at=datetime.fromtimestamp(claims["exp"], UTC),
+            announced_change_number=counter.value,
+            announced_at=get_current_time(),
+        )
+        if not self.is_sweeping:
+            self.is_sweeping = True
+            self.socketio.start_background_task(self.sweep_forever)
+        return True
+
+    def remove(self, socket_id: str) -> None:
+        self.by_socket_id.pop(socket_id, None)
+
+    def includes_organisation(self, organisation_id: UUID) -> bool:
+        return any(item.organisation_id == organisation_id for item in self.by_socket_id.values())
+
+    def drop_unauthorized(self) -> None:
+        """Drop the sockets whose token expired, device signed out or user was deactivated."""
+        connections = dict(self.by_socket_id)
+        session_ids = [connection.session_id for connection in connections.values()]
+        query = select(DeviceSession.id).join(User).where(User.is_active)
+        valid_ids = set(db.session.scalars(query.where(is_any_of(DeviceSession.id, session_ids))))
+        now = get_current_time()
+        for socket_id, connection in connections.items():
+            if connection.session_id not in valid_ids or connection.token_expires_at <= now:
+                self.remove(socket_id)
+                disconnect(socket_id, namespace="/")
+
+    def announce_changes(self) -> None:
+        """Tell devices to pull if their organisation changed, at most once per interval.
+
+        Reading the counters, rather than observing commits, also covers other processes' writes.
+        """
+        connections = dict(self.by_socket_id)
+        organisation_ids = {connection.organisation_id for connection in connections.values()}
+        counters = db.session.scalars(
+            select(ChangeCounter).where(is_any_of(ChangeCounter.organisation_id, organisation_ids))
+        )
+        change_numbers = {counter.organisation_id: counter.value for counter in counters}
+        now = get_current_time()
+        for socket_id, connection in connections.items():
+            change_number = change_numbers[connection.organisation_id]
+            is_due = now - connection.announced_at >= ANNOUNCEMENT_INTERVAL
+            if is_due and change_number != connection.announced_change_number:
+                connection.announced_change_number, connection.announced_at = change_number, now
+                event = {"maxDelayMs": ANNOUNCEMENT_JITTER_MS}
+                self.socketio.emit("pull", event, to=socket_id)
+
+    def sweep(self) -> None:
+        with self.app.app_context():
+            self.drop_unauthorized()
+            self.announce_changes()
+
+    def sweep_forever(self) -> None:
+        while True:
+            self.socketio.sleep(SWEEP_INTERVAL_SECONDS)
+            try:
+                if self.by_socket_id:
+                    self.sweep()
+            except Exception:
+                self.app.logger.exception("The sweep of sockets failed")
+
+
+def get_connections() -> Connections:
+    connections: Connections = current_app.extensions["connections"]
+    return connections
