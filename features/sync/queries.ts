@@ -10,7 +10,7 @@ import {
   localFiles,
   outbox,
 } from '@/lib/database/tables/device';
-import { countAttentionItems, countPendingRecords } from '@/lib/sync/pending';
+import { countAttentionItems, countPendingRecords, isUnsentWork } from '@/lib/sync/pending';
 import { listRejectedGroups, type RejectedGroup } from '@/lib/sync/rejected';
 import { loadSyncState } from '@/lib/sync/state';
 
@@ -71,7 +71,7 @@ export function useWaitingRecords(): LocalQuery<WaitingRecord[]> {
         editedAt: min(outbox.editedAt),
       })
       .from(outbox)
-      .where(eq(outbox.state, 'queued'))
+      .where(isUnsentWork)
       .groupBy(outbox.docId)
       .orderBy(min(outbox.sequence))
       .limit(MAX_WAITING_ROWS);

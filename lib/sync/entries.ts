@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 
-import type { CollectionName } from '@/lib/api/types';
+import type { CollectionName, WritableCollectionName } from '@/lib/api/types';
 import { getCollectionOptions } from '@/lib/database/collections';
 import type { FieldValues, OutboxEntry } from '@/lib/database/tables/device';
 
@@ -18,6 +18,9 @@ export type Change = Pick<
   | 'label'
   | 'editedAt'
 >;
+
+/** These only record what the user has read, so they never show as unsent or rejected work. */
+export const READ_STATE_COLLECTIONS: WritableCollectionName[] = ['chatReadMarks', 'notifications'];
 
 export function isCreate(change: Change): boolean {
   return change.op === 'upsert' && change.baseRev === 0 && isEqual(change.baseValues, {});

@@ -1,5 +1,5 @@
 /** Counts the work that exists only on this device. */
-import { and, count, desc, eq, inArray } from 'drizzle-orm';
+import { and, count, desc, eq, inArray, notInArray } from 'drizzle-orm';
 import { union } from 'drizzle-orm/sqlite-core';
 
 import type { Orm } from '@/lib/database/database';
@@ -11,14 +11,19 @@ import {
   type OutboxEntry,
 } from '@/lib/database/tables/device';
 
+import { READ_STATE_COLLECTIONS } from './entries';
 import { listRejectedGroups } from './rejected';
 
+export const isUnsentWork = and(
+  eq(outbox.state, 'queued'),
+  notInArray(outbox.collection, READ_STATE_COLLECTIONS),
+);
 const isUnsentFile = inArray(localFiles.state, ['pending', 'failed']);
 
 /** Counts the records with unsent changes. A photo and its file count as one. */
 export async function countPendingRecords(orm: Orm): Promise<number> {
   const docIds = union(
-    orm.select({ docId: outbox.docId }).from(outbox).where(eq(outbox.state, 'queued')),
+    orm.select({ docId: outbox.docId }).from(outbox).where(isUnsentWork),
     orm.select({ docId: localFiles.docId }).from(localFiles).where(isUnsentFile),
   ).as('docIds');
   const result = await orm.select({ count: count() }).from(docIds).get();

@@ -6,7 +6,7 @@ import type { Orm } from '@/lib/database/database';
 import { outbox, type OutboxEntry, syncState } from '@/lib/database/tables/device';
 
 import { addConflictNotes } from './conflict-notes';
-import { isCreate } from './entries';
+import { isCreate, READ_STATE_COLLECTIONS } from './entries';
 import { deleteSettledRows, storeServerRecords } from './records';
 import { loadSyncState } from './state';
 
@@ -16,9 +16,10 @@ async function takeOutOfQueue(
   errorCode: ErrorCode | undefined,
   now: string,
 ): Promise<void> {
+  const needsAttention = errorCode && !READ_STATE_COLLECTIONS.includes(entry.collection);
   await orm
     .update(outbox)
-    .set({ state: errorCode ? 'rejected' : 'acknowledged', errorCode, settledAt: now })
+    .set({ state: needsAttention ? 'rejected' : 'acknowledged', errorCode, settledAt: now })
     .where(eq(outbox.id, entry.id));
 }
 

@@ -3,6 +3,7 @@ import { deleteOrphanedFiles } from '@/lib/media/files';
 import type { Workspace } from '@/lib/workspace';
 
 import { expireAcknowledgedWork } from './outbox';
+import { deleteUnconfirmedRows, listProvisionalIds } from './provisional';
 import { pullPage } from './pull';
 import { pushOutbox } from './push';
 
@@ -20,6 +21,7 @@ export async function synchronizeRecords(
   workspace: Workspace,
   { onProgress, signal }: SyncOptions = {},
 ): Promise<void> {
+  const provisionalIds = await workspace.database.read(listProvisionalIds);
   for (;;) {
     await pushOutbox(workspace);
     const { hasMore, progress } = await pullPage(workspace);
@@ -31,6 +33,7 @@ export async function synchronizeRecords(
   const now = workspace.services.clock.now();
   await workspace.database.write(async (orm) => {
     await orm.update(syncState).set({ lastSyncedAt: now.toISOString() });
+    await deleteUnconfirmedRows(orm, provisionalIds);
     await expireAcknowledgedWork(orm, now);
   });
   await deleteOrphanedFiles(workspace);

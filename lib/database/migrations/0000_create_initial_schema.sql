@@ -188,6 +188,9 @@ CREATE INDEX `interventions_preventivePlanId` ON `interventions` (`preventivePla
 CREATE INDEX `interventions_followUpOfId` ON `interventions` (`followUpOfId`);--> statement-breakpoint
 CREATE INDEX `interventions_plannedStart` ON `interventions` (`plannedStart`);--> statement-breakpoint
 CREATE INDEX `interventions_completedAt` ON `interventions` (`completedAt`);--> statement-breakpoint
+CREATE INDEX `interventions_plannedEnd` ON `interventions` (`plannedEnd`);--> statement-breakpoint
+CREATE INDEX `interventions_dueDate` ON `interventions` (`dueDate`) WHERE "interventions"."dueDate" is not null;--> statement-breakpoint
+CREATE INDEX `interventions_downtimeEnd` ON `interventions` (`downtimeEnd`) WHERE "interventions"."downtimeEnd" is not null;--> statement-breakpoint
 CREATE INDEX `interventions_status` ON `interventions` (`status`,`createdAt`);--> statement-breakpoint
 CREATE INDEX `interventions_equipmentId` ON `interventions` (`equipmentId`,`createdAt`);--> statement-breakpoint
 CREATE TABLE `timeEntries` (
@@ -203,6 +206,7 @@ CREATE TABLE `timeEntries` (
 --> statement-breakpoint
 CREATE INDEX `timeEntries_interventionId` ON `timeEntries` (`interventionId`);--> statement-breakpoint
 CREATE INDEX `timeEntries_userId` ON `timeEntries` (`userId`,`end`);--> statement-breakpoint
+CREATE INDEX `timeEntries_start` ON `timeEntries` (`start`);--> statement-breakpoint
 CREATE INDEX `timeEntries_open` ON `timeEntries` (`userId`) WHERE "timeEntries"."end" is null;--> statement-breakpoint
 CREATE TABLE `items` (
 	`id` text PRIMARY KEY NOT NULL,

@@ -1,4 +1,4 @@
-import { isNull } from 'drizzle-orm';
+import { isNotNull, isNull } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { ApiRecord, Schemas } from '@/lib/api/types';
@@ -51,6 +51,9 @@ export const interventions = sqliteTable(
     index('interventions_followUpOfId').on(table.followUpOfId),
     index('interventions_plannedStart').on(table.plannedStart),
     index('interventions_completedAt').on(table.completedAt),
+    index('interventions_plannedEnd').on(table.plannedEnd),
+    index('interventions_dueDate').on(table.dueDate).where(isNotNull(table.dueDate)),
+    index('interventions_downtimeEnd').on(table.downtimeEnd).where(isNotNull(table.downtimeEnd)),
     index('interventions_status').on(table.status, table.createdAt),
     index('interventions_equipmentId').on(table.equipmentId, table.createdAt),
   ],
@@ -68,6 +71,7 @@ export const timeEntries = sqliteTable(
   (table) => [
     index('timeEntries_interventionId').on(table.interventionId),
     index('timeEntries_userId').on(table.userId, table.end),
+    index('timeEntries_start').on(table.start),
     index('timeEntries_open').on(table.userId).where(isNull(table.end)),
   ],
 );

@@ -1,0 +1,58 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { readOutbox } from '@/tests/support/device';
+import { renderApp } from '@/tests/support/render-app';
+import { conflictOn, createSyncedDevice, rejectEntries } from '@/tests/support/sync';
+
+async function renderRejectedLocation() {
+  const device = await createSyncedDevice();
+  await device.createLocation('Boiler house');
+  rejectEntries(device, 'forbidden');
+  await device.sync();
+  await renderApp(device, { path: 'sync' });
+  return device;
+}
+
+test('a rejected change shows what was entered and why it was refused', async () => {
+  await renderRejectedLocation();
+
+  expect(await screen.findByText('Location name')).toBeOnTheScreen();
+  expect(screen.getByTestId('rejected-change')).toHaveTextContent(
+    /do not have the right.*Boiler house/,
+  );
+});
+
+test('editing a rejected change queues the corrected value', async () => {
+  const { workspace } = await renderRejectedLocation();
+
+  await fireEvent.press(await screen.findByRole('button', { name: 'Edit' }));
+  await fireEvent.changeText(await screen.findByLabelText('Location name'), 'Boiler room');
+  await fireEvent.press(screen.getByRole('button', { name: 'Send again' }));
+
+  await waitFor(() => expect(screen.queryByTestId('rejected-change')).toBeNull());
+  expect(await readOutbox(workspace)).toMatchObject([
+    { state: 'queued', payload: { name: 'Boiler room' } },
+  ]);
+});
+
+test.each([
+  ['a text', { report: 'Mine' }, ['Keep both', 'Use mine', 'Dismiss']],
+  ['a value', { priority: 1 }, ['Use mine', 'Dismiss']],
+  ['a status', { status: 'in_progress' }, ['Copy', 'Dismiss']],
+] as const)(
+  'a conflict over %s offers the choices that can work',
+  async (_name, values, expectedLabels) => {
+    const device = await createSyncedDevice();
+    await device.editWork(values);
+    conflictOn(device, ...Object.keys(values));
+    await device.sync();
+
+    await renderApp(device, { path: 'sync' });
+
+    await screen.findByText(/^Yours · /);
+    const buttons = screen.getAllByRole('button', { name: /Keep both|Use mine|Copy|Dismiss/ });
+    expect(
+      buttons.map((button) => button.props['aria-label'] ?? button.props.accessibilityLabel),
+    ).toEqual(expectedLabels);
+  },
+);
