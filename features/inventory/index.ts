@@ -1,3 +1,12 @@
-export { PartsUsedSection } from './parts-used-section';
-export { EquipmentParts } from './equipment-parts';
-export { listPartsUsed, type PartUsed } from './parts-used';
+export { StoreCount } from './count/store-count';
+export { ItemForm } from './items/item-form';
+export { ItemHeading } from './items/item-heading';
+export { ItemList } from './items/item-list';
+export { ItemMenu } from './items/item-menu';
+export { ItemActionButton, ItemStock } from './items/item-stock';
+export { useItemDetails } from './items/queries';
+export { MoveHistory, RecentMoves } from './moves/move-history';
+export { EquipmentParts } from './parts/equipment-parts';
+export { PartsUsedSection } from './parts/parts-used-section';
+export { listPartsUsed, type PartUsed } from './parts/queries';
+export { StoreList } from './stores/store-list';

@@ -271,7 +271,7 @@ class TestPartsOfWork:
         technician.push_accepted(issue)
         entry = inventory.build_move("return", 3, interventionId=work["id"])
 
-        assert push_for_error_code(technician, entry) == "invalid_payload"
+        assert push_for_error_code(technician, entry) == "excessive_return"
 
     def test_other_technician_cannot_issue_to_it(self, north_technician, issue):
         assert push_for_error_code(north_technician, issue) == "forbidden"

@@ -60,4 +60,4 @@ def validate_move(move: StockMove) -> None:
         if move.intervention_id is None:
             raise ApiError("invalid_payload", "interventionId is required for a return.")
         if move.qty > (issued_qty := get_issued_qty(move)):
-            raise ApiError("invalid_payload", f"qty {move.qty} exceeds the {issued_qty} issued.")
+            raise ApiError("excessive_return", f"qty {move.qty} exceeds the {issued_qty} issued.")

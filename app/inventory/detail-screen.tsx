@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+
+import { RecordScreen } from '@/components/record-screen';
+import { Screen } from '@/components/screen';
+import {
+  ItemActionButton,
+  ItemHeading,
+  ItemMenu,
+  ItemStock,
+  RecentMoves,
+  useItemDetails,
+} from '@/features/inventory';
+import { ConflictNotes } from '@/features/sync';
+
+import type { InventoryRoutes } from './routes';
+import type { ScreenProps } from '../navigation/types';
+
+export function ItemDetail({ id }: { id: string }): ReactNode {
+  const query = useItemDetails(id);
+  return (
+    <RecordScreen query={query}>
+      {(item) => (
+        <Screen
+          code={item.code}
+          actions={<ItemMenu item={item} />}
+          footer={<ItemActionButton item={item} action="issue" isPrimary />}
+          isRefreshable
+        >
+          <ItemHeading item={item} />
+          <ConflictNotes docId={id} />
+          {item.levels.map((level) => (
+            <ConflictNotes key={level.id} docId={level.id} />
+          ))}
+          <ItemStock item={item} />
+          <RecentMoves itemId={id} />
+        </Screen>
+      )}
+    </RecordScreen>
+  );
+}
+
+export function ItemDetailScreen({ route }: ScreenProps<InventoryRoutes['ItemDetail']>): ReactNode {
+  return <ItemDetail key={route.params.id} id={route.params.id} />;
+}

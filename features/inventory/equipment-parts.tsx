@@ -1,7 +1,0 @@
-import type { ReactNode } from 'react';
-
-import type { Equipment } from '@/lib/database/tables/equipment';
-
-export function EquipmentParts(props: { equipment: Equipment; canEdit: boolean }): ReactNode {
-  return null;
-}

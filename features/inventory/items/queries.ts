@@ -1,0 +1,122 @@
+import { and, eq, gt, lt, ne, or, type SQL } from 'drizzle-orm';
+
+import { type LocalQuery, useLocalQuery } from '@/hooks/use-local-query';
+import type { Orm } from '@/lib/database/database';
+import { ignoreCase, isAnyOf, type Page } from '@/lib/database/queries';
+import { matchSearchText } from '@/lib/database/search';
+import { type Item, items, stocks, stores } from '@/lib/database/tables/inventory';
+
+import { isLow, sumQuantities } from '../rules';
+import {
+  type LevelCondition,
+  listStockLevels,
+  matchItemsByLevel,
+  type StockLevel,
+} from '../stock-levels';
+
+export interface StockedItem extends Item {
+  levels: StockLevel[];
+  /** The sum over every store. */
+  availableQty: number;
+}
+
+export const LEVEL_CONDITIONS = {
+  /** The store holds the item, or is meant to. */
+  stocked: {
+    where: or(
+      gt(stocks.qty, 0),
+      gt(stocks.minQty, 0),
+      ne(stocks.bin, ''),
+      eq(stocks.needsRecount, true),
+    ),
+    test: ({ qty, minQty, bin, needsRecount }) =>
+      qty > 0 || minQty > 0 || bin !== '' || needsRecount,
+  },
+  low: { where: lt(stocks.qty, stocks.minQty), test: isLow },
+  recount: { where: eq(stocks.needsRecount, true), test: ({ needsRecount }) => needsRecount },
+} satisfies Record<string, LevelCondition>;
+
+async function addLevels(orm: Orm, rows: Item[]): Promise<StockedItem[]> {
+  const itemIds = rows.map(({ id }) => id);
+  const allLevels = await listStockLevels(orm, itemIds);
+  return rows.map((item) => {
+    const levels = allLevels.filter(({ itemId }) => itemId === item.id);
+    return { ...item, levels, availableQty: sumQuantities(levels.map(({ qty }) => qty)) };
+  });
+}
+
+export async function listItems(
+  orm: Orm,
+  condition: SQL | undefined,
+  page: Page,
+  leadingOrder: SQL[] = [],
+): Promise<StockedItem[]> {
+  const rows = await orm
+    .select()
+    .from(items)
+    .where(condition)
+    .orderBy(...leadingOrder, ignoreCase(items.name))
+    .limit(page.limit)
+    .offset(page.offset);
+  return addLevels(orm, rows);
+}
+
+export function listItemsById(orm: Orm, itemIds: readonly string[]): Promise<StockedItem[]> {
+  return listItems(orm, isAnyOf(items.id, itemIds), { limit: itemIds.length, offset: 0 });
+}
+
+export interface ItemFilters {
+  searchText: string;
+  storeId: string | null;
+  status: 'low' | 'recount' | null;
+}
+
+export async function filterItems(
+  orm: Orm,
+  { searchText, storeId, status }: ItemFilters,
+  page: Page,
+): Promise<StockedItem[]> {
+  const hasMatchingLevel =
+    storeId || status
+      ? await matchItemsByLevel(orm, storeId, LEVEL_CONDITIONS[status ?? 'stocked'])
+      : undefined;
+  return listItems(orm, and(matchSearchText('items', searchText), hasMatchingLevel), page);
+}
+
+/** Finds another item with `code`, in any letter case. */
+export async function findItemSharingCode(
+  orm: Orm,
+  code: string,
+  ownId: string | undefined,
+): Promise<Item | null> {
+  if (!code) return null;
+  const isOther = ownId ? ne(items.id, ownId) : undefined;
+  const condition = and(eq(ignoreCase(items.code), code), isOther);
+  return (await orm.select().from(items).where(condition).get()) ?? null;
+}
+
+export interface ItemDetails extends StockedItem {
+  /** Another item with the same code, which two offline devices can create. */
+  duplicate: Item | null;
+  /** The store with the most stock or, without any, the organisation's only store. */
+  defaultStoreId: string | null;
+}
+
+async function findDefaultStoreId(orm: Orm, levels: StockLevel[]): Promise<string | null> {
+  const [fullestLevel] = [...levels].sort((first, second) => second.qty - first.qty);
+  if (fullestLevel) return fullestLevel.storeId;
+  const [store, otherStore] = await orm.select().from(stores).limit(2);
+  return store && !otherStore ? store.id : null;
+}
+
+export function useItemDetails(id: string): LocalQuery<ItemDetails | null> {
+  return useLocalQuery(['itemDetails', id], async (orm) => {
+    const [item] = await listItemsById(orm, [id]);
+    if (!item) return null;
+    return {
+      ...item,
+      duplicate: await findItemSharingCode(orm, item.code, id),
+      defaultStoreId: await findDefaultStoreId(orm, item.levels),
+    };
+  });
+}
