@@ -1,4 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
 
 import { useWorkspace } from '@/contexts/workspace';
 import { ensureLocalFile, type FileReference } from '@/lib/media/files';
@@ -13,12 +14,21 @@ export function useLocalFile(
 ): UseQueryResult<string | null> {
   const workspace = useWorkspace();
   const isOnline = useSyncStatus((status) => status.isOnline);
-  return useQuery({
+  const query = useQuery({
     queryKey: ['fileUri', file.fileKey],
     queryFn: async () =>
       workspace.services.files.getUri(await ensureLocalFile(workspace, file, onProgress)),
-    refetchInterval: (query) => (isOnline && query.state.error ? RETRY_INTERVAL_MS : false),
+    refetchInterval: ({ state }) => (isOnline && state.error ? RETRY_INTERVAL_MS : false),
     // The file can be deleted while no view shows it.
     gcTime: 0,
   });
+  const retryFailedDownload = useEffectEvent(() => {
+    if (query.isError) void query.refetch();
+  });
+
+  useEffect(() => {
+    if (isOnline) retryFailedDownload();
+  }, [isOnline]);
+
+  return query;
 }

@@ -1,3 +1,5 @@
+import { DocumentListScreen } from './list-screen';
+import { DocumentViewerScreen } from './viewer-screen';
 import type { ScreenDefinitions } from '../navigation/types';
 
 export interface DocumentRoutes {
@@ -6,6 +8,6 @@ export interface DocumentRoutes {
 }
 
 export const DOCUMENT_SCREENS: ScreenDefinitions<DocumentRoutes> = {
-  Documents: { component: () => null },
-  DocumentViewer: { component: () => null },
+  Documents: { component: DocumentListScreen, module: 'documents', path: 'documents' },
+  DocumentViewer: { component: DocumentViewerScreen, module: 'documents', path: 'documents/:id' },
 };

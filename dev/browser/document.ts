@@ -1,3 +1,9 @@
 import type { DocumentServices } from '@/lib/device/document';
+import { nativeDocumentPicker } from '@/lib/native/document-picker';
 
-export const browserDocumentServices: DocumentServices = {};
+import { BrowserPdfView } from './pdf-view';
+
+export const browserDocumentServices: DocumentServices = {
+  documentPicker: nativeDocumentPicker,
+  PdfView: BrowserPdfView,
+};

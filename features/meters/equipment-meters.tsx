@@ -1,9 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function EquipmentMeters(props: {
+import { Button } from '@/components/button';
+import { Column } from '@/components/layout';
+import { useViewer } from '@/contexts/workspace';
+import { MODULE_ICONS } from '@/data/modules';
+import { hasGrant } from '@/lib/viewer';
+
+import { MeterCard } from './meter-card';
+import { useEquipmentMeters } from './queries';
+
+const CHART_MONTH_COUNT = 12;
+
+interface EquipmentMetersProps {
   equipmentId: string;
   canEdit: boolean;
+  /** By meter id, the value at which the next service is due. */
   serviceValues: Record<string, number>;
-}): ReactNode {
-  return null;
+}
+
+export function EquipmentMeters({
+  equipmentId,
+  canEdit,
+  serviceValues,
+}: EquipmentMetersProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const viewer = useViewer();
+  const { data: meters } = useEquipmentMeters(equipmentId);
+
+  if (meters?.length === 0 && viewer.isManager) {
+    return (
+      <Button
+        variant="dashed"
+        icon={MODULE_ICONS.meters}
+        label={t('meters.add')}
+        onPress={() => navigation.navigate('MeterForm', { equipmentId })}
+      />
+    );
+  }
+  const canAddReading = canEdit || hasGrant(viewer, 'meters', 'use');
+  return meters?.map((meter) => (
+    <Column key={meter.id}>
+      <MeterCard
+        meter={meter}
+        serviceValue={serviceValues[meter.id]}
+        monthCount={CHART_MONTH_COUNT}
+        size="small"
+        onPress={() => navigation.navigate('MeterDetail', { id: meter.id })}
+      />
+      {canAddReading && (
+        <Button
+          icon={MODULE_ICONS.meters}
+          label={t('meters.reading')}
+          onPress={() => navigation.navigate('ReadingForm', { meterId: meter.id })}
+        />
+      )}
+    </Column>
+  ));
 }

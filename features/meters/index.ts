@@ -1,1 +1,6 @@
 export { EquipmentMeters } from './equipment-meters';
+export { MeterForm } from './meter-form';
+export { MeterList } from './meter-list';
+export { MeterView } from './meter-view';
+export { type MeterDetails, useMeterDetails } from './queries';
+export { ReadingForm } from './reading-form';

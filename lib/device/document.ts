@@ -1,1 +1,28 @@
-export type DocumentServices = object;
+import type { ComponentType } from 'react';
+
+export interface PickedFile {
+  uri: string;
+  name: string;
+  /** Some file providers report no type or no size. */
+  mime: string | undefined;
+  size: number | undefined;
+}
+
+export interface DocumentPickerService {
+  /** Resolves to null if the user cancels. Some file providers ignore `mimeTypes`. */
+  pickFile(mimeTypes: string[]): Promise<PickedFile | null>;
+}
+
+export interface PdfViewProps {
+  uri: string;
+  /** Also called once the file has loaded. `page` starts at 1. */
+  onPageChange: (page: number, pageCount: number) => void;
+  /** The file is damaged or needs a password. */
+  onError: () => void;
+}
+
+export interface DocumentServices {
+  documentPicker: DocumentPickerService;
+  /** Fills its parent with the pages of a local PDF. */
+  PdfView: ComponentType<PdfViewProps>;
+}

@@ -1,3 +1,9 @@
 import type { DocumentServices } from '@/lib/device/document';
 
-export const nativeDocumentServices: DocumentServices = {};
+import { nativeDocumentPicker } from './document-picker';
+import { NativePdfView } from './pdf-view';
+
+export const nativeDocumentServices: DocumentServices = {
+  documentPicker: nativeDocumentPicker,
+  PdfView: NativePdfView,
+};

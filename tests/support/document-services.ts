@@ -1,5 +1,5 @@
 import type { DocumentServices } from '@/lib/device/document';
 
 export function createDocumentServices(): DocumentServices {
-  return {};
+  return { documentPicker: { pickFile: async () => null }, PdfView: () => null };
 }

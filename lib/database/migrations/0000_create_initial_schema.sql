@@ -107,9 +107,12 @@ CREATE TABLE `documents` (
 	`name` text NOT NULL,
 	`mime` text NOT NULL,
 	`fileKey` text NOT NULL,
-	`size` integer NOT NULL
+	`size` integer NOT NULL,
+	`interventionIds` text DEFAULT '[]' NOT NULL,
+	`userId` text NOT NULL
 );
 --> statement-breakpoint
+CREATE INDEX `documents_name` ON `documents` ("name" collate nocase);--> statement-breakpoint
 CREATE TABLE `equipment` (
 	`id` text PRIMARY KEY NOT NULL,
 	`rev` integer NOT NULL,
@@ -289,6 +292,7 @@ CREATE TABLE `meterReadings` (
 	`userId` text NOT NULL
 );
 --> statement-breakpoint
+CREATE INDEX `meterReadings_history` ON `meterReadings` (`meterId`,`takenAt`,`replaced`,`value`);--> statement-breakpoint
 CREATE TABLE `meters` (
 	`id` text PRIMARY KEY NOT NULL,
 	`rev` integer NOT NULL,
@@ -300,6 +304,7 @@ CREATE TABLE `meters` (
 	`lastValue` real
 );
 --> statement-breakpoint
+CREATE INDEX `meters_equipmentId` ON `meters` (`equipmentId`);--> statement-breakpoint
 CREATE TABLE `notifications` (
 	`id` text PRIMARY KEY NOT NULL,
 	`rev` integer NOT NULL,

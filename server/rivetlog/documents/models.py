@@ -1,16 +1,21 @@
-"""The tables of the documents module."""
+"""Documents. Equipment lists its own in `Equipment.document_ids`."""
 
 from uuid import UUID
 
-from sqlalchemy.orm import Mapped
+from sqlalchemy import ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column
 
 from rivetlog.sync.models import SyncedRecord
 
 
 class Document(SyncedRecord):
     __tablename__ = "documents"
+    __table_args__ = (Index(None, "intervention_ids", postgresql_using="gin"),)
 
     name: Mapped[str]
     mime: Mapped[str]
-    file_key: Mapped[UUID]
+    file_key: Mapped[UUID] = mapped_column(index=True)
     size: Mapped[int]
+    intervention_ids: Mapped[list[UUID]]
+    # The uploader.
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))

@@ -30,6 +30,16 @@ def renumber_location_paths(transaction: WriteTransaction, leaf_filter: Filter) 
     transaction.renumber(Location, db.session.scalars(select_ancestor_ids(Location, leaf_filter)))
 
 
+def authorize_documents(write: Write[Equipment]) -> None:
+    """Attaching a document makes it visible, so the user must already hold a right on it."""
+    previous_ids = set(write.previous.get("document_ids", []))
+    new_ids = set(write.values.get("document_ids", previous_ids))
+    if new_ids != previous_ids and not write.viewer.is_module_enabled("documents"):
+        raise ApiError("module_disabled", "The documents module is disabled.")
+    for document_id in new_ids - previous_ids:
+        get_collection(Document).require_right(write.viewer, document_id, "use")
+
+
 class EquipmentCollection(Collection[Equipment]):
     name = "equipment"
     model = Equipment
@@ -56,12 +66,14 @@ class EquipmentCollection(Collection[Equipment]):
         return build_equipment_filter_for_work(viewer, build_open_work_filter(viewer))
 
     def authorize_create(self, write: Write[Equipment]) -> None:
+        authorize_documents(write)
         self.authorize_parent(write.viewer, write.record.parent_id)
         if write.record.parent_id is None:
             self.authorize_location(write.viewer, write.record.location_id)
 
     def authorize_update(self, write: Write[Equipment]) -> None:
         super().authorize_update(write)
+        authorize_documents(write)
         self.authorize_parent(write.viewer, write.values.get("parent_id"))
         if "location_id" in write.values:
             self.authorize_location(write.viewer, write.values["location_id"])

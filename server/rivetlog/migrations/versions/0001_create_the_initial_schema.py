@@ -50,29 +50,6 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("organisation_id", name=op.f("pk_change_counters")),
     )
     op.create_table(
-        "documents",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("name", sa.Text(), nullable=False),
-        sa.Column("mime", sa.Text(), nullable=False),
-        sa.Column("file_key", sa.Uuid(), nullable=False),
-        sa.Column("size", sa.Integer(), nullable=False),
-        sa.Column("organisation_id", sa.Uuid(), nullable=False),
-        sa.Column("rev", sa.Integer(), nullable=False),
-        sa.Column("change_number", sa.BigInteger(), nullable=False),
-        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("deleted", sa.Boolean(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["organisation_id"], ["organisations.id"], name=op.f("fk_documents_organisation_id")
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_documents")),
-    )
-    op.create_index(
-        op.f("ix_documents_organisation_id_change_number"),
-        "documents",
-        ["organisation_id", "change_number"],
-        unique=False,
-    )
-    op.create_table(
         "items",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -297,6 +274,40 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_device_sessions_user_id"), "device_sessions", ["user_id"], unique=False
+    )
+    op.create_table(
+        "documents",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("mime", sa.Text(), nullable=False),
+        sa.Column("file_key", sa.Uuid(), nullable=False),
+        sa.Column("size", sa.Integer(), nullable=False),
+        sa.Column("intervention_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("organisation_id", sa.Uuid(), nullable=False),
+        sa.Column("rev", sa.Integer(), nullable=False),
+        sa.Column("change_number", sa.BigInteger(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"], ["organisations.id"], name=op.f("fk_documents_organisation_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_documents_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_documents")),
+    )
+    op.create_index(op.f("ix_documents_file_key"), "documents", ["file_key"], unique=False)
+    op.create_index(
+        op.f("ix_documents_intervention_ids"),
+        "documents",
+        ["intervention_ids"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_index(
+        op.f("ix_documents_organisation_id_change_number"),
+        "documents",
+        ["organisation_id", "change_number"],
+        unique=False,
     )
     op.create_table(
         "equipment",
@@ -1050,6 +1061,12 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_equipment_organisation_id_change_number"), table_name="equipment")
     op.drop_index(op.f("ix_equipment_location_id"), table_name="equipment")
     op.drop_table("equipment")
+    op.drop_index(op.f("ix_documents_organisation_id_change_number"), table_name="documents")
+    op.drop_index(
+        op.f("ix_documents_intervention_ids"), table_name="documents", postgresql_using="gin"
+    )
+    op.drop_index(op.f("ix_documents_file_key"), table_name="documents")
+    op.drop_table("documents")
     op.drop_index(op.f("ix_device_sessions_user_id"), table_name="device_sessions")
     op.drop_table("device_sessions")
     op.drop_table("authorization_codes")
@@ -1076,8 +1093,6 @@ def downgrade() -> None:
     op.drop_table("locations")
     op.drop_index(op.f("ix_items_organisation_id_change_number"), table_name="items")
     op.drop_table("items")
-    op.drop_index(op.f("ix_documents_organisation_id_change_number"), table_name="documents")
-    op.drop_table("documents")
     op.drop_table("change_counters")
     op.drop_index(
         op.f("ix_organisations_organisation_id_change_number"), table_name="organisations"

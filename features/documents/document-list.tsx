@@ -1,0 +1,76 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/button';
+import { ListCard } from '@/components/list-row';
+import { ErrorText } from '@/components/notice';
+import { ListHeader, PagedList } from '@/components/paged-list';
+import { Screen } from '@/components/screen';
+import { EmptyState } from '@/components/states';
+import { SearchField } from '@/components/text-field';
+import type { ListSelection } from '@/components/two-panes';
+import { MODULE_ICONS } from '@/data/modules';
+import { usePagedQuery } from '@/hooks/use-local-query';
+
+import { searchDocuments } from './queries';
+import { useDescribeDocument } from './use-describe-document';
+import { useUpload } from './use-upload';
+
+export function DocumentList({ selectedId, onOpen }: ListSelection): ReactNode {
+  const { t } = useTranslation();
+  const describeDocument = useDescribeDocument();
+  const upload = useUpload();
+  const [searchText, setSearchText] = useState('');
+  const query = usePagedQuery(['documentList', searchText], (orm, page) =>
+    searchDocuments(orm, searchText, page),
+  );
+
+  const isEmpty = query.data?.length === 0 && !searchText && !query.isPlaceholderData;
+  const uploadControls = (
+    <>
+      <ErrorText message={upload.errorMessage} />
+      <Button
+        variant="primary"
+        icon="upload-file"
+        label={t('documents.upload')}
+        isBusy={upload.isPending}
+        onPress={() => void upload.run()}
+      />
+    </>
+  );
+  return (
+    <Screen title={t('modules.documents')} body="fill" footer={!isEmpty && uploadControls}>
+      {!isEmpty && (
+        <ListHeader>
+          <SearchField
+            label={t('documents.search')}
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+        </ListHeader>
+      )}
+      <PagedList
+        query={query}
+        gap="sm"
+        renderItem={(document) => (
+          <ListCard
+            {...describeDocument(document)}
+            isSelected={document.id === selectedId}
+            onPress={() => onOpen(document.id)}
+          />
+        )}
+        emptyState={
+          <EmptyState
+            icon={MODULE_ICONS.documents}
+            tagIcon="attach-file"
+            title={t('documents.empty')}
+            hint={t('documents.emptyHint')}
+          >
+            {uploadControls}
+          </EmptyState>
+        }
+        onClearFilters={searchText ? () => setSearchText('') : undefined}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,94 @@
+import { and, eq } from 'drizzle-orm';
+
+import { isAnyOf, requireRow } from '@/lib/database/queries';
+import type { Document } from '@/lib/database/tables/documents';
+import { interventions } from '@/lib/database/tables/interventions';
+import type { PickedFile } from '@/lib/device/document';
+import { RuleError } from '@/lib/errors';
+import { EXTENSIONS_BY_MIME } from '@/lib/media/documents';
+import { abandonFile, saveRecordWithFile } from '@/lib/media/files';
+import { type ChangeWriter, saveChanges } from '@/lib/sync/save-changes';
+import type { Workspace } from '@/lib/workspace';
+
+import type { DocumentParent } from './queries';
+import { checkFileSize, getDocumentMime, getDocumentName } from './rules';
+
+function setMember(ids: string[], id: string, isMember: boolean): string[] {
+  if (!isMember) return ids.filter((otherId) => otherId !== id);
+  return ids.includes(id) ? ids : [...ids, id];
+}
+
+/** Equipment lists its documents, whereas a document lists its interventions. */
+async function writeAttachment(
+  writer: ChangeWriter,
+  documentId: string,
+  parent: DocumentParent,
+  isAttached: boolean,
+): Promise<void> {
+  if (parent.type === 'equipment') {
+    const equipment = await requireRow(writer.orm, 'equipment', parent.id);
+    const documentIds = setMember(equipment.documentIds, documentId, isAttached);
+    await writer.update('equipment', equipment, { documentIds });
+  } else {
+    const document = await requireRow(writer.orm, 'documents', documentId);
+    const interventionIds = setMember(document.interventionIds, parent.id, isAttached);
+    await writer.update('documents', document, { interventionIds });
+  }
+}
+
+/** Adds `file` to the library, and attaches it to `parent` if there is one. Resolves to its id. */
+export async function addDocument(
+  workspace: Workspace,
+  file: PickedFile,
+  parent?: DocumentParent,
+): Promise<string> {
+  const mime = getDocumentMime(file);
+  if (file.size) checkFileSize(file.size);
+  const extension = EXTENSIONS_BY_MIME[mime];
+  const source = { uri: file.uri, extension, collection: 'documents' } as const;
+  return saveRecordWithFile(workspace, source, async (writer, { fileKey, size }) => {
+    checkFileSize(size);
+    const id = await writer.create(
+      'documents',
+      { name: getDocumentName(file), mime, fileKey, size },
+      { localValues: { userId: writer.userId } },
+    );
+    if (parent) await writeAttachment(writer, id, parent, true);
+    return id;
+  });
+}
+
+export function attachDocument(
+  workspace: Workspace,
+  documentId: string,
+  parent: DocumentParent,
+): Promise<void> {
+  return saveChanges(workspace, (writer) => writeAttachment(writer, documentId, parent, true));
+}
+
+export function detachDocument(
+  workspace: Workspace,
+  documentId: string,
+  parent: DocumentParent,
+): Promise<void> {
+  return saveChanges(workspace, (writer) => writeAttachment(writer, documentId, parent, false));
+}
+
+export function renameDocument(workspace: Workspace, base: Document, name: string): Promise<void> {
+  return saveChanges(workspace, async (writer) => {
+    if (!name.trim()) throw new RuleError('validation.required');
+    await writer.update('documents', base, { name: name.trim() });
+  });
+}
+
+export function deleteDocument(workspace: Workspace, base: Document): Promise<void> {
+  return saveChanges(workspace, async (writer) => {
+    const validatedCount = await writer.orm.$count(
+      interventions,
+      and(isAnyOf(interventions.id, base.interventionIds), eq(interventions.status, 'validated')),
+    );
+    if (validatedCount > 0) throw new RuleError('documents.heldByValidatedWork');
+    await writer.delete('documents', base);
+    await abandonFile(writer.orm, base.fileKey);
+  });
+}
