@@ -13,6 +13,8 @@ import {
   type EquipmentDetails,
   EquipmentHeading,
   EquipmentMenu,
+  LabelButton,
+  Nomenclature,
   useEquipmentDetails,
 } from '@/features/equipment';
 import { EquipmentHistory, NewInterventionButton, OpenWorkBadges } from '@/features/interventions';
@@ -21,6 +23,7 @@ import { EquipmentMeters } from '@/features/meters';
 import { PhotoSection } from '@/features/photos';
 import { EquipmentPlans, ServiceOverdueBadge, useServiceValues } from '@/features/preventives';
 import { ConflictNotes } from '@/features/sync';
+import type { Equipment } from '@/lib/database/tables/equipment';
 import { isModuleEnabled } from '@/lib/viewer';
 
 import type { EquipmentRoutes } from './routes';
@@ -34,6 +37,10 @@ const TABS = [
 ] as const satisfies { value: string; module: ModuleName }[];
 
 type TabValue = (typeof TABS)[number]['value'];
+
+function renderParts(equipment: Equipment, canEdit: boolean): ReactNode {
+  return <EquipmentParts equipment={equipment} canEdit={canEdit} />;
+}
 
 function EquipmentView({ details }: { details: EquipmentDetails }): ReactNode {
   const { t } = useTranslation();
@@ -49,7 +56,12 @@ function EquipmentView({ details }: { details: EquipmentDetails }): ReactNode {
   return (
     <Screen
       code={equipment.code}
-      actions={<EquipmentMenu details={details} />}
+      actions={
+        <>
+          <LabelButton equipment={equipment} />
+          <EquipmentMenu details={details} />
+        </>
+      }
       footer={canCreateWork && <NewInterventionButton equipmentId={equipment.id} />}
       isRefreshable
     >
@@ -83,9 +95,10 @@ function EquipmentView({ details }: { details: EquipmentDetails }): ReactNode {
         </>
       )}
       {tab === 'parts' && (
-        <IfModuleEnabled module="inventory">
-          <EquipmentParts equipment={equipment} canEdit={canUse} />
-        </IfModuleEnabled>
+        <Nomenclature
+          details={details}
+          renderParts={isModuleEnabled(viewer, 'inventory') ? renderParts : undefined}
+        />
       )}
       {tab === 'documents' && <EquipmentDocuments equipment={equipment} canEdit={canUse} />}
       {tab === 'history' && <EquipmentHistory equipmentId={equipment.id} />}

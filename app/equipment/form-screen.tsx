@@ -12,7 +12,7 @@ export function EquipmentFormScreen({
 }: ScreenProps<EquipmentRoutes['EquipmentForm']>): ReactNode {
   const query = useRecord('equipment', params.id);
 
-  if (!params.id) return <EquipmentForm equipment={null} />;
+  if (!params.id) return <EquipmentForm equipment={null} preset={params} />;
   return (
     <RecordScreen query={query}>
       {(equipment) => <EquipmentForm equipment={equipment} />}

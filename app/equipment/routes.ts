@@ -1,3 +1,5 @@
+import type { EquipmentPreset } from '@/features/equipment';
+
 import { EquipmentDetailScreen } from './detail-screen';
 import { EquipmentFormScreen } from './form-screen';
 import type { ScreenDefinitions } from '../navigation/types';
@@ -5,7 +7,7 @@ import type { ScreenDefinitions } from '../navigation/types';
 export interface EquipmentRoutes {
   EquipmentDetail: { id: string };
   /** Without `id`, the form creates equipment. */
-  EquipmentForm: { id?: string };
+  EquipmentForm: { id?: string } & EquipmentPreset;
 }
 
 export const EQUIPMENT_SCREENS: ScreenDefinitions<EquipmentRoutes> = {

@@ -1,5 +1,14 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '@/components/screen';
+import { ScanPanel } from '@/features/scan';
 
 export function ScanScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('tabs.Scan')}>
+      <ScanPanel />
+    </Screen>
+  );
 }

@@ -1,3 +1,5 @@
+import { SearchResults } from '@/features/search';
+
 import type { ScreenDefinitions } from '../navigation/types';
 
 export interface SearchRoutes {
@@ -5,5 +7,5 @@ export interface SearchRoutes {
 }
 
 export const SEARCH_SCREENS: ScreenDefinitions<SearchRoutes> = {
-  Search: { component: () => null },
+  Search: { component: SearchResults, path: 'search' },
 };

@@ -5,6 +5,9 @@ import { HintRow, ListGroup, ValueRow } from '@/components/list-row';
 import { Section } from '@/components/section';
 import type { Equipment } from '@/lib/database/tables/equipment';
 
+/** Serial and model numbers, such as 77-20418, which are shown in monospace. */
+const REFERENCE_PATTERN = /^(?=.*\d)[\dA-Z]+(?:[-/][\dA-Z]+)+$/;
+
 export function Characteristics({ equipment }: { equipment: Equipment }): ReactNode {
   const { t } = useTranslation();
   return (
@@ -14,7 +17,7 @@ export function Characteristics({ equipment }: { equipment: Equipment }): ReactN
           <HintRow text={t('equipment.noCharacteristics')} />
         )}
         {equipment.characteristics.map(({ key, value }, index) => (
-          <ValueRow key={index} label={key} value={value} />
+          <ValueRow key={index} label={key} value={value} isCode={REFERENCE_PATTERN.test(value)} />
         ))}
       </ListGroup>
     </Section>

@@ -1,34 +1,34 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { FieldProps } from '@/components/field';
-import { PickerSheet } from '@/components/picker-sheet';
-import { ScanButton } from '@/components/scan-button';
 import { SelectField } from '@/components/select-field';
 import { useViewer } from '@/contexts/workspace';
 import { MODULE_ICONS } from '@/data/modules';
 import { useRecord } from '@/hooks/use-local-query';
 import { joinParts } from '@/lib/format';
 
-import { canUseEquipment, searchUsableEquipment } from './queries';
+import { EquipmentPicker } from './equipment-picker';
+import { matchEquipmentChoices } from './queries';
 
 interface EquipmentFieldProps extends FieldProps {
   value: string | null;
   onChange: (equipmentId: string) => void;
+  placeholder?: string;
   /** Makes the value optional. */
   onClear?: () => void;
+  /** Leaves this equipment and its descendants out of the choices. */
+  excludedRootId?: string;
 }
 
-export function EquipmentField({ value, onChange, ...fieldProps }: EquipmentFieldProps): ReactNode {
-  const { t } = useTranslation();
+export function EquipmentField({
+  value,
+  onChange,
+  excludedRootId,
+  ...fieldProps
+}: EquipmentFieldProps): ReactNode {
   const viewer = useViewer();
   const { data: selected } = useRecord('equipment', value);
   const [isOpen, setIsOpen] = useState(false);
-
-  function handlePick(equipmentId: string): void {
-    onChange(equipmentId);
-    setIsOpen(false);
-  }
 
   return (
     <>
@@ -39,27 +39,15 @@ export function EquipmentField({ value, onChange, ...fieldProps }: EquipmentFiel
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <PickerSheet
+        <EquipmentPicker
           title={fieldProps.label}
-          searchLabel={t('equipment.search')}
-          icon={MODULE_ICONS.equipment}
-          emptyTitle={t('equipment.empty')}
-          queryKey={['usableEquipment', viewer]}
-          search={(orm, searchText, page) => searchUsableEquipment(orm, viewer, searchText, page)}
-          describeItem={({ name, code, locationName }) => ({
-            title: name,
-            subtitle: locationName ?? undefined,
-            code,
-          })}
-          selectedIds={[value]}
-          onPick={({ id }) => handlePick(id)}
-          searchAction={
-            <ScanButton
-              collection="equipment"
-              isAllowed={(orm, id) => canUseEquipment(orm, viewer, id)}
-              onPick={handlePick}
-            />
-          }
+          queryKey={['usableEquipment', viewer, excludedRootId]}
+          matchChoices={(orm) => matchEquipmentChoices(orm, viewer, excludedRootId)}
+          selectedId={value}
+          onPick={(id) => {
+            onChange(id);
+            setIsOpen(false);
+          }}
           onClose={() => setIsOpen(false)}
         />
       )}

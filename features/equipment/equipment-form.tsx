@@ -15,6 +15,7 @@ import { useDraftForm } from '@/hooks/use-draft-form';
 import type { Equipment } from '@/lib/database/tables/equipment';
 import { showToast } from '@/stores/toast';
 
+import { EquipmentField } from './equipment-field';
 import { saveEquipment } from './mutations';
 import {
   buildEquipmentSchema,
@@ -61,20 +62,32 @@ function CharacteristicFields({ control }: { control: EquipmentControl }): React
   );
 }
 
-/** Creates equipment when `equipment` is null. */
-export function EquipmentForm({ equipment }: { equipment: Equipment | null }): ReactNode {
+/** Where new equipment goes. */
+export interface EquipmentPreset {
+  locationId?: string;
+  parentId?: string;
+}
+
+interface EquipmentFormProps {
+  /** Null creates equipment. */
+  equipment: Equipment | null;
+  preset?: EquipmentPreset;
+}
+
+export function EquipmentForm({ equipment, preset = {} }: EquipmentFormProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const workspace = useWorkspace();
   const viewer = useViewer();
   const draft = useDraftForm({
-    draftKey: `equipment/${equipment?.id ?? 'new'}`,
-    schema: buildEquipmentSchema(viewer),
+    draftKey: `equipment/${equipment?.id ?? `new/${preset.parentId ?? preset.locationId ?? ''}`}`,
+    schema: buildEquipmentSchema(viewer, equipment),
     base: equipment,
     defaultValues: {
       name: equipment?.name ?? '',
       code: equipment?.code ?? '',
-      locationId: equipment?.locationId ?? null,
+      locationId: equipment?.locationId ?? preset.locationId ?? null,
+      parentId: equipment?.parentId ?? preset.parentId ?? null,
       criticality: equipment?.criticality ?? 'normal',
       characteristics: equipment?.characteristics ?? [],
     },
@@ -100,6 +113,20 @@ export function EquipmentForm({ equipment }: { equipment: Equipment | null }): R
         control={control}
         name="locationId"
         render={(field) => <LocationField label={t('equipment.location')} {...field} />}
+      />
+      <FormField
+        control={control}
+        name="parentId"
+        render={(field) => (
+          <EquipmentField
+            label={t('equipment.parent')}
+            placeholder={t('equipment.noParent')}
+            hint={equipment ? undefined : t('equipment.parentHint')}
+            excludedRootId={equipment?.id}
+            onClear={() => field.onChange(null)}
+            {...field}
+          />
+        )}
       />
       <FormField
         control={control}

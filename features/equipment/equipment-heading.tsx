@@ -2,11 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/badge';
-import { Icon } from '@/components/icon';
 import { Column, Row } from '@/components/layout';
 import { Notice } from '@/components/notice';
 import { Text } from '@/components/text';
-import { formatLocationPath } from '@/features/locations';
+import { LocationLink } from '@/features/locations';
 
 import type { EquipmentDetails } from './queries';
 
@@ -26,12 +25,7 @@ export function EquipmentHeading({ details, children }: EquipmentHeadingProps): 
         <Text variant="figure" role="heading">
           {equipment.name}
         </Text>
-        <Row gap="xs">
-          <Icon name="place" size={18} color="secondaryText" />
-          <Text variant="secondary">
-            {formatLocationPath(locationPath) || t('equipment.noLocation')}
-          </Text>
-        </Row>
+        <LocationLink path={locationPath} placeholder={t('equipment.noLocation')} />
       </Column>
       <Row wraps>
         {children}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import isEqual from 'fast-deep-equal';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,19 +12,26 @@ import { SearchField } from '@/components/text-field';
 import type { ListSelection } from '@/components/two-panes';
 import { MODULE_ICONS } from '@/data/modules';
 import { usePagedQuery } from '@/hooks/use-local-query';
-import { matchSearchText } from '@/lib/database/search';
 
+import { FilterBar } from './filter-bar';
+import { type EquipmentFilters, matchEquipmentFilters, NO_FILTERS } from './filters';
+import { PrintListButton } from './labels/print-list-button';
 import { listEquipment } from './queries';
 
 export function EquipmentList({ selectedId, onOpen }: ListSelection): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [searchText, setSearchText] = useState('');
-  const query = usePagedQuery(['equipmentList', searchText], (orm, page) =>
-    listEquipment(orm, matchSearchText('equipment', searchText), page),
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const query = usePagedQuery(['equipmentList', filters], (orm, page) =>
+    listEquipment(orm, matchEquipmentFilters(filters), page),
   );
 
-  const isEmpty = query.data?.length === 0 && !searchText && !query.isPlaceholderData;
+  function updateFilters(changes: Partial<EquipmentFilters>): void {
+    setFilters({ ...filters, ...changes });
+  }
+
+  const isFiltered = !isEqual(filters, NO_FILTERS);
+  const isEmpty = query.data?.length === 0 && !isFiltered && !query.isPlaceholderData;
   const addButton = (
     <Button
       variant="primary"
@@ -33,14 +41,20 @@ export function EquipmentList({ selectedId, onOpen }: ListSelection): ReactNode 
     />
   );
   return (
-    <Screen title={t('tabs.Equipment')} body="fill" footer={!isEmpty && addButton}>
+    <Screen
+      title={t('tabs.Equipment')}
+      body="fill"
+      actions={!!query.data?.length && <PrintListButton filters={filters} />}
+      footer={!isEmpty && addButton}
+    >
       {!isEmpty && (
         <ListHeader>
           <SearchField
             label={t('equipment.search')}
-            value={searchText}
-            onChangeText={setSearchText}
+            value={filters.searchText}
+            onChangeText={(searchText) => updateFilters({ searchText })}
           />
+          <FilterBar filters={filters} onChange={updateFilters} />
         </ListHeader>
       )}
       <PagedList
@@ -66,7 +80,7 @@ export function EquipmentList({ selectedId, onOpen }: ListSelection): ReactNode 
             {addButton}
           </EmptyState>
         }
-        onClearFilters={searchText ? () => setSearchText('') : undefined}
+        onClearFilters={isFiltered ? () => setFilters(NO_FILTERS) : undefined}
       />
     </Screen>
   );

@@ -7,22 +7,16 @@ import { MenuButton, type MenuItems } from '@/components/menu';
 import { useViewer, useWorkspace } from '@/contexts/workspace';
 import { useCloseScreen } from '@/hooks/use-close-screen';
 
-import { deleteEquipment } from './mutations';
+import { deleteEquipment, unlinkTag } from './mutations';
 import type { EquipmentDetails } from './queries';
 
-interface EquipmentMenuProps {
-  details: EquipmentDetails;
-  /** Items from other modules. */
-  extraItems?: MenuItems;
-}
-
-export function EquipmentMenu({ details, extraItems = [] }: EquipmentMenuProps): ReactNode {
+export function EquipmentMenu({ details }: { details: EquipmentDetails }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const workspace = useWorkspace();
-  const { isManager } = useViewer();
+  const { isManager, organisation } = useViewer();
   const closeScreen = useCloseScreen();
-  const [isDeleting, setIsDeleting] = useState(false);
+  const [sheet, setSheet] = useState<'delete' | 'unlinkTag' | null>(null);
 
   const { equipment, canUse } = details;
   const items: MenuItems = [
@@ -31,24 +25,45 @@ export function EquipmentMenu({ details, extraItems = [] }: EquipmentMenuProps):
       icon: 'edit',
       onPress: () => navigation.navigate('EquipmentForm', { id: equipment.id }),
     },
-    ...extraItems,
+    {
+      label: t('common.shareAccess'),
+      icon: 'vpn-key',
+      onPress: () =>
+        navigation.navigate('ShareAccess', { collection: 'equipment', id: equipment.id }),
+    },
+    canUse &&
+      organisation.isNfcEnabled &&
+      equipment.tagId !== null && {
+        label: t('equipment.unlinkTag'),
+        icon: 'nfc',
+        onPress: () => setSheet('unlinkTag'),
+      },
     isManager && {
       label: t('common.delete'),
       icon: 'delete',
       isDestructive: true,
-      onPress: () => setIsDeleting(true),
+      onPress: () => setSheet('delete'),
     },
   ];
   return (
     <>
       <MenuButton items={items} />
-      {isDeleting && (
+      {sheet === 'unlinkTag' && (
+        <ConfirmSheet
+          title={t('equipment.unlinkTag')}
+          message={t('equipment.unlinkTagMessage', { name: equipment.name })}
+          confirmLabel={t('equipment.unlinkTag')}
+          onConfirm={() => unlinkTag(workspace, equipment)}
+          onClose={() => setSheet(null)}
+        />
+      )}
+      {sheet === 'delete' && (
         <ConfirmSheet
           title={t('equipment.deleteTitle')}
           message={t('equipment.deleteMessage', { name: equipment.name })}
           confirmLabel={t('common.delete')}
           onConfirm={() => deleteEquipment(workspace, equipment).then(closeScreen)}
-          onClose={() => setIsDeleting(false)}
+          onClose={() => setSheet(null)}
         />
       )}
     </>

@@ -1,7 +1,10 @@
 export { Characteristics } from './characteristics';
 export { EquipmentField } from './equipment-field';
-export { EquipmentForm } from './equipment-form';
+export { EquipmentForm, type EquipmentPreset } from './equipment-form';
 export { EquipmentHeading } from './equipment-heading';
 export { EquipmentList } from './equipment-list';
 export { EquipmentMenu } from './equipment-menu';
+export { LabelButton } from './labels/label-button';
+export { LocationEquipment } from './location-equipment';
+export { Nomenclature } from './nomenclature';
 export { canUseEquipment, type EquipmentDetails, useEquipmentDetails } from './queries';

@@ -1,4 +1,4 @@
-import { and, eq, ne, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, ne, not, or, type SQL, sql } from 'drizzle-orm';
 
 import { useViewer } from '@/contexts/workspace';
 import { loadLocationPath, matchUsableLocation } from '@/features/locations';
@@ -11,10 +11,10 @@ import {
   type Page,
   selectSubtreeIds,
 } from '@/lib/database/queries';
-import { matchSearchText } from '@/lib/database/search';
 import { type Equipment, equipment } from '@/lib/database/tables/equipment';
 import { interventions } from '@/lib/database/tables/interventions';
 import { type Location, locations } from '@/lib/database/tables/locations';
+import { matchSubtree } from '@/lib/database/trees';
 import { listGrantedIds, type Viewer } from '@/lib/viewer';
 
 export interface EquipmentSummary extends Pick<Equipment, 'id' | 'name' | 'code'> {
@@ -64,14 +64,33 @@ export async function canUseEquipment(orm: Orm, viewer: Viewer, id: string): Pro
   return (await countMatches(await matchUsableEquipment(orm, viewer))) > 0;
 }
 
-export async function searchUsableEquipment(
+/** Matches the usable equipment outside the subtree of `excludedRootId`. */
+export async function matchEquipmentChoices(
   orm: Orm,
   viewer: Viewer,
-  searchText: string,
-  page: Page,
-): Promise<EquipmentSummary[]> {
-  const isUsable = await matchUsableEquipment(orm, viewer);
-  return listEquipment(orm, and(matchSearchText('equipment', searchText), isUsable), page);
+  excludedRootId?: string,
+): Promise<SQL | undefined> {
+  return and(
+    await matchUsableEquipment(orm, viewer),
+    excludedRootId ? not(matchSubtree(equipment.id, equipment, excludedRootId)) : undefined,
+  );
+}
+
+export const hasChildren = sql`${equipment.id} in (select "parentId" from ${equipment})`;
+
+export type EquipmentNode = Equipment & { childCount: number };
+
+export function listChildNodes(orm: Orm, parentId: string, page: Page): Promise<EquipmentNode[]> {
+  // Drizzle would write `equipment.id` without its table here, which would mean `child.id`.
+  const childCount = sql<number>`(
+    select count(*) from ${equipment} child where child."parentId" = ${equipment}.id)`;
+  return orm
+    .select({ ...getTableColumns(equipment), childCount })
+    .from(equipment)
+    .where(eq(equipment.parentId, parentId))
+    .orderBy(ignoreCase(equipment.name))
+    .limit(page.limit)
+    .offset(page.offset);
 }
 
 /** Finds other equipment with `code`, in any letter case. */
@@ -89,6 +108,7 @@ export async function findEquipmentSharingCode(
 
 export interface EquipmentDetails {
   equipment: Equipment;
+  parent: Equipment | null;
   locationPath: Location[];
   /** Other equipment with the same code, which two offline devices can create. */
   duplicate: EquipmentSummary | null;
@@ -102,6 +122,7 @@ export function useEquipmentDetails(id: string): LocalQuery<EquipmentDetails | n
     return (
       row && {
         equipment: row,
+        parent: row.parentId ? await findRow(orm, 'equipment', row.parentId) : null,
         locationPath: await loadLocationPath(orm, row.locationId),
         duplicate: await findEquipmentSharingCode(orm, row.code, id),
         canUse: await canUseEquipment(orm, viewer, id),

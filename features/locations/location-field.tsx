@@ -3,20 +3,28 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button';
 import type { FieldProps } from '@/components/field';
-import { PickerSheet } from '@/components/picker-sheet';
 import { SelectField } from '@/components/select-field';
 import { useViewer } from '@/contexts/workspace';
 import { useLocalQuery } from '@/hooks/use-local-query';
 
+import { LocationPicker } from './location-picker';
 import { NewLocationSheet } from './new-location-sheet';
-import { formatLocationPath, loadLocationPath, searchUsableLocations } from './queries';
+import { formatLocationPath, loadLocationPath, matchLocationChoices } from './queries';
 
 interface LocationFieldProps extends FieldProps {
   value: string | null;
   onChange: (locationId: string | null) => void;
+  placeholder?: string;
+  /** Leaves this location and those inside it out of the choices. */
+  excludedRootId?: string;
 }
 
-export function LocationField({ value, onChange, ...fieldProps }: LocationFieldProps): ReactNode {
+export function LocationField({
+  value,
+  onChange,
+  excludedRootId,
+  ...fieldProps
+}: LocationFieldProps): ReactNode {
   const { t } = useTranslation();
   const viewer = useViewer();
   const [sheet, setSheet] = useState<'pick' | 'create' | null>(null);
@@ -42,16 +50,12 @@ export function LocationField({ value, onChange, ...fieldProps }: LocationFieldP
         onClear={() => onChange(null)}
       />
       {sheet === 'pick' && (
-        <PickerSheet
+        <LocationPicker
           title={fieldProps.label}
-          searchLabel={t('locations.search')}
-          icon="place"
-          emptyTitle={t('locations.empty')}
-          queryKey={['usableLocations', viewer]}
-          search={(orm, searchText, page) => searchUsableLocations(orm, viewer, searchText, page)}
-          describeItem={(location) => ({ title: location.name, subtitle: location.parentPath })}
-          selectedIds={[value]}
-          onPick={(location) => handleChoice(location.id)}
+          queryKey={['usableLocations', viewer, excludedRootId]}
+          condition={matchLocationChoices(viewer, excludedRootId)}
+          selectedId={value}
+          onPick={handleChoice}
           onClose={() => setSheet(null)}
           footer={viewer.isManager && createButton}
         />

@@ -9,7 +9,7 @@ import { useWorkspace } from '@/contexts/workspace';
 import { useAction } from '@/hooks/use-action';
 import { RuleError } from '@/lib/errors';
 
-import { createLocation } from './mutations';
+import { saveLocation } from './mutations';
 
 interface NewLocationSheetProps {
   onCreated: (locationId: string) => void;
@@ -23,7 +23,7 @@ export function NewLocationSheet({ onCreated, onClose }: NewLocationSheetProps):
   const [parentId, setParentId] = useState<string | null>(null);
   const submit = useAction(async () => {
     if (!name.trim()) throw new RuleError('validation.required');
-    onCreated(await createLocation(workspace, { name: name.trim(), parentId }));
+    onCreated(await saveLocation(workspace, { name: name.trim(), parentId }, null));
   });
 
   const footer = (

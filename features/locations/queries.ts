@@ -1,9 +1,11 @@
-import { and, type Column, type SQL, sql } from 'drizzle-orm';
+import { and, type Column, eq, not, type SQL, sql } from 'drizzle-orm';
 
+import { useViewer } from '@/contexts/workspace';
+import { type LocalQuery, useLocalQuery } from '@/hooks/use-local-query';
 import type { Orm } from '@/lib/database/database';
 import { findRow, ignoreCase, type Page, selectSubtreeIds } from '@/lib/database/queries';
-import { matchSearchText } from '@/lib/database/search';
 import { type Location, locations } from '@/lib/database/tables/locations';
+import { matchSubtree } from '@/lib/database/trees';
 import { hasGrant, listGrantedIds, type Viewer } from '@/lib/viewer';
 
 /** Resolves to the location and its ancestors, from the site down. */
@@ -32,27 +34,56 @@ export function matchUsableLocation(locationIdColumn: Column, viewer: Viewer): S
   return sql`${locationIdColumn} in ${selectSubtreeIds(locations, rootIds)}`;
 }
 
-export type LocationSummary = Location & { parentPath: string };
+/** Matches the usable locations outside the subtree of `excludedRootId`. */
+export function matchLocationChoices(viewer: Viewer, excludedRootId?: string): SQL | undefined {
+  return and(
+    matchUsableLocation(locations.id, viewer),
+    excludedRootId ? not(matchSubtree(locations.id, locations, excludedRootId)) : undefined,
+  );
+}
 
-export async function searchUsableLocations(
+export function selectLocations(
   orm: Orm,
-  viewer: Viewer,
-  searchText: string,
+  condition: SQL | undefined,
   page: Page,
-): Promise<LocationSummary[]> {
-  const rows = await orm
+): Promise<Location[]> {
+  return orm
     .select()
     .from(locations)
-    .where(and(matchSearchText('locations', searchText), matchUsableLocation(locations.id, viewer)))
+    .where(condition)
     .orderBy(ignoreCase(locations.name))
     .limit(page.limit)
     .offset(page.offset);
-  const summaries: LocationSummary[] = [];
-  for (const row of rows) {
-    summaries.push({
-      ...row,
-      parentPath: formatLocationPath(await loadLocationPath(orm, row.parentId)),
-    });
+}
+
+export type LocationSummary = Location & { parentPath: string };
+
+export async function listLocations(
+  orm: Orm,
+  condition: SQL | undefined,
+  page: Page,
+): Promise<LocationSummary[]> {
+  const rows = await selectLocations(orm, condition, page);
+  const pathsByParentId = new Map<string | null, string>();
+  for (const parentId of new Set(rows.map((row) => row.parentId))) {
+    pathsByParentId.set(parentId, formatLocationPath(await loadLocationPath(orm, parentId)));
   }
-  return summaries;
+  return rows.map((row) => ({ ...row, parentPath: pathsByParentId.get(row.parentId) ?? '' }));
+}
+
+export interface LocationDetails {
+  location: Location;
+  parentPath: Location[];
+  canAddEquipment: boolean;
+}
+
+export function useLocationDetails(id: string): LocalQuery<LocationDetails | null> {
+  const viewer = useViewer();
+  return useLocalQuery(['locationDetails', id, viewer], async (orm) => {
+    const parentPath = await loadLocationPath(orm, id);
+    const location = parentPath.pop();
+    if (!location) return null;
+    const isUsable = and(eq(locations.id, id), matchUsableLocation(locations.id, viewer));
+    return { location, parentPath, canAddEquipment: (await orm.$count(locations, isUsable)) > 0 };
+  });
 }

@@ -1,1 +1,2 @@
 export { SearchButton } from './search-button';
+export { SearchResults } from './search-results';

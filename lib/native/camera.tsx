@@ -24,8 +24,7 @@ function ScannerView({ isTorchOn, onScan, onError }: ScannerViewProps): ReactNod
       style={StyleSheet.absoluteFill}
       enableTorch={isTorchOn}
       barcodeScannerSettings={{ barcodeTypes: BARCODE_TYPES }}
-      // On Android, `data` is a display form that can omit parts of the encoded text.
-      onBarcodeScanned={({ raw, data }) => onScan(raw || data)}
+      onBarcodeScanned={({ data }) => onScan(data)}
       onMountError={() => onError(new RuleError('scan.cameraUnavailable'))}
     />
   );

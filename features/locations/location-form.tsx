@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FormField, FormScreen, FormTextField } from '@/components/form';
+import { useWorkspace } from '@/contexts/workspace';
+import { useDraftForm } from '@/hooks/use-draft-form';
+import type { Location } from '@/lib/database/tables/locations';
+import { formatNumberForInput } from '@/lib/numbers';
+import { showToast } from '@/stores/toast';
+
+import { LocationField } from './location-field';
+import { saveLocation } from './mutations';
+import { buildLocationSchema } from './rules';
+
+interface LocationFormProps {
+  /** Null creates a location. */
+  location: Location | null;
+  /** Where a new location goes. */
+  parentId?: string;
+}
+
+export function LocationForm({ location, parentId }: LocationFormProps): ReactNode {
+  const { t, i18n } = useTranslation();
+  const navigation = useNavigation();
+  const workspace = useWorkspace();
+
+  function formatDegrees(degrees: number | null | undefined): string {
+    return typeof degrees === 'number' ? formatNumberForInput(degrees, i18n.language) : '';
+  }
+
+  const draft = useDraftForm({
+    draftKey: `locations/${location?.id ?? `new/${parentId ?? ''}`}`,
+    schema: buildLocationSchema(i18n.language),
+    base: location,
+    defaultValues: {
+      name: location?.name ?? '',
+      parentId: location?.parentId ?? parentId ?? null,
+      lat: formatDegrees(location?.lat),
+      lng: formatDegrees(location?.lng),
+    },
+    save: (values, base) => saveLocation(workspace, values, base),
+    onSaved: () => {
+      showToast(t('locations.saved'));
+      navigation.goBack();
+    },
+  });
+
+  const { control } = draft.form;
+  return (
+    <FormScreen title={t(location ? 'locations.edit' : 'locations.new')} draft={draft}>
+      <FormTextField control={control} name="name" label={t('locations.name')} />
+      <FormField
+        control={control}
+        name="parentId"
+        render={(field) => (
+          <LocationField
+            label={t('locations.parent')}
+            placeholder={t('locations.noParent')}
+            excludedRootId={location?.id}
+            {...field}
+          />
+        )}
+      />
+      {(['lat', 'lng'] as const).map((axis) => (
+        <FormTextField
+          key={axis}
+          control={control}
+          name={axis}
+          variant="number"
+          // The decimal keypad of iOS has no minus sign.
+          inputMode={undefined}
+          keyboardType="numbers-and-punctuation"
+          label={t(axis === 'lat' ? 'locations.latitude' : 'locations.longitude')}
+          hint={t(`locations.axisHints.${axis}`)}
+        />
+      ))}
+    </FormScreen>
+  );
+}

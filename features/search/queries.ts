@@ -1,0 +1,111 @@
+import { desc, eq, type SQL } from 'drizzle-orm';
+
+import type { Status } from '@/data/statuses';
+import type { Orm } from '@/lib/database/database';
+import { ignoreCase, type Page } from '@/lib/database/queries';
+import { matchSearchText } from '@/lib/database/search';
+import { documents } from '@/lib/database/tables/documents';
+import { equipment } from '@/lib/database/tables/equipment';
+import { interventions } from '@/lib/database/tables/interventions';
+import { items } from '@/lib/database/tables/inventory';
+import { locations } from '@/lib/database/tables/locations';
+
+import type { SearchableCollection } from './sources';
+
+const PREVIEW_RESULT_COUNT = 4;
+
+interface ResultFields {
+  id: string;
+  title: string;
+  subtitle?: string | null;
+  code?: string | null;
+  status?: Status;
+}
+
+export interface SearchResult extends ResultFields {
+  collection: SearchableCollection;
+  /** Set on the first result of each collection in a search across several. */
+  group?: { hasMore: boolean };
+}
+
+type Search = (orm: Orm, condition: SQL, page: Page) => Promise<ResultFields[]>;
+
+const SEARCHES: Record<SearchableCollection, Search> = {
+  equipment: (orm, condition, { limit, offset }) =>
+    orm
+      .select({
+        id: equipment.id,
+        title: equipment.name,
+        subtitle: locations.name,
+        code: equipment.code,
+      })
+      .from(equipment)
+      .leftJoin(locations, eq(locations.id, equipment.locationId))
+      .where(condition)
+      .orderBy(ignoreCase(equipment.name))
+      .limit(limit)
+      .offset(offset),
+
+  interventions: (orm, condition, { limit, offset }) =>
+    orm
+      .select({
+        id: interventions.id,
+        title: interventions.title,
+        subtitle: equipment.name,
+        code: interventions.number,
+        status: interventions.status,
+      })
+      .from(interventions)
+      .leftJoin(equipment, eq(equipment.id, interventions.equipmentId))
+      .where(condition)
+      .orderBy(desc(interventions.createdAt))
+      .limit(limit)
+      .offset(offset),
+
+  items: (orm, condition, { limit, offset }) =>
+    orm
+      .select({ id: items.id, title: items.name, code: items.code })
+      .from(items)
+      .where(condition)
+      .orderBy(ignoreCase(items.name))
+      .limit(limit)
+      .offset(offset),
+
+  documents: (orm, condition, { limit, offset }) =>
+    orm
+      .select({ id: documents.id, title: documents.name })
+      .from(documents)
+      .where(condition)
+      .orderBy(ignoreCase(documents.name))
+      .limit(limit)
+      .offset(offset),
+};
+
+/** Blank `searchText` finds nothing. */
+export async function searchCollection(
+  orm: Orm,
+  collection: SearchableCollection,
+  searchText: string,
+  page: Page,
+): Promise<SearchResult[]> {
+  const condition = matchSearchText(collection, searchText);
+  const rows = condition ? await SEARCHES[collection](orm, condition, page) : [];
+  return rows.map((row) => ({ ...row, collection }));
+}
+
+/** Lists the first few results of each collection, so that no collection hides the others. */
+export async function searchCollections(
+  orm: Orm,
+  collections: SearchableCollection[],
+  searchText: string,
+): Promise<SearchResult[]> {
+  const results: SearchResult[] = [];
+  const page = { limit: PREVIEW_RESULT_COUNT + 1, offset: 0 };
+  for (const collection of collections) {
+    const [first, ...others] = await searchCollection(orm, collection, searchText, page);
+    if (!first) continue;
+    const group = { hasMore: others.length === PREVIEW_RESULT_COUNT };
+    results.push({ ...first, group }, ...others.slice(0, PREVIEW_RESULT_COUNT - 1));
+  }
+  return results;
+}
