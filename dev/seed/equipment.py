@@ -1,8 +1,10 @@
 """Two sites and their machines."""
 
 from dev.seed.plant import Plant
+from rivetlog.database import db
 from rivetlog.equipment.models import Equipment
 from rivetlog.locations.models import Location
+from rivetlog.organisations.models import Organisation
 
 SITE_COORDINATES = {"North plant": (45.8102, 4.8631), "South warehouse": (45.6724, 4.8419)}
 AREAS = {
@@ -35,6 +37,7 @@ MACHINES = {
         "PMP-0042 Feed pump 2",
         "MTR-0141 Feed pump 1 motor < PMP-0041",
         "MTR-0142 Feed pump 2 motor < PMP-0042",
+        "FAN-0142 Motor cooling fan < MTR-0142",
         "PMP-0043 Condensate pump",
         "UTL-0010 Water softener",
         "UTL-0011 Échangeur à plaques",
@@ -131,4 +134,6 @@ def seed_equipment(plant: Plant) -> None:
             plant.ids[area] = plant.create(Location, name=area, parent_id=plant.ids[site]).id
             for description in MACHINES[area]:
                 add_machine(plant, area, description)
+    organisation = db.session.get_one(Organisation, plant.administrator.organisation_id)
+    plant.update(organisation, is_nfc_enabled=True)
     plant.update(plant.south_technician, location_ids=[plant.ids["South warehouse"]])

@@ -1,7 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { View } from 'react-native';
 
-import { createTestDevice, insertRow, readRows } from '@/tests/support/device';
+import type { ScannerViewProps } from '@/lib/device/scan';
+import { createTestDevice, insertRow, readRows, type TestDevice } from '@/tests/support/device';
 import { renderApp } from '@/tests/support/render-app';
+import { createScanServices } from '@/tests/support/scan-services';
 
 test('search ignores accents', async () => {
   const device = await createTestDevice();
@@ -27,4 +30,81 @@ test('a code that is in use is refused, naming the equipment that has it', async
 
   expect(await screen.findByText('Feed pump already has this code.')).toBeOnTheScreen();
   expect(await readRows(device.workspace, 'equipment')).toHaveLength(1);
+});
+
+describe('the Scan tab', () => {
+  const ScannerView = (props: ScannerViewProps) => <View testID="camera" {...props} />;
+
+  /** Resolves to a function that delivers one frame of the camera. */
+  async function renderScanTab(device: TestDevice) {
+    const camera = { ...createScanServices(jest.fn()).camera, ScannerView };
+    await renderApp(device, { path: 'scan', services: { camera } });
+    await screen.findByTestId('camera');
+    return (code: string) => act(() => screen.getByTestId('camera').props.onScan(code));
+  }
+
+  test('releases the camera once a match has opened', async () => {
+    const device = await createTestDevice();
+    await insertRow(device.workspace, 'equipment', { name: 'Feed pump', code: 'PMP-0042' });
+    const scan = await renderScanTab(device);
+
+    await scan('PMP-0042');
+
+    await screen.findByRole('heading', { name: 'Feed pump' });
+    expect(screen.queryByTestId('camera', { includeHiddenElements: true })).toBeNull();
+  });
+
+  test('offers a choice between several matches', async () => {
+    const device = await createTestDevice();
+    await insertRow(device.workspace, 'equipment', { name: 'Feed pump', code: 'PMP-0042' });
+    await insertRow(device.workspace, 'items', { name: 'Spare pump', code: 'PMP-0042' });
+    const scan = await renderScanTab(device);
+
+    await scan('https://plant.example/PMP-0042');
+
+    expect(await screen.findByText('Spare pump')).toBeOnTheScreen();
+    expect(screen.getByText('Feed pump')).toBeOnTheScreen();
+  });
+
+  test('does not find an item while the stock module is off', async () => {
+    const device = await createTestDevice({ organisation: { enabledModules: ['equipment'] } });
+    await insertRow(device.workspace, 'items', { name: 'Seal', code: 'SEAL-35' });
+    const scan = await renderScanTab(device);
+
+    await scan('SEAL-35');
+
+    expect(await screen.findByRole('button', { name: 'Search manually' })).toBeOnTheScreen();
+  });
+
+  test('handles a code that stays in view once', async () => {
+    const device = await createTestDevice();
+    const time = new Date();
+    device.services.clock.now = () => time;
+    const scan = await renderScanTab(device);
+    await scan('FIRST');
+    await fireEvent.press(await screen.findByRole('button', { name: 'Close' }));
+
+    await scan('FIRST');
+    await scan('SECOND');
+
+    expect(await screen.findByText('SECOND')).toBeOnTheScreen();
+  });
+
+  test('has no tag button without the NFC add-on', async () => {
+    await renderScanTab(await createTestDevice());
+
+    expect(screen.queryByRole('button', { name: 'Read tag' })).toBeNull();
+  });
+});
+
+test('search leaves out a module that is off', async () => {
+  const device = await createTestDevice({ organisation: { enabledModules: ['equipment'] } });
+  await insertRow(device.workspace, 'equipment', { name: 'Feed pump' });
+  await insertRow(device.workspace, 'items', { name: 'Pump seal' });
+  await renderApp(device, { path: 'search' });
+
+  await fireEvent.changeText(await screen.findByLabelText('Name, code or number'), 'pump');
+
+  expect(await screen.findByText('Feed pump')).toBeOnTheScreen();
+  expect(screen.queryByText('Pump seal')).toBeNull();
 });

@@ -21,9 +21,11 @@ export const nativeImages: ImageService = {
       context.resize(width >= height ? { width: maxEdge } : { height: maxEdge });
     }
     const image = await context.renderAsync();
-    const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-    image.release();
-    context.release();
-    return result.uri;
+    try {
+      return (await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
+    } finally {
+      image.release();
+      context.release();
+    }
   },
 };

@@ -457,3 +457,8 @@ CREATE TABLE `questionnaires` (
 	`questions` text DEFAULT '[]' NOT NULL,
 	`status` text DEFAULT 'draft' NOT NULL
 );
+--> statement-breakpoint
+CREATE TABLE `recentScans` (
+	`docId` text PRIMARY KEY NOT NULL,
+	`scannedAt` text NOT NULL
+);
