@@ -4,24 +4,32 @@ import { useTranslation } from 'react-i18next';
 import { IfModuleEnabled } from '@/components/if-module-enabled';
 import { RecordScreen } from '@/components/record-screen';
 import { Screen } from '@/components/screen';
+import { useViewer } from '@/contexts/workspace';
 import { ChatButton } from '@/features/chat';
 import { InterventionDocuments } from '@/features/documents';
 import {
   ActivitySection,
   Checklist,
+  FailureSection,
   type InterventionDetails,
   InterventionHeading,
   InterventionMenu,
+  LinkedWork,
   ReportSection,
+  ShareReportButton,
+  SignatureSection,
   TeamSection,
+  TimeSection,
   useInterventionDetails,
   useReportEditor,
+  useReportSharing,
   WorkActions,
 } from '@/features/interventions';
-import { PartsUsedSection } from '@/features/inventory';
+import { listPartsUsed, PartsUsedSection } from '@/features/inventory';
 import { PhotoSection } from '@/features/photos';
 import { InterventionQuestionnaire } from '@/features/questionnaires';
 import { ConflictNotes } from '@/features/sync';
+import { isModuleEnabled } from '@/lib/viewer';
 
 import type { InterventionRoutes } from './routes';
 import type { ScreenProps } from '../navigation/types';
@@ -30,6 +38,8 @@ function InterventionView({ details }: { details: InterventionDetails }): ReactN
   const { t } = useTranslation();
   const { intervention, rights } = details;
   const reportEditor = useReportEditor(intervention);
+  const listParts = isModuleEnabled(useViewer(), 'inventory') ? listPartsUsed : null;
+  const shareReport = useReportSharing(intervention.id, reportEditor, listParts);
 
   return (
     <Screen
@@ -39,7 +49,8 @@ function InterventionView({ details }: { details: InterventionDetails }): ReactN
           <IfModuleEnabled module="chat">
             <ChatButton intervention={intervention} />
           </IfModuleEnabled>
-          <InterventionMenu details={details} />
+          <ShareReportButton onPress={shareReport} />
+          <InterventionMenu details={details} onShareReport={shareReport} />
         </>
       }
       footer={rights.nextStep && <WorkActions details={details} reportEditor={reportEditor} />}
@@ -59,10 +70,14 @@ function InterventionView({ details }: { details: InterventionDetails }): ReactN
         canEdit={rights.canAttach}
       />
       <ReportSection details={details} editor={reportEditor} />
+      <FailureSection details={details} />
+      <SignatureSection details={details} />
       <IfModuleEnabled module="documents">
         <InterventionDocuments intervention={intervention} canEdit={rights.canAttach} />
       </IfModuleEnabled>
       <TeamSection details={details} />
+      <TimeSection details={details} />
+      <LinkedWork intervention={intervention} />
       <ActivitySection intervention={intervention} />
     </Screen>
   );

@@ -1,13 +1,15 @@
-import type { InterventionPresets } from '@/features/interventions';
+import type { InterventionPresets, QueueName } from '@/features/interventions';
 
 import { InterventionDetailScreen } from './detail-screen';
 import { InterventionFormScreen } from './form-screen';
+import { WorkQueueScreen } from './queue-screen';
 import type { ScreenDefinitions } from '../navigation/types';
 
 export interface InterventionRoutes {
   InterventionDetail: { id: string };
   /** Without `id`, the form creates an intervention from the presets. */
   InterventionForm: { id?: string } & InterventionPresets;
+  WorkQueue: { queue: QueueName };
 }
 
 export const INTERVENTION_SCREENS: ScreenDefinitions<InterventionRoutes> = {
@@ -20,5 +22,11 @@ export const INTERVENTION_SCREENS: ScreenDefinitions<InterventionRoutes> = {
     component: InterventionFormScreen,
     module: 'interventions',
     path: 'edit-work',
+  },
+  WorkQueue: {
+    component: WorkQueueScreen,
+    module: 'interventions',
+    role: 'manager',
+    path: 'work-queue/:queue',
   },
 };

@@ -88,6 +88,7 @@ PAST_JOBS = [
 ]
 # The share of corrective work for which the machine stopped.
 STOPPAGE_RATE = 0.7
+LINE_LEADERS = ["Lena Roth", "Marc Dubois", "Inês Carvalho"]
 SOUTH_CODES = {
     description.split()[0] for area in AREAS["South warehouse"] for description in MACHINES[area]
 }
@@ -143,6 +144,7 @@ def complete_job(plant: Plant, job: Job, work: Intervention, user: User, start: 
         failure_cause=job.failure_cause,
         downtime_start=stopped_at if has_stopped else None,
         downtime_end=end if has_stopped else None,
+        signer_name=plant.randomizer.choice(LINE_LEADERS) if has_stopped else "",
     )
     plant.update(work, status="done")
 
@@ -199,6 +201,14 @@ def seed_today(plant: Plant) -> None:
     plan_job(plant, Job("PKG", "Replace guard switch"), "PKG-0106", None, None, priority=2)
     plan_job(plant, Job("PMP", "Leak on line 2"), "PMP-0061", None, None, priority=2)
 
+    plant.act_as(plant.colleagues[1], plant.now - timedelta(hours=5))
+    plant.create(
+        Intervention,
+        title="Oil under the gearbox",
+        description="A small puddle each morning. The level is still within the marks.",
+        priority=2,
+        equipment_id=plant.ids["CNV-0101"],
+    )
     plant.act_as(plant.south_technician, plant.now - timedelta(hours=3))
     plant.create(
         Intervention,

@@ -1,9 +1,14 @@
 /** Creating, editing and assigning interventions. */
+import { and, eq } from 'drizzle-orm';
+
 import { type Status, UNSTARTED_STATUSES } from '@/data/statuses';
 import type { Payload } from '@/lib/api/types';
-import { requireRow } from '@/lib/database/queries';
-import type { Intervention } from '@/lib/database/tables/interventions';
+import { findRow, isAnyOf, requireRow } from '@/lib/database/queries';
+import { type Intervention, interventions } from '@/lib/database/tables/interventions';
+import { stockMoves } from '@/lib/database/tables/inventory';
+import { questionnaireResponses } from '@/lib/database/tables/questionnaires';
 import { RuleError } from '@/lib/errors';
+import { rebaseValues } from '@/lib/sync/entries';
 import { type ChangeWriter, saveChanges } from '@/lib/sync/save-changes';
 import type { Workspace } from '@/lib/workspace';
 
@@ -11,12 +16,27 @@ import { findTransitionError, getUnstartedStatus } from './rules';
 
 type InterventionValues = Payload<'interventions'>;
 
-/** Work keeps a copy of its procedure's steps, so later edits to the procedure leave it alone. */
-async function copySteps(
+export function loadWork(writer: ChangeWriter, id: string): Promise<Intervention> {
+  return requireRow(writer.orm, 'interventions', id);
+}
+
+/** Throws if the work was validated while a form or sheet was open on it. */
+export async function loadUnlockedWork(writer: ChangeWriter, id: string): Promise<Intervention> {
+  const work = await loadWork(writer, id);
+  if (work.status === 'validated') throw new RuleError('errors.work_locked');
+  return work;
+}
+
+/**
+ * Work keeps a copy of its procedure's steps, so later edits to the procedure leave it alone.
+ * A procedure that was deleted meanwhile, or whose module is off, counts as none.
+ */
+async function copyProcedure(
   writer: ChangeWriter,
   procedureId: string | null | undefined,
-): Promise<Intervention['steps']> {
-  return procedureId ? (await requireRow(writer.orm, 'procedures', procedureId)).steps : [];
+): Promise<Pick<Intervention, 'procedureId' | 'steps'>> {
+  const procedure = procedureId ? await findRow(writer.orm, 'procedures', procedureId) : null;
+  return { procedureId: procedure?.id ?? null, steps: procedure?.steps ?? [] };
 }
 
 /** `id` is for derived ids, such as that of a preventive occurrence. Resolves to the id. */
@@ -25,24 +45,28 @@ export async function createIntervention(
   values: InterventionValues,
   id?: string,
 ): Promise<string> {
-  const steps = await copySteps(writer, values.procedureId);
+  const procedure = await copyProcedure(writer, values.procedureId);
   const localValues = {
     status: getUnstartedStatus(values.assigneeIds ?? []),
     createdById: writer.userId,
     createdAt: writer.now,
   };
-  return writer.create('interventions', { ...values, steps }, { id, localValues });
+  return writer.create('interventions', { ...values, ...procedure }, { id, localValues });
 }
 
 /** The server moves unstarted work between planned and assigned by itself. */
-export function updateAssignees(
+export async function updateAssignees(
   writer: ChangeWriter,
   base: Intervention,
   assigneeIds: string[],
 ): Promise<void> {
-  const isUnstarted = UNSTARTED_STATUSES.includes(base.status);
-  const localValues = isUnstarted ? { status: getUnstartedStatus(assigneeIds) } : {};
-  return writer.update('interventions', base, { assigneeIds }, { localValues });
+  // A pull may have started or reassigned the work since `base` was loaded.
+  const work = await loadWork(writer, base.id);
+  const mergedIds = rebaseValues('interventions', work, base, { assigneeIds })
+    .assigneeIds as string[];
+  const isUnstarted = UNSTARTED_STATUSES.includes(work.status);
+  const localValues = isUnstarted ? { status: getUnstartedStatus(mergedIds) } : {};
+  await writer.update('interventions', base, { assigneeIds }, { localValues });
 }
 
 /** Creates an intervention when `base` is null. Resolves to its id. */
@@ -54,9 +78,10 @@ export function saveIntervention(
   return saveChanges(workspace, async (writer) => {
     if (!base) return createIntervention(writer, values);
     const { assigneeIds = base.assigneeIds, ...definition } = values;
-    const hasNewProcedure = values.procedureId !== base.procedureId;
-    const steps = hasNewProcedure ? await copySteps(writer, values.procedureId) : base.steps;
-    await writer.update('interventions', base, { ...definition, steps });
+    const hasNewProcedure =
+      values.procedureId !== undefined && values.procedureId !== base.procedureId;
+    const procedure = hasNewProcedure ? await copyProcedure(writer, values.procedureId) : {};
+    await writer.update('interventions', base, { ...definition, ...procedure });
     await updateAssignees(writer, base, assigneeIds);
     return base.id;
   });
@@ -71,7 +96,13 @@ export function assignWork(
 }
 
 export function deleteIntervention(workspace: Workspace, base: Intervention): Promise<void> {
-  return saveChanges(workspace, (writer) => writer.delete('interventions', base));
+  return saveChanges(workspace, async (writer) => {
+    for (const table of [stockMoves, questionnaireResponses]) {
+      const rowCount = await writer.orm.$count(table, eq(table.interventionId, base.id));
+      if (rowCount > 0) throw new RuleError('interventions.hasDependants');
+    }
+    await writer.delete('interventions', base);
+  });
 }
 
 /** Queues a status change as an entry of its own. */
@@ -89,19 +120,25 @@ export async function changeStatus(
 
 export function validateWork(workspace: Workspace, id: string): Promise<void> {
   return saveChanges(workspace, async (writer) =>
-    changeStatus(writer, await requireRow(writer.orm, 'interventions', id), 'validated'),
+    changeStatus(writer, await loadWork(writer, id), 'validated'),
   );
 }
 
-export function cancelWork(workspace: Workspace, id: string): Promise<void> {
-  return saveChanges(workspace, async (writer) =>
-    changeStatus(writer, await requireRow(writer.orm, 'interventions', id), 'cancelled'),
-  );
+/** Skips work that is no longer done. Resolves to the number validated. */
+export function validateSeveral(workspace: Workspace, ids: readonly string[]): Promise<number> {
+  return saveChanges(workspace, async (writer) => {
+    const doneWork = await writer.orm
+      .select()
+      .from(interventions)
+      .where(and(isAnyOf(interventions.id, ids), eq(interventions.status, 'done')));
+    for (const work of doneWork) await changeStatus(writer, work, 'validated');
+    return doneWork.length;
+  });
 }
 
 export function reopenWork(workspace: Workspace, id: string): Promise<void> {
   return saveChanges(workspace, async (writer) => {
-    const work = await requireRow(writer.orm, 'interventions', id);
+    const work = await loadWork(writer, id);
     await changeStatus(writer, work, getUnstartedStatus(work.assigneeIds), { completedAt: null });
   });
 }

@@ -61,6 +61,14 @@ export async function listInterventions(
   }));
 }
 
+export async function findInterventionSummary(
+  orm: Orm,
+  id: string,
+): Promise<InterventionSummary | undefined> {
+  const [summary] = await listInterventions(orm, eq(interventions.id, id), { limit: 1, offset: 0 });
+  return summary;
+}
+
 export function listOpenEntries(orm: Orm, condition: SQL): Promise<TimeEntry[]> {
   return orm
     .select()
@@ -94,19 +102,16 @@ export interface InterventionDetails extends InterventionSummary {
 export function useInterventionDetails(id: string): LocalQuery<InterventionDetails | null> {
   const viewer = useViewer();
   return useLocalQuery(['interventionDetails', id, viewer], async (orm) => {
-    const [summary] = await listInterventions(orm, eq(interventions.id, id), {
-      limit: 1,
-      offset: 0,
-    });
+    const summary = await findInterventionSummary(orm, id);
     if (!summary) return null;
-    const canUse =
+    const canCreateWork =
       viewer.isManager ||
-      hasGrant(viewer, id, 'use') ||
       hasGrant(viewer, 'interventions', 'use') ||
       (await canUseEquipment(orm, viewer, summary.intervention.equipmentId));
+    const canUse = canCreateWork || hasGrant(viewer, id, 'use');
     return {
       ...summary,
-      rights: getInterventionRights({ ...summary, viewer, canUse }),
+      rights: getInterventionRights({ ...summary, viewer, canUse, canCreateWork }),
       runningWork: await findRunningWork(orm, viewer.user.id, id),
     };
   });

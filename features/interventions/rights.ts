@@ -14,6 +14,9 @@ export interface InterventionRights {
   canWork: boolean;
   /** Add photos and other attachments. */
   canAttach: boolean;
+  /** Record time, the failure and the signature, which stays possible until validation. */
+  canRecord: boolean;
+  canFollowUp: boolean;
   canEdit: boolean;
   canAssign: boolean;
   canJoin: boolean;
@@ -33,6 +36,8 @@ interface Situation {
   timeEntries: readonly TimeEntry[];
   /** False when the user holds only a view grant. */
   canUse: boolean;
+  /** Whether the user may create work on the same equipment. */
+  canCreateWork: boolean;
 }
 
 function findNextStep({ viewer, intervention, timeEntries, canUse }: Situation): NextStep | null {
@@ -50,7 +55,7 @@ function findNextStep({ viewer, intervention, timeEntries, canUse }: Situation):
 }
 
 export function getInterventionRights(situation: Situation): InterventionRights {
-  const { viewer, intervention, timeEntries, canUse } = situation;
+  const { viewer, intervention, timeEntries, canUse, canCreateWork } = situation;
   const { status } = intervention;
   const { isManager } = viewer;
   const isAssignee = intervention.assigneeIds.includes(viewer.user.id);
@@ -62,6 +67,8 @@ export function getInterventionRights(situation: Situation): InterventionRights 
     isAssignee,
     canWork: isOpen(status) && (isManager || isAssignee),
     canAttach: isInvolved && (isOpen(status) || status === 'done'),
+    canRecord: (isManager || isAssignee) && (isOpen(status) || status === 'done'),
+    canFollowUp: canCreateWork,
     canEdit: isOpen(status) && isInvolved && canUse,
     canAssign: isOpen(status) && canPlanWork(viewer),
     canJoin: isOpen(status) && !isAssignee && canUse,

@@ -1,7 +1,9 @@
 /** The status rules. The server has the same ones, and both read tests/cases/status.json. */
-import { OPEN_STATUSES, type Status, UNSTARTED_STATUSES } from '@/data/statuses';
+import { OPEN_STATUSES, STARTED_STATUSES, type Status, UNSTARTED_STATUSES } from '@/data/statuses';
 import type { Intervention, TimeEntry } from '@/lib/database/tables/interventions';
 import type { Step } from '@/lib/database/tables/procedures';
+
+import { getSpanMs } from './time/rules';
 
 const TRANSITIONS: Record<Status, Status[]> = {
   planned: ['assigned', 'cancelled'],
@@ -47,6 +49,13 @@ export function countDoneSteps(work: Pick<Intervention, 'steps' | 'stepsDone'>):
   return work.steps.filter((step) => work.stepsDone.includes(step.id)).length;
 }
 
+/** Nobody else knows of new work until the server has numbered it. */
+export function isUrgentAndUnsent(
+  work: Pick<Intervention, 'priority' | 'number' | 'status'>,
+): boolean {
+  return work.priority === 1 && work.number === null && isOpen(work.status);
+}
+
 /** Returns how late open work is, or 0 if it is not overdue. */
 export function getOverdueMs(work: Pick<Intervention, 'status' | 'plannedEnd'>, now: Date): number {
   if (!work.plannedEnd || !isOpen(work.status)) return 0;
@@ -58,17 +67,25 @@ export function isRunning(
   entry: TimeEntry,
   work: Pick<Intervention, 'status' | 'assigneeIds'>,
 ): boolean {
-  return entry.end === null && isOpen(work.status) && work.assigneeIds.includes(entry.userId);
+  return (
+    entry.end === null &&
+    STARTED_STATUSES.includes(work.status) &&
+    work.assigneeIds.includes(entry.userId)
+  );
 }
 
-export function sumWorkedMs(
-  entries: readonly TimeEntry[],
-  work: Pick<Intervention, 'status' | 'assigneeIds' | 'completedAt' | 'updatedAt'>,
-  now: Date,
-): number {
+type TimedWork = Pick<Intervention, 'status' | 'assigneeIds' | 'completedAt' | 'updatedAt'>;
+
+/** Returns null while the timer runs, and an estimate if the server has yet to end it. */
+export function getEntryEnd(entry: TimeEntry, work: TimedWork): string | null {
+  if (isRunning(entry, work)) return null;
+  const end = entry.end ?? work.completedAt ?? work.updatedAt;
+  return end > entry.start ? end : entry.start;
+}
+
+export function sumWorkedMs(entries: readonly TimeEntry[], work: TimedWork, now: Date): number {
   return entries.reduce((totalMs, entry) => {
-    const stoppedAt = entry.end ?? work.completedAt ?? work.updatedAt;
-    const endMs = isRunning(entry, work) ? now.getTime() : Date.parse(stoppedAt);
-    return totalMs + Math.max(0, endMs - Date.parse(entry.start));
+    const end = getEntryEnd(entry, work) ?? now.toISOString();
+    return totalMs + getSpanMs({ start: entry.start, end });
   }, 0);
 }

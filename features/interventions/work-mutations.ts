@@ -7,13 +7,10 @@ import { RuleError } from '@/lib/errors';
 import { type ChangeWriter, saveChanges } from '@/lib/sync/save-changes';
 import type { Workspace } from '@/lib/workspace';
 
-import { changeStatus, updateAssignees } from './mutations';
+import type { Failure } from './failure/schema';
+import { changeStatus, loadUnlockedWork, loadWork, updateAssignees } from './mutations';
 import { findRunningWork, listOpenEntries } from './queries';
 import { findCompletionError, isRunning, listMissingSteps } from './rules';
-
-function loadWork(writer: ChangeWriter, id: string): Promise<Intervention> {
-  return requireRow(writer.orm, 'interventions', id);
-}
 
 /** Ends the user's timer on `work`. Resolves to whether a colleague's is still running. */
 async function stopOwnTimer(writer: ChangeWriter, work: Intervention): Promise<boolean> {
@@ -127,12 +124,49 @@ function requireCompletable(work: Intervention): void {
   }
 }
 
+/** Throws the reason why the work cannot be completed yet, if there is one. */
+export async function checkCompletable(workspace: Workspace, id: string): Promise<void> {
+  requireCompletable(await workspace.database.read((orm) => requireRow(orm, 'interventions', id)));
+}
+
+async function markDone(writer: ChangeWriter, id: string): Promise<void> {
+  const work = await loadWork(writer, id);
+  requireCompletable(work);
+  // The status goes first: ending the last timer alone would make the server pause the work.
+  await changeStatus(writer, work, 'done', { completedAt: writer.now, pauseReason: '' });
+  await stopOwnTimer(writer, work);
+}
+
 export function completeWork(workspace: Workspace, id: string): Promise<void> {
+  return saveChanges(workspace, (writer) => markDone(writer, id));
+}
+
+export function completeCorrectiveWork(
+  workspace: Workspace,
+  base: Intervention,
+  failure: Failure,
+): Promise<void> {
+  return saveChanges(workspace, async (writer) => {
+    await writer.update('interventions', base, failure);
+    await markDone(writer, base.id);
+  });
+}
+
+export function correctFailure(
+  workspace: Workspace,
+  base: Intervention,
+  failure: Failure,
+): Promise<void> {
+  return saveChanges(workspace, async (writer) => {
+    await loadUnlockedWork(writer, base.id);
+    await writer.update('interventions', base, failure);
+  });
+}
+
+export function cancelWork(workspace: Workspace, id: string): Promise<void> {
   return saveChanges(workspace, async (writer) => {
     const work = await loadWork(writer, id);
-    requireCompletable(work);
-    // The status goes first: ending the last timer alone would make the server pause the work.
-    await changeStatus(writer, work, 'done', { completedAt: writer.now, pauseReason: '' });
+    await changeStatus(writer, work, 'cancelled');
     await stopOwnTimer(writer, work);
   });
 }

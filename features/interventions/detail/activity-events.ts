@@ -8,7 +8,18 @@ import { activities, type Activity, type Intervention } from '@/lib/database/tab
 import { isCreate } from '@/lib/sync/entries';
 
 type EventContent =
-  | { kind: 'created' | 'reopened' | 'report' | 'steps' | 'photo' | 'edited' }
+  | {
+      kind:
+        | 'created'
+        | 'reopened'
+        | 'report'
+        | 'steps'
+        | 'photo'
+        | 'edited'
+        | 'failure'
+        | 'signed'
+        | 'unsigned';
+    }
   | { kind: 'status'; status: Status }
   | { kind: 'assignees'; assigneeIds: string[] }
   | { kind: 'pauseReason'; reason: string }
@@ -31,6 +42,12 @@ function describeChanges({ action, changes }: HistoryItem): EventContent | null 
     return changes.pauseReason
       ? { kind: 'pauseReason', reason: String(changes.pauseReason) }
       : null;
+  }
+  if ('signedAt' in changes || 'signerName' in changes) {
+    return { kind: changes.signerName === '' ? 'unsigned' : 'signed' };
+  }
+  if (['failureCause', 'downtimeStart', 'downtimeEnd'].some((field) => field in changes)) {
+    return { kind: 'failure' };
   }
   if ('report' in changes) return { kind: 'report' };
   return { kind: 'stepsDone' in changes ? 'steps' : 'edited' };

@@ -17,7 +17,7 @@ import { joinParts } from '@/lib/format';
 import { formatSchedule } from '../format-schedule';
 import { OverdueBadge } from '../overdue-badge';
 import type { InterventionDetails } from '../queries';
-import { getOverdueMs } from '../rules';
+import { getOverdueMs, isUrgentAndUnsent } from '../rules';
 import { useWorkedTime } from '../worked-time';
 
 function StatusBand({ details }: { details: InterventionDetails }): ReactNode {
@@ -81,6 +81,9 @@ export function InterventionHeading({ details }: { details: InterventionDetails 
           </>
         )}
       </Card>
+      {isUrgentAndUnsent(intervention) && (
+        <Notice icon="cloud-off" message={t('interventions.urgentUnsent')} />
+      )}
       {status === 'paused' && !!pauseReason && (
         <Notice
           icon="pause-circle"

@@ -4,23 +4,23 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/confirm-sheet';
 import { MenuButton, type MenuItems } from '@/components/menu';
+import { MAX_LINE_LENGTH } from '@/constants/limits';
 import { useWorkspace } from '@/contexts/workspace';
 import { useCloseScreen } from '@/hooks/use-close-screen';
 
-import { cancelWork, deleteIntervention, reopenWork } from '../mutations';
+import { deleteIntervention, reopenWork } from '../mutations';
 import type { InterventionDetails } from '../queries';
-import { joinWork } from '../work-mutations';
+import { cancelWork, joinWork } from '../work-mutations';
 import { HandOverSheet } from './hand-over-sheet';
 
 type ConfirmedAction = 'join' | 'reopen' | 'cancel' | 'delete';
 
 interface InterventionMenuProps {
   details: InterventionDetails;
-  /** Items from other modules. */
-  extraItems?: MenuItems;
+  onShareReport: () => void;
 }
 
-export function InterventionMenu({ details, extraItems = [] }: InterventionMenuProps): ReactNode {
+export function InterventionMenu({ details, onShareReport }: InterventionMenuProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const workspace = useWorkspace();
@@ -28,7 +28,7 @@ export function InterventionMenu({ details, extraItems = [] }: InterventionMenuP
   const [sheet, setSheet] = useState<ConfirmedAction | 'handOver' | null>(null);
 
   const { intervention, rights } = details;
-  const { id, title } = intervention;
+  const { id, title, equipmentId } = intervention;
   const confirmedActions = {
     join: { icon: 'person-add', isDestructive: false, run: () => joinWork(workspace, id) },
     reopen: { icon: 'replay', isDestructive: false, run: () => reopenWork(workspace, id) },
@@ -58,7 +58,22 @@ export function InterventionMenu({ details, extraItems = [] }: InterventionMenuP
       icon: 'swap-horiz',
       onPress: () => setSheet('handOver'),
     },
-    ...extraItems,
+    rights.canFollowUp && {
+      label: t('interventions.createFollowUp'),
+      icon: 'subdirectory-arrow-right',
+      onPress: () =>
+        navigation.navigate('InterventionForm', {
+          title: t('interventions.followUpTitle', { title }).slice(0, MAX_LINE_LENGTH),
+          equipmentId,
+          followUpOfId: id,
+        }),
+    },
+    { label: t('interventions.pdf.share'), icon: 'picture-as-pdf', onPress: onShareReport },
+    {
+      label: t('common.shareAccess'),
+      icon: 'vpn-key',
+      onPress: () => navigation.navigate('ShareAccess', { collection: 'interventions', id }),
+    },
     rights.canReopen && buildItem('reopen'),
     rights.canCancel && buildItem('cancel'),
     rights.canDelete && buildItem('delete'),

@@ -10,9 +10,15 @@ import { useWorkspace } from '@/contexts/workspace';
 import { useAction } from '@/hooks/use-action';
 import type { AutosavedText } from '@/hooks/use-autosaved-text';
 
+import { FailureSheet } from '../failure/failure-sheet';
 import { reopenWork, validateWork } from '../mutations';
 import type { InterventionDetails } from '../queries';
-import { completeWork, startWork } from '../work-mutations';
+import {
+  checkCompletable,
+  completeCorrectiveWork,
+  completeWork,
+  startWork,
+} from '../work-mutations';
 import { PauseSheet } from './pause-sheet';
 import { AssignSheet } from './team-section';
 
@@ -21,16 +27,21 @@ interface WorkActionsProps {
   reportEditor: AutosavedText;
 }
 
+function signalSuccess(): void {
+  void notificationAsync(NotificationFeedbackType.Success);
+}
+
 /** The pinned buttons that move an intervention to its next status. */
 export function WorkActions({ details, reportEditor }: WorkActionsProps): ReactNode {
   const { t } = useTranslation();
   const workspace = useWorkspace();
-  const [sheet, setSheet] = useState<'assign' | 'pause' | 'switch' | null>(null);
+  const [sheet, setSheet] = useState<'assign' | 'pause' | 'switch' | 'failure' | null>(null);
   const { intervention, rights, runningWork } = details;
   const action = useAction(async (mutate: typeof startWork) => {
     await reportEditor.flush();
     await mutate(workspace, intervention.id);
-    void notificationAsync(NotificationFeedbackType.Success);
+    if (mutate === checkCompletable) setSheet('failure');
+    else signalSuccess();
   });
 
   // An error that names a missing step or report is out of date once either changes.
@@ -48,7 +59,7 @@ export function WorkActions({ details, reportEditor }: WorkActionsProps): ReactN
   const completeButton = {
     icon: 'check',
     label: t('interventions.complete'),
-    onPress: () => run(completeWork),
+    onPress: () => run(intervention.type === 'corrective' ? checkCompletable : completeWork),
   } as const;
   return (
     <>
@@ -104,6 +115,16 @@ export function WorkActions({ details, reportEditor }: WorkActionsProps): ReactN
       </Row>
       {sheet === 'assign' && <AssignSheet intervention={intervention} onClose={closeSheet} />}
       {sheet === 'pause' && <PauseSheet interventionId={intervention.id} onClose={closeSheet} />}
+      {sheet === 'failure' && (
+        <FailureSheet
+          summary={details}
+          submitLabel={t('interventions.finish')}
+          onSubmit={(base, failure) =>
+            completeCorrectiveWork(workspace, base, failure).then(signalSuccess)
+          }
+          onClose={closeSheet}
+        />
+      )}
       {sheet === 'switch' && (
         <ConfirmSheet
           variant="primary"

@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { addHours } from 'date-fns';
-import type { ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -35,11 +35,13 @@ function buildDefaultValues(source: InterventionPresets, viewer: Viewer): Interv
     plannedStart: source.plannedStart ?? null,
     plannedEnd: source.plannedEnd ?? null,
     procedureId: source.procedureId ?? null,
+    questionnaireId: source.questionnaireId ?? null,
+    followUpOfId: source.followUpOfId ?? null,
   };
 }
 
-function canChooseProcedure(viewer: Viewer, intervention: Intervention | null): boolean {
-  if (!isModuleEnabled(viewer, 'procedures')) return false;
+/** The procedure and the questionnaire are chosen before the work starts. */
+function canChooseInstructions(viewer: Viewer, intervention: Intervention | null): boolean {
   if (!intervention) return true;
   const isOwner = viewer.isManager || intervention.createdById === viewer.user.id;
   return isOwner && UNSTARTED_STATUSES.includes(intervention.status);
@@ -49,9 +51,19 @@ interface InterventionFormProps {
   /** Null creates an intervention. */
   intervention: Intervention | null;
   presets?: InterventionPresets;
+  /** Passed in because the questionnaires feature imports this one. */
+  QuestionnaireField: ComponentType<{
+    value: string | null;
+    onChange: (id: string | null) => void;
+    error?: string;
+  }>;
 }
 
-export function InterventionForm({ intervention, presets = {} }: InterventionFormProps): ReactNode {
+export function InterventionForm({
+  intervention,
+  presets = {},
+  QuestionnaireField,
+}: InterventionFormProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const workspace = useWorkspace();
@@ -70,6 +82,7 @@ export function InterventionForm({ intervention, presets = {} }: InterventionFor
   const { control } = draft.form;
   const plannedStart = useWatch({ control, name: 'plannedStart' });
 
+  const showsInstructions = canChooseInstructions(viewer, intervention);
   return (
     <FormScreen
       title={t(intervention ? 'interventions.edit' : 'interventions.new')}
@@ -141,7 +154,7 @@ export function InterventionForm({ intervention, presets = {} }: InterventionFor
           )}
         />
       ))}
-      {canChooseProcedure(viewer, intervention) && (
+      {showsInstructions && isModuleEnabled(viewer, 'procedures') && (
         <FormField
           control={control}
           name="procedureId"
@@ -155,6 +168,13 @@ export function InterventionForm({ intervention, presets = {} }: InterventionFor
               {...field}
             />
           )}
+        />
+      )}
+      {showsInstructions && isModuleEnabled(viewer, 'questionnaires') && (
+        <FormField
+          control={control}
+          name="questionnaireId"
+          render={(field) => <QuestionnaireField {...field} />}
         />
       )}
     </FormScreen>

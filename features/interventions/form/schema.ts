@@ -16,6 +16,8 @@ export const interventionSchema = z
     plannedStart: z.string().nullable(),
     plannedEnd: z.string().nullable(),
     procedureId: z.string().nullable(),
+    questionnaireId: z.string().nullable(),
+    followUpOfId: z.string().nullable(),
   })
   .refine(
     ({ plannedStart, plannedEnd }) => !plannedStart || !plannedEnd || plannedStart <= plannedEnd,

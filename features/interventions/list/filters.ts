@@ -36,12 +36,16 @@ function matchDays(firstDay: Date, dayCount: number): SQL {
     and coalesce(${plannedEnd}, ${plannedStart}, ${createdAt}) >= ${from}`;
 }
 
+export function matchOverdue(now: Date): SQL | undefined {
+  return and(isOpenWork, lt(interventions.plannedEnd, now.toISOString()));
+}
+
 function matchPeriod(period: Period, now: Date): SQL | undefined {
   switch (period) {
     case 'any':
       return undefined;
     case 'overdue':
-      return and(isOpenWork, lt(interventions.plannedEnd, now.toISOString()));
+      return matchOverdue(now);
     case 'today':
       return matchDays(now, 1);
     case 'thisWeek':

@@ -16,7 +16,7 @@ import { joinParts } from '@/lib/format';
 import { formatSchedule } from '../format-schedule';
 import { OverdueBadge } from '../overdue-badge';
 import type { InterventionSummary } from '../queries';
-import { countDoneSteps, getOverdueMs, isOpen } from '../rules';
+import { countDoneSteps, getOverdueMs, isOpen, isUrgentAndUnsent } from '../rules';
 import { WorkedTime } from '../worked-time';
 
 const LOWEST_FLAGGED_PRIORITY = 2;
@@ -69,6 +69,7 @@ export function InterventionCard({
   const isInProgress = status === 'in_progress';
   const showsSchedule = schedule !== '' && overdueMs === 0 && !isInProgress;
   const showsPriority = isOpen(status) && !isInProgress && priority <= LOWEST_FLAGGED_PRIORITY;
+  const isUnsent = isUrgentAndUnsent(intervention);
   const showsType = intervention.type === 'preventive' && !isInProgress;
   return (
     <Card
@@ -94,7 +95,7 @@ export function InterventionCard({
           </Text>
         </Column>
         {isInProgress && <ProgressRow summary={summary} />}
-        {(showsSchedule || overdueMs > 0 || showsPriority || showsType) && (
+        {(showsSchedule || overdueMs > 0 || showsPriority || showsType || isUnsent) && (
           <Row wraps>
             {showsSchedule && (
               <Row style={{ flexGrow: 1, flexShrink: 1 }}>
@@ -106,6 +107,9 @@ export function InterventionCard({
             )}
             {overdueMs > 0 && <OverdueBadge overdueMs={overdueMs} now={now} />}
             {showsPriority && <Badge label={t(`priorities.${priority}`)} />}
+            {isUnsent && (
+              <Badge tone="yellow" icon="cloud-off" label={t('interventions.notSentYet')} />
+            )}
             {showsType && <Badge label={t('interventions.types.preventive')} />}
           </Row>
         )}

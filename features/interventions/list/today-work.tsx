@@ -18,13 +18,7 @@ import { NewInterventionButton } from '../form/new-intervention-button';
 const PAGE_SIZE = 20;
 const FIRST_SITE_PAGE_SIZE = 3;
 
-export function WorkCards({
-  page,
-  onShowMore,
-}: {
-  page: WorkPage;
-  onShowMore: () => void;
-}): ReactNode {
+function WorkCards({ page, onShowMore }: { page: WorkPage; onShowMore: () => void }): ReactNode {
   const { t } = useTranslation();
 
   const hiddenCount = page.totalCount - page.summaries.length;
@@ -44,7 +38,7 @@ export function WorkCards({
 
 export function MyWork(): ReactNode {
   const { t } = useTranslation();
-  const { user } = useViewer();
+  const { user, isManager } = useViewer();
   const day = startOfDay(useNow());
   const [limit, setLimit] = useState(PAGE_SIZE);
   const query = useLocalQuery(
@@ -53,6 +47,8 @@ export function MyWork(): ReactNode {
     { keepsPreviousData: true },
   );
 
+  // A manager's Today is about the team, so having no work of their own takes no room.
+  if (isManager && !query.data?.totalCount) return null;
   const emptyState = (
     <Column>
       <ListCard

@@ -95,13 +95,7 @@ export type Intervention = typeof interventions.$inferSelect;
 export type TimeEntry = typeof timeEntries.$inferSelect;
 export type Activity = typeof activities.$inferSelect;
 
-const FIELDS_LOCKED_WHEN_DONE = [
-  'stepsDone',
-  'steps',
-  'procedureId',
-  'questionnaireId',
-  'assigneeIds',
-];
+const FIELDS_LOCKED_WHEN_DONE = ['stepsDone', 'steps', 'procedureId', 'assigneeIds'];
 
 export const interventionOptions: OptionsOf<'interventions', Intervention> = {
   labelField: 'title',

@@ -5,7 +5,7 @@ from datetime import datetime
 from rivetlog.database import db
 from rivetlog.errors import ApiError
 from rivetlog.interventions.models import Intervention, TimeEntry
-from rivetlog.interventions.rights import INSTRUCTION_FIELDS, SIGNATURE_FIELDS
+from rivetlog.interventions.rights import PROCEDURE_FIELDS, SIGNATURE_FIELDS
 from rivetlog.interventions.schemas import StepTick
 from rivetlog.interventions.status import (
     FINISHED_STATUSES,
@@ -26,7 +26,7 @@ def prepare_merge(write: Write[Intervention]) -> None:
     if status == "validated":
         write.mark_conflict(*(write.values.keys() - {"status", "pause_reason"}))
     elif status == "done":
-        write.mark_conflict("report", "steps_done", *INSTRUCTION_FIELDS)
+        write.mark_conflict("report", "steps_done", *PROCEDURE_FIELDS)
         if write.resolves_conflict:
             write.conflict_fields.discard("report")
     if status not in OPEN_STATUSES and not write.viewer.is_manager:

@@ -1,0 +1,3 @@
+export { ProcedureDetail } from './procedure-detail';
+export { ProcedureForm } from './procedure-form';
+export { ProcedureList } from './procedure-list';

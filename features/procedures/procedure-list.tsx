@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/button';
+import { ListCard } from '@/components/list-row';
+import { ListHeader, PagedList } from '@/components/paged-list';
+import { Screen } from '@/components/screen';
+import { EmptyState } from '@/components/states';
+import { SearchField } from '@/components/text-field';
+import type { ListSelection } from '@/components/two-panes';
+import { useViewer } from '@/contexts/workspace';
+import { MODULE_ICONS } from '@/data/modules';
+import { usePagedQuery } from '@/hooks/use-local-query';
+import { searchRecords } from '@/lib/database/search';
+import type { Procedure } from '@/lib/database/tables/procedures';
+
+import { describeSteps } from './describe-steps';
+import { canEditProcedures } from './rules';
+
+export function ProcedureList({ selectedId, onOpen }: ListSelection): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const canEdit = canEditProcedures(useViewer());
+  const [searchText, setSearchText] = useState('');
+  const query = usePagedQuery(
+    ['procedureList', searchText],
+    (orm, page) => searchRecords(orm, 'procedures', searchText, page) as Promise<Procedure[]>,
+  );
+
+  const isEmpty = query.data?.length === 0 && !searchText && !query.isPlaceholderData;
+  const newButton = canEdit && (
+    <Button
+      variant="primary"
+      icon="add"
+      label={t('procedures.new')}
+      onPress={() => navigation.navigate('ProcedureForm', {})}
+    />
+  );
+  return (
+    <Screen title={t('modules.procedures')} body="fill" footer={!isEmpty && newButton}>
+      {!isEmpty && (
+        <ListHeader>
+          <SearchField
+            label={t('procedures.search')}
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+        </ListHeader>
+      )}
+      <PagedList
+        query={query}
+        gap="sm"
+        renderItem={({ id, name, steps }) => (
+          <ListCard
+            icon={MODULE_ICONS.procedures}
+            title={name}
+            subtitle={describeSteps(steps, t)}
+            isSelected={id === selectedId}
+            onPress={() => onOpen(id)}
+          />
+        )}
+        emptyState={
+          <EmptyState
+            icon={MODULE_ICONS.procedures}
+            tagIcon="edit"
+            title={t('procedures.empty')}
+            hint={t(canEdit ? 'procedures.emptyHint' : 'procedures.emptyHintForReaders')}
+          >
+            {newButton}
+          </EmptyState>
+        }
+        onClearFilters={searchText ? () => setSearchText('') : undefined}
+      />
+    </Screen>
+  );
+}
