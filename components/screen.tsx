@@ -20,6 +20,8 @@ interface HeaderProps {
   title?: string;
   /** Small text above the title. */
   overline?: string;
+  /** Text that a user wrote, shown without capitals instead of a title. */
+  name?: string;
   /** A record's code, shown in monospace instead of a title. */
   code?: string;
   /** `IconButton`s at the right. */
@@ -40,7 +42,7 @@ function useIsInTab(): boolean {
   return use(BottomTabBarHeightContext) !== undefined;
 }
 
-function ScreenHeader({ title, overline, code, actions }: HeaderProps): ReactNode {
+function ScreenHeader({ title, overline, name, code, actions }: HeaderProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isInTab = useIsInTab();
@@ -62,6 +64,11 @@ function ScreenHeader({ title, overline, code, actions }: HeaderProps): ReactNod
             style={hasBackButton && styles.compactTitle}
           >
             {title}
+          </Text>
+        )}
+        {!!name && (
+          <Text variant="cardTitle" role="heading" numberOfLines={2}>
+            {name}
           </Text>
         )}
         {!!code && (

@@ -1,6 +1,6 @@
 import type { ParseKeys, TFunction } from 'i18next';
 
-import type { CollectionName } from '@/lib/api/types';
+import type { CollectionName, Schemas } from '@/lib/api/types';
 import { getCollectionOptions } from '@/lib/database/collections';
 import type { Orm } from '@/lib/database/database';
 import type { FieldDescriptor } from '@/lib/database/options';
@@ -47,6 +47,11 @@ async function describeValue(
     case 'reference': {
       const target = await findRow(orm, descriptor.collection, String(value));
       return target ? getRecordLabel(descriptor.collection, target) : t('sync.unavailableRecord');
+    }
+    case 'itemQuantity': {
+      const { itemId, qty } = value as Schemas['EquipmentPart'];
+      const item = await findRow(orm, 'items', itemId);
+      return `${item?.name ?? t('sync.unavailableRecord')} × ${formatter.formatNumber(qty)}`;
     }
     case 'custom':
       return descriptor.describe(value as never, row, t);

@@ -7,6 +7,7 @@ export type FieldDescriptor = { labelKey: ParseKeys } & (
   | { kind: 'line' | 'paragraph' | 'number' | 'boolean' | 'date' | 'instant' }
   /** The text of a value is the translation of `<keyPrefix>.<value>`. */
   | { kind: 'choice'; keyPrefix: string }
+  | { kind: 'itemQuantity' }
   | { kind: 'reference'; collection: CollectionName }
   /** `row` is the record or, where the device has none, the values being described. */
   | { kind: 'custom'; describe(value: never, row: unknown, t: TFunction): string }

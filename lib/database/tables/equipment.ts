@@ -36,7 +36,7 @@ export const equipmentOptions: OptionsOf<'equipment', Equipment> = {
   searchFields: ['name', 'code'],
   setFields: ['documentIds'],
   fields: {
-    parts: null,
+    parts: { kind: 'itemQuantity', labelKey: 'equipment.tabs.parts' },
     documentIds: { kind: 'reference', collection: 'documents', labelKey: 'modules.documents' },
     name: { kind: 'line', labelKey: 'equipment.name' },
     code: { kind: 'line', labelKey: 'equipment.code' },
