@@ -57,7 +57,8 @@ def list_work(plant: Plant, status: str) -> Sequence[Intervention]:
 def seed_responses(plant: Plant, questionnaire: Questionnaire) -> None:
     for work, (status, values, note) in zip(list_work(plant, "done"), RESPONSES, strict=False):
         plant.act_as(plant.manager, work.created_at)
-        plant.update(work, questionnaire_id=questionnaire.id)
+        with plant.transaction.edit(work):
+            work.questionnaire_id = questionnaire.id
         plant.act_as(db.session.get_one(User, work.assignee_ids[0]), work.completed_at or plant.now)
         answers = {"guards": "yes", **values}
         response = plant.create(
