@@ -3,8 +3,8 @@ const { readdirSync } = require('node:fs');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'tests/**', 'e2e/**'];
-const NODE_FILES = ['*.config.{js,ts}', 'dev/**', 'scripts/**', 'bench/**'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'tests/**', 'e2e/**', 'bench/**'];
+const NODE_FILES = ['*.config.{js,ts}', 'dev/**', 'scripts/**'];
 
 /** Each layer may import only from itself and the layers after it. */
 const LAYERS = [

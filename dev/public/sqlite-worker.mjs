@@ -16,7 +16,11 @@ const operations = {
 
 self.onmessage = async ({ data: [operation, ...parameters], ports: [port] }) => {
   try {
-    port.postMessage({ result: operations[operation](await poolPromise, ...parameters) });
+    const pool = await poolPromise;
+    const start = performance.now();
+    const result = operations[operation](pool, ...parameters);
+    // The benchmarks read the duration.
+    port.postMessage({ result, durationMs: performance.now() - start });
   } catch (error) {
     port.postMessage({ errorMessage: error.message });
   }

@@ -12,6 +12,8 @@ export interface Login {
   password: string;
 }
 
+// The server closes an idle connection sooner than Node stops reusing it.
+const NO_KEEP_ALIVE = { Connection: 'close' };
 const OAUTH_CLIENT = { client_id: 'rivetlog-app', redirect_uri: 'rivetlog://auth/callback' };
 
 async function requestTokens({ organisationCode, email, password }: Login) {
@@ -25,12 +27,14 @@ async function requestTokens({ organisationCode, email, password }: Login) {
   });
   const redirect = await fetch(`${apiUrl}/auth/${organisationCode}/sign-in?${query}`, {
     method: 'POST',
+    headers: NO_KEEP_ALIVE,
     body: new URLSearchParams({ email, password }),
     redirect: 'manual',
   });
   const code = new URL(redirect.headers.get('Location')!).searchParams.get('code')!;
   const response = await fetch(`${apiUrl}/auth/token`, {
     method: 'POST',
+    headers: NO_KEEP_ALIVE,
     body: new URLSearchParams({
       ...OAUTH_CLIENT,
       grant_type: 'authorization_code',
@@ -46,7 +50,7 @@ export class ApiUser {
   private constructor(
     readonly userId: string,
     readonly organisationId: string,
-    private readonly accessToken: string,
+    readonly accessToken: string,
   ) {}
 
   static async signIn(login: Login) {
@@ -57,7 +61,11 @@ export class ApiUser {
   request(path: string, body?: object) {
     return fetch(getStack().apiUrl + path, {
       method: body ? 'POST' : 'GET',
-      headers: { Authorization: `Bearer ${this.accessToken}`, 'Content-Type': 'application/json' },
+      headers: {
+        ...NO_KEEP_ALIVE,
+        Authorization: `Bearer ${this.accessToken}`,
+        'Content-Type': 'application/json',
+      },
       body: JSON.stringify(body),
     });
   }
