@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '@/components/badge';
+import { Button } from '@/components/button';
+import { ListCard } from '@/components/list-row';
+import { ListHeader, PagedList } from '@/components/paged-list';
+import { Screen } from '@/components/screen';
+import { EmptyState } from '@/components/states';
+import { SearchField } from '@/components/text-field';
+import type { ListSelection } from '@/components/two-panes';
+import { useViewer } from '@/contexts/workspace';
+import { MODULE_ICONS } from '@/data/modules';
+import { usePagedQuery } from '@/hooks/use-local-query';
+
+import { describeStatus } from '../describe';
+import { searchQuestionnaires } from '../queries';
+import { RowBadges } from '../review/response-row';
+import { canManageQuestionnaires } from '../rules';
+
+export function QuestionnaireList({ selectedId, onOpen }: ListSelection): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const canManage = canManageQuestionnaires(useViewer());
+  const [searchText, setSearchText] = useState('');
+  const query = usePagedQuery(['questionnaireList', searchText], (orm, page) =>
+    searchQuestionnaires(orm, searchText, page),
+  );
+
+  const isEmpty = query.data?.length === 0 && !searchText && !query.isPlaceholderData;
+  const createButton = canManage && (
+    <Button
+      variant="primary"
+      icon="add"
+      label={t('questionnaires.new')}
+      onPress={() => navigation.navigate('QuestionnaireForm', {})}
+    />
+  );
+  return (
+    <Screen title={t('modules.questionnaires')} body="fill" footer={!isEmpty && createButton}>
+      {!isEmpty && (
+        <ListHeader>
+          <SearchField
+            label={t('questionnaires.search')}
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+        </ListHeader>
+      )}
+      <PagedList
+        query={query}
+        gap="sm"
+        renderItem={({ id, title, questions, status }) => (
+          <ListCard
+            icon={MODULE_ICONS.questionnaires}
+            title={title}
+            subtitle={t('questionnaires.questionCount', { count: questions.length })}
+            isSelected={id === selectedId}
+            onPress={() => onOpen(id)}
+          >
+            {status === 'draft' && (
+              <RowBadges>
+                <Badge {...describeStatus(status, t)} />
+              </RowBadges>
+            )}
+          </ListCard>
+        )}
+        emptyState={
+          <EmptyState
+            icon={MODULE_ICONS.questionnaires}
+            tagIcon="check"
+            title={t('questionnaires.empty')}
+            hint={t(canManage ? 'questionnaires.emptyHint' : 'questionnaires.emptyHintForViewer')}
+          >
+            {createButton}
+          </EmptyState>
+        }
+        onClearFilters={searchText ? () => setSearchText('') : undefined}
+      />
+    </Screen>
+  );
+}

@@ -1,5 +1,0 @@
-import type { ReactNode } from 'react';
-
-export function ResponsesToValidate(): ReactNode {
-  return null;
-}
