@@ -27,7 +27,11 @@ export function describeStatus(
   return { ...STATUS_STYLES[status], label: t(`questionnaires.statuses.${status}`) };
 }
 
-export function describeOption({ type }: Pick<Question, 'type'>, option: string, t: TFunction): string {
+export function describeOption(
+  { type }: Pick<Question, 'type'>,
+  option: string,
+  t: TFunction,
+): string {
   if (type !== 'yes_no') return option;
   return t(option === 'yes' ? 'common.yes' : 'common.no');
 }

@@ -117,7 +117,9 @@ export async function findOwnResponse(
   const ownResponses = (await listInterventionResponses(orm, interventionId)).filter(
     (response) => response.userId === userId && response.questionnaireId === questionnaireId,
   );
-  const findByStatus = (status: QuestionnaireResponse['status']): QuestionnaireResponse | undefined =>
+  const findByStatus = (
+    status: QuestionnaireResponse['status'],
+  ): QuestionnaireResponse | undefined =>
     ownResponses.find((response) => response.status === status);
   return findByStatus('rejected') ?? findByStatus('draft') ?? ownResponses[0] ?? null;
 }

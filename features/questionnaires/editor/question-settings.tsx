@@ -125,7 +125,11 @@ export function QuestionSettings({ control, index }: QuestionProps): ReactNode {
         name={`${name}.required`}
         render={({ value, onChange }) => (
           <ListGroup>
-            <CheckboxRow title={t('questionnaires.required')} isChecked={value} onChange={onChange} />
+            <CheckboxRow
+              title={t('questionnaires.required')}
+              isChecked={value}
+              onChange={onChange}
+            />
           </ListGroup>
         )}
       />

@@ -86,7 +86,8 @@ function parseQuestion(
   const options = parseOptions(input);
   const [min, max] = [parseBound('min'), parseBound('max')];
   if (!label) addError('label', 'validation.required');
-  if (type === 'choice' && options.length < 2) addError('optionsText', 'questionnaires.needsOptions');
+  if (type === 'choice' && options.length < 2)
+    addError('optionsText', 'questionnaires.needsOptions');
   if (options.length > MAX_LIST_LENGTH || options.some(({ length }) => length > MAX_LINE_LENGTH)) {
     addError('optionsText', 'questionnaires.optionsTooLong');
   }
@@ -107,7 +108,9 @@ export function buildQuestionnaireSchema(
     .min(1, withMessage('questionnaires.needsQuestion'))
     .max(MAX_LIST_LENGTH, withMessage('questionnaires.tooManyQuestions'))
     .transform((inputs, context) => {
-      const excessPhotos = inputs.filter(({ type }) => type === 'photo').slice(MAX_PHOTO_QUESTION_COUNT);
+      const excessPhotos = inputs
+        .filter(({ type }) => type === 'photo')
+        .slice(MAX_PHOTO_QUESTION_COUNT);
       return inputs.map((input, index) => {
         const addError = (field: keyof QuestionInput, message: ParseKeys): void =>
           context.addIssue({ code: 'custom', path: [index, field], message });

@@ -44,7 +44,10 @@ async function deleteUnusedPhotos(
   response: QuestionnaireResponse,
   usedValues: readonly (string | undefined)[],
 ): Promise<void> {
-  for (const photo of await writer.orm.select().from(photos).where(eq(photos.parentId, response.id))) {
+  for (const photo of await writer.orm
+    .select()
+    .from(photos)
+    .where(eq(photos.parentId, response.id))) {
     if (usedValues.includes(photo.id)) continue;
     await writer.delete('photos', photo, { label: response.title });
     await abandonFile(writer.orm, photo.fileKey);

@@ -36,7 +36,9 @@ export function parseAnswer(
   }
   // An invalid value is an option that was removed from the question after it was chosen.
   const value = findAnswerError(question, text) === null ? text : '';
-  return findAnswerError(question, value) ? { errorKey: 'questionnaires.answerRequired' } : { value };
+  return findAnswerError(question, value)
+    ? { errorKey: 'questionnaires.answerRequired' }
+    : { value };
 }
 
 export function buildAnswerSchema(

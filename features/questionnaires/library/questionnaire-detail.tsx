@@ -43,7 +43,11 @@ function ResponseHistory({ questionnaireId }: { questionnaireId: string }): Reac
           <ListGroup>
             {totalCount === 0 && <HintRow text={t('questionnaires.noResponses')} />}
             {summaries.map(({ response, workTitle }) => (
-              <ResponseRow key={response.id} response={response} title={workTitle ?? response.title} />
+              <ResponseRow
+                key={response.id}
+                response={response}
+                title={workTitle ?? response.title}
+              />
             ))}
           </ListGroup>
           {totalCount > summaries.length && (
@@ -58,7 +62,11 @@ function ResponseHistory({ questionnaireId }: { questionnaireId: string }): Reac
   );
 }
 
-export function QuestionnaireDetail({ questionnaire }: { questionnaire: Questionnaire }): ReactNode {
+export function QuestionnaireDetail({
+  questionnaire,
+}: {
+  questionnaire: Questionnaire;
+}): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const workspace = useWorkspace();

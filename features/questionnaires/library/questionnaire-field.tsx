@@ -39,7 +39,9 @@ export function QuestionnaireField({ value, onChange, error }: QuestionnaireFiel
           icon={MODULE_ICONS.questionnaires}
           emptyTitle={t('questionnaires.nonePublished')}
           queryKey={['publishedQuestionnaires']}
-          search={(orm, searchText, page) => searchQuestionnaires(orm, searchText, page, 'published')}
+          search={(orm, searchText, page) =>
+            searchQuestionnaires(orm, searchText, page, 'published')
+          }
           describeItem={({ title, questions }) => ({
             title,
             subtitle: t('questionnaires.questionCount', { count: questions.length }),

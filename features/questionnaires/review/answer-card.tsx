@@ -22,7 +22,12 @@ interface AnswerCardProps extends ResponseDetails {
   index: number;
 }
 
-export function AnswerCard({ response, intervention, question, index }: AnswerCardProps): ReactNode {
+export function AnswerCard({
+  response,
+  intervention,
+  question,
+  index,
+}: AnswerCardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatter = useFormatter();

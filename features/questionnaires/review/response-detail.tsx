@@ -30,13 +30,16 @@ export function ResponseDetail({ response, intervention }: ResponseDetails): Rea
 
   const { interventionId, questionnaireId } = response;
   const status = describeStatus(response.status, t);
-  const canCorrect = response.userId === viewer.user.id && canAnswer(viewer, intervention, response);
+  const canCorrect =
+    response.userId === viewer.user.id && canAnswer(viewer, intervention, response);
   const correctButton = canCorrect && (
     <Button
       variant="primary"
       icon="edit"
       label={t('questionnaires.correct')}
-      onPress={() => navigation.navigate('QuestionnaireAnswers', { interventionId, questionnaireId })}
+      onPress={() =>
+        navigation.navigate('QuestionnaireAnswers', { interventionId, questionnaireId })
+      }
     />
   );
   return (

@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/card';
+import { Column, Row } from '@/components/layout';
+import { SyncRefreshControl } from '@/components/sync-refresh-control';
+import { Text } from '@/components/text';
+import { BUTTON_HEIGHT, MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/constants/tokens';
+import { usePalette } from '@/hooks/use-palette';
+
+import { useBoard } from '../board-context';
+import { CellContent, PersonLoad } from '../cell-parts';
+import { type Cell, hasBookings, type StaffRow } from '../week';
+
+function AgendaDay({ cell }: { cell: Cell }): ReactNode {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { formatter, today } = useBoard();
+
+  const isToday = cell.day === today;
+  const color = isToday ? 'background' : 'text';
+  return (
+    <Row gap="md" align="flex-start" style={[styles.day, { borderColor: palette.divider }]}>
+      <View
+        role="heading"
+        accessible
+        aria-label={formatter.formatPattern(cell.day, 'EEEE d MMMM')}
+        style={[styles.date, isToday && { backgroundColor: palette.text }]}
+      >
+        <Text variant="label" color={color}>
+          {formatter.formatPattern(cell.day, 'EEE')}
+        </Text>
+        <Text variant="heading" color={color}>
+          {formatter.formatPattern(cell.day, 'd')}
+        </Text>
+      </View>
+      <Column gap="sm" justify="center" isFlexible style={styles.jobs}>
+        <CellContent cell={cell} isRoomy />
+        {!cell.absence && !hasBookings(cell) && (
+          <Text variant="secondary">{t('planning.nothingPlanned')}</Text>
+        )}
+      </Column>
+    </Row>
+  );
+}
+
+/** One person's week, day by day. */
+export function Agenda({ row }: { row: StaffRow }): ReactNode {
+  return (
+    <ScrollView refreshControl={<SyncRefreshControl />} contentContainerStyle={styles.content}>
+      <Card>
+        <Column padding="md">
+          <PersonLoad row={row} />
+        </Column>
+      </Card>
+      {row.cells.map((cell) => (
+        <AgendaDay key={cell.day} cell={cell} />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.xl,
+  },
+  day: { paddingVertical: SPACING.sm, borderBottomWidth: 1 },
+  date: {
+    minWidth: BUTTON_HEIGHT,
+    alignItems: 'center',
+    padding: SPACING.xs,
+    borderRadius: RADIUS.button,
+  },
+  jobs: { minHeight: BUTTON_HEIGHT },
+});

@@ -1,0 +1,143 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/icon-button';
+import { Row } from '@/components/layout';
+import { Text } from '@/components/text';
+import { OUTLINE_WIDTH, RADIUS, SPACING } from '@/constants/tokens';
+import { usePalette } from '@/hooks/use-palette';
+import { joinParts } from '@/lib/format';
+
+import { useBoard } from '../board-context';
+import type { Day } from '../bookings';
+import { CellContent, PersonLoad, useAssignLabel } from '../cell-parts';
+import { DropZone } from '../drag/zones';
+import type { Week } from '../queries';
+import { StaffList } from '../staff-list';
+import { type Cell, countJobsOnDay, type StaffRow } from '../week';
+
+const MAX_TAB_FONT_SCALE = 1.3;
+
+interface DayTabProps {
+  day: Day;
+  jobCount: number;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function DayTab({ day, jobCount, isSelected, onPress }: DayTabProps): ReactNode {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { formatter, today } = useBoard();
+
+  const idleColor = day === today ? 'link' : 'text';
+  const textProps = {
+    color: isSelected ? 'surface' : idleColor,
+    maxFontSizeMultiplier: MAX_TAB_FONT_SCALE,
+  };
+  return (
+    <DropZone target={{ kind: 'day', day }} style={styles.tabZone}>
+      <Pressable
+        role="tab"
+        aria-selected={isSelected}
+        aria-label={joinParts(
+          formatter.formatPattern(day, 'EEEE d MMMM'),
+          t('planning.jobCount', { count: jobCount }),
+        )}
+        onPress={onPress}
+        style={({ pressed }) => [
+          styles.tab,
+          pressed && { backgroundColor: palette.tint },
+          isSelected && { backgroundColor: palette.text },
+        ]}
+      >
+        <Text variant="label" {...textProps}>
+          {formatter.formatPattern(day, 'EEEEEE')}
+        </Text>
+        <Text variant="cardTitle" {...textProps}>
+          {formatter.formatPattern(day, 'd')}
+        </Text>
+        <View style={styles.dots}>
+          {Array.from({ length: Math.min(jobCount, 3) }, (_, index) => (
+            <View
+              key={index}
+              style={[styles.dot, { backgroundColor: isSelected ? palette.surface : palette.link }]}
+            />
+          ))}
+        </View>
+      </Pressable>
+    </DropZone>
+  );
+}
+
+function PersonDay({ row, cell }: { row: StaffRow; cell: Cell }): ReactNode {
+  const palette = usePalette();
+  const { canPlan, openCell } = useBoard();
+  const label = useAssignLabel(cell);
+  return (
+    <DropZone
+      testID="staff-row"
+      target={{ kind: 'cell', cell }}
+      style={[styles.person, { borderColor: palette.divider }]}
+    >
+      <Row gap="lg">
+        <PersonLoad row={row} />
+        {canPlan && <IconButton icon="add" label={label} onPress={() => openCell(cell)} />}
+      </Row>
+      <CellContent cell={cell} isRoomy />
+    </DropZone>
+  );
+}
+
+interface DayViewProps extends Week {
+  selectedDay: Day;
+  onSelectDay: (day: Day) => void;
+}
+
+/** The phone's layout: everyone on one day. A card can be dropped on a person or on a day's tab. */
+export function DayView({ days, rows, selectedDay, onSelectDay }: DayViewProps): ReactNode {
+  const palette = usePalette();
+
+  const dayIndex = Math.max(0, days.indexOf(selectedDay));
+  return (
+    <>
+      <View
+        role="tablist"
+        style={[styles.tabs, { borderColor: palette.outline, backgroundColor: palette.surface }]}
+      >
+        {days.map((day, index) => (
+          <DayTab
+            key={day}
+            day={day}
+            jobCount={countJobsOnDay(rows, day)}
+            isSelected={index === dayIndex}
+            onPress={() => onSelectDay(day)}
+          />
+        ))}
+      </View>
+      <StaffList rows={rows} renderRow={(row) => <PersonDay row={row} cell={row.cells[dayIndex]!} />} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: {
+    flexDirection: 'row',
+    marginHorizontal: SPACING.lg,
+    marginBottom: SPACING.xs,
+    borderWidth: OUTLINE_WIDTH,
+    borderRadius: RADIUS.card,
+    overflow: 'hidden',
+  },
+  tabZone: { flex: 1 },
+  tab: { flexGrow: 1, alignItems: 'center', paddingVertical: 6 },
+  dots: { height: 6, flexDirection: 'row', alignItems: 'flex-end', gap: 2 },
+  dot: { width: 5, height: 5, borderRadius: 3 },
+  person: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderBottomWidth: OUTLINE_WIDTH,
+  },
+});

@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import { parseISO, setHours } from 'date-fns';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, LinkButton } from '@/components/button';
+import { DateField } from '@/components/date-field';
+import { ErrorText } from '@/components/notice';
+import { SelectField } from '@/components/select-field';
+import { Sheet } from '@/components/sheet';
+import { TeamPicker } from '@/features/users';
+import { useAction } from '@/hooks/use-action';
+
+import { useBoard } from '../board-context';
+import { type Day, getDurationMs, type Job, WORKDAY_START_HOUR } from '../bookings';
+import { getSchedule } from '../moves';
+import { useRescheduler } from '../use-rescheduler';
+
+interface MoveSheetProps {
+  job: Job;
+  /** Where the date picker starts for a job that has no date. */
+  initialDay: Day;
+  onClose: () => void;
+}
+
+/** Does all that a drag does, and also sets the times or another week. */
+export function MoveSheet({ job, initialDay, onClose }: MoveSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { getUserName } = useBoard();
+  const { reschedule } = useRescheduler();
+  const [schedule, setSchedule] = useState(getSchedule(job));
+  const [isPickingTeam, setIsPickingTeam] = useState(false);
+  const save = useAction(() => reschedule(job, schedule).then(onClose));
+
+  function changeStart(plannedStart: string): void {
+    const plannedEnd = new Date(Date.parse(plannedStart) + getDurationMs(schedule)).toISOString();
+    setSchedule({ ...schedule, plannedStart, plannedEnd });
+  }
+
+  function openIntervention(): void {
+    onClose();
+    navigation.navigate('InterventionDetail', { id: job.id });
+  }
+
+  const initialValue = setHours(parseISO(initialDay), WORKDAY_START_HOUR);
+  const footer = (
+    <>
+      <ErrorText message={save.errorMessage} />
+      <Button
+        variant="primary"
+        icon="check"
+        label={t('common.save')}
+        isBusy={save.isPending}
+        onPress={() => void save.run()}
+      />
+    </>
+  );
+  return (
+    <Sheet title={job.title} onClose={onClose} footer={footer}>
+      <SelectField
+        label={t('interventions.assignees')}
+        icon="person"
+        text={schedule.assigneeIds.map((id) => getUserName(id)).join(', ')}
+        onPress={() => setIsPickingTeam(true)}
+        onClear={() => setSchedule({ ...schedule, assigneeIds: [] })}
+      />
+      <DateField
+        label={t('interventions.plannedStart')}
+        hasTime
+        value={schedule.plannedStart}
+        initialValue={initialValue}
+        onChange={changeStart}
+      />
+      <DateField
+        label={t('interventions.plannedEnd')}
+        hasTime
+        value={schedule.plannedEnd}
+        initialValue={initialValue}
+        onChange={(plannedEnd) => setSchedule({ ...schedule, plannedEnd })}
+      />
+      <LinkButton icon="open-in-new" label={t('planning.openJob')} onPress={openIntervention} />
+      {isPickingTeam && (
+        <TeamPicker
+          title={t('interventions.assignees')}
+          initialIds={schedule.assigneeIds}
+          onConfirm={async (assigneeIds) => setSchedule({ ...schedule, assigneeIds })}
+          onClose={() => setIsPickingTeam(false)}
+        />
+      )}
+    </Sheet>
+  );
+}

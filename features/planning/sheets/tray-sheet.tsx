@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PickerSheet } from '@/components/picker-sheet';
+import { useViewer } from '@/contexts/workspace';
+import { joinParts } from '@/lib/format';
+
+import type { Job } from '../bookings';
+import { useTrayNote } from '../job-tile';
+import { listTrayJobs } from '../queries';
+
+interface TraySheetProps {
+  title: string;
+  onPick: (job: Job) => void;
+  onClose: () => void;
+  footer?: ReactNode;
+}
+
+/** The tray as a searchable sheet. */
+export function TraySheet(props: TraySheetProps): ReactNode {
+  const { t } = useTranslation();
+  const viewer = useViewer();
+  const getTrayNote = useTrayNote();
+  return (
+    <PickerSheet
+      {...props}
+      searchLabel={t('interventions.search')}
+      icon="event-available"
+      emptyTitle={t('planning.trayEmpty')}
+      queryKey={['traySheet', viewer]}
+      search={(orm, searchText, page) => listTrayJobs(orm, viewer, searchText, page)}
+      describeItem={(job) => ({
+        title: job.title,
+        subtitle: joinParts(t(`priorities.${job.priority}`), getTrayNote(job)),
+      })}
+    />
+  );
+}
