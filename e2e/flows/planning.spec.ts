@@ -11,7 +11,11 @@ const TABLET = { viewport: { width: 1180, height: 900 } };
 
 async function createJob(managerApi: ApiUser, payload: Payload<'interventions'> = {}) {
   const pump = await managerApi.create('equipment', { name: 'Feed pump' });
-  return managerApi.create('interventions', { title: 'Leak on line 2', equipmentId: pump.id, ...payload });
+  return managerApi.create('interventions', {
+    title: 'Leak on line 2',
+    equipmentId: pump.id,
+    ...payload,
+  });
 }
 
 function getCell(device: Device, name: string, day: Date) {
@@ -54,7 +58,11 @@ test('an offline drag to another person on a phone can be undone', async ({
   const manager = await openDevice(organisation.manager);
   await manager.openLink('/planning');
   await manager.goOffline();
-  await dragAndDrop(manager, manager.getButton(/^Leak on line 2/), getCell(manager, 'Awa Diallo', start));
+  await dragAndDrop(
+    manager,
+    manager.getButton(/^Leak on line 2/),
+    getCell(manager, 'Awa Diallo', start),
+  );
   await expect(manager.getButton(/^Leak on line 2 · Awa Diallo/)).toBeVisible();
 
   await manager.tap('Undo');

@@ -45,7 +45,11 @@ export function PersonLoad({ row, isStacked }: { row: StaffRow; isStacked?: bool
       role="button"
       aria-label={joinParts(person.displayName, ...lines)}
       onPress={() => navigation.navigate('Availability', { userId: person.id })}
-      style={({ pressed }) => [styles.person, !isStacked && styles.inline, pressed && styles.pressed]}
+      style={({ pressed }) => [
+        styles.person,
+        !isStacked && styles.inline,
+        pressed && styles.pressed,
+      ]}
     >
       <Avatar name={person.displayName} />
       <Column gap="xs" isFlexible={!isStacked}>

@@ -11,7 +11,10 @@ export function describeDay(day: Day, formatter: Formatter): string {
 
 /** "11–17 Jan", "25 Jan – 7 Feb", and the year when it is not that of `now`. */
 export function describeDayRange(first: Day, last: Day, formatter: Formatter, now: Date): string {
-  const end = formatter.formatPattern(last, isSameYear(parseISO(last), now) ? 'd MMM' : 'd MMM yyyy');
+  const end = formatter.formatPattern(
+    last,
+    isSameYear(parseISO(last), now) ? 'd MMM' : 'd MMM yyyy',
+  );
   if (first === last) return end;
   return isSameMonth(parseISO(first), parseISO(last))
     ? `${formatter.formatPattern(first, 'd')}–${end}`

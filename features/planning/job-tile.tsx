@@ -71,7 +71,10 @@ export function JobTile({ card, isRoomy = false }: JobTileProps): ReactNode {
       onPress={() => openCard(card)}
       faceStyle={[styles.face, isOverdue && [styles.overdue, { borderColor: palette.error }]]}
     >
-      <Row gap="xs" style={[styles.band, isRoomy && styles.roomy, { backgroundColor: colors.fill }]}>
+      <Row
+        gap="xs"
+        style={[styles.band, isRoomy && styles.roomy, { backgroundColor: colors.fill }]}
+      >
         <Icon name={icon} size={isRoomy ? 18 : 13} color={colors.text} />
         <Text variant="code" color={colors.text} isFlexible style={!isRoomy && styles.smallCode}>
           {code}

@@ -8,7 +8,7 @@ import { IconButton } from '@/components/icon-button';
 import { ListHeader } from '@/components/paged-list';
 import { Screen } from '@/components/screen';
 import { useViewer } from '@/contexts/workspace';
-import { canPlanWork, isOpen } from '@/features/interventions';
+import { isOpen } from '@/features/interventions';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
 import { useLocalQuery } from '@/hooks/use-local-query';
@@ -24,7 +24,7 @@ import { JobTile } from './job-tile';
 import { Tray } from './layouts/tray';
 import { type DropTarget, type JobCard, planMove } from './moves';
 import { countTrayJobs } from './queries';
-import { canViewTeam } from './rights';
+import { canEditPlanning, canViewTeam } from './rights';
 import { AssignSheet } from './sheets/assign-sheet';
 import { MoveSheet } from './sheets/move-sheet';
 import { TraySheet } from './sheets/tray-sheet';
@@ -56,7 +56,7 @@ export function PlanningBoard(): ReactNode {
     countTrayJobs(orm, viewer),
   );
 
-  const canPlan = canPlanWork(viewer);
+  const canPlan = canEditPlanning(viewer);
 
   function openJob(job: Job): void {
     const isMovable = canPlan && isOpen(job.status);
@@ -77,12 +77,19 @@ export function PlanningBoard(): ReactNode {
   const openCell = (cell: Cell): void => setSheet({ kind: 'assign', cell });
   const isTeamView = canViewTeam(viewer);
   const hasTrayPane = isTeamView && width >= MIN_WIDTH_FOR_TRAY;
-  const trayTitle = joinParts(t(isTeamView ? 'planning.unassigned' : 'planning.undated'), String(trayCount));
+  const trayTitle = joinParts(
+    t(isTeamView ? 'planning.unassigned' : 'planning.undated'),
+    String(trayCount),
+  );
   const switcher = <WeekSwitcher selectedDay={selectedDay} onSelectDay={setSelectedDay} />;
   const actions = (
     <>
       {!listWeekDays(selectedDay).includes(today) && (
-        <IconButton icon="today" label={t('planning.thisWeek')} onPress={() => setSelectedDay(today)} />
+        <IconButton
+          icon="today"
+          label={t('planning.thisWeek')}
+          onPress={() => setSelectedDay(today)}
+        />
       )}
       {isWide && switcher}
     </>
@@ -117,7 +124,9 @@ export function PlanningBoard(): ReactNode {
           />
         </DragArea>
       </Screen>
-      {sheet?.kind === 'tray' && <TraySheet title={trayTitle} onPick={openJob} onClose={closeSheet} />}
+      {sheet?.kind === 'tray' && (
+        <TraySheet title={trayTitle} onPick={openJob} onClose={closeSheet} />
+      )}
       {sheet?.kind === 'assign' && <AssignSheet cell={sheet.cell} onClose={closeSheet} />}
       {sheet?.kind === 'move' && (
         <MoveSheet job={sheet.job} initialDay={selectedDay} onClose={closeSheet} />

@@ -74,17 +74,30 @@ export function countTrayJobs(orm: Orm, viewer: Viewer): Promise<number> {
 }
 
 /** The most urgent come first. */
-export function listTrayJobs(orm: Orm, viewer: Viewer, searchText: string, page: Page): Promise<Job[]> {
+export function listTrayJobs(
+  orm: Orm,
+  viewer: Viewer,
+  searchText: string,
+  page: Page,
+): Promise<Job[]> {
   return orm
     .select(JOB_COLUMNS)
     .from(interventions)
     .where(and(buildTrayFilter(viewer), matchSearchText('interventions', searchText)))
-    .orderBy(priority, sql`coalesce(${plannedStart}, ${plannedEnd}, ${interventions.createdAt})`, id)
+    .orderBy(
+      priority,
+      sql`coalesce(${plannedStart}, ${plannedEnd}, ${interventions.createdAt})`,
+      id,
+    )
     .limit(page.limit)
     .offset(page.offset);
 }
 
 /** The latest come first. */
 export function listAbsences(orm: Orm, userId: string): Promise<Absence[]> {
-  return orm.select().from(absences).where(eq(absences.userId, userId)).orderBy(desc(absences.start));
+  return orm
+    .select()
+    .from(absences)
+    .where(eq(absences.userId, userId))
+    .orderBy(desc(absences.start));
 }

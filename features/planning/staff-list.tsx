@@ -26,7 +26,11 @@ export function StaffList({ rows, renderRow }: StaffListProps): ReactNode {
 
   if (rows.length === 0) {
     return (
-      <EmptyState icon="search-off" title={t('states.noResults')} hint={t('states.noResultsHint')} />
+      <EmptyState
+        icon="search-off"
+        title={t('states.noResults')}
+        hint={t('states.noResultsHint')}
+      />
     );
   }
   return (

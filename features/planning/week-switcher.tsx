@@ -26,11 +26,19 @@ export function WeekSwitcher({ selectedDay, onSelectDay }: WeekSwitcherProps): R
   const days = listWeekDays(selectedDay);
   return (
     <Row gap="lg" justify="space-between">
-      <IconButton icon="chevron-left" label={t('planning.previousWeek')} onPress={() => shiftWeek(-1)} />
+      <IconButton
+        icon="chevron-left"
+        label={t('planning.previousWeek')}
+        onPress={() => shiftWeek(-1)}
+      />
       <Text variant="cardTitle" align="center" aria-live="polite">
         {describeDayRange(days[0]!, days[6]!, formatter, now)}
       </Text>
-      <IconButton icon="chevron-right" label={t('planning.nextWeek')} onPress={() => shiftWeek(1)} />
+      <IconButton
+        icon="chevron-right"
+        label={t('planning.nextWeek')}
+        onPress={() => shiftWeek(1)}
+      />
     </Row>
   );
 }

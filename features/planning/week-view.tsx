@@ -35,9 +35,13 @@ export function WeekView({ tray, ...dayProps }: WeekViewProps): ReactNode {
   const isWide = useIsWideLayout();
   const [searchText, setSearchText] = useState('');
   const monday = listWeekDays(dayProps.selectedDay)[0]!;
-  const query = useLocalQuery(['planningWeek', viewer, monday], (orm) => loadWeek(orm, viewer, monday), {
-    keepsPreviousData: true,
-  });
+  const query = useLocalQuery(
+    ['planningWeek', viewer, monday],
+    (orm) => loadWeek(orm, viewer, monday),
+    {
+      keepsPreviousData: true,
+    },
+  );
   const { data: matchingIds } = useLocalQuery(
     ['planningSearch', searchText],
     (orm) => listMatchingUserIds(orm, searchText),
@@ -59,7 +63,11 @@ export function WeekView({ tray, ...dayProps }: WeekViewProps): ReactNode {
     <>
       {(week.rows.length > MAX_UNSEARCHED_ROW_COUNT || searchText !== '') && (
         <ListHeader>
-          <SearchField label={t('common.searchPeople')} value={searchText} onChangeText={setSearchText} />
+          <SearchField
+            label={t('common.searchPeople')}
+            value={searchText}
+            onChangeText={setSearchText}
+          />
         </ListHeader>
       )}
       {isWide ? (

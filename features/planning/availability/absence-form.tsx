@@ -48,7 +48,10 @@ export function AbsenceForm({ person, absence }: AbsenceFormProps): ReactNode {
     if ((getValues('end') ?? '') < start) setValue('end', start, { shouldValidate: true });
   }
 
-  const reasons = ABSENCE_REASONS.map((value) => ({ value, label: t(`planning.reasons.${value}`) }));
+  const reasons = ABSENCE_REASONS.map((value) => ({
+    value,
+    label: t(`planning.reasons.${value}`),
+  }));
   return (
     <FormScreen title={t('collections.absences')} draft={draft}>
       <Text variant="heading">{person.displayName}</Text>
@@ -56,7 +59,9 @@ export function AbsenceForm({ person, absence }: AbsenceFormProps): ReactNode {
       <FormField
         control={control}
         name="reason"
-        render={(field) => <ChoiceGroup label={t('planning.reason')} options={reasons} {...field} />}
+        render={(field) => (
+          <ChoiceGroup label={t('planning.reason')} options={reasons} {...field} />
+        )}
       />
       <FormField
         control={control}
@@ -78,7 +83,9 @@ export function AbsenceForm({ person, absence }: AbsenceFormProps): ReactNode {
           title={t('planning.deleteAbsenceTitle')}
           message={t('planning.deleteAbsenceMessage', { name: person.displayName })}
           confirmLabel={t('common.delete')}
-          onConfirm={() => deleteAbsence(workspace, person, absence).then(() => navigation.goBack())}
+          onConfirm={() =>
+            deleteAbsence(workspace, person, absence).then(() => navigation.goBack())
+          }
           onClose={() => setIsDeleting(false)}
         />
       )}

@@ -10,7 +10,6 @@ import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
 import { NoPermissionState, QueryView } from '@/components/states';
 import { useViewer } from '@/contexts/workspace';
-import { canPlanWork } from '@/features/interventions';
 import { ConflictNotes } from '@/features/sync';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useLocalQuery } from '@/hooks/use-local-query';
@@ -22,7 +21,7 @@ import { joinParts } from '@/lib/format';
 import { formatDayKey, HOUR_MS } from '../bookings';
 import { describeDayRange } from '../describe';
 import { listAbsences } from '../queries';
-import { canViewTeam } from '../rights';
+import { canEditPlanning, canViewTeam } from '../rights';
 import { HoursSheet } from './hours-sheet';
 
 function AbsenceSections({ userId, canPlan }: { userId: string; canPlan: boolean }): ReactNode {
@@ -84,7 +83,7 @@ export function Availability({ person }: { person: User }): ReactNode {
       </Screen>
     );
   }
-  const canPlan = canPlanWork(viewer);
+  const canPlan = canEditPlanning(viewer);
   const addButton = canPlan && (
     <Button
       variant="primary"

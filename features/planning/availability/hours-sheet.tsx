@@ -24,13 +24,20 @@ export function HoursSheet({ person, onClose }: { person: User; onClose: () => v
     defaultValues: { weeklyHours: formatNumberForInput(base.weeklyHours, i18n.language) },
   });
   const save = useAction(() =>
-    handleSubmit(({ weeklyHours }) => saveWeeklyHours(workspace, base, weeklyHours).then(onClose))(),
+    handleSubmit(({ weeklyHours }) =>
+      saveWeeklyHours(workspace, base, weeklyHours).then(onClose),
+    )(),
   );
 
   const footer = (
     <>
       <ErrorText message={save.errorMessage} />
-      <Button variant="primary" icon="check" label={t('common.save')} onPress={() => void save.run()} />
+      <Button
+        variant="primary"
+        icon="check"
+        label={t('common.save')}
+        onPress={() => void save.run()}
+      />
     </>
   );
   return (

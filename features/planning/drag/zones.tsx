@@ -82,7 +82,11 @@ function getTargetId(target: DropTarget): string {
   return target.kind === 'day' ? target.day : target.kind;
 }
 
-export function DropZone({ target, children, ...props }: ViewProps & { target: DropTarget }): ReactNode {
+export function DropZone({
+  target,
+  children,
+  ...props
+}: ViewProps & { target: DropTarget }): ReactNode {
   const palette = usePalette();
   const { targets, store } = useDragController();
   const id = getTargetId(target);

@@ -116,7 +116,10 @@ export function DayView({ days, rows, selectedDay, onSelectDay }: DayViewProps):
           />
         ))}
       </View>
-      <StaffList rows={rows} renderRow={(row) => <PersonDay row={row} cell={row.cells[dayIndex]!} />} />
+      <StaffList
+        rows={rows}
+        renderRow={(row) => <PersonDay row={row} cell={row.cells[dayIndex]!} />}
+      />
     </>
   );
 }

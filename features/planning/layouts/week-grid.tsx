@@ -45,7 +45,11 @@ function GridCell({ cell, isNarrow }: { cell: Cell; isNarrow: boolean }): ReactN
   return (
     <DropZone
       target={{ kind: 'cell', cell }}
-      style={[getColumnStyle(isNarrow), styles.cell, { borderColor: palette.divider, backgroundColor }]}
+      style={[
+        getColumnStyle(isNarrow),
+        styles.cell,
+        { borderColor: palette.divider, backgroundColor },
+      ]}
     >
       <View style={styles.cellContent}>
         <CellContent cell={cell} isNarrow={isNarrow} />

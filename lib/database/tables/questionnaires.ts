@@ -1,4 +1,5 @@
 import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import type { TFunction } from 'i18next';
 
 import type { ApiRecord, Schemas } from '@/lib/api/types';
 
@@ -63,9 +64,18 @@ export const questionnaireOptions: OptionsOf<'questionnaires', Questionnaire> = 
   },
 };
 
-function describeAnswer(answer: Answer, response: QuestionnaireResponse | null): string {
-  const question = response?.questions.find(({ id }) => id === answer.questionId);
-  return question ? `${question.label}: ${answer.value}` : answer.value;
+function describeAnswerLine(
+  { questionId, value }: Answer,
+  response: Partial<QuestionnaireResponse> | null,
+  t: TFunction,
+): string {
+  const question = response?.questions?.find(({ id }) => id === questionId);
+  if (!question) return value;
+  const texts: Partial<Record<Question['type'], string>> = {
+    yes_no: t(value === 'yes' ? 'common.yes' : 'common.no'),
+    photo: t('collections.photos'),
+  };
+  return `${question.label} — ${texts[question.type] ?? value}`;
 }
 
 export const questionnaireResponseOptions: OptionsOf<
@@ -88,7 +98,7 @@ export const questionnaireResponseOptions: OptionsOf<
       keyPrefix: 'questionnaires.statuses',
       labelKey: 'questionnaires.status',
     },
-    answers: { kind: 'custom', describe: describeAnswer, labelKey: 'questionnaires.answers' },
+    answers: { kind: 'custom', describe: describeAnswerLine, labelKey: 'questionnaires.answers' },
     reviewerNote: { kind: 'paragraph', labelKey: 'questionnaires.note' },
   },
 };
