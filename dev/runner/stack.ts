@@ -27,6 +27,10 @@ interface ServerOptions {
   /** Holds the uploaded files and whatever else the server writes. */
   stateDirectory: string;
   previewOrigins: string[];
+  /** The API's address, as the links in mail give it. */
+  publicUrl: string;
+  /** The port of the mail stand-in. */
+  mailPort: number;
 }
 
 export function buildServerEnvironment(options: ServerOptions): Record<string, string> {
@@ -37,6 +41,11 @@ export function buildServerEnvironment(options: ServerOptions): Record<string, s
     MEDIA_DIRECTORY: path.join(options.stateDirectory, 'media'),
     ALLOWED_ORIGINS: JSON.stringify(options.previewOrigins),
     REDIRECT_URIS: JSON.stringify(['rivetlog://auth/callback', ...callbackUris]),
+    PUBLIC_URL: options.publicUrl,
+    MAIL_SERVER: '127.0.0.1',
+    MAIL_PORT: String(options.mailPort),
+    MAIL_SECURITY: 'none',
+    MAIL_SENDER: 'Rivetlog <rivetlog@dev.example>',
     // A phone on the local network reaches the API over plain HTTP.
     AUTHLIB_INSECURE_TRANSPORT: '1',
   };
@@ -54,6 +63,15 @@ export function buildWorkerArguments(stateDirectory: string): string[] {
     ...['-m', 'celery', '--quiet', '--app', 'rivetlog.worker', 'worker', '--concurrency', '1'],
     ...['--beat', '--schedule', path.join(stateDirectory, 'beat-schedule')],
   ];
+}
+
+export function getMailDirectory(stateDirectory: string): string {
+  return path.join(stateDirectory, 'mail');
+}
+
+export function buildMailArguments(port: number, stateDirectory: string): string[] {
+  const scriptPath = path.join(ROOT_DIRECTORY, 'dev/runner/mail_stand_in.py');
+  return [scriptPath, String(port), getMailDirectory(stateDirectory)];
 }
 
 /** Runs a command of `dev/seed`. It throws if the command fails. */

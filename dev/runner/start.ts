@@ -1,4 +1,4 @@
-/** `npm run dev`: prepares the database, then runs the API, the worker, the preview and Metro. */
+/** `npm run dev`: prepares the database, then runs the server's processes, the preview and Metro. */
 import { randomBytes } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { networkInterfaces } from 'node:os';
@@ -10,6 +10,7 @@ import getPort from 'get-port';
 import accounts from '../accounts.json';
 import {
   buildApiArguments,
+  buildMailArguments,
   buildServerEnvironment,
   buildWorkerArguments,
   copyVendorFiles,
@@ -65,6 +66,7 @@ function printSummary(phoneApiUrl: string): void {
       `\nPreview  http://localhost:${PORTS.preview}`,
       `API      http://localhost:${PORTS.api} (phones use ${phoneApiUrl})`,
       `Metro    http://localhost:${PORTS.metro} (for a phone's development build)`,
+      'Mail     is printed here with its link, and is never delivered',
       '\nOrganisation code, email and password:',
       ...logins,
       '',
@@ -78,7 +80,10 @@ function buildPythonCommand(args: string[]): string {
 
 async function startDevelopment(): Promise<void> {
   await checkPrerequisites();
+  const mailPort = await getPort();
   const serverEnvironment = buildServerEnvironment({
+    publicUrl: `http://localhost:${PORTS.api}`,
+    mailPort,
     databaseUrl: process.env.DATABASE_URL ?? 'postgresql:///rivetlog_dev',
     secretKey: loadSecretKey(),
     stateDirectory: STATE_DIRECTORY,
@@ -98,6 +103,7 @@ async function startDevelopment(): Promise<void> {
       command: buildPythonCommand(buildWorkerArguments(STATE_DIRECTORY)),
       env: serverEnvironment,
     },
+    { name: 'mail', command: buildPythonCommand(buildMailArguments(mailPort, STATE_DIRECTORY)) },
     {
       name: 'preview',
       command: `expo start dev --web --port ${PORTS.preview}`,

@@ -1,8 +1,9 @@
 """The demo plant. Each module adds its records in a file of its own."""
 
 from datetime import timedelta
+from uuid import UUID
 
-from sqlalchemy import update
+from sqlalchemy import delete, select, update
 
 from dev.seed import (
     chat,
@@ -18,6 +19,7 @@ from dev.seed import (
 )
 from dev.seed.plant import HISTORY_DAYS, Plant
 from rivetlog.database import db
+from rivetlog.mail.models import QueuedMail
 from rivetlog.notifications.models import Notification
 from rivetlog.organisations.models import User
 from rivetlog.sync.transaction import WriteTransaction, begin_write
@@ -52,6 +54,12 @@ def create_colleague(transaction: WriteTransaction, local_part: str, name: str) 
     return user
 
 
+def discard_queued_mail(organisation_id: UUID) -> None:
+    """The demo's history is not news to anyone."""
+    user_ids = select(User.id).filter_by(organisation_id=organisation_id)
+    db.session.execute(delete(QueuedMail).where(QueuedMail.user_id.in_(user_ids)))
+
+
 def seed_demo_plant(users: list[User]) -> None:
     administrator, manager, technician, south_technician = users
     with begin_write(administrator.organisation_id) as transaction:
@@ -76,3 +84,6 @@ def seed_demo_plant(users: list[User]) -> None:
             )
             .values(read=True)
         )
+        plant.act_as(administrator, plant.get_time(-2, 10))
+        plant.create(User, email="lea@demo.example", display_name="Léa Marchand")
+        discard_queued_mail(administrator.organisation_id)

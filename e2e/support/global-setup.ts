@@ -14,6 +14,7 @@ import waitOn from 'wait-on';
 import { publishStack } from './stack';
 import {
   buildApiArguments,
+  buildMailArguments,
   buildServerEnvironment,
   copyVendorFiles,
   EXPO_ENVIRONMENT,
@@ -42,7 +43,7 @@ function buildDatabaseUrl() {
 export default async function startStack() {
   if (!process.env.E2E_REUSE_EXPORT) exportPreview();
 
-  const [apiPort, previewPort] = [await getPort(), await getPort()];
+  const [apiPort, previewPort, mailPort] = [await getPort(), await getPort(), await getPort()];
   const apiUrl = `http://127.0.0.1:${apiPort}`;
   const previewUrl = `http://127.0.0.1:${previewPort}`;
   const stateDirectory = mkdtempSync(path.join(tmpdir(), 'rivetlog-e2e-'));
@@ -51,6 +52,8 @@ export default async function startStack() {
     secretKey: randomBytes(32).toString('hex'),
     stateDirectory,
     previewOrigins: [previewUrl],
+    publicUrl: apiUrl,
+    mailPort,
   });
   runSeedCommand(serverEnvironment, 'prepare');
   if (process.env.E2E_SEED_DEMO) runSeedCommand(serverEnvironment, 'demo');
@@ -63,6 +66,9 @@ export default async function startStack() {
       stdio: 'inherit',
     },
   );
+  const mail = spawn(PYTHON, buildMailArguments(mailPort, stateDirectory), {
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
   const preview = createServer(sirv(EXPORT_DIRECTORY, { single: true })).listen(
     previewPort,
     '127.0.0.1',
@@ -72,6 +78,7 @@ export default async function startStack() {
 
   return async function stopStack() {
     preview.close();
+    mail.kill();
     api.kill();
     await once(api, 'exit');
     runSeedCommand(serverEnvironment, 'drop');

@@ -4,18 +4,20 @@ from pathlib import Path
 
 from flask_compress import Compress
 from flask_cors import CORS
+from flask_mail import Mail
 from flask_migrate import Migrate
 from flask_openapi3.models.info import Info
 from flask_openapi3.openapi import OpenAPI
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from rivetlog import SERVER_VERSION, health
+from rivetlog.auth import password_pages, sign_in
 from rivetlog.auth import routes as auth_routes
-from rivetlog.auth import sign_in
 from rivetlog.auth.rate_limits import limiter
 from rivetlog.config import MAX_BODY_BYTES, Settings
 from rivetlog.database import db
 from rivetlog.errors import ErrorBody, register_error_handlers, render_validation_error
+from rivetlog.mail import pages as mail_pages
 from rivetlog.media import routes as media_routes
 from rivetlog.organisations import cli as organisations_cli
 from rivetlog.realtime.server import register_realtime
@@ -62,6 +64,7 @@ def create_app(settings: Settings | None = None) -> OpenAPI:
     limiter.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     Compress(app)
+    Mail(app)
     CORS(app, origins=settings.allowed_origins, max_age=600)
     register_error_handlers(app)
     register_collections(COLLECTIONS)
@@ -72,6 +75,8 @@ def create_app(settings: Settings | None = None) -> OpenAPI:
     app.register_api(sync_routes.create_blueprint())
     app.register_api(media_routes.blueprint)
     app.register_blueprint(sign_in.blueprint)
+    app.register_blueprint(password_pages.blueprint)
+    app.register_blueprint(mail_pages.blueprint)
     app.cli.add_command(organisations_cli.commands)
     app.cli.add_command(sync_cli.commands)
     return app

@@ -1,10 +1,11 @@
 """Settings, read from environment variables of the same names in upper case."""
 
 from pathlib import Path
+from typing import Literal, Self
 
 from flask import current_app
-from pydantic import Field, field_validator
-from pydantic_settings import BaseSettings
+from pydantic import Field, HttpUrl, SecretStr, field_validator, model_validator
+from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
 
 APP_REDIRECT_URI = "rivetlog://auth/callback"
@@ -13,6 +14,9 @@ MAX_UPLOAD_BYTES = 50 * 1024 * 1024
 
 
 class Settings(BaseSettings):
+    # A validation error would otherwise print the secrets.
+    model_config = SettingsConfigDict(hide_input_in_errors=True)
+
     database_url: str
     secret_key: str = Field(min_length=32)
     media_directory: Path
@@ -20,6 +24,13 @@ class Settings(BaseSettings):
     allowed_origins: list[str] = []
     redirect_uris: list[str] = [APP_REDIRECT_URI]
     trusted_proxy_count: int = Field(default=0, ge=0)
+    public_url: HttpUrl | None = None
+    mail_server: str | None = None
+    mail_port: int = Field(default=587, ge=1, le=65535)
+    mail_security: Literal["starttls", "tls", "none"] = "starttls"
+    mail_username: str | None = None
+    mail_password: SecretStr | None = None
+    mail_sender: str | None = None
 
     @field_validator("database_url")
     @classmethod
@@ -32,6 +43,12 @@ class Settings(BaseSettings):
     @classmethod
     def resolve_directory(cls, media_directory: Path) -> Path:
         return media_directory.resolve()
+
+    @model_validator(mode="after")
+    def check_mail_settings(self) -> Self:
+        if self.mail_server and not (self.mail_sender and self.public_url):
+            raise ValueError("MAIL_SERVER requires MAIL_SENDER and PUBLIC_URL")
+        return self
 
 
 def get_settings() -> Settings:

@@ -40,3 +40,7 @@ def render_page(template_name: str, status: int, **context: object) -> Response:
     locale = select_locale()
     html = render_template(template_name, locale=locale, text=load_translations(locale), **context)
     return make_response(html, status, PAGE_HEADERS)
+
+
+def render_message(message_name: str, status: int) -> Response:
+    return render_page("message.html", status, message=message_name)

@@ -26,6 +26,8 @@ export const users = sqliteTable('users', {
   locale: text().$type<ApiRecord<'users'>['locale']>().notNull(),
   weeklyHours: real().notNull().default(35),
   locationIds: defineJsonColumn<string[]>(),
+  /** Null once the user has a password. */
+  invitedAt: text(),
 });
 
 export const accessGrants = sqliteTable(
@@ -61,9 +63,11 @@ export const organisationOptions: OptionsOf<'organisations', Organisation> = {
 
 export const userOptions: OptionsOf<'users', User> = {
   labelField: 'displayName',
-  searchFields: ['displayName'],
+  searchFields: ['displayName', 'email'],
   fields: {
     displayName: { kind: 'line', labelKey: 'administration.displayName' },
+    email: { kind: 'line', labelKey: 'administration.email' },
+    invitedAt: { kind: 'instant', labelKey: 'administration.invitedAt' },
     role: { kind: 'choice', keyPrefix: 'roles', labelKey: 'administration.role' },
     isAdmin: { kind: 'boolean', labelKey: 'roles.administrator' },
     weeklyHours: { kind: 'number', labelKey: 'administration.weeklyHours' },

@@ -2,13 +2,13 @@
 
 from sqlalchemy import delete
 
-from rivetlog.auth.models import AuthorizationCode, DeviceSession
+from rivetlog.auth.models import AuthorizationCode, DeviceSession, PasswordLink
 from rivetlog.clock import get_current_time
 from rivetlog.database import db
 
 
 def delete_expired_credentials() -> None:
     now = get_current_time()
-    db.session.execute(delete(AuthorizationCode).where(AuthorizationCode.expires_at < now))
-    db.session.execute(delete(DeviceSession).where(DeviceSession.expires_at < now))
+    for model in (AuthorizationCode, DeviceSession, PasswordLink):
+        db.session.execute(delete(model).where(model.expires_at < now))
     db.session.commit()

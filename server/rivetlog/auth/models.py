@@ -1,4 +1,4 @@
-"""One-time codes and the sessions of signed-in devices."""
+"""One-time codes, password links and the sessions of signed-in devices."""
 
 from datetime import datetime
 from uuid import UUID
@@ -26,6 +26,16 @@ class AuthorizationCode(Base, AuthorizationCodeMixin):
 
     def get_scope(self) -> None:
         return None
+
+
+class PasswordLink(Base):
+    """The link of an invitation or a password reset. Only the mail holds its token."""
+
+    __tablename__ = "password_links"
+
+    token_hash: Mapped[str] = mapped_column(primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    expires_at: Mapped[datetime]
 
 
 class DeviceSession(Base, TokenMixin):

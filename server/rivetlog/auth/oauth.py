@@ -1,6 +1,5 @@
 """The Authlib authorization server: one public client, PKCE, and rotating refresh tokens."""
 
-import hashlib
 from datetime import timedelta
 from typing import Any
 from uuid import uuid4
@@ -10,7 +9,7 @@ from authlib.oauth2.rfc6749 import ClientMixin, OAuth2Request, grants
 from authlib.oauth2.rfc7636 import CodeChallenge
 
 from rivetlog.auth.models import AuthorizationCode, DeviceSession
-from rivetlog.auth.tokens import find_active_user, issue_tokens, rotate_session
+from rivetlog.auth.tokens import find_active_user, hash_token, issue_tokens, rotate_session
 from rivetlog.clock import get_current_time
 from rivetlog.config import get_settings
 from rivetlog.database import db
@@ -46,10 +45,6 @@ class AppClient(ClientMixin):
 Request = OAuth2Request[AppClient, User]
 
 
-def hash_code(code: str) -> str:
-    return hashlib.sha256(code.encode()).hexdigest()
-
-
 class S256CodeChallenge(CodeChallenge):
     SUPPORTED_CODE_CHALLENGE_METHOD = ["S256"]  # noqa: RUF012
 
@@ -60,7 +55,7 @@ class CodeGrant(grants.AuthorizationCodeGrant[AppClient, User, AuthorizationCode
     def save_authorization_code(self, code: str, request: Request) -> None:
         db.session.add(
             AuthorizationCode(
-                code_hash=hash_code(code),
+                code_hash=hash_token(code),
                 user_id=request.user.id,
                 redirect_uri=request.payload.redirect_uri,
                 code_challenge=request.payload.data["code_challenge"],
@@ -69,7 +64,7 @@ class CodeGrant(grants.AuthorizationCodeGrant[AppClient, User, AuthorizationCode
         )
 
     def query_authorization_code(self, code: str, client: AppClient) -> AuthorizationCode | None:
-        stored = db.session.get(AuthorizationCode, hash_code(code), with_for_update=True)
+        stored = db.session.get(AuthorizationCode, hash_token(code), with_for_update=True)
         return stored if stored and stored.expires_at > get_current_time() else None
 
     def delete_authorization_code(self, authorization_code: AuthorizationCode) -> None:

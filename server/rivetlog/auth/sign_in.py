@@ -7,19 +7,14 @@ from flask import Blueprint, Response, request
 
 from rivetlog.auth.oauth import authorization_server
 from rivetlog.auth.passwords import verify_password
-from rivetlog.auth.rate_limits import FAILURES_PER_ACCOUNT, FAILURES_PER_ADDRESS, limiter
+from rivetlog.auth.rate_limits import FAILURES_PER_ACCOUNT, FAILURES_PER_ADDRESS, get_account_key, limiter, render_rate_limit_page
 from rivetlog.database import db
 from rivetlog.organisations.accounts import find_organisation, find_user
 from rivetlog.organisations.models import Organisation, User
-from rivetlog.pages import render_page
+from rivetlog.pages import render_message, render_page
 
 blueprint = Blueprint("sign_in", __name__)
-
-
-def get_account_key() -> str:
-    email = request.form.get("email", "").strip().lower()
-    organisation_code = (request.view_args or {})["organisation_code"].strip().lower()
-    return f"{organisation_code}/{email}"
+blueprint.register_error_handler(HTTPStatus.TOO_MANY_REQUESTS, render_rate_limit_page)
 
 
 def is_failed_attempt(response: Response) -> bool:
@@ -40,12 +35,12 @@ def find_user_by_credentials(organisation: Organisation) -> User | None:
 def sign_in_user(organisation_code: str) -> Response:
     organisation = find_organisation(organisation_code)
     if organisation is None:
-        return render_page("message.html", HTTPStatus.NOT_FOUND, message="invalid_link")
+        return render_message("invalid_link", HTTPStatus.NOT_FOUND)
     try:
         grant = authorization_server.get_consent_grant()
     except OAuth2Error:
         # Never redirect an invalid request: its redirect_uri may be unregistered.
-        return render_page("message.html", HTTPStatus.BAD_REQUEST, message="invalid_link")
+        return render_message("invalid_link", HTTPStatus.BAD_REQUEST)
 
     if request.method != "POST":
         return render_page("sign_in.html", HTTPStatus.OK, organisation=organisation)
@@ -57,8 +52,3 @@ def sign_in_user(organisation_code: str) -> Response:
     response = authorization_server.create_authorization_response(grant_user=user, grant=grant)
     db.session.commit()
     return response
-
-
-@blueprint.errorhandler(HTTPStatus.TOO_MANY_REQUESTS)
-def render_rate_limit_page(error: Exception) -> Response:
-    return render_page("message.html", HTTPStatus.TOO_MANY_REQUESTS, message="too_many_attempts")

@@ -1,5 +1,6 @@
 """Signs and checks the access and refresh tokens."""
 
+import hashlib
 from datetime import timedelta
 from typing import Any, Literal
 from uuid import UUID
@@ -29,6 +30,11 @@ class TokenResponse(BaseModel):
     expires_in: int
     user_id: UUID
     organisation_id: UUID
+
+
+def hash_token(token: str) -> str:
+    """Hash a random, single-use `token` for storage."""
+    return hashlib.sha256(token.encode()).hexdigest()
 
 
 def load_signing_key() -> jwt.Key:

@@ -9,7 +9,7 @@ from rivetlog.auth.passwords import MIN_PASSWORD_LENGTH, hash_password
 from rivetlog.database import db
 from rivetlog.errors import ApiError
 from rivetlog.organisations.models import Organisation, User
-from rivetlog.organisations.schemas import Email, OrganisationCode, OrganisationFields, UserFields
+from rivetlog.organisations.schemas import OrganisationCode, OrganisationFields, UserFields
 from rivetlog.sync.models import ChangeCounter
 from rivetlog.sync.transaction import begin_write
 
@@ -19,7 +19,6 @@ class NewOrganisation(OrganisationFields):
 
 
 class NewUser(UserFields):
-    email: Email
     password: str = Field(min_length=MIN_PASSWORD_LENGTH)
 
 
@@ -36,6 +35,11 @@ def find_user(organisation_id: UUID, email: str) -> User | None:
     if not email.isprintable():
         return None
     return db.session.scalar(select(User).filter_by(organisation_id=organisation_id, email=email))
+
+
+def require_unused_email(organisation_id: UUID, email: str) -> None:
+    if find_user(organisation_id, email):
+        raise ApiError("email_in_use", f"Email {email!r} is already in use.")
 
 
 def create_organisation(fields: NewOrganisation) -> Organisation:
@@ -57,7 +61,6 @@ def create_user(organisation_id: UUID, fields: NewUser) -> User:
         password_hash=hash_password(fields.password),
     )
     with begin_write(organisation_id) as transaction:
-        if find_user(organisation_id, fields.email):
-            raise ApiError("invalid_request", f"Email {fields.email!r} is already in use.")
+        require_unused_email(organisation_id, fields.email)
         transaction.create(user)
     return user

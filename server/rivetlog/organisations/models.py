@@ -1,5 +1,6 @@
 """Organisations and their users."""
 
+from datetime import datetime
 from decimal import Decimal
 from uuid import UUID
 
@@ -26,6 +27,8 @@ class User(SyncedRecord):
 
     email: Mapped[str]
     password_hash: Mapped[str | None]
+    # When the last invitation was requested. None once the user has a password.
+    invited_at: Mapped[datetime | None]
     display_name: Mapped[str]
     role: Mapped[str]
     is_admin: Mapped[bool]

@@ -8,10 +8,11 @@ from zoneinfo import available_timezones
 from pydantic import AfterValidator, Field, StringConstraints
 
 from rivetlog.organisations.modules import ALL_MODULES, Module
-from rivetlog.schemas import MAX_LIST_LENGTH, Quantity, RequiredLine, Schema
+from rivetlog.schemas import MAX_LIST_LENGTH, Instant, Quantity, RequiredLine, Schema
 from rivetlog.sync.fields import RecordSchema
 
 TIME_ZONES = available_timezones()
+EMAIL_PATTERN = r"^[A-Za-z0-9._%+'-]+@[A-Za-z0-9-]+(\.[A-Za-z0-9-]+)+$"
 
 
 def check_time_zone(time_zone: str) -> str:
@@ -27,7 +28,7 @@ OrganisationCode = Annotated[
 Email = Annotated[
     str,
     StringConstraints(
-        strip_whitespace=True, to_lower=True, max_length=254, pattern=r"^[^@\s\x00]+@[^@\s\x00]+$"
+        strip_whitespace=True, to_lower=True, max_length=254, pattern=EMAIL_PATTERN
     ),
 ]
 Role = Literal["technician", "manager"]
@@ -47,6 +48,7 @@ class OrganisationRecord(OrganisationFields, RecordSchema):
 
 
 class UserFields(Schema):
+    email: Email
     display_name: RequiredLine
     role: Role = "technician"
     is_admin: bool = False
@@ -54,7 +56,10 @@ class UserFields(Schema):
     locale: Locale = "en"
     weekly_hours: Annotated[Quantity, Field(ge=0, le=168)] = Decimal(35)
     location_ids: Annotated[list[UUID], Field(max_length=MAX_LIST_LENGTH)] | None = None
+    invited_at: Instant | None = Field(
+        default=None, description="Null once the user has a password. Changing it invites again."
+    )
 
 
 class UserRecord(UserFields, RecordSchema):
-    email: Email
+    pass

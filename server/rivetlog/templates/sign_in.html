@@ -12,5 +12,6 @@
   <p id="failure" class="error" role="alert">{{ text.sign_in.failure }}</p>
   {% endif %}
   <button type="submit">{{ text.sign_in.submit }}</button>
+  <a class="link" href="{{ url_for('passwords.request_reset', organisation_code=organisation.code) }}?{{ request.args | urlencode }}">{{ text.sign_in.forgot_password }}</a>
 </form>
 {% endblock %}
