@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow } from '@/components/list-row';
 import { Screen } from '@/components/screen';
-import { AccountCard } from '@/features/session';
+import { AccountCard, SwitchUserRow } from '@/features/session';
 import { useShortcuts } from '@/hooks/use-shortcuts';
 
 export function MoreScreen(): ReactNode {
@@ -29,6 +29,7 @@ export function MoreScreen(): ReactNode {
           icon="settings"
           onPress={() => navigation.navigate('Settings')}
         />
+        <SwitchUserRow />
       </ListGroup>
     </Screen>
   );

@@ -1,17 +1,29 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ListGroup } from '@/components/list-row';
 import { Screen } from '@/components/screen';
-import { AccountCard, SignOutButton } from '@/features/session';
-import { LanguageChoice, ThemeChoice } from '@/features/settings';
+import { Section } from '@/components/section';
+import { AccountCard, ChangePinRow, SignOutButton, SwitchUserRow } from '@/features/session';
+import { LanguageChoice, StorageSection, ThemeChoice, VersionSection } from '@/features/settings';
+import { SyncBadge, SyncNowButton } from '@/features/sync';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
   return (
-    <Screen title={t('settings.title')}>
+    <Screen title={t('settings.title')} footer={<SyncNowButton variant="primary" />}>
       <AccountCard />
+      <SyncBadge />
       <LanguageChoice />
       <ThemeChoice />
+      <StorageSection />
+      <Section title={t('switchUser.sharedDevice')}>
+        <ListGroup>
+          <SwitchUserRow />
+          <ChangePinRow />
+        </ListGroup>
+      </Section>
+      <VersionSection />
       <SignOutButton />
     </Screen>
   );

@@ -55,8 +55,19 @@ export default async function startStack() {
     publicUrl: apiUrl,
     mailPort,
   });
+
+  function deleteState() {
+    runSeedCommand(serverEnvironment, 'drop');
+    rmSync(stateDirectory, { recursive: true });
+  }
+
   runSeedCommand(serverEnvironment, 'prepare');
-  if (process.env.E2E_SEED_DEMO) runSeedCommand(serverEnvironment, 'demo');
+  try {
+    if (process.env.E2E_SEED_DEMO) runSeedCommand(serverEnvironment, 'demo');
+  } catch (error) {
+    deleteState();
+    throw error;
+  }
 
   const api = spawn(
     PYTHON,
@@ -81,7 +92,6 @@ export default async function startStack() {
     mail.kill();
     api.kill();
     await once(api, 'exit');
-    runSeedCommand(serverEnvironment, 'drop');
-    rmSync(stateDirectory, { recursive: true });
+    deleteState();
   };
 }

@@ -5,16 +5,15 @@ import { Button } from '@/components/button';
 import { ProgressBar } from '@/components/progress-bar';
 import { EmptyState } from '@/components/states';
 import { WelcomeScreen } from '@/components/welcome-screen';
-import { useSyncEngine, useWorkspace } from '@/contexts/workspace';
+import { useSyncEngine } from '@/contexts/workspace';
 import { describeError } from '@/lib/describe-error';
 import { useSyncStatus } from '@/stores/sync-status';
 
-import { signOut } from './mutations';
+import { SignOutButton } from './sign-out-button';
 
 /** Shown until the first page arrives. The sync badge on Today then shows the rest. */
 export function FirstSync(): ReactNode {
   const { t } = useTranslation();
-  const workspace = useWorkspace();
   const engine = useSyncEngine();
   const { isOnline, isSyncing, progress, error } = useSyncStatus();
 
@@ -46,7 +45,7 @@ export function FirstSync(): ReactNode {
           label={t('common.retry')}
           onPress={engine.syncNow}
         />
-        <Button label={t('session.signOut')} onPress={() => void signOut(workspace, engine)} />
+        <SignOutButton />
       </EmptyState>
     </WelcomeScreen>
   );

@@ -1,9 +1,16 @@
 import { authenticateUser, revokeTokens } from '@/lib/api/sign-in';
+import type { Account } from '@/lib/api/tokens';
 import type { CoreServices, DeviceServices } from '@/lib/device/types';
+import { RuleError } from '@/lib/errors';
 import type { SyncEngine } from '@/lib/sync/engine';
-import { deleteWorkspace, type Workspace } from '@/lib/workspace';
-import { updateSession } from '@/stores/session';
+import { countUnsentWork } from '@/lib/sync/pending';
+import { deleteWorkspace, openWorkspace, type Workspace } from '@/lib/workspace';
+import { deleteProfile, updateProfile } from '@/stores/profiles';
+import { updateSession, useSession } from '@/stores/session';
 
+import { lifecycleMutex } from './lifecycle';
+
+/** The password also resets the user's PIN, which may be forgotten or blocked. */
 export async function signIn(
   services: DeviceServices,
   organisationCode: string,
@@ -11,19 +18,51 @@ export async function signIn(
 ): Promise<void> {
   const account = await authenticateUser(services, organisationCode, language);
   if (!account) return;
+  await deleteProfile(services.secureStorage, account.userId);
   await updateSession(services.secureStorage, { account, organisationCode, hasExpired: false });
 }
 
-/** Returns to Sign-in. The user's database, outbox and files stay on the device. */
-export function expireSession(services: CoreServices): Promise<void> {
-  return updateSession(services.secureStorage, { account: null, hasExpired: true });
+/** Makes the user sign in again. Their database, outbox and files stay on the device. */
+export async function expireSession(services: CoreServices, { userId }: Account): Promise<void> {
+  if (useSession.getState().account?.userId === userId) {
+    await updateSession(services.secureStorage, { account: null, hasExpired: true });
+  }
+  await updateProfile(services.secureStorage, userId, { hasExpired: true });
 }
 
-/** Revokes this device's tokens and deletes the user's local data. */
+/** Each step runs even if the other fails. */
+async function eraseAccount(workspace: Workspace): Promise<void> {
+  await Promise.all([
+    revokeTokens(workspace.services, workspace.account),
+    deleteWorkspace(workspace),
+  ]);
+}
+
+/**
+ * Revokes this device's tokens and deletes the user's local data. If the session cannot be
+ * stored, it throws before either, and the user stays signed in and in sync.
+ */
 export async function signOut(workspace: Workspace, engine: SyncEngine): Promise<void> {
-  const { services, account } = workspace;
+  const { secureStorage } = workspace.services;
+  await updateSession(secureStorage, { account: null, hasExpired: false });
   engine.stop();
-  await updateSession(services.secureStorage, { account: null, hasExpired: false });
-  await revokeTokens(services, account);
-  await deleteWorkspace(workspace);
+  await Promise.all([
+    deleteProfile(secureStorage, workspace.account.userId),
+    lifecycleMutex.runExclusive(() => eraseAccount(workspace)),
+  ]);
+}
+
+/** Anyone at the device may do this, so it refuses to delete work that exists nowhere else. */
+export function removeExpiredUser(services: CoreServices, account: Account): Promise<void> {
+  return lifecycleMutex.runExclusive(async () => {
+    const workspace = await openWorkspace(services, account);
+    try {
+      const counts = Object.values(await workspace.database.read(countUnsentWork));
+      if (counts.some((count) => count > 0)) throw new RuleError('switchUser.hasUnsentWork');
+      await eraseAccount(workspace);
+      await deleteProfile(services.secureStorage, account.userId);
+    } finally {
+      await workspace.database.close();
+    }
+  });
 }

@@ -18,7 +18,8 @@ import { useSession } from '@/stores/session';
 
 import { signIn } from './mutations';
 
-export function SignIn(): ReactNode {
+/** `onBack` returns to the list of a shared device's users. */
+export function SignIn({ onBack }: { onBack?: () => void }): ReactNode {
   const { t, i18n } = useTranslation();
   const services = useServices();
   const session = useSession();
@@ -55,7 +56,7 @@ export function SignIn(): ReactNode {
           <Badge tone="green" icon="check" label={t('session.nothingLost')} />
         </Row>
       </Column>
-      {session.hasExpired && <Notice icon="lock-clock" message={t('session.expired')} />}
+      {session.hasExpired && !onBack && <Notice icon="lock-clock" message={t('session.expired')} />}
       <Column gap="lg">
         <TextField
           variant="code"
@@ -75,6 +76,7 @@ export function SignIn(): ReactNode {
           isBusy={submit.isPending}
           onPress={() => void submit.run()}
         />
+        {onBack && <Button label={t('common.back')} icon="arrow-back" onPress={onBack} />}
       </Column>
       <LanguageChoice />
     </WelcomeScreen>

@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { ConfirmSheet } from '@/components/confirm-sheet';
 import { ListGroup, ListRow } from '@/components/list-row';
+import { ErrorText } from '@/components/notice';
 import { useSyncEngine, useWorkspace } from '@/contexts/workspace';
 import { useLocalQuery } from '@/hooks/use-local-query';
+import { describeError } from '@/lib/describe-error';
 import { countUnsentWork, type UnsentWork } from '@/lib/sync/pending';
 
 import { signOut } from './mutations';
@@ -50,12 +52,13 @@ function SignOutSheet({ work, onClose }: { work: UnsentWork; onClose: () => void
 
 export function SignOutButton(): ReactNode {
   const { t } = useTranslation();
-  const { data: work } = useLocalQuery(['unsentWork'], countUnsentWork);
+  const { data: work, error } = useLocalQuery(['unsentWork'], countUnsentWork);
   const [isOpen, setIsOpen] = useState(false);
 
   return (
     <>
       <Button icon="logout" label={t('session.signOut')} onPress={() => setIsOpen(true)} />
+      <ErrorText message={isOpen && error ? describeError(error, t) : undefined} />
       {isOpen && work && <SignOutSheet work={work} onClose={() => setIsOpen(false)} />}
     </>
   );

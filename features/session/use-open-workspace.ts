@@ -1,40 +1,38 @@
 import type { QueryClient } from '@tanstack/react-query';
-import { Mutex } from 'async-mutex';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
+import { createStore, type StoreApi } from 'zustand';
 
 import { useServices } from '@/contexts/services';
 import type { Account } from '@/lib/api/tokens';
 import type { CoreServices } from '@/lib/device/types';
 import { createQueryClient, invalidateOnWrites } from '@/lib/query-client';
-import { startSyncEngine, type SyncEngine } from '@/lib/sync/engine';
+import { startSyncEngine, type SyncEngine, type SyncStatus } from '@/lib/sync/engine';
 import { openWorkspace, type Workspace } from '@/lib/workspace';
 import { useSyncStatus } from '@/stores/sync-status';
 
+import { lifecycleMutex } from './lifecycle';
 import { expireSession } from './mutations';
 
-export interface ActiveWorkspace {
+export interface RunningWorkspace {
   workspace: Workspace;
   engine: SyncEngine;
   queryClient: QueryClient;
+  statusStore: StoreApi<SyncStatus>;
   close(): Promise<void>;
 }
 
-// A workspace finishes closing before the next one opens, which may use the same file.
-const lifecycleMutex = new Mutex();
-
-async function activateWorkspace(
-  services: CoreServices,
-  account: Account,
-): Promise<ActiveWorkspace> {
+async function startWorkspace(services: CoreServices, account: Account): Promise<RunningWorkspace> {
   const workspace = await openWorkspace(services, account);
   const queryClient = createQueryClient();
   const stopInvalidating = invalidateOnWrites(queryClient, workspace.database);
 
-  useSyncStatus.setState(useSyncStatus.getInitialState());
+  const statusStore = createStore(useSyncStatus.getInitialState);
   const engine = startSyncEngine(workspace, {
-    onStatusChange: (status) => useSyncStatus.setState(status),
-    onSessionExpired: () => void expireSession(services),
+    onStatusChange: (status) => statusStore.setState(status),
+    // If storage fails, the next sync is refused too and tries again.
+    onSessionExpired: () =>
+      void expireSession(services, account).catch((error) => statusStore.setState({ error })),
   });
   const foregroundSubscription = AppState.addEventListener('change', (state) => {
     if (state === 'active') void engine.syncNow();
@@ -48,21 +46,27 @@ async function activateWorkspace(
     queryClient.clear();
   }
 
-  return { workspace, engine, queryClient, close };
+  return { workspace, engine, queryClient, statusStore, close };
+}
+
+interface WorkspaceState {
+  running: RunningWorkspace | null;
+  error: unknown;
+  retry: () => void;
 }
 
 /** Opens the account's database and keeps it in sync while the component is mounted. */
-export function useOpenWorkspace(account: Account): {
-  active: ActiveWorkspace | null;
-  error: unknown;
-} {
+export function useOpenWorkspace({ organisationId, userId }: Account): WorkspaceState {
   const services = useServices();
-  const [active, setActive] = useState<ActiveWorkspace | null>(null);
+  const [running, setRunning] = useState<RunningWorkspace | null>(null);
   const [error, setError] = useState<unknown>(null);
+  const [attemptCount, setAttemptCount] = useState(0);
 
   useEffect(() => {
-    const opening = lifecycleMutex.runExclusive(() => activateWorkspace(services, account));
-    opening.then(setActive, setError);
+    const opening = lifecycleMutex.runExclusive(() =>
+      startWorkspace(services, { organisationId, userId }),
+    );
+    opening.then(setRunning, setError);
     return () => {
       void lifecycleMutex.runExclusive(() =>
         opening.then(
@@ -71,7 +75,12 @@ export function useOpenWorkspace(account: Account): {
         ),
       );
     };
-  }, [services, account]);
+  }, [services, organisationId, userId, attemptCount]);
 
-  return { active, error };
+  function retry(): void {
+    setError(null);
+    setAttemptCount(attemptCount + 1);
+  }
+
+  return { running, error, retry };
 }

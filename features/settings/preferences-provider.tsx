@@ -1,4 +1,3 @@
-import { useLocales } from 'expo-localization';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useLayoutEffect } from 'react';
 import { I18nextProvider } from 'react-i18next';
@@ -7,18 +6,16 @@ import { PaperProvider } from 'react-native-paper';
 
 import { PAPER_THEMES } from '@/constants/theme';
 import { i18n } from '@/lib/i18n';
-import { isLanguage } from '@/locales';
 import { usePreferences } from '@/stores/preferences';
+
+import { useLanguage } from './use-language';
 
 /** Applies the chosen language and theme, or else the device's. */
 export function PreferencesProvider({ children }: { children: ReactNode }): ReactNode {
   const preferences = usePreferences();
-  const deviceLocales = useLocales();
+  const language = useLanguage();
   const deviceTheme = useColorScheme() === 'dark' ? 'dark' : 'light';
 
-  const deviceLanguage =
-    deviceLocales.map((locale) => locale.languageCode).find(isLanguage) ?? 'en';
-  const language = preferences.language === 'system' ? deviceLanguage : preferences.language;
   const theme = preferences.theme === 'system' ? deviceTheme : preferences.theme;
   useLayoutEffect(() => {
     void i18n.changeLanguage(language);

@@ -3,6 +3,7 @@ import { RuleError } from '@/lib/errors';
 
 import { createPublicClient, unwrapResponse } from './http';
 import { type Account, CLIENT_ID, deleteTokens, loadTokens, obtainTokens } from './tokens';
+import type { Schemas } from './types';
 
 export const MINIMUM_SERVER_VERSION = '1.0.0';
 
@@ -24,6 +25,15 @@ function convertToBase64Url(base64: string): string {
   return base64.replaceAll('+', '-').replaceAll('/', '_').replaceAll('=', '');
 }
 
+export function discoverOrganisation(
+  services: CoreServices,
+  organisationCode: string,
+): Promise<Schemas['DiscoverResponse']> {
+  return unwrapResponse(
+    createPublicClient(services).POST('/auth/discover', { body: { organisationCode } }),
+  );
+}
+
 /** Runs the OAuth code flow with PKCE. Resolves to null if the user closes the sign-in page. */
 export async function authenticateUser(
   services: DeviceServices,
@@ -31,9 +41,7 @@ export async function authenticateUser(
   language: string,
 ): Promise<Account | null> {
   const { crypto, signInBrowser } = services;
-  const { signInUrl, serverVersion } = await unwrapResponse(
-    createPublicClient(services).POST('/auth/discover', { body: { organisationCode } }),
-  );
+  const { signInUrl, serverVersion } = await discoverOrganisation(services, organisationCode);
   if (!isVersionSupported(serverVersion)) throw new UnsupportedVersionError(serverVersion);
 
   const state = crypto.createUuid();

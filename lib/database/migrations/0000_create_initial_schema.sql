@@ -363,7 +363,8 @@ CREATE TABLE `users` (
 	`isActive` integer DEFAULT false NOT NULL,
 	`locale` text NOT NULL,
 	`weeklyHours` real DEFAULT 35 NOT NULL,
-	`locationIds` text
+	`locationIds` text,
+	`invitedAt` text
 );
 --> statement-breakpoint
 CREATE TABLE `photos` (

@@ -7,7 +7,13 @@ from flask import Blueprint, Response, request
 
 from rivetlog.auth.oauth import authorization_server
 from rivetlog.auth.passwords import verify_password
-from rivetlog.auth.rate_limits import FAILURES_PER_ACCOUNT, FAILURES_PER_ADDRESS, get_account_key, limiter, render_rate_limit_page
+from rivetlog.auth.rate_limits import (
+    FAILURES_PER_ACCOUNT,
+    FAILURES_PER_ADDRESS,
+    get_account_key,
+    limiter,
+    render_rate_limit_page,
+)
 from rivetlog.database import db
 from rivetlog.organisations.accounts import find_organisation, find_user
 from rivetlog.organisations.models import Organisation, User

@@ -27,9 +27,7 @@ OrganisationCode = Annotated[
 ]
 Email = Annotated[
     str,
-    StringConstraints(
-        strip_whitespace=True, to_lower=True, max_length=254, pattern=EMAIL_PATTERN
-    ),
+    StringConstraints(strip_whitespace=True, to_lower=True, max_length=254, pattern=EMAIL_PATTERN),
 ]
 Role = Literal["technician", "manager"]
 Locale = Literal["en", "fr"]

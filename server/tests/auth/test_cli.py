@@ -19,13 +19,13 @@ def test_an_operator_creates_the_first_administrator(app, run_command):
     run_command(f"create-organisation {code} --name Acme --time-zone Europe/Paris")
     run_command(f"create-user {code} lea@example.org --name Lea --role manager --admin")
 
-    assert SignInFlow(app, code).submit("lea@example.org", NEW_PASSWORD).status_code == 302
+    assert SignInFlow(app, code).submit("lea@example.org", NEW_PASSWORD).status_code == 303
 
 
 def test_an_operator_sets_a_password(run_command, flow, plant, technician):
     run_command(f"set-password {plant.code} {technician.email}")
 
-    assert flow.submit(technician.email, NEW_PASSWORD).status_code == 302
+    assert flow.submit(technician.email, NEW_PASSWORD).status_code == 303
 
 
 @pytest.mark.parametrize(

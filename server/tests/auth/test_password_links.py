@@ -34,7 +34,7 @@ def reset_link(flow, technician, inbox):
 def test_an_invited_user_sets_a_password_and_signs_in(flow, invitee, invitation_link):
     flow.set_password(invitation_link)
 
-    assert flow.submit(invitee["email"], NEW_PASSWORD).status_code == 302
+    assert flow.submit(invitee["email"], NEW_PASSWORD).status_code == 303
 
 
 def test_setting_the_password_ends_the_invitation(flow, manager, invitee, invitation_link):
@@ -112,7 +112,7 @@ def test_a_reset_replaces_the_password(flow, technician, reset_link):
     flow.set_password(reset_link)
 
     assert flow.submit(technician.email).status_code == 401
-    assert flow.submit(technician.email, NEW_PASSWORD).status_code == 302
+    assert flow.submit(technician.email, NEW_PASSWORD).status_code == 303
 
 
 def test_a_reset_ends_the_sessions(flow, technician, reset_link):

@@ -139,18 +139,18 @@ def test_ten_failures_block_the_account_however_its_email_is_typed(flow, technic
 def test_a_blocked_account_does_not_block_colleagues(flow, manager, technician):
     fail_ten_times(flow, technician.email)
 
-    assert flow.submit(manager.email).status_code == 302
+    assert flow.submit(manager.email).status_code == 303
 
 
 def test_the_block_ends_after_fifteen_minutes(flow, technician):
     fail_ten_times(flow, technician.email)
 
     with travel_forward(minutes=16):
-        assert flow.submit(technician.email).status_code == 302
+        assert flow.submit(technician.email).status_code == 303
 
 
 def test_successful_sign_ins_are_not_limited(flow, technician):
-    assert {flow.submit(technician.email).status_code for _ in range(12)} == {302}
+    assert {flow.submit(technician.email).status_code for _ in range(12)} == {303}
 
 
 def test_guessing_organisation_codes_is_limited(flow):

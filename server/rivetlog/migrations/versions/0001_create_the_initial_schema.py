@@ -160,6 +160,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.Column("invited_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("display_name", sa.Text(), nullable=False),
         sa.Column("role", sa.Text(), nullable=False),
         sa.Column("is_admin", sa.Boolean(), nullable=False),
@@ -420,6 +421,15 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_notifications_user_id"), "notifications", ["user_id"], unique=False)
     op.create_table(
+        "password_links",
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_password_links_user_id")),
+        sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_password_links")),
+    )
+    op.create_index(op.f("ix_password_links_user_id"), "password_links", ["user_id"], unique=False)
+    op.create_table(
         "photos",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("parent_type", sa.Text(), nullable=False),
@@ -454,6 +464,21 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_push_receipts_user_id")),
         sa.PrimaryKeyConstraint("user_id", "entry_id", name=op.f("pk_push_receipts")),
+    )
+    op.create_table(
+        "queued_mail",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("values", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_queued_mail_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_queued_mail")),
+    )
+    op.create_index(
+        op.f("ix_queued_mail_next_attempt_at"), "queued_mail", ["next_attempt_at"], unique=False
     )
     op.create_table(
         "stores",
@@ -1041,11 +1066,15 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_stores_organisation_id_change_number"), table_name="stores")
     op.drop_index(op.f("ix_stores_location_id"), table_name="stores")
     op.drop_table("stores")
+    op.drop_index(op.f("ix_queued_mail_next_attempt_at"), table_name="queued_mail")
+    op.drop_table("queued_mail")
     op.drop_table("push_receipts")
     op.drop_index(op.f("ix_photos_parent_id"), table_name="photos")
     op.drop_index(op.f("ix_photos_organisation_id_change_number"), table_name="photos")
     op.drop_index(op.f("ix_photos_file_key"), table_name="photos")
     op.drop_table("photos")
+    op.drop_index(op.f("ix_password_links_user_id"), table_name="password_links")
+    op.drop_table("password_links")
     op.drop_index(op.f("ix_notifications_user_id"), table_name="notifications")
     op.drop_index(
         op.f("ix_notifications_organisation_id_change_number"), table_name="notifications"

@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListGroup, ListRow, ValueRow } from '@/components/list-row';
+import { Section } from '@/components/section';
+import { Text } from '@/components/text';
+import { useViewer } from '@/contexts/workspace';
+import { ConflictNotes } from '@/features/sync';
+import { useLocalQuery } from '@/hooks/use-local-query';
+import { joinParts } from '@/lib/format';
+
+import { countUsers } from './queries';
+import { ALL_MODULES } from './rules';
+import { formatTimeZone } from './time-zones';
+
+export function AdministrationOverview(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { organisation } = useViewer();
+  const { data: counts } = useLocalQuery(['userCounts'], countUsers);
+
+  const peopleSummary =
+    counts &&
+    joinParts(
+      t('administration.joinedCount', { count: counts.joined }),
+      counts.invited > 0 && t('administration.invitedCount', { count: counts.invited }),
+    );
+  const moduleSummary = t('administration.enabledCount', {
+    enabled: organisation.enabledModules.length,
+    total: ALL_MODULES.length,
+  });
+  return (
+    <>
+      <Text variant="heading" role="heading">
+        {organisation.name}
+      </Text>
+      <ConflictNotes docId={organisation.id} />
+      <ListGroup>
+        <ListRow
+          icon="group"
+          title={t('administration.people')}
+          subtitle={peopleSummary}
+          onPress={() => navigation.navigate('Users')}
+        />
+        <ListRow
+          icon="widgets"
+          title={t('administration.modules')}
+          subtitle={moduleSummary}
+          onPress={() => navigation.navigate('Modules')}
+        />
+      </ListGroup>
+      <Section
+        title={t('administration.organisation')}
+        action={{
+          label: t('common.edit'),
+          icon: 'edit',
+          onPress: () => navigation.navigate('OrganisationForm'),
+        }}
+      >
+        <ListGroup>
+          <ValueRow label={t('session.organisationCode')} value={organisation.code} isCode />
+          <ValueRow
+            label={t('administration.timeZone')}
+            value={formatTimeZone(organisation.timeZone)}
+          />
+          <ValueRow label={t('administration.currency')} value={organisation.currency} isCode />
+        </ListGroup>
+      </Section>
+    </>
+  );
+}
