@@ -9,6 +9,7 @@ import { searchRecords } from '@/lib/database/search';
 
 import type { FieldProps } from './field';
 import { PickerSheet } from './picker-sheet';
+import { ScanButton } from './scan-button';
 import { SelectField } from './select-field';
 
 interface RecordFieldProps extends FieldProps {
@@ -33,6 +34,11 @@ export function RecordField({
   const { data: record } = useRecord(collection, value);
   const [isOpen, setIsOpen] = useState(false);
 
+  function handlePick(id: string): void {
+    onChange(id);
+    setIsOpen(false);
+  }
+
   return (
     <>
       <SelectField
@@ -51,10 +57,12 @@ export function RecordField({
           search={(orm, searchText, page) => searchRecords(orm, collection, searchText, page)}
           describeItem={(row) => ({ title: getRecordLabel(collection, row) })}
           selectedIds={[value]}
-          onPick={(row) => {
-            onChange(row.id);
-            setIsOpen(false);
-          }}
+          onPick={(row) => handlePick(row.id)}
+          searchAction={
+            (collection === 'equipment' || collection === 'items') && (
+              <ScanButton collection={collection} onPick={handlePick} />
+            )
+          }
           onClose={() => setIsOpen(false)}
         />
       )}
