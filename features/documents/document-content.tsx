@@ -51,7 +51,8 @@ export function FileView({ document, uri }: { document: Document; uri: string })
         <ZoomableView>
           <Image
             source={{ uri }}
-            alt={document.name}
+            accessible
+            accessibilityLabel={document.name}
             contentFit="contain"
             cachePolicy="memory"
             onError={() => setIsUnreadable(true)}
