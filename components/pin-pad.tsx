@@ -3,12 +3,11 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { BUTTON_HEIGHT, OUTLINE_WIDTH, RADIUS } from '@/constants/tokens';
+import { BUTTON_HEIGHT, OUTLINE_WIDTH, RADIUS, TEXT_STYLES } from '@/constants/tokens';
 import { usePalette } from '@/hooks/use-palette';
 
 import { Icon } from './icon';
 import { Column, Row } from './layout';
-import { ErrorText } from './notice';
 import { PressableSurface } from './pressable-surface';
 import { Text } from './text';
 
@@ -60,7 +59,6 @@ export function PinPad({ label, digitCount, error, onComplete }: PinPadProps): R
       </Text>
       <Row
         gap="lg"
-        padding="sm"
         justify="center"
         accessible
         role="img"
@@ -76,7 +74,15 @@ export function PinPad({ label, digitCount, error, onComplete }: PinPadProps): R
           );
         })}
       </Row>
-      <ErrorText message={error} />
+      <Text
+        variant="secondary"
+        color="error"
+        align="center"
+        aria-live="assertive"
+        style={styles.error}
+      >
+        {error}
+      </Text>
       {DIGIT_ROWS.map((row) => (
         <Row key={row.join('')}>{row.map(renderKey)}</Row>
       ))}
@@ -97,6 +103,8 @@ export function PinPad({ label, digitCount, error, onComplete }: PinPadProps): R
 }
 
 const styles = StyleSheet.create({
+  // An error must not move the keys while the user types again.
+  error: { minHeight: TEXT_STYLES.secondary.lineHeight },
   key: { flex: 1 },
   face: { minHeight: BUTTON_HEIGHT, alignItems: 'center', justifyContent: 'center' },
   mark: {

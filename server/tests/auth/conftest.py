@@ -1,4 +1,5 @@
 import socket
+from contextlib import ExitStack
 from email import message_from_bytes, policy
 
 import pytest
@@ -10,6 +11,13 @@ from rivetlog.database import db
 from rivetlog.mail.models import QueuedMail
 from rivetlog.mail.sending import send_queued_mail
 from tests.auth.support import PUBLIC_URL, SignInFlow
+
+MAIL_SETTINGS = {
+    "public_url": PUBLIC_URL,
+    "mail_server": "127.0.0.1",
+    "mail_security": "none",
+    "mail_sender": "rivetlog@example.org",
+}
 
 
 @pytest.fixture(autouse=True)
@@ -49,22 +57,31 @@ class Inbox:
 
 
 @pytest.fixture
-def inbox(app, monkeypatch):
-    with socket.create_server(("127.0.0.1", 0)) as probe:
-        port = probe.getsockname()[1]
-    changes = {
-        "public_url": PUBLIC_URL,
-        "mail_server": "127.0.0.1",
-        "mail_port": port,
-        "mail_security": "none",
-        "mail_sender": "rivetlog@example.org",
-    }
-    monkeypatch.setitem(app.config, "SETTINGS", app.config["SETTINGS"].model_copy(update=changes))
+def start_inbox(app, monkeypatch):
+    """Return a function that starts an SMTP server and points the settings at it."""
     with app.app_context():
         db.session.execute(delete(QueuedMail))
         db.session.commit()
-    handler = Inbox(app)
-    controller = Controller(handler, "127.0.0.1", port, server_hostname="localhost")
-    controller.start()
-    yield handler
-    controller.stop()
+
+    with ExitStack() as stack:
+
+        def start(setting_overrides, **server_options):
+            with socket.create_server(("127.0.0.1", 0)) as probe:
+                port = probe.getsockname()[1]
+            changes = MAIL_SETTINGS | {"mail_port": port} | setting_overrides
+            settings = app.config["SETTINGS"].model_copy(update=changes)
+            monkeypatch.setitem(app.config, "SETTINGS", settings)
+            handler = Inbox(app)
+            controller = Controller(
+                handler, "127.0.0.1", port, server_hostname="localhost", **server_options
+            )
+            controller.start()
+            stack.callback(controller.stop)
+            return handler
+
+        yield start
+
+
+@pytest.fixture
+def inbox(start_inbox):
+    return start_inbox({})
