@@ -1,3 +1,13 @@
-export { ServiceOverdueBadge } from './service-overdue-badge';
+export { PlanAction, PlanMenu } from './detail/plan-actions';
+export { PlanHeading } from './detail/plan-heading';
+export { PlanHistory } from './detail/plan-history';
+export { PlanSettings } from './detail/plan-settings';
 export { EquipmentPlans } from './equipment-plans';
+export { listUnrecordedDates } from './forecast';
+export { PlanForm } from './form/plan-form';
+export { PlanCard } from './plan-card';
+export { PlanList } from './plan-list';
+export { listPlanSummaries, usePlanDetails } from './queries';
+export { ServiceOverdueBadge } from './service-overdue-badge';
+export type { PlanSummary } from './summary';
 export { useServiceValues } from './use-service-values';

@@ -1,4 +1,13 @@
+import { useEquipmentPlans } from './queries';
+
 /** By meter id, the reading at which the next service is due. */
 export function useServiceValues(equipmentId: string): Record<string, number> {
-  return {};
+  const { data: summaries = [] } = useEquipmentPlans(equipmentId);
+
+  const values: Record<string, number> = {};
+  for (const { plan, dueValue } of summaries) {
+    if (plan.meterId === null || dueValue === null) continue;
+    values[plan.meterId] = Math.min(values[plan.meterId] ?? Infinity, Math.max(dueValue, 0));
+  }
+  return values;
 }

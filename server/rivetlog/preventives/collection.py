@@ -24,10 +24,6 @@ from rivetlog.sync.registry import get_collection
 from rivetlog.sync.write import Write
 
 
-def can_manage_plans(viewer: Viewer) -> bool:
-    return viewer.is_manager or viewer.has_module_grant("preventives", "use")
-
-
 def validate_triggers(plan: PreventivePlan) -> None:
     if (plan.meter_id is None) != (plan.meter_interval is None):
         raise ApiError("invalid_payload", "meterId and meterInterval must be set together.")
@@ -41,25 +37,17 @@ def validate_triggers(plan: PreventivePlan) -> None:
         raise ApiError("invalid_payload", "meterId must name a meter of equipmentId.")
 
 
-def observe_new_work(write: Write[Intervention]) -> None:
+def observe_work(write: Write[Intervention]) -> None:
     work = write.record
     if work.preventive_plan_id is None:
         return
-    if not can_manage_plans(write.viewer):
-        raise ApiError("forbidden", "Generating work requires the 'use' right on preventives.")
     plan = db.session.get_one(PreventivePlan, work.preventive_plan_id)
-    if plan.equipment_id != work.equipment_id:
+    if write.is_create and plan.equipment_id != work.equipment_id:
         raise ApiError("invalid_payload", "equipmentId must be that of preventivePlanId.")
-
-
-def observe_changed_work(write: Write[Intervention]) -> None:
-    write.refuse_changes("preventive_plan_id", "due_date", "missed_count")
-    work = write.record
-    was_open = write.previous["status"] in OPEN_STATUSES
-    if work.preventive_plan_id and was_open and (work.deleted or work.status not in OPEN_STATUSES):
-        plan = db.session.get_one(PreventivePlan, work.preventive_plan_id)
-        if not plan.deleted:
-            close_occurrence(write.transaction, plan, work)
+    was_open = write.previous.get("status") in OPEN_STATUSES
+    is_closed = work.deleted or work.status not in OPEN_STATUSES
+    if was_open and is_closed and not plan.deleted:
+        close_occurrence(write.transaction, plan, work)
 
 
 class PreventivePlans(Collection[PreventivePlan]):
@@ -90,8 +78,8 @@ class PreventivePlans(Collection[PreventivePlan]):
         return build_dependant_filter(PreventivePlan.equipment_id, viewer, right)
 
     def authorize_create(self, write: Write[PreventivePlan]) -> None:
-        if not can_manage_plans(write.viewer):
-            raise ApiError("forbidden", "No 'use' right on preventives.")
+        if not write.viewer.has_module_grant("preventives", "use"):
+            write.viewer.require_manager("add a preventive plan")
         get_collection(Equipment).require_right(write.viewer, write.record.equipment_id, "view")
 
     def authorize_update(self, write: Write[PreventivePlan]) -> None:
@@ -104,6 +92,9 @@ class PreventivePlans(Collection[PreventivePlan]):
     def apply_rules(self, write: Write[PreventivePlan]) -> None:
         plan = write.record
         validate_triggers(plan)
+        if plan.last_done_at:
+            # A time in the future would outrank every completion until then.
+            plan.last_done_at = min(plan.last_done_at, write.transaction.now)
         if write.is_create:
             plan.created_at = write.transaction.effective_time
             plan.occurrence_id = derive_occurrence_id(plan.id)
@@ -113,10 +104,8 @@ class PreventivePlans(Collection[PreventivePlan]):
     def observe_write(self, write: Write[Any]) -> None:
         if isinstance(write.record, MeterReading):
             correct_last_done_values(write.transaction, write.record)
-        elif write.is_create:
-            observe_new_work(write)
         else:
-            observe_changed_work(write)
+            observe_work(write)
 
 
 COLLECTIONS: list[Collection[Any]] = [PreventivePlans()]

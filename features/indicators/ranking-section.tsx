@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Column, Row } from '@/components/layout';
+import { HintRow, ListGroup, ListRow } from '@/components/list-row';
+import { ProgressBar } from '@/components/progress-bar';
+import { Section } from '@/components/section';
+import { Text } from '@/components/text';
+import { SPACING } from '@/constants/tokens';
+
+import type { Ranking } from './rankings';
+
+interface RankingSectionProps {
+  ranking: Ranking;
+  onOpen: (subject: string) => void;
+}
+
+export function RankingSection({ ranking, onOpen }: RankingSectionProps): ReactNode {
+  const { t } = useTranslation();
+
+  const maxCount = ranking.rows[0]?.failureCount ?? 1;
+  return (
+    <Section title={ranking.title}>
+      <ListGroup>
+        {ranking.rows.length === 0 && <HintRow text={t('indicators.noFailures')} />}
+        {ranking.rows.map(({ subject, label, failureCount }) => (
+          <ListRow
+            key={subject}
+            title={label}
+            titleVariant="body"
+            onPress={() => onOpen(subject)}
+            trailing={
+              <Row style={styles.measure}>
+                <Column isFlexible aria-hidden>
+                  <ProgressBar fraction={failureCount / maxCount} label={label} tone="orange" />
+                </Column>
+                <Text variant="strong" align="right" style={styles.count}>
+                  {failureCount}
+                </Text>
+              </Row>
+            }
+          />
+        ))}
+      </ListGroup>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  measure: { width: '42%' },
+  count: { minWidth: SPACING.xl, flexShrink: 0 },
+});

@@ -1,0 +1,125 @@
+/** Which records each figure covers. A figure and the list behind it share one condition. */
+import { and, type Column, eq, gte, inArray, lt, ne, or, type SQL, sql } from 'drizzle-orm';
+
+import { useViewer } from '@/contexts/workspace';
+import { OPEN_STATUSES } from '@/data/statuses';
+import { type OrganisationDay, useOrganisationDay } from '@/hooks/use-organisation-day';
+import { hasMember, selectSubtreeIds } from '@/lib/database/queries';
+import { equipment } from '@/lib/database/tables/equipment';
+import { interventions, timeEntries } from '@/lib/database/tables/interventions';
+import { locations } from '@/lib/database/tables/locations';
+import { preventivePlans } from '@/lib/database/tables/preventives';
+import { hasGrant } from '@/lib/viewer';
+
+import { type DateRange, type Period, resolvePeriod } from './periods';
+
+export interface IndicatorFilters {
+  /** A key that `resolvePeriod` accepts. */
+  period: string;
+  locationId?: string;
+}
+
+export interface Scope extends OrganisationDay {
+  period: Period;
+  locationId: string | null;
+  /** Limits the figures to one person's work. */
+  userId: string | null;
+}
+
+export function useScope({ period, locationId }: IndicatorFilters): Scope {
+  const viewer = useViewer();
+  const day = useOrganisationDay();
+  const seesEveryone = viewer.isManager || hasGrant(viewer, 'indicators', 'view');
+  return {
+    ...day,
+    period: resolvePeriod(period, day),
+    locationId: locationId ?? null,
+    userId: seesEveryone ? null : viewer.user.id,
+  };
+}
+
+type Condition = SQL | undefined;
+
+export function matchRange(column: Column, { from, until }: DateRange): Condition {
+  return and(gte(column, from), lt(column, until));
+}
+
+export function matchLocation(equipmentIdColumn: Column, { locationId }: Scope): Condition {
+  if (locationId === null) return undefined;
+  // The unary plus keeps SQLite on the period's index, rather than the equipment's whole history.
+  return sql`+${equipmentIdColumn} in (select ${equipment.id} from ${equipment}
+    where ${equipment.locationId} in ${selectSubtreeIds(locations, [locationId])})`;
+}
+
+function matchWork(scope: Scope, ...conditions: Condition[]): Condition {
+  const isOwn = scope.userId ? hasMember(interventions.assigneeIds, scope.userId) : undefined;
+  return and(...conditions, matchLocation(interventions.equipmentId, scope), isOwn);
+}
+
+const isCorrective = eq(interventions.type, 'corrective');
+const isNotCancelled = ne(interventions.status, 'cancelled');
+
+/** Matches the work that is open at the end of the period. */
+export function matchOpenWork(scope: Scope): Condition {
+  const { until } = scope.period;
+  const isOpenAtEnd = or(
+    inArray(interventions.status, OPEN_STATUSES),
+    gte(interventions.completedAt, until),
+  );
+  return matchWork(scope, isOpenAtEnd, sql`+${interventions.createdAt} < ${until}`);
+}
+
+export function matchOpenedWork(scope: Scope, range: DateRange): Condition {
+  return matchWork(scope, matchRange(interventions.createdAt, range), isNotCancelled);
+}
+
+export function matchClosedWork(scope: Scope, range: DateRange = scope.period): Condition {
+  return matchWork(scope, matchRange(interventions.completedAt, range));
+}
+
+export function matchRepairs(scope: Scope): Condition {
+  return and(matchClosedWork(scope), isCorrective);
+}
+
+/** Matches the corrective work whose downtime overlaps the period. */
+export function matchStoppages(scope: Scope): Condition {
+  const { from, until } = scope.period;
+  const overlapsPeriod = and(
+    gte(interventions.downtimeEnd, from),
+    lt(interventions.downtimeStart, until),
+  );
+  return matchWork(scope, overlapsPeriod, isCorrective, isNotCancelled);
+}
+
+/** Matches the stoppages that began in the period. */
+export function matchFailures(scope: Scope): Condition {
+  return and(matchStoppages(scope), gte(interventions.downtimeStart, scope.period.from));
+}
+
+/** Matches the occurrences due in the period, except those that can still be done on time. */
+export function matchDueOccurrences(scope: Scope): Condition {
+  const { dueDate, status } = interventions;
+  const { startDate, endDate } = scope.period;
+  const isDecided = or(lt(dueDate, scope.today), sql`not ${inArray(status, OPEN_STATUSES)}`);
+  return matchWork(scope, gte(dueDate, startDate), lt(dueDate, endDate), isDecided);
+}
+
+export function matchTimeEntries(scope: Scope): Condition {
+  const isOwn = scope.userId ? eq(timeEntries.userId, scope.userId) : undefined;
+  return and(matchRange(timeEntries.start, scope.period), isOwn);
+}
+
+/** Matches the preventive work on which time was recorded in the period. */
+export function matchWorkedPreventives(scope: Scope): Condition {
+  return and(
+    sql`${interventions.id} in (
+      select ${timeEntries.interventionId} from ${timeEntries} where ${matchTimeEntries(scope)})`,
+    eq(interventions.type, 'preventive'),
+    matchLocation(interventions.equipmentId, scope),
+  );
+}
+
+export function matchPlans(scope: Scope): Condition {
+  const isOwn = scope.userId ? eq(preventivePlans.assigneeId, scope.userId) : undefined;
+  return and(matchLocation(preventivePlans.equipmentId, scope), isOwn);
+}
