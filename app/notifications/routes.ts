@@ -1,3 +1,5 @@
+import { NotificationList } from '@/features/notifications';
+
 import type { ScreenDefinitions } from '../navigation/types';
 
 export interface NotificationRoutes {
@@ -5,5 +7,5 @@ export interface NotificationRoutes {
 }
 
 export const NOTIFICATION_SCREENS: ScreenDefinitions<NotificationRoutes> = {
-  Notifications: { component: () => null },
+  Notifications: { component: NotificationList, path: 'notifications' },
 };

@@ -1,1 +1,2 @@
 export { NotificationBell } from './notification-bell';
+export { NotificationList } from './notification-list';

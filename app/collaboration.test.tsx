@@ -1,0 +1,117 @@
+import { randomUUID } from 'node:crypto';
+
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import type { Row } from '@/lib/database/collections';
+import {
+  createTestDevice,
+  insertIntervention,
+  insertRow,
+  readRows,
+  type TestDevice,
+  USER_ID,
+} from '@/tests/support/device';
+import { renderApp } from '@/tests/support/render-app';
+
+function insertNotification({ workspace }: TestDevice, values?: Partial<Row<'notifications'>>) {
+  return insertRow(workspace, 'notifications', {
+    userId: USER_ID,
+    kind: 'assignment',
+    refType: 'interventions',
+    refId: randomUUID(),
+    label: 'Replace seal',
+    createdAt: new Date().toISOString(),
+    ...values,
+  });
+}
+
+function insertGrant({ workspace }: TestDevice) {
+  return insertRow(workspace, 'accessGrants', {
+    fromUserId: USER_ID,
+    toUserId: randomUUID(),
+    scope: 'inventory',
+    right: 'use',
+    until: '2099-01-01T00:00:00.000Z',
+  });
+}
+
+async function pressButton(name: string | RegExp) {
+  await fireEvent.press((await screen.findAllByRole('button', { name })).at(-1)!);
+}
+
+test('a notification whose record was deleted says that it is gone', async () => {
+  const device = await createTestDevice();
+  await insertNotification(device);
+  await renderApp(device, { path: 'notifications' });
+
+  await pressButton(/Assigned to you/);
+
+  expect(await screen.findByText('This record is gone')).toBeOnTheScreen();
+});
+
+test('"Mark all as read" marks every notification', async () => {
+  const device = await createTestDevice();
+  await insertNotification(device);
+  await insertNotification(device, { kind: 'work_validated' });
+  await renderApp(device, { path: 'notifications' });
+
+  await pressButton('Mark all as read');
+
+  await waitFor(async () =>
+    expect(await readRows(device.workspace, 'notifications')).toMatchObject([
+      { read: true },
+      { read: true },
+    ]),
+  );
+});
+
+test("a module grant's notification names the module in the reader's words", async () => {
+  const device = await createTestDevice();
+  const grant = await insertGrant(device);
+  await insertNotification(device, {
+    kind: 'access_granted',
+    refType: 'accessGrants',
+    refId: grant.id,
+    label: '',
+  });
+
+  await renderApp(device, { path: 'notifications' });
+
+  expect(await screen.findByRole('button', { name: /shared with you.*Stock/ })).toBeOnTheScreen();
+});
+
+test('a revoked grant leaves the list', async () => {
+  const device = await createTestDevice();
+  await insertGrant(device);
+  await renderApp(device, { path: 'access' });
+
+  await pressButton('Revoke');
+  await screen.findByText('Revoke this access?');
+  await pressButton('Revoke');
+
+  expect(await screen.findByText('Nothing is shared')).toBeOnTheScreen();
+});
+
+test('a message written offline shows as waiting, and empties the field', async () => {
+  const device = await createTestDevice();
+  const { id } = await insertIntervention(device.workspace);
+  await renderApp(device, { path: `work/${id}/chat` });
+
+  await fireEvent.changeText(await screen.findByLabelText('Message'), 'Valve is shut');
+  await pressButton('Send');
+
+  expect(await screen.findByText(/Waiting for a network/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
+});
+
+test('a new group opens on its conversation', async () => {
+  const device = await createTestDevice();
+  await renderApp(device, { path: 'edit-group' });
+
+  await fireEvent.changeText(await screen.findByLabelText('Group name'), 'Night shift');
+  await pressButton('Choose people');
+  await pressButton('Done');
+  await pressButton('Create group');
+
+  expect(await screen.findByText('1 member')).toBeOnTheScreen();
+});

@@ -1,0 +1,3 @@
+export { GrantForm } from './grant-form';
+export { GrantList } from './grant-list';
+export type { ShareableCollection } from './rules';

@@ -1,0 +1,28 @@
+import type { Tone } from '@/constants/tokens';
+import type { IconName } from '@/data/icons';
+import type { Notification } from '@/lib/database/tables/notifications';
+
+export const KIND_STYLES: Record<Notification['kind'], { icon: IconName; tone: Tone }> = {
+  access_granted: { icon: 'vpn-key', tone: 'purple' },
+  assignment: { icon: 'person', tone: 'blue' },
+  low_stock: { icon: 'inventory', tone: 'yellow' },
+  preventive_due: { icon: 'event-repeat', tone: 'orange' },
+  questionnaire_rejected: { icon: 'fact-check', tone: 'red' },
+  questionnaire_validated: { icon: 'fact-check', tone: 'darkGreen' },
+  recount: { icon: 'inventory', tone: 'yellow' },
+  work_done: { icon: 'check', tone: 'green' },
+  work_overridden: { icon: 'call-split', tone: 'purple' },
+  work_reopened: { icon: 'replay', tone: 'orange' },
+  work_request: { icon: 'add-task', tone: 'grey' },
+  work_validated: { icon: 'verified', tone: 'darkGreen' },
+};
+
+/** Each of these screens says so itself when its record is gone. */
+export const ROUTES_BY_REF_TYPE: Partial<
+  Record<string, 'InterventionDetail' | 'ItemDetail' | 'PreventiveDetail' | 'QuestionnaireResponse'>
+> = {
+  interventions: 'InterventionDetail',
+  items: 'ItemDetail',
+  preventivePlans: 'PreventiveDetail',
+  questionnaireResponses: 'QuestionnaireResponse',
+};

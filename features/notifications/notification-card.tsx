@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '@/components/badge';
+import { IconTile } from '@/components/icon-tile';
+import { ListCard } from '@/components/list-row';
+import { ErrorText } from '@/components/notice';
+import { Text } from '@/components/text';
+import { useWorkspace } from '@/contexts/workspace';
+import type { ModuleName } from '@/data/modules';
+import { useAction } from '@/hooks/use-action';
+import { useFormatter } from '@/hooks/use-formatter';
+import { joinParts } from '@/lib/format';
+import { showToast } from '@/stores/toast';
+
+import { KIND_STYLES, ROUTES_BY_REF_TYPE } from './kinds';
+import { markNotificationsRead } from './mutations';
+import type { NotificationDetails } from './queries';
+
+interface NotificationCardProps extends NotificationDetails {
+  actorName: string | null;
+}
+
+export function NotificationCard({
+  notification,
+  grant,
+  actorName,
+}: NotificationCardProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const workspace = useWorkspace();
+  const { formatTimestamp } = useFormatter();
+  const markRead = useAction(() => markNotificationsRead(workspace, notification.id));
+
+  function handlePress(): void {
+    void markRead.run();
+    const route = ROUTES_BY_REF_TYPE[notification.refType];
+    if (route) navigation.navigate(route, { id: notification.refId });
+    else if (grant && !grant.isEnded) navigation.navigate('Access');
+    else showToast(t(grant ? 'notifications.accessEnded' : 'states.gone'));
+  }
+
+  const { kind, read } = notification;
+  // A newer server can send a kind that this version of the app does not know.
+  const isKnown = kind in KIND_STYLES;
+  const isModuleGrant = grant !== null && grant.scopeCollection === null;
+  return (
+    <ListCard
+      leading={
+        <IconTile {...(isKnown ? KIND_STYLES[kind] : { icon: 'notifications', tone: 'grey' })} />
+      }
+      title={t(isKnown ? `notifications.kinds.${kind}` : 'collections.notifications')}
+      trailing={read ? undefined : <Badge tone="blue" label={t('notifications.unread')} />}
+      isSelected={!read}
+      onPress={handlePress}
+    >
+      <Text>{isModuleGrant ? t(`modules.${grant.scope as ModuleName}`) : notification.label}</Text>
+      <Text variant="secondary">
+        {joinParts(actorName, formatTimestamp(notification.createdAt))}
+      </Text>
+      <ErrorText message={markRead.errorMessage} />
+    </ListCard>
+  );
+}
