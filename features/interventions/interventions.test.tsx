@@ -5,6 +5,7 @@ import { fileURLToPath } from 'node:url';
 import { Skia } from '@shopify/react-native-skia';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { addPhoto } from '@/features/photos';
 import {
   createTestDevice,
   insertIntervention,
@@ -104,6 +105,39 @@ test('markup in what users typed stays text in the PDF', async () => {
 
   expect(markup).toContain('<h1>=SUM(A1) &lt;img src=x&gt;</h1>');
   expect(markup).not.toContain('<img');
+});
+
+test('the PDF embeds a photo taken offline', async () => {
+  const device = await createTestDevice();
+  const { id } = await insertIntervention(device.workspace);
+  const image = { uri: device.createCacheFile('gauge'), width: 4, height: 3 };
+  await addPhoto(
+    device.workspace,
+    { resize: async ({ uri }) => uri },
+    { type: 'interventions', id, label: '' },
+    image,
+  );
+
+  expect(await shareReport(device, id)).toContain(`data:image/jpeg;base64,${btoa('gauge')}`);
+});
+
+test('the PDF lists the parts used', async () => {
+  const device = await createTestDevice();
+  const { workspace } = device;
+  const { id } = await insertIntervention(workspace);
+  const item = await insertRow(workspace, 'items', { name: 'Gear oil', unit: 'L' });
+  const store = await insertRow(workspace, 'stores', { name: 'Main store' });
+  await insertRow(workspace, 'stockMoves', {
+    interventionId: id,
+    itemId: item.id,
+    storeId: store.id,
+    kind: 'issue',
+    qty: -1.5,
+    at: new Date().toISOString(),
+    userId: USER_ID,
+  });
+
+  expect(await shareReport(device, id)).toMatch(/Gear oil.*1\.5 L/s);
 });
 
 test('the PDF says how many photos an offline device lacks', async () => {

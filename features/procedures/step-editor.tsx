@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/card';
 import { CheckboxRow } from '@/components/checkbox-row';
@@ -54,6 +54,7 @@ export function StepEditor({
               onPress={() => onMove(index + 1)}
             />
           )}
+          {number === stepCount && <View style={styles.spacer} />}
           {stepCount > 1 && (
             <FieldButton
               icon="delete-outline"
@@ -85,5 +86,7 @@ export function StepEditor({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.md },
+  // Keeps the up arrow of the last step out of the down arrows' column.
+  spacer: { width: TOUCH_TARGET },
   header: { minHeight: TOUCH_TARGET, marginRight: -SPACING.md },
 });

@@ -47,12 +47,14 @@ function ProgressRow({ summary }: { summary: InterventionSummary }): ReactNode {
 interface InterventionCardProps {
   summary: InterventionSummary;
   isSelected?: boolean;
+  showsDescription?: boolean;
   onPress: () => void;
 }
 
 export function InterventionCard({
   summary,
   isSelected,
+  showsDescription = false,
   onPress,
 }: InterventionCardProps): ReactNode {
   const { t } = useTranslation();
@@ -94,6 +96,9 @@ export function InterventionCard({
             {joinParts(equipmentName, locationName)}
           </Text>
         </Column>
+        {showsDescription && !!intervention.description && (
+          <Text numberOfLines={3}>{intervention.description}</Text>
+        )}
         {isInProgress && <ProgressRow summary={summary} />}
         {(showsSchedule || overdueMs > 0 || showsPriority || showsType || isUnsent) && (
           <Row wraps>

@@ -36,7 +36,7 @@ export function TriageCard({ isRequest, ...cardProps }: TriageCardProps): ReactN
   const closeSheet = (): void => setSheet(null);
   return (
     <>
-      <InterventionCard {...cardProps} />
+      <InterventionCard {...cardProps} showsDescription={isRequest} />
       <Row gap="lg">
         <Text variant="secondary" isFlexible>
           {team || joinParts(getUserName(createdById), formatTimestamp(createdAt))}

@@ -20,7 +20,7 @@ const STYLES = `
   .whole { break-inside: avoid; }
   .strong { font-weight: 900; }
   .heading { border-bottom: 1px solid ${LIGHT_PALETTE.divider}; }
-  .box { display: inline-block; width: 11pt; height: 11pt; margin-right: 7pt; vertical-align: -1.5pt;
+  .box { display: inline-block; width: 11pt; height: 11pt; margin-right: 7pt; vertical-align: middle;
     border: 1.5px solid ${INK}; border-radius: 2px; font-size: 8pt; line-height: 9pt; text-align: center; }
   .ticked { background: ${TONES.green.fill}; }
   .photo { display: inline-block; width: 32%; height: 48mm; margin: 0 1.3% 4pt 0; object-fit: contain; }

@@ -28,7 +28,8 @@ function SignatureImage({ file }: { file: FileReference }): ReactNode {
   return (
     <Image
       source={uri}
-      alt={t('interventions.signature.title')}
+      accessible
+      accessibilityLabel={t('interventions.signature.title')}
       contentFit="contain"
       cachePolicy="memory"
       style={styles.image}

@@ -135,6 +135,21 @@ def test_overridden_work_keeps_its_photo(manager):
     assert len(manager.pull_list("photos")) == 1
 
 
+def test_overridden_work_accepts_its_parts(manager, technician, overridden_work):
+    stock = {
+        "itemId": manager.create("items", name="Seal")["id"],
+        "storeId": manager.create("stores", name="Main store")["id"],
+        "at": format_hours_ago(1),
+    }
+    manager.create("stockMoves", **stock | {"at": format_hours_ago(9)}, kind="receipt", qty=2)
+
+    issue = build_create(
+        "stockMoves", **stock, kind="issue", qty=-1, interventionId=overridden_work["id"]
+    )
+
+    assert technician.push_one(issue)["status"] == "ok"
+
+
 @pytest.mark.usefixtures("overridden_work")
 def test_overridden_work_keeps_the_technicians_own_end_time(manager):
     (entry,) = manager.pull_list("timeEntries")
