@@ -55,7 +55,7 @@ def test_mail_is_in_the_language_of_its_recipient(plant, technician, inbox):
     technician.update("users", pull_user(technician, technician.user_id), locale="fr")
     plant.add_intervention(technician, priority=1)
 
-    assert "vous est attribuée" in read_part(inbox.receive()[0], "plain")
+    assert "vous est affectée" in read_part(inbox.receive()[0], "plain")
 
 
 @pytest.mark.parametrize(
