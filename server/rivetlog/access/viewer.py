@@ -1,11 +1,11 @@
 """A user's role and grants, as the visibility filters and write rules read them."""
 
-from collections.abc import Sequence
-from dataclasses import dataclass
+from collections.abc import Callable, Sequence
+from dataclasses import dataclass, field
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import CTE, Select, select
 
 from rivetlog.access.models import AccessGrant
 from rivetlog.database import db
@@ -26,6 +26,13 @@ class Viewer:
     location_ids: Sequence[UUID] | None
     enabled_modules: Sequence[str]
     grants: Sequence[AccessGrant]
+    _shared_queries: dict[str, CTE] = field(default_factory=dict, init=False)
+
+    def share_query(self, key: str, build_query: Callable[[], Select[UUID]]) -> Select[UUID]:
+        """Select the ids of `build_query`, which a statement runs once for all uses of `key`."""
+        if key not in self._shared_queries:
+            self._shared_queries[key] = build_query().cte()
+        return select(self._shared_queries[key].c.id)
 
     def is_module_enabled(self, module: Module) -> bool:
         return module in self.enabled_modules

@@ -1,8 +1,9 @@
 """Which equipment a user's locations, assigned work and grants cover."""
 
 from typing import Any
+from uuid import UUID
 
-from sqlalchemy import SQLColumnExpression, exists, false, select, true
+from sqlalchemy import Select, SQLColumnExpression, exists, false, select, true
 
 from rivetlog.access.viewer import Right, Viewer
 from rivetlog.equipment.models import Equipment
@@ -20,13 +21,18 @@ def build_equipment_filter_for_work(viewer: Viewer, work_filter: Filter) -> Filt
     return Equipment.id.in_(equipment_ids.correlate(None))
 
 
-def build_extra_scope_filter(viewer: Viewer, right: Right) -> Filter:
-    """Match the equipment subtrees that assigned work or a grant adds to the user's locations."""
+def select_extra_scope_ids(viewer: Viewer, right: Right) -> Select[UUID]:
     is_assigned = Intervention.assignee_ids.contains([viewer.user_id])
     roots = build_equipment_filter_for_work(viewer, is_assigned)
     if granted_ids := viewer.list_granted_ids("equipment", right):
         roots |= is_any_of(Equipment.id, granted_ids)
-    return Equipment.id.in_(select_subtree_ids(Equipment, roots))
+    return select_subtree_ids(Equipment, roots)
+
+
+def build_extra_scope_filter(viewer: Viewer, right: Right) -> Filter:
+    """Match the equipment subtrees that assigned work or a grant adds to the user's locations."""
+    ids = viewer.share_query(f"equipment/{right}", lambda: select_extra_scope_ids(viewer, right))
+    return Equipment.id.in_(ids)
 
 
 def build_equipment_scope_filter(viewer: Viewer, right: Right) -> Filter:

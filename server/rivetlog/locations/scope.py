@@ -17,4 +17,7 @@ def build_location_scope_filter(
     if viewer.location_ids is None or viewer.has_module_grant("equipment", right):
         return true()
     root_ids = [*viewer.location_ids, *viewer.list_granted_ids("locations", right)]
-    return location_id_column.in_(select_subtree_ids(Location, is_any_of(Location.id, root_ids)))
+    ids = viewer.share_query(
+        f"locations/{right}", lambda: select_subtree_ids(Location, is_any_of(Location.id, root_ids))
+    )
+    return location_id_column.in_(ids)
