@@ -1,5 +1,5 @@
 import printFonts from '@/assets/print-fonts.json';
-import { INK, LIGHT_PALETTE } from '@/constants/tokens';
+import { INK, LIGHT_PALETTE, WHITE } from '@/constants/tokens';
 import type { DeviceServices } from '@/lib/device/types';
 
 import { Html, html } from './html';
@@ -14,6 +14,7 @@ const BASE_STYLES = `
   ${FONT_FACES.join('')}
   @page { size: A4; margin: 0; }
   * { box-sizing: border-box; margin: 0; print-color-adjust: exact; -webkit-print-color-adjust: exact; }
+  html { background: ${WHITE}; }
   body { padding: 12mm; box-decoration-break: clone; -webkit-box-decoration-break: clone;
     color: ${INK}; font: 500 11pt/1.4 Archivo, sans-serif; overflow-wrap: anywhere; }
   h1 { font-size: 20pt; font-weight: 900; line-height: 1.2; }
