@@ -1,20 +1,10 @@
 /** Which part of each day a job takes. Days are those of the device's time zone. */
-import {
-  addDays,
-  format,
-  isSameDay,
-  isWeekend,
-  max,
-  min,
-  parseISO,
-  setHours,
-  startOfWeek,
-} from 'date-fns';
+import { addDays, format, isWeekend, parseISO, setHours, startOfWeek } from 'date-fns';
 
 import type { Intervention } from '@/lib/database/tables/interventions';
 
 export const HOUR_MS = 3_600_000;
-export const WORKDAY_START_HOUR = 8;
+const WORKDAY_START_HOUR = 8;
 const WORKDAY_END_HOUR = 16;
 /** Work up to this long is one shift, even across midnight. */
 const MAX_SHIFT_MS = 12 * HOUR_MS;
@@ -54,25 +44,43 @@ export function getDurationMs({
     : DEFAULT_DURATION_MS;
 }
 
+/** The instants that bound one day. They are computed once for all the jobs of the week. */
+export interface DayBounds {
+  startMs: number;
+  endMs: number;
+  openingMs: number;
+  closingMs: number;
+  isWeekend: boolean;
+}
+
+export function getDayBounds(day: Day): DayBounds {
+  const start = parseISO(day);
+  return {
+    startMs: start.getTime(),
+    endMs: addDays(start, 1).getTime(),
+    openingMs: setHours(start, WORKDAY_START_HOUR).getTime(),
+    closingMs: setHours(start, WORKDAY_END_HOUR).getTime(),
+    isWeekend: isWeekend(start),
+  };
+}
+
 /**
- * Finds the part of `job` on the day that begins at `dayStart`. Work that spans several days takes
- * only their working hours, and no weekend day other than its first or last.
+ * Finds the part of `job` on `day`. Work that spans several days takes only their working hours,
+ * and no weekend day other than its first or last.
  */
-export function findBooking(job: Job, dayStart: Date): Booking | null {
+export function findBooking(job: Job, day: DayBounds): Booking | null {
   if (!job.plannedStart) return null;
   const durationMs = getDurationMs(job);
-  const start = new Date(job.plannedStart);
-  const end = new Date(start.getTime() + durationMs);
-  const dayEnd = addDays(dayStart, 1);
-  const isFirstDay = isSameDay(start, dayStart);
-  if (!isFirstDay && (start >= dayEnd || end <= dayStart)) return null;
+  const jobStartMs = Date.parse(job.plannedStart);
+  const jobEndMs = jobStartMs + durationMs;
+  if (jobStartMs >= day.endMs) return null;
 
-  const isLastDay = end <= dayEnd;
+  const isFirstDay = jobStartMs >= day.startMs;
+  const isLastDay = jobEndMs <= day.endMs;
   const isOneShift = durationMs <= MAX_SHIFT_MS || (isFirstDay && isLastDay);
-  if (!isOneShift && isWeekend(dayStart) && !isFirstDay && !isLastDay) return null;
-  const opening = isOneShift ? dayStart : setHours(dayStart, WORKDAY_START_HOUR);
-  const closing = isOneShift ? dayEnd : setHours(dayStart, WORKDAY_END_HOUR);
-  const startMs = (isFirstDay ? start : opening).getTime();
-  const endMs = max([startMs, min([end, closing])]).getTime();
+  if (day.isWeekend && !isFirstDay && !isLastDay) return null;
+  const [fromMs, toMs] = isOneShift ? [day.startMs, day.endMs] : [day.openingMs, day.closingMs];
+  const startMs = isFirstDay ? jobStartMs : fromMs;
+  const endMs = Math.max(startMs, Math.min(jobEndMs, toMs));
   return isFirstDay || endMs > startMs ? { job, startMs, endMs } : null;
 }

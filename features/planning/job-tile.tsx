@@ -50,10 +50,9 @@ export function JobTile({ card, isRoomy = false }: JobTileProps): ReactNode {
   const booking = cell?.bookings.find((candidate) => candidate.job.id === job.id);
   const clash = cell && booking && findClash(booking, cell);
   const durationMs = booking ? booking.endMs - booking.startMs : getDurationMs(job);
-  const code = joinParts(
-    booking ? formatter.formatTime(new Date(booking.startMs)) : `P${job.priority}`,
-    durationMs > 0 && formatter.formatDuration(durationMs),
-  );
+  const start = booking ? formatter.formatTime(new Date(booking.startMs)) : `P${job.priority}`;
+  const duration = durationMs > 0 ? formatter.formatDuration(durationMs) : '';
+  const code = joinParts(start, duration);
   const note = cell ? '' : getTrayNote(job);
   const isOverdue = getOverdueMs(job, now) > 0;
   const status = t(`statuses.${job.status}`);
@@ -77,7 +76,7 @@ export function JobTile({ card, isRoomy = false }: JobTileProps): ReactNode {
       >
         <Icon name={icon} size={isRoomy ? 18 : 13} color={colors.text} />
         <Text variant="code" color={colors.text} isFlexible style={!isRoomy && styles.smallCode}>
-          {code}
+          {isRoomy ? code : `${start} ${duration.replace(/\s/g, '')}`}
         </Text>
         {isRoomy && (
           <Text variant="label" color={colors.text}>
@@ -120,8 +119,8 @@ export function DraggableJobTile(props: JobTileProps): ReactNode {
 const styles = StyleSheet.create({
   face: { overflow: 'hidden' },
   overdue: { borderWidth: OUTLINE_WIDTH + 1 },
-  band: { paddingHorizontal: SPACING.xs, paddingVertical: 3, columnGap: 3 },
-  smallCode: { fontSize: 11, lineHeight: 15, letterSpacing: -0.5 },
+  band: { paddingHorizontal: 3, paddingVertical: 3, columnGap: 2 },
+  smallCode: { fontSize: 11, lineHeight: 15, letterSpacing: -0.3 },
   body: { paddingHorizontal: 6, paddingVertical: 6 },
   roomy: { paddingHorizontal: SPACING.md, columnGap: SPACING.sm },
 });

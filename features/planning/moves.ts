@@ -1,7 +1,7 @@
 /** The assignees and dates that a move gives a job. */
-import { addDays, differenceInCalendarDays, isSameDay, parseISO, setHours } from 'date-fns';
+import { addDays, differenceInCalendarDays, isSameDay, parseISO } from 'date-fns';
 
-import { type Day, getDurationMs, HOUR_MS, type Job, WORKDAY_START_HOUR } from './bookings';
+import { type Day, getDayBounds, getDurationMs, HOUR_MS, type Job } from './bookings';
 import type { Cell } from './week';
 
 const QUARTER_HOUR_MS = HOUR_MS / 4;
@@ -22,8 +22,7 @@ export type DropTarget =
 
 /** The first time from the start of the working day, and from now, at which `cell` has room. */
 export function findFreeStart(cell: Cell, durationMs: number, now: Date): Date {
-  const dayStart = parseISO(cell.day);
-  const openingMs = setHours(dayStart, WORKDAY_START_HOUR).getTime();
+  const { startMs: dayStart, openingMs } = getDayBounds(cell.day);
   const nextQuarterMs = Math.ceil(now.getTime() / QUARTER_HOUR_MS) * QUARTER_HOUR_MS;
   let startMs = isSameDay(now, dayStart) ? Math.max(openingMs, nextQuarterMs) : openingMs;
   for (const booking of cell.bookings) {

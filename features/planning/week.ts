@@ -5,7 +5,7 @@ import { isOpen } from '@/features/interventions';
 import type { User } from '@/lib/database/tables/organisations';
 import type { Absence } from '@/lib/database/tables/planning';
 
-import { type Booking, type Day, findBooking, HOUR_MS, type Job } from './bookings';
+import { type Booking, type Day, findBooking, getDayBounds, HOUR_MS, type Job } from './bookings';
 
 const WORKDAYS_PER_WEEK = 5;
 
@@ -44,9 +44,9 @@ export function findClash(booking: Booking, cell: Cell): Clash | null {
 }
 
 function groupBookingsByUser(jobs: readonly Job[], day: Day): Map<string, Booking[]> {
-  const dayStart = parseISO(day);
+  const bounds = getDayBounds(day);
   const bookings = jobs
-    .flatMap((job) => findBooking(job, dayStart) ?? [])
+    .flatMap((job) => findBooking(job, bounds) ?? [])
     .sort((first, second) => first.startMs - second.startMs);
   const bookingsByUser = new Map<string, Booking[]>();
   for (const booking of bookings) {

@@ -46,8 +46,8 @@ export function DragArea({
   const card = useStore(controller.store, (state) => state.source?.value);
 
   useEffect(() => {
-    const area = areaRef.current?.getBoundingClientRect();
-    if (!card || !area) return;
+    const area = card && areaRef.current?.getBoundingClientRect();
+    if (!area) return;
     origin.set({ x: area.x, y: area.y });
     const timer = setInterval(() => controller.track(pointer.get()), TRACKING_INTERVAL_MS);
     return () => clearInterval(timer);

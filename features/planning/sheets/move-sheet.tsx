@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { parseISO, setHours } from 'date-fns';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,7 +11,7 @@ import { TeamPicker } from '@/features/users';
 import { useAction } from '@/hooks/use-action';
 
 import { useBoard } from '../board-context';
-import { type Day, getDurationMs, type Job, WORKDAY_START_HOUR } from '../bookings';
+import { type Day, getDayBounds, getDurationMs, type Job } from '../bookings';
 import { getSchedule } from '../moves';
 import { useRescheduler } from '../use-rescheduler';
 
@@ -43,7 +42,7 @@ export function MoveSheet({ job, initialDay, onClose }: MoveSheetProps): ReactNo
     navigation.navigate('InterventionDetail', { id: job.id });
   }
 
-  const initialValue = setHours(parseISO(initialDay), WORKDAY_START_HOUR);
+  const initialValue = new Date(getDayBounds(initialDay).openingMs);
   const footer = (
     <>
       <ErrorText message={save.errorMessage} />

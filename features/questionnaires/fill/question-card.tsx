@@ -17,6 +17,7 @@ import { joinParts } from '@/lib/format';
 import { describeAcceptable, describeOption } from '../describe';
 import { hasOptions, isFailedAnswer, listOptions } from '../rules';
 import { SIGNED_NUMBER_PROPS } from '../signed-number';
+import { OptionList } from './option-list';
 import { parseAnswer } from './schema';
 
 interface QuestionHeadingProps {
@@ -70,9 +71,10 @@ function AnswerField({ question, value, onChange, error }: AnswerFieldProps): Re
       value: option,
       label: describeOption(question, option, t),
     }));
+    const Choices = question.type === 'choice' ? OptionList : ChoiceGroup;
     return (
       <>
-        <ChoiceGroup {...fieldProps} options={options} onChange={onChange} />
+        <Choices {...fieldProps} options={options} onChange={onChange} />
         {!question.required && value !== '' && (
           <LinkButton label={t('questionnaires.clearAnswer')} onPress={() => onChange('')} />
         )}

@@ -99,7 +99,7 @@ export function QuestionnaireDetail({
   ];
   return (
     <Screen
-      title={t('collections.questionnaires')}
+      overline={t('collections.questionnaires')}
       actions={canManage && <MenuButton items={menuItems} />}
       footer={canManage && <Button variant="primary" {...(isDraft ? publish : edit)} />}
       isRefreshable

@@ -1,0 +1,53 @@
+import { isWeekend } from 'date-fns';
+
+import type { Device } from '../support/device';
+import { dragOver } from '../support/drag';
+import { test } from '../support/fixtures';
+import { captureScreen, DEMO } from '../support/screenshots';
+
+/** At a weekend, the coming week has the open work. */
+async function openBusyWeek(device: Device) {
+  await device.openLink('/planning');
+  if (isWeekend(new Date())) await device.tap(device.t('planning.nextWeek'));
+}
+
+test('the team’s planning', async ({ openDevice }) => {
+  const device = await openDevice(DEMO.manager);
+  const { t } = device;
+  await openBusyWeek(device);
+  await device.goOffline();
+  const rows = device.app.getByTestId('staff-row');
+  await rows.first().waitFor();
+  await captureScreen(device, 'planning', 'team');
+
+  const card = rows.getByRole('button', { name: t('statuses.assigned') }).first();
+  const cells = rows.getByRole('button', {
+    name: t('planning.assignTo', { name: 'Jonas Weber', day: '' }),
+  });
+  await dragOver(device, card, cells.first());
+  await captureScreen(device, 'planning', 'dragging');
+  await device.page.mouse.up();
+  await device.getButton(t('common.undo')).waitFor();
+  await captureScreen(device, 'planning', 'moved');
+  await device.tap(t('common.undo'));
+
+  await card.click();
+  await captureScreen(device, 'planning', 'move-sheet');
+  await device.tap(t('common.close'));
+  await cells.first().click();
+  await captureScreen(device, 'planning', 'assign-sheet');
+  await device.tap(t('common.close'));
+
+  await device.getButton(/^Jonas Weber/).click();
+  await device.getButton(t('planning.reasons.leave')).waitFor();
+  await captureScreen(device, 'availability', 'default');
+  await device.getButton(t('planning.reasons.leave')).click();
+  await captureScreen(device, 'absence-form', 'edit');
+});
+
+test('a technician’s week', async ({ openDevice }) => {
+  const device = await openDevice(DEMO.technician);
+  await openBusyWeek(device);
+  await device.getButton(/^Tomás Ferreira/).waitFor();
+  await captureScreen(device, 'planning', 'own-week');
+});
