@@ -20,7 +20,7 @@ import {
 import { finishCount, saveCountLine } from './count/mutations';
 import { filterCountRows, loadCountTotals } from './count/queries';
 import { deleteItem, saveItem, saveStockSettings } from './items/mutations';
-import { filterItems, findItemSharingCode, type ItemFilters } from './items/queries';
+import { filterItems, findDefaultStoreId, findItemSharingCode, type ItemFilters } from './items/queries';
 import {
   countStock,
   createMove,
@@ -32,7 +32,7 @@ import {
 import { recountAndResend, setEquipmentPart } from './parts/mutations';
 import { listPartsUsed, listUsedParts } from './parts/queries';
 import { deriveStockId } from './rules';
-import { getStockQty } from './stock-levels';
+import { getStockQty, listStockLevels } from './stock-levels';
 import { deleteStore } from './stores/mutations';
 
 const PAGE = { limit: 40, offset: 0 };
@@ -334,6 +334,15 @@ describe('items and stores', () => {
       { payload: ids },
       { payload: { minQty: 2, bin: 'A1' }, baseValues: { minQty: 0, bin: '' } },
     ]);
+  });
+
+  test('the store used last is offered first, while it has the item', async () => {
+    const { workspace, ids, van, read } = await createInventory(5);
+
+    await receiveStock(workspace, { ...ids, storeId: van.id, qty: 1 });
+
+    const levels = await read((orm) => listStockLevels(orm, [ids.itemId]));
+    expect(await read((orm) => findDefaultStoreId(orm, levels))).toBe(van.id);
   });
 
   test('the low-stock filter follows unsent moves', async () => {

@@ -92,7 +92,9 @@ async function loadServerLevels(
   const levels = new Map<string, StockLevel>();
 
   function addLevel(stock: Omit<StockLevel, 'storeName'>): void {
-    const storeName = storeNames.get(stock.storeId) ?? '';
+    const storeName = storeNames.get(stock.storeId);
+    // The stocks of a store deleted on this device remain until the next sync.
+    if (storeName === undefined) return;
     levels.set(buildLevelKey(stock.itemId, stock.storeId), { ...stock, storeName });
   }
 

@@ -1,9 +1,10 @@
-import { and, eq, gt, lt, ne, or, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, lt, ne, or, type SQL } from 'drizzle-orm';
 
 import { type LocalQuery, useLocalQuery } from '@/hooks/use-local-query';
 import type { Orm } from '@/lib/database/database';
 import { ignoreCase, isAnyOf, type Page } from '@/lib/database/queries';
 import { matchSearchText } from '@/lib/database/search';
+import { outbox } from '@/lib/database/tables/device';
 import { type Item, items, stocks, stores } from '@/lib/database/tables/inventory';
 
 import { isLow, sumQuantities } from '../rules';
@@ -98,11 +99,20 @@ export async function findItemSharingCode(
 export interface ItemDetails extends StockedItem {
   /** Another item with the same code, which two offline devices can create. */
   duplicate: Item | null;
-  /** The store with the most stock or, without any, the organisation's only store. */
   defaultStoreId: string | null;
 }
 
-async function findDefaultStoreId(orm: Orm, levels: StockLevel[]): Promise<string | null> {
+/** Prefers the store that this device used last, then the fullest, then the only one. */
+export async function findDefaultStoreId(orm: Orm, levels: StockLevel[]): Promise<string | null> {
+  const lastEntry = await orm
+    .select({ payload: outbox.payload })
+    .from(outbox)
+    .where(eq(outbox.collection, 'stockMoves'))
+    .orderBy(desc(outbox.sequence))
+    .limit(1)
+    .get();
+  const lastLevel = levels.find(({ storeId }) => storeId === lastEntry?.payload.storeId);
+  if (lastLevel && lastLevel.qty > 0) return lastLevel.storeId;
   const [fullestLevel] = [...levels].sort((first, second) => second.qty - first.qty);
   if (fullestLevel) return fullestLevel.storeId;
   const [store, otherStore] = await orm.select().from(stores).limit(2);
