@@ -20,7 +20,12 @@ import {
 import { finishCount, saveCountLine } from './count/mutations';
 import { filterCountRows, loadCountTotals } from './count/queries';
 import { deleteItem, saveItem, saveStockSettings } from './items/mutations';
-import { filterItems, findDefaultStoreId, findItemSharingCode, type ItemFilters } from './items/queries';
+import {
+  filterItems,
+  findDefaultStoreId,
+  findItemSharingCode,
+  type ItemFilters,
+} from './items/queries';
 import {
   countStock,
   createMove,
