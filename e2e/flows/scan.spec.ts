@@ -48,7 +48,8 @@ test('each printed label decodes to a code that opens its equipment', async ({
     { name: 'Feed pump 2', code: 'PMP-0042' },
   ];
   for (const machine of machines) await managerApi.create('equipment', machine);
-  const device = await openDevice(organisation.technician);
+  // About 300 dpi, as on paper.
+  const device = await openDevice(organisation.technician, { deviceScaleFactor: 3 });
   await device.openTab('Equipment');
   await device.tap('Print QR labels');
   const { page } = await openSharedDocument(device, () => device.tap('Create the PDF'));

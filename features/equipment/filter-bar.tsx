@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button';
 import { Chip, ChipBar } from '@/components/choice-group';
+import { Text } from '@/components/text';
 import { LocationPicker } from '@/features/locations';
 import { useRecord } from '@/hooks/use-local-query';
+import { joinParts } from '@/lib/format';
 
 import { EquipmentPicker } from './equipment-picker';
 import type { EquipmentFilters } from './filters';
@@ -19,22 +21,14 @@ interface PickerProps {
 }
 
 interface RecordChipProps {
-  collection: 'locations' | 'equipment';
   label: string;
   value: string | null;
   onChange: (id: string | null) => void;
   renderPicker: (props: PickerProps) => ReactNode;
 }
 
-function RecordChip({
-  collection,
-  label,
-  value,
-  onChange,
-  renderPicker,
-}: RecordChipProps): ReactNode {
+function RecordChip({ label, value, onChange, renderPicker }: RecordChipProps): ReactNode {
   const { t } = useTranslation();
-  const { data: record } = useRecord(collection, value);
   const [isOpen, setIsOpen] = useState(false);
 
   function handlePick(id: string | null): void {
@@ -45,7 +39,7 @@ function RecordChip({
   return (
     <>
       <Chip
-        label={record?.name ?? label}
+        label={label}
         isActive={value !== null}
         trailingIcon="expand-more"
         onPress={() => setIsOpen(true)}
@@ -71,28 +65,37 @@ interface FilterBarProps {
 
 export function FilterBar({ filters, onChange }: FilterBarProps): ReactNode {
   const { t } = useTranslation();
+  const { data: location } = useRecord('locations', filters.locationId);
+  const { data: parent } = useRecord('equipment', filters.parentId);
+
+  // The names stay out of the chips, whose labels are in capitals.
+  const summary = joinParts(
+    location && t('equipment.filteredByLocation', { name: location.name }),
+    parent && t('equipment.filteredByParent', { name: parent.name }),
+  );
   return (
-    <ChipBar>
-      <RecordChip
-        collection="locations"
-        label={t('equipment.location')}
-        value={filters.locationId}
-        onChange={(locationId) => onChange({ locationId })}
-        renderPicker={(props) => <LocationPicker {...props} queryKey={['allLocations']} />}
-      />
-      <RecordChip
-        collection="equipment"
-        label={t('equipment.parent')}
-        value={filters.parentId}
-        onChange={(parentId) => onChange({ parentId })}
-        renderPicker={(props) => (
-          <EquipmentPicker
-            {...props}
-            queryKey={['parentEquipment']}
-            matchChoices={async () => hasChildren}
-          />
-        )}
-      />
-    </ChipBar>
+    <>
+      <ChipBar>
+        <RecordChip
+          label={t('equipment.location')}
+          value={filters.locationId}
+          onChange={(locationId) => onChange({ locationId })}
+          renderPicker={(props) => <LocationPicker {...props} queryKey={['allLocations']} />}
+        />
+        <RecordChip
+          label={t('equipment.parent')}
+          value={filters.parentId}
+          onChange={(parentId) => onChange({ parentId })}
+          renderPicker={(props) => (
+            <EquipmentPicker
+              {...props}
+              queryKey={['parentEquipment']}
+              matchChoices={async () => hasChildren}
+            />
+          )}
+        />
+      </ChipBar>
+      {!!summary && <Text variant="secondary">{summary}</Text>}
+    </>
   );
 }

@@ -56,7 +56,16 @@ describe('deleting equipment', () => {
   test.each([
     ['children', 'equipment', { name: 'Motor', parentId: 'pump' }],
     ['meters', 'meters', { name: 'Hours', equipmentId: 'pump' }],
-    ['plans', 'preventivePlans', { title: 'Service', equipmentId: 'pump', occurrenceId: 'first' }],
+    [
+      'plans',
+      'preventivePlans',
+      {
+        title: 'Service',
+        equipmentId: 'pump',
+        occurrenceId: 'first',
+        createdAt: '2027-01-04T08:00:00Z',
+      },
+    ],
   ] as const)('is refused while it has %s', async (dependant, collection, values) => {
     const { workspace } = await createTestDevice();
     const pump = await insertRow(workspace, 'equipment', { id: 'pump', name: 'Pump' });

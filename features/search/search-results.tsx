@@ -10,6 +10,7 @@ import { ListHeader, PagedList } from '@/components/paged-list';
 import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
 import { EmptyState } from '@/components/states';
+import { Text } from '@/components/text';
 import { SearchField } from '@/components/text-field';
 import { SPACING } from '@/constants/tokens';
 import { useViewer } from '@/contexts/workspace';
@@ -30,12 +31,13 @@ function ResultCard({ result }: { result: SearchResult }): ReactNode {
       icon={MODULE_ICONS[module]}
       title={result.title}
       subtitle={result.subtitle ?? undefined}
-      code={result.code ?? undefined}
+      code={result.status ? undefined : (result.code ?? undefined)}
       onPress={() => navigation.navigate(route, { id: result.id })}
     >
       {result.status && (
-        <Row style={{ marginTop: SPACING.xs }}>
+        <Row wraps style={{ marginTop: SPACING.xs }}>
           <Badge {...STATUS_STYLES[result.status]} label={t(`statuses.${result.status}`)} />
+          <Text variant="code">{result.code}</Text>
         </Row>
       )}
     </ListCard>

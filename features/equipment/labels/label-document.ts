@@ -23,7 +23,7 @@ const STYLES = `
   .label p { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 2;
     overflow: hidden; font-size: 8pt; line-height: 1.25; }
   .label p + p { margin-top: 1mm; }
-  .label .name { -webkit-line-clamp: 3; font-size: 9.5pt; font-weight: 900; line-height: 1.15; }
+  .label .name { -webkit-line-clamp: 3; font-size: 9.5pt; font-weight: 900; }
   .label .code { font-size: 9.5pt; }`;
 
 async function renderLabel(equipment: EquipmentSummary): Promise<Html> {
