@@ -1,7 +1,6 @@
 /** `YYYY-MM-DD` dates, and their instants in an organisation's time zone. */
-import { TZDate, tzOffset } from '@date-fns/tz';
 import { addMonths, formatISO, parseISO } from 'date-fns';
-import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 
 export function formatIsoDate(date: Date): string {
   return formatISO(date, { representation: 'date' });
@@ -12,16 +11,48 @@ function formatUtcDate(timeMs: number): string {
   return new Date(timeMs).toISOString().slice(0, 10);
 }
 
+const clockFormats = new Map<string, Intl.DateTimeFormat>();
+
+/** Uses numeric fields only, because Hermes lacks the offset names that time zone libraries read. */
+function getClockFormat(timeZone: string): Intl.DateTimeFormat {
+  const format =
+    clockFormats.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+      hour12: false,
+    });
+  clockFormats.set(timeZone, format);
+  return format;
+}
+
+/** Returns the date, hour and minute that `timeZone` shows at `timeMs`, as a UTC timestamp. */
+function getLocalTimeMs(timeMs: number, timeZone: string): number {
+  const fields = getClockFormat(timeZone).format(timeMs).match(/\d+/g) ?? [];
+  const [month = NaN, day, year = NaN, hour = NaN, minute] = fields.map(Number);
+  // Some engines write midnight as 24.
+  return Date.UTC(year, month - 1, day, hour % 24, minute);
+}
+
 export function getDateInZone(instant: Date | string, timeZone: string): string {
-  const date = new Date(instant);
-  return formatUtcDate(date.getTime() + tzOffset(timeZone, date) * millisecondsInMinute);
+  return formatUtcDate(getLocalTimeMs(new Date(instant).getTime(), timeZone));
 }
 
 /** Returns the instant at which `date` reaches `hour` o'clock in `timeZone`. */
 export function getInstantInZone(date: string, timeZone: string, hour: number = 0): string {
-  const day = parseISO(date);
-  const zoned = new TZDate(day.getFullYear(), day.getMonth(), day.getDate(), hour, timeZone);
-  return new Date(zoned.getTime()).toISOString();
+  const localTimeMs = Date.parse(date) + hour * millisecondsInHour;
+  const applyOffsetAt = (timeMs: number): number =>
+    localTimeMs - (getLocalTimeMs(timeMs, timeZone) - timeMs);
+  // Around a clock change, the offsets before and after it give different instants.
+  const before = applyOffsetAt(localTimeMs - millisecondsInDay);
+  const after = applyOffsetAt(localTimeMs + millisecondsInDay);
+  if (before === after) return new Date(before).toISOString();
+  const match = [before, after].find((timeMs) => getLocalTimeMs(timeMs, timeZone) === localTimeMs);
+  return new Date(match ?? before).toISOString();
 }
 
 export function addDaysToDate(date: string, dayCount: number): string {

@@ -3,9 +3,12 @@
 from datetime import datetime, timedelta
 from typing import NamedTuple
 
+from sqlalchemy import select
+
 from dev.seed.interventions import GREASING, INSPECTION, LIFT_CHECK, SERVICE, Job, complete_job
 from dev.seed.plant import Plant
-from rivetlog.interventions.models import Intervention
+from rivetlog.database import db
+from rivetlog.interventions.models import Intervention, TimeEntry
 from rivetlog.meters.models import MeterReading
 from rivetlog.organisations.models import User
 from rivetlog.preventives.context import find_last_value
@@ -44,6 +47,15 @@ def generate_as_job(plant: Plant, plan: PreventivePlan, at: datetime) -> Interve
     return generate_work(plant.transaction, plan)
 
 
+def complete_past_job(
+    plant: Plant, job: Job, work: Intervention, user: User, start: datetime
+) -> None:
+    """Also end the timer, as a device does: the server's estimate runs to the user's next one."""
+    complete_job(plant, job, work, user, start)
+    entry = db.session.scalars(select(TimeEntry).filter_by(intervention_id=work.id)).one()
+    plant.update(entry, end=work.completed_at)
+
+
 def add_plan_with_history(
     plant: Plant, job: Job, code: str, user: User, history: list[PastOccurrence], **schedule: object
 ) -> PreventivePlan:
@@ -56,7 +68,7 @@ def add_plan_with_history(
             plant.act_as(plant.manager, start)
             plant.update(work, status="cancelled")
         else:
-            complete_job(plant, job, work, user, start)
+            complete_past_job(plant, job, work, user, start)
             plant.act_as(plant.manager, start + timedelta(hours=6))
             plant.update(work, status="validated")
     return plan

@@ -11,8 +11,8 @@ import { usePalette } from '@/hooks/use-palette';
 
 import type { Figure } from './figures';
 
-/** From this text size, a tile takes the whole width. */
-const SINGLE_COLUMN_FONT_SCALE = 1.3;
+/** Fits the longest label and value. Where two tiles do not fit, each takes the whole width. */
+const MIN_TILE_WIDTH = 154;
 
 export function FigureValue({ value, note }: Pick<Figure, 'value' | 'note'>): ReactNode {
   const { t } = useTranslation();
@@ -40,7 +40,7 @@ export function FigureGrid({
   const palette = usePalette();
   const { fontScale } = useWindowDimensions();
 
-  const flexBasis = fontScale < SINGLE_COLUMN_FONT_SCALE ? '40%' : '100%';
+  const flexBasis = MIN_TILE_WIDTH * fontScale;
   return (
     <Row gap="md" align="stretch" wraps>
       {figures.map((figure) => (
@@ -50,7 +50,7 @@ export function FigureGrid({
           radius={RADIUS.card}
           fill={figure.key === selectedId ? palette.tint : undefined}
           shadowColor={TONES[figure.tone].fill}
-          style={{ flexGrow: 1, flexBasis }}
+          style={{ flexGrow: 1, flexShrink: 1, flexBasis }}
           faceStyle={styles.face}
           onPress={() => onOpen(figure.key)}
         >

@@ -1,5 +1,5 @@
 import { Group, Path } from '@shopify/react-native-skia';
-import type { ReactNode } from 'react';
+import { type ComponentRef, type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import {
@@ -12,6 +12,7 @@ import {
 import { Badge } from '@/components/badge';
 import { Card } from '@/components/card';
 import { Column, Row } from '@/components/layout';
+import { HintRow } from '@/components/list-row';
 import { Text } from '@/components/text';
 import { OUTLINE_WIDTH, SPACING, TONES } from '@/constants/tokens';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -83,13 +84,21 @@ function BucketLabels({ bucket, unit, plotMaxCount }: BucketLabelsProps): ReactN
   );
 }
 
-/** Opened against closed interventions. It scrolls sideways when the buckets do not fit. */
+/** Opened against closed interventions. When the buckets do not fit, it shows the latest. */
 export function WorkChart({ buckets, unit }: { buckets: Bucket[]; unit: BucketUnit }): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
+  const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
 
   const counts = buckets.flatMap((bucket) => [bucket.openedCount, bucket.closedCount]);
-  const plotMaxCount = Math.max(1, ...counts) / TALLEST_BAR_SHARE;
+  if (counts.every((count) => count === 0)) {
+    return (
+      <Card>
+        <HintRow text={t('indicators.noWork')} />
+      </Card>
+    );
+  }
+  const plotMaxCount = Math.max(...counts) / TALLEST_BAR_SHARE;
   const digitScale = Math.max(1, String(Math.max(...counts)).length / 2);
   const minWidth = buckets.length * MIN_BUCKET_WIDTHS[unit] * digitScale;
   return (
@@ -104,7 +113,12 @@ export function WorkChart({ buckets, unit }: { buckets: Bucket[]; unit: BucketUn
             <Badge tone="green" label={t('indicators.figures.closed')} />
           </Row>
         </Row>
-        <ScrollView horizontal contentContainerStyle={{ flexGrow: 1, minWidth }}>
+        <ScrollView
+          ref={scrollView}
+          horizontal
+          contentContainerStyle={{ flexGrow: 1, minWidth }}
+          onContentSizeChange={() => scrollView.current?.scrollToEnd({ animated: false })}
+        >
           <View style={styles.plot} aria-hidden>
             <CartesianChart
               data={buckets.map((bucket, index) => ({ ...bucket, index }))}

@@ -39,9 +39,11 @@ export function describeDue(summary: PlanSummary, t: TFunction, formatter: Forma
   const date = dueDate && formatter.formatDay(dueDate);
   // A meter that was replaced while the plan was overdue leaves a due value below 0.
   const value = dueValue !== null && formatUsage(Math.max(dueValue, 0), summary, formatter);
-  if (date && value) return t('preventives.dueOnOrAt', { date, value });
-  if (date) return t('preventives.dueOn', { date });
-  return value ? t('preventives.dueAt', { value }) : t('preventives.meterUnavailable');
+  // The due date of a meter-only plan's open work is no alternative to its threshold.
+  const isMeterOnlyWork = summary.openWork !== null && summary.plan.intervalDays === null;
+  if (date && value && !isMeterOnlyWork) return t('preventives.dueOnOrAt', { date, value });
+  if (value) return t('preventives.dueAt', { value });
+  return date ? t('preventives.dueOn', { date }) : t('preventives.meterUnavailable');
 }
 
 /** "3 days overdue", "Due now" or "In 12 days" */

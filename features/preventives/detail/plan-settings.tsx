@@ -6,7 +6,6 @@ import { ListGroup, ValueRow } from '@/components/list-row';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useRecord } from '@/hooks/use-local-query';
 import { useUserNames } from '@/hooks/use-user-names';
-import { joinParts } from '@/lib/format';
 
 import { formatUsage } from '../describe-plan';
 import type { PlanSummary } from '../summary';
@@ -19,10 +18,12 @@ export function PlanSettings({ summary }: { summary: PlanSummary }): ReactNode {
   const { data: procedure } = useRecord('procedures', plan.procedureId);
   const { data: questionnaire } = useRecord('questionnaires', plan.questionnaireId);
 
-  const lastDone = joinParts(
+  const lastDone = [
     plan.lastDoneAt && formatter.formatDate(plan.lastDoneAt),
     meter && plan.lastDoneValue !== null && formatUsage(plan.lastDoneValue, summary, formatter),
-  );
+  ]
+    .filter(Boolean)
+    .join('\n');
   const estimatedDate = state === 'upcoming' && expectedDate !== dueDate && expectedDate;
   const generation =
     plan.leadDays > 0

@@ -1,0 +1,22 @@
+import { getDateInZone, getInstantInZone } from './calendar-dates';
+
+test.each([
+  ['2026-10-19T22:30:00.000Z', 'Europe/Paris', '2026-10-20'],
+  ['2026-11-01T06:59:00.000Z', 'America/Los_Angeles', '2026-10-31'],
+  ['2026-12-31T18:30:00.000Z', 'Asia/Kolkata', '2027-01-01'],
+])('%s in %s is on %s', (instant, timeZone, expected) => {
+  expect(getDateInZone(instant, timeZone)).toBe(expected);
+});
+
+test.each([
+  ['2026-03-29', 0, 'Europe/Paris', '2026-03-28T23:00:00.000Z'],
+  ['2026-03-29', 8, 'Europe/Paris', '2026-03-29T06:00:00.000Z'],
+  ['2026-10-25', 8, 'Europe/Paris', '2026-10-25T07:00:00.000Z'],
+  ['2027-01-01', 0, 'Asia/Kolkata', '2026-12-31T18:30:00.000Z'],
+])('%s at hour %i in %s is %s', (date, hour, timeZone, expected) => {
+  expect(getInstantInZone(date, timeZone, hour)).toBe(expected);
+});
+
+test('a day whose midnight is skipped starts at the clock change', () => {
+  expect(getInstantInZone('2026-09-06', 'America/Santiago')).toBe('2026-09-06T04:00:00.000Z');
+});
