@@ -5,6 +5,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { RADIUS, SPACING } from '@/constants/tokens';
 import type { IconName } from '@/data/icons';
 
+import { CountDot } from './count-dot';
 import { Icon } from './icon';
 import { PressableSurface } from './pressable-surface';
 import { Text } from './text';
@@ -16,6 +17,8 @@ export interface Tile {
   label: string;
   icon: IconName;
   onPress: () => void;
+  /** Shown in a red dot when it is above 0. */
+  count?: number;
 }
 
 export function TileGrid({ tiles }: { tiles: Tile[] }): ReactNode {
@@ -26,13 +29,14 @@ export function TileGrid({ tiles }: { tiles: Tile[] }): ReactNode {
   const columnCount = Math.max(1, Math.min(fittingCount, MAX_COLUMN_COUNT, tiles.length));
   return (
     <View style={styles.grid}>
-      {tiles.map(({ label, icon, onPress }) => (
+      {tiles.map(({ label, icon, onPress, count }) => (
         <View key={label} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
           <PressableSurface onPress={onPress} radius={RADIUS.card} faceStyle={styles.tile}>
             <Icon name={icon} size={28} color="link" />
             <Text variant="caption" align="center" numberOfLines={1} style={styles.label}>
               {label}
             </Text>
+            <CountDot count={count} isOnCorner />
           </PressableSurface>
         </View>
       ))}

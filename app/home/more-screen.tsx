@@ -2,10 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CountDot } from '@/components/count-dot';
 import { ListGroup, ListRow } from '@/components/list-row';
 import { Screen } from '@/components/screen';
 import { AccountCard, SwitchUserRow } from '@/features/session';
-import { useShortcuts } from '@/hooks/use-shortcuts';
+
+import { useShortcuts } from './use-shortcuts';
 
 export function MoreScreen(): ReactNode {
   const { t } = useTranslation();
@@ -17,8 +19,14 @@ export function MoreScreen(): ReactNode {
       <AccountCard />
       {shortcuts.length > 0 && (
         <ListGroup>
-          {shortcuts.map(({ label, icon, onPress }) => (
-            <ListRow key={label} title={label} icon={icon} onPress={onPress} />
+          {shortcuts.map(({ label, icon, onPress, count }) => (
+            <ListRow
+              key={label}
+              title={label}
+              icon={icon}
+              trailing={count ? <CountDot count={count} /> : undefined}
+              onPress={onPress}
+            />
           ))}
         </ListGroup>
       )}

@@ -13,7 +13,8 @@ import { CurrentUserButton } from '@/features/session';
 import { SyncBadge } from '@/features/sync';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
-import { useShortcuts } from '@/hooks/use-shortcuts';
+
+import { useShortcuts } from './use-shortcuts';
 
 export function TodayScreen(): ReactNode {
   const { t } = useTranslation();

@@ -77,6 +77,14 @@ export class Device {
     await this.page.goto(getStack().previewUrl + path);
   }
 
+  /** Follows a deep link while the app keeps running. */
+  async followLink(path: string) {
+    await this.page.evaluate((url) => {
+      history.pushState(null, '', url);
+      dispatchEvent(new PopStateEvent('popstate'));
+    }, path);
+  }
+
   restart() {
     return this.openLink('/');
   }
