@@ -120,6 +120,14 @@ def test_deleting_a_meter_deletes_its_readings(manager, north_meter):
     assert manager.pull_list("meterReadings") == []
 
 
+def test_equipment_with_a_meter_cannot_be_deleted(manager, north_meter):
+    pump = manager.pull()["equipment"][north_meter["equipmentId"]]
+
+    result = manager.push_one(build_delete("equipment", pump))
+
+    assert (result["status"], result["record"]["deleted"]) == ("conflict", False)
+
+
 def test_technician_may_only_add_readings(plant, technician, north_meter):
     reading = technician.push_accepted(build_reading(north_meter, 1200))
 

@@ -23,9 +23,7 @@ class Meters(Collection[Meter]):
     fields_schema = MeterFields
     record_schema = MeterRecord
     module = "meters"
-    references = (
-        Reference(Meter.equipment_id, Equipment, on_delete="cascade", inherits_visibility=True),
-    )
+    references = (Reference(Meter.equipment_id, Equipment, inherits_visibility=True),)
 
     def build_access_filter(self, viewer: Viewer, right: Right) -> Filter:
         if viewer.has_module_grant("meters", right):
