@@ -69,6 +69,26 @@ describe('the order of readings', () => {
       field: 'takenAt',
     });
   });
+
+  describe('on a clock that is behind the latest reading', () => {
+    const LATER_READING = { value: 1200, takenAt: '2999-01-01T00:00:00.000Z' };
+
+    test('a higher value becomes the latest', async () => {
+      const { workspace, addReading } = await setUpMeter([LATER_READING]);
+
+      await addReading({ value: 1201 });
+
+      expect(await readLastValue(workspace)).toBe(1201);
+    });
+
+    test('a lower value is refused', async () => {
+      const { addReading } = await setUpMeter([LATER_READING]);
+
+      await expect(addReading({ value: 1100 })).rejects.toMatchObject({
+        messageKey: 'meters.valueTooLow',
+      });
+    });
+  });
 });
 
 describe('plausibility', () => {

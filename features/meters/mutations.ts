@@ -1,13 +1,14 @@
+import { addMilliseconds } from 'date-fns';
 import { eq } from 'drizzle-orm';
 
 import { requireRow } from '@/lib/database/queries';
 import type { Meter, MeterReading } from '@/lib/database/tables/meters';
 import { preventivePlans } from '@/lib/database/tables/preventives';
 import { RuleError } from '@/lib/errors';
-import { saveChanges } from '@/lib/sync/save-changes';
+import { type ChangeWriter, saveChanges } from '@/lib/sync/save-changes';
 import type { Workspace } from '@/lib/workspace';
 
-import { loadNeighbours } from './queries';
+import { findLatestReading, loadNeighbours } from './queries';
 import {
   checkOrder,
   checkPlausibility,
@@ -42,6 +43,15 @@ export function deleteMeter(workspace: Workspace, id: string): Promise<void> {
   });
 }
 
+/**
+ * Returns the current instant, unless the meter's latest reading is not before it. On a slow clock,
+ * a new reading would otherwise be checked as if it came before that one.
+ */
+async function getReadingTime({ orm, now }: ChangeWriter, meterId: string): Promise<string> {
+  const latest = await findLatestReading(orm, meterId);
+  return latest && latest.takenAt >= now ? addMilliseconds(latest.takenAt, 1).toISOString() : now;
+}
+
 /** Adds a reading when `base` is null, and corrects `base` otherwise. Resolves to its id. */
 export function saveReading(
   workspace: Workspace,
@@ -51,10 +61,11 @@ export function saveReading(
 ): Promise<string> {
   return saveChanges(workspace, async (writer) => {
     const { name: label } = await requireRow(writer.orm, 'meters', meterId);
-    const values = { ...entry, meterId, takenAt: base?.takenAt ?? entry.takenAt ?? writer.now };
-    if (!base && values.takenAt > writer.now) {
+    if (entry.takenAt && entry.takenAt > writer.now) {
       throw new ReadingFieldError('takenAt', 'meters.futureReading');
     }
+    const takenAt = base?.takenAt ?? entry.takenAt ?? (await getReadingTime(writer, meterId));
+    const values = { ...entry, meterId, takenAt };
     const { history, next } = await loadNeighbours(writer.orm, { ...values, id: base?.id });
     checkOrder(history[0], values, next);
     checkPlausibility(history, values, confirmedValue);

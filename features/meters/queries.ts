@@ -100,6 +100,11 @@ export function listReadings(orm: Orm, meterId: string, page: Page): Promise<Met
   return listNewestFirst(orm, eq(meterReadings.meterId, meterId), page);
 }
 
+export async function findLatestReading(orm: Orm, meterId: string): Promise<MeterReading | null> {
+  const [latest] = await listReadings(orm, meterId, FIRST_ROW);
+  return latest ?? null;
+}
+
 export interface Neighbours {
   /** The latest readings up to the instant, newest first. */
   history: MeterReading[];
@@ -140,7 +145,7 @@ export async function loadChartPoints(
   monthCount: number | null,
 ): Promise<ChartPoint[]> {
   const { takenAt, value } = meterReadings;
-  const [latest] = await listReadings(orm, meterId, FIRST_ROW);
+  const latest = await findLatestReading(orm, meterId);
   if (!latest) return [];
   const isInPeriod = and(
     eq(meterReadings.meterId, meterId),
