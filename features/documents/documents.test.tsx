@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { useEffect } from 'react';
 
 import type { Row } from '@/lib/database/collections';
@@ -171,6 +171,33 @@ describe('the screens', () => {
 
     expect(await screen.findByText(/out of storage/)).toBeOnTheScreen();
     expect(await readRows(device.workspace, 'documents')).toEqual([]);
+  });
+
+  test('a document of the library is attached to equipment', async () => {
+    const device = await createTestDevice();
+    await insertDocument(device);
+    const pump = await insertRow(device.workspace, 'equipment', { name: 'Pump' });
+    await renderApp(device, { path: `equipment/${pump.id}` });
+
+    await fireEvent.press(await screen.findByRole('tab', { name: 'Documents' }));
+    await fireEvent.press(await screen.findByRole('button', { name: 'Add document' }));
+    await fireEvent.press(await screen.findByText('Choose an existing document'));
+    await fireEvent.press(await screen.findByText('Manual'));
+
+    expect(await screen.findByRole('button', { name: 'Detach Manual' })).toBeOnTheScreen();
+  });
+
+  test('its uploader renames a document', async () => {
+    const device = await createTestDevice();
+    const id = await addDocument(device.workspace, buildPickedFile(device));
+    await renderApp(device, { path: `documents/${id}` });
+
+    await fireEvent.press(await screen.findByRole('button', { name: 'More actions' }));
+    await fireEvent.press(await screen.findByText('Rename'));
+    await fireEvent.changeText(await screen.findByLabelText('Name'), 'Wiring diagram');
+    await fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+    expect(await screen.findByRole('heading', { name: 'Wiring diagram' })).toBeOnTheScreen();
   });
 
   test('a download shows the fraction that has arrived', async () => {
