@@ -32,6 +32,34 @@ test('a code that is in use is refused, naming the equipment that has it', async
   expect(await readRows(device.workspace, 'equipment')).toHaveLength(1);
 });
 
+test('a manager adds a meter from its equipment', async () => {
+  const device = await createTestDevice({ user: { role: 'manager' } });
+  const pump = await insertRow(device.workspace, 'equipment', { name: 'Feed pump' });
+  await renderApp(device, { path: `equipment/${pump.id}` });
+
+  await fireEvent.press(await screen.findByRole('button', { name: 'Add meter' }));
+  await fireEvent.changeText(await screen.findByLabelText('Name'), 'Running hours');
+  await fireEvent.changeText(screen.getByLabelText('Unit'), 'h');
+  await fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+  await screen.findByText('No reading yet');
+  expect(await readRows(device.workspace, 'meters')).toMatchObject([
+    { equipmentId: pump.id, name: 'Running hours', unit: 'h' },
+  ]);
+});
+
+test('a photo from the library opens in the viewer', async () => {
+  const device = await createTestDevice();
+  const pump = await insertRow(device.workspace, 'equipment', { name: 'Feed pump' });
+  await renderApp(device, { path: `equipment/${pump.id}` });
+  await fireEvent.press(await screen.findByRole('button', { name: 'Add photo' }));
+  await fireEvent.press(await screen.findByText('Choose from the library'));
+
+  await fireEvent.press(await screen.findByRole('button', { name: 'Open photo 1' }));
+
+  expect(await screen.findByRole('button', { name: 'Delete photo' })).toBeOnTheScreen();
+});
+
 describe('the Scan tab', () => {
   const ScannerView = (props: ScannerViewProps) => <View testID="camera" {...props} />;
 

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button';
 import { ConfirmSheet } from '@/components/confirm-sheet';
-import { Column } from '@/components/layout';
 import { ErrorText } from '@/components/notice';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
+import { ZoomableView } from '@/components/zoomable-view';
 import { useViewer, useWorkspace } from '@/contexts/workspace';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useUploadRetry } from '@/hooks/use-upload-retry';
@@ -57,9 +57,9 @@ export function PhotoViewer({ photo, title, canEdit, onClose }: PhotoViewerProps
   return (
     <>
       <Sheet title={title} body="fill" onClose={onClose} footer={footer}>
-        <Column isFlexible>
+        <ZoomableView>
           <PhotoImage photo={photo} contentFit="contain" />
-        </Column>
+        </ZoomableView>
       </Sheet>
       {isDeleting && (
         <ConfirmSheet
