@@ -1,4 +1,4 @@
-import { addHours, format, setHours, startOfDay } from 'date-fns';
+import { addDays, addHours, format, isSunday, setHours, startOfDay } from 'date-fns';
 
 import type { Payload } from '@/lib/api/types';
 
@@ -73,6 +73,29 @@ test('an offline drag to another person on a phone can be undone', async ({
   expect(await managerApi.list('interventions')).toMatchObject([
     { assigneeIds: [technicianApi.userId], rev: 3 },
   ]);
+});
+
+test('a job dropped on a day of the phone’s strip moves to that day', async ({
+  organisation,
+  managerApi,
+  technicianApi,
+  openDevice,
+}) => {
+  const start = setHours(startOfDay(new Date()), 9);
+  const newStart = addDays(start, isSunday(start) ? -1 : 1);
+  await createJob(managerApi, {
+    assigneeIds: [technicianApi.userId],
+    plannedStart: start.toISOString(),
+  });
+  const manager = await openDevice(organisation.manager);
+  await manager.openLink('/planning');
+  const dayTab = manager.app.getByRole('tab', { name: format(newStart, 'EEEE d MMMM') });
+
+  await dragAndDrop(manager, manager.getButton(/^Leak on line 2/), dayTab);
+
+  await dayTab.click();
+  const description = `^Leak on line 2 · Tomás Ferreira · ${format(newStart, 'EEE d')}`;
+  await expect(manager.getButton(new RegExp(description))).toBeVisible();
 });
 
 test('dragging near the edge scrolls the list to a person out of view', async ({

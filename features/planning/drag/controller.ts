@@ -41,6 +41,8 @@ export interface DragController {
   store: StoreApi<DragState>;
   sources: Set<Zone<JobCard>>;
   targets: Set<Zone<DropTarget>>;
+  /** Returns whether a touch at `point` is on a card, or happens while one is lifted. */
+  claimsTouch: (point: Point) => boolean;
   /** Returns whether a card is under `point`. */
   lift: (point: Point) => boolean;
   track: (point: Point) => void;
@@ -76,6 +78,8 @@ export function createDragController(): DragController {
     store,
     sources,
     targets,
+
+    claimsTouch: (point) => (store.getState().source ?? findZone(sources, point)) !== null,
 
     lift(point) {
       const source = findZone(sources, point);

@@ -1,7 +1,7 @@
 import { selectionAsync } from 'expo-haptics';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { GestureDetector, GestureStateManager, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useStore } from 'zustand';
@@ -53,6 +53,11 @@ export function DragArea({
     return () => clearInterval(timer);
   }, [card, controller, origin, pointer]);
 
+  /** An active gesture cancels presses and scrolling, so it must not activate away from a card. */
+  function handleTouch(handlerTag: number, point: Point): void {
+    if (!controller.claimsTouch(point)) GestureStateManager.fail(handlerTag);
+  }
+
   function handleLift(point: Point): void {
     if (controller.lift(point)) void selectionAsync();
   }
@@ -70,6 +75,11 @@ export function DragArea({
   const gesture = usePanGesture({
     enabled: isEnabled,
     activateAfterLongPress: LIFT_DELAY_MS,
+    onTouchesDown: ({ handlerTag, changedTouches }) => {
+      'worklet';
+      const touch = changedTouches[0];
+      if (touch) scheduleOnRN(handleTouch, handlerTag, { x: touch.absoluteX, y: touch.absoluteY });
+    },
     onActivate: ({ absoluteX: x, absoluteY: y }) => {
       'worklet';
       pointer.set({ x, y });
