@@ -1,20 +1,21 @@
 /** The figures that come from the downtime of corrective work. */
-import { count, desc, eq, sql } from 'drizzle-orm';
+import { and, count, desc, eq, exists, lt, or, sql } from 'drizzle-orm';
 
 import type { Orm } from '@/lib/database/database';
+import { isAnyOf } from '@/lib/database/queries';
 import { equipment } from '@/lib/database/tables/equipment';
 import { type Intervention, interventions } from '@/lib/database/tables/interventions';
 
 import { computeRatio, selectUncoveredHours } from './durations';
 import { countHours } from './periods';
-import { matchFailures, matchStoppages, type Scope } from './scope';
+import { matchFailures, matchLocation, matchStoppages, type Scope } from './scope';
 
-export interface Downtime {
+interface Downtime {
   failureCount: number;
   downtimeHours: number;
 }
 
-export interface Reliability extends Downtime {
+interface Reliability extends Downtime {
   mtbfHours: number | null;
   availability: number | null;
 }
@@ -63,13 +64,39 @@ export async function listEquipmentReliability(
   return rows.map((row) => ({ ...row, ...computeReliability(row, countHours(scope.period)) }));
 }
 
-/** Pools the machines that stopped. Those that never did would only dilute the figures. */
-export function poolReliability(machines: Downtime[], scope: Scope): Reliability {
+/** Counts `stoppedIds`, and the equipment that had any intervention by the end of the period. */
+function countMaintainedMachines(orm: Orm, scope: Scope, stoppedIds: string[]): Promise<number> {
+  const { id, equipmentId, createdAt } = interventions;
+  const earlierWork = orm
+    .select({ id })
+    .from(interventions)
+    .where(and(eq(equipmentId, equipment.id), lt(createdAt, scope.period.until)));
+  const isMaintained = or(isAnyOf(equipment.id, stoppedIds), exists(earlierWork));
+  return orm.$count(equipment, and(matchLocation(equipment.id, scope), isMaintained));
+}
+
+export interface OverallReliability extends Reliability {
+  machineCount: number;
+}
+
+/**
+ * Pools every maintained machine. Over `stoppedMachines` alone, a short stop of one more machine
+ * would raise the figures.
+ */
+export async function loadOverallReliability(
+  orm: Orm,
+  scope: Scope,
+  stoppedMachines: EquipmentReliability[],
+): Promise<OverallReliability> {
+  const stoppedIds = stoppedMachines.map((machine) => machine.id);
+  const machineCount = await countMaintainedMachines(orm, scope, stoppedIds);
   const total = {
-    failureCount: machines.reduce((sum, machine) => sum + machine.failureCount, 0),
-    downtimeHours: machines.reduce((sum, machine) => sum + machine.downtimeHours, 0),
+    failureCount: stoppedMachines.reduce((sum, machine) => sum + machine.failureCount, 0),
+    downtimeHours: stoppedMachines.reduce((sum, machine) => sum + machine.downtimeHours, 0),
   };
-  return computeReliability(total, machines.length * countHours(scope.period));
+  // Without any recorded stop, 100% availability could also mean that nobody records them.
+  const machineHours = stoppedIds.length > 0 ? machineCount * countHours(scope.period) : 0;
+  return { machineCount, ...computeReliability(total, machineHours) };
 }
 
 export interface CauseCount {

@@ -91,7 +91,10 @@ function describeValues(
     },
     availability: {
       value: formatPercent(data.availability, context),
-      note: t('indicators.notes.machines', { count: data.machines.length }),
+      note: t('indicators.notes.machines', {
+        stoppedCount: data.machines.length,
+        count: data.machineCount,
+      }),
     },
     compliance: {
       value: formatPercent(computeRatio(onTimeCount, dueCount), context, 0),

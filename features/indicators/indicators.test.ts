@@ -134,6 +134,46 @@ test('the machine with the most failures ranks first', async () => {
   expect((await readIndicators()).machines.map(({ name }) => name)).toEqual(['Fan', 'Feed pump']);
 });
 
+test('the overall MTBF includes maintained machines that did not stop', async () => {
+  const fan = await insertRow(workspace, 'equipment', { name: 'Fan' });
+  await insertFailure(10, 8, 10);
+  await insertDoneWork(-30, { equipmentId: fan.id });
+
+  expect((await readIndicators()).mtbfHours).toBe(2 * 720 - 2);
+});
+
+test('a short stop of another machine lowers the overall availability', async () => {
+  const fan = await insertRow(workspace, 'equipment', { name: 'Fan' });
+  await insertFailure(10, 0, 12);
+  await insertDoneWork(5, { equipmentId: fan.id });
+  const { availability } = await readIndicators();
+
+  await insertFailure(11, 8, 9, { equipmentId: fan.id });
+
+  expect((await readIndicators()).availability).toBeLessThan(availability!);
+});
+
+test('equipment without work by the end of the period is not a maintained machine', async () => {
+  await insertDoneWork(35);
+
+  expect((await readIndicators()).machineCount).toBe(0);
+});
+
+test('a machine whose stop was recorded after the period is a maintained machine', async () => {
+  await insertFailure(30, 8, 10, { createdAt: getInstant(35, 8) });
+
+  expect((await readIndicators()).machineCount).toBe(1);
+});
+
+test('maintained machines are counted within the location', async () => {
+  const hall = await insertRow(workspace, 'locations', { name: 'Hall' });
+  const fan = await insertRow(workspace, 'equipment', { name: 'Fan', locationId: hall.id });
+  await insertDoneWork(10, { equipmentId: fan.id });
+  await insertDoneWork(10);
+
+  expect((await readIndicators({ locationId: hall.id })).machineCount).toBe(1);
+});
+
 test('compliance includes late, missed and cancelled occurrences', async () => {
   await insertOccurrence('2026-09-01', {});
   await insertOccurrence('2026-09-08', { completedAt: getInstant(16, 9), missedCount: 1 });

@@ -10,8 +10,8 @@ import {
   type EquipmentReliability,
   listEquipmentReliability,
   listFailureCauses,
-  poolReliability,
-  type Reliability,
+  loadOverallReliability,
+  type OverallReliability,
 } from './failure-queries';
 import { matchPlans, type Scope } from './scope';
 import {
@@ -30,7 +30,8 @@ interface PlanFigures extends Compliance {
   latePlanCount: number;
 }
 
-export interface Indicators extends WorkCounts, Repairs, WorkedHours, Reliability, PlanFigures {
+export interface Indicators
+  extends WorkCounts, Repairs, WorkedHours, OverallReliability, PlanFigures {
   scope: Scope;
   locationName: string | null;
   machines: EquipmentReliability[];
@@ -59,7 +60,7 @@ export async function loadIndicators(orm: Orm, scope: Scope, now: string): Promi
     locationName: location?.name ?? null,
     machines,
     causes: await listFailureCauses(orm, scope),
-    ...poolReliability(machines, scope),
+    ...(await loadOverallReliability(orm, scope, machines)),
     ...(await loadWorkCounts(orm, scope, now)),
     ...(await loadRepairs(orm, scope)),
     ...(await loadWorkedHours(orm, scope, now)),
