@@ -99,6 +99,17 @@ export function useResponseDetails(id: string): LocalQuery<ResponseDetails | nul
   });
 }
 
+/** Lists the follow-ups of `interventionId` that are not cancelled, oldest first. */
+export function listFollowUps(orm: Orm, interventionId: string): Promise<Intervention[]> {
+  return orm
+    .select()
+    .from(interventions)
+    .where(
+      and(eq(interventions.followUpOfId, interventionId), ne(interventions.status, 'cancelled')),
+    )
+    .orderBy(interventions.createdAt);
+}
+
 export interface AnswerTarget {
   interventionId: string;
   questionnaireId: string;
