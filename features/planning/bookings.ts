@@ -1,6 +1,7 @@
 /** Which part of each day a job takes. Days are those of the device's time zone. */
-import { addDays, format, isWeekend, parseISO, setHours, startOfWeek } from 'date-fns';
+import { addDays, isWeekend, parseISO, setHours, startOfWeek } from 'date-fns';
 
+import { formatIsoDate } from '@/lib/calendar-dates';
 import type { Intervention } from '@/lib/database/tables/interventions';
 
 export const HOUR_MS = 3_600_000;
@@ -25,14 +26,10 @@ export interface Booking {
 /** A `YYYY-MM-DD` calendar date. */
 export type Day = string;
 
-export function formatDayKey(date: Date): Day {
-  return format(date, 'yyyy-MM-dd');
-}
-
 /** The seven days, from Monday, of the week that holds `day`. */
 export function listWeekDays(day: Day): Day[] {
   const monday = startOfWeek(parseISO(day), { weekStartsOn: 1 });
-  return Array.from({ length: 7 }, (_, index) => formatDayKey(addDays(monday, index)));
+  return Array.from({ length: 7 }, (_, index) => formatIsoDate(addDays(monday, index)));
 }
 
 export function getDurationMs({

@@ -14,10 +14,11 @@ import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
 import { useLocalQuery } from '@/hooks/use-local-query';
 import { useNow } from '@/hooks/use-now';
 import { useUserNames } from '@/hooks/use-user-names';
+import { formatIsoDate } from '@/lib/calendar-dates';
 import { joinParts } from '@/lib/format';
 
 import { BoardContext } from './board-context';
-import { formatDayKey, type Job, listWeekDays } from './bookings';
+import { type Job, listWeekDays } from './bookings';
 import { createDragController } from './drag/controller';
 import { DragArea } from './drag/drag-area';
 import { JobTile } from './job-tile';
@@ -48,7 +49,7 @@ export function PlanningBoard(): ReactNode {
   const isWide = useIsWideLayout();
   const { width } = useSafeAreaFrame();
   const { reschedule, showError } = useRescheduler();
-  const today = formatDayKey(now);
+  const today = formatIsoDate(now);
   const [selectedDay, setSelectedDay] = useState(today);
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const [dragController] = useState(createDragController);

@@ -2,6 +2,7 @@ import { addDays, parseISO } from 'date-fns';
 import { and, desc, eq, gt, gte, inArray, isNull, lt, lte, or, type SQL, sql } from 'drizzle-orm';
 
 import { OPEN_STATUSES } from '@/data/statuses';
+import { formatIsoDate } from '@/lib/calendar-dates';
 import type { Orm } from '@/lib/database/database';
 import { hasMember, ignoreCase, type Page } from '@/lib/database/queries';
 import { matchSearchText } from '@/lib/database/search';
@@ -10,7 +11,7 @@ import { users } from '@/lib/database/tables/organisations';
 import { type Absence, absences } from '@/lib/database/tables/planning';
 import type { Viewer } from '@/lib/viewer';
 
-import { type Day, formatDayKey, type Job, listWeekDays } from './bookings';
+import { type Day, type Job, listWeekDays } from './bookings';
 import { canViewTeam } from './rights';
 import { buildStaffRows, type StaffRow } from './week';
 
@@ -51,7 +52,7 @@ export async function loadWeek(orm: Orm, viewer: Viewer, monday: Day): Promise<W
   const weekAbsences = await orm
     .select()
     .from(absences)
-    .where(and(gte(absences.end, monday), lte(absences.start, formatDayKey(addDays(end, -1)))));
+    .where(and(gte(absences.end, monday), lte(absences.start, formatIsoDate(addDays(end, -1)))));
   return { days, rows: buildStaffRows(days, people, jobs, weekAbsences) };
 }
 

@@ -5,9 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/icon-button';
 import { Row } from '@/components/layout';
 import { Text } from '@/components/text';
+import { formatIsoDate } from '@/lib/calendar-dates';
 
 import { useBoard } from './board-context';
-import { type Day, formatDayKey, listWeekDays } from './bookings';
+import { type Day, listWeekDays } from './bookings';
 import { describeDayRange } from './describe';
 
 interface WeekSwitcherProps {
@@ -20,7 +21,7 @@ export function WeekSwitcher({ selectedDay, onSelectDay }: WeekSwitcherProps): R
   const { formatter, now } = useBoard();
 
   function shiftWeek(weekCount: number): void {
-    onSelectDay(formatDayKey(addWeeks(parseISO(selectedDay), weekCount)));
+    onSelectDay(formatIsoDate(addWeeks(parseISO(selectedDay), weekCount)));
   }
 
   const days = listWeekDays(selectedDay);

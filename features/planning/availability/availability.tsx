@@ -14,11 +14,12 @@ import { ConflictNotes } from '@/features/sync';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useLocalQuery } from '@/hooks/use-local-query';
 import { useNow } from '@/hooks/use-now';
+import { formatIsoDate } from '@/lib/calendar-dates';
 import type { User } from '@/lib/database/tables/organisations';
 import type { Absence } from '@/lib/database/tables/planning';
 import { joinParts } from '@/lib/format';
 
-import { formatDayKey, HOUR_MS } from '../bookings';
+import { HOUR_MS } from '../bookings';
 import { describeDayRange } from '../describe';
 import { listAbsences } from '../queries';
 import { canEditPlanning, canViewTeam } from '../rights';
@@ -45,7 +46,7 @@ function AbsenceSections({ userId, canPlan }: { userId: string; canPlan: boolean
   }
 
   function renderSections(absences: Absence[]): ReactNode {
-    const today = formatDayKey(now);
+    const today = formatIsoDate(now);
     const upcoming = absences.filter(({ end }) => end >= today).reverse();
     const past = absences.filter(({ end }) => end < today);
     return (
