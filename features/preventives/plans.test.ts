@@ -7,6 +7,7 @@ import type { Workspace } from '@/lib/workspace';
 import { createTestDevice, insertRow, readRow, readRows, USER_ID } from '@/tests/support/device';
 
 import { buildForecast, listUnrecordedDates } from './forecast';
+import { addWeekTotals } from './forecast-row';
 import { buildPlanInput, buildPlanSchema, type PlanInput } from './form/schema';
 import { generateWork, savePlan } from './mutations';
 import { findPlanSummary, listPlanSummaries, matchPlanSearch } from './queries';
@@ -187,6 +188,40 @@ describe('the forecast', () => {
     const { id } = await insertPlan({ meterId, meterInterval: 500, lastDoneValue: 0 });
 
     expect(await listForecastDates(id)).toEqual([19, 69].map(getDate));
+  });
+
+  test('an overdue calendar plan returns to its calendar', async () => {
+    const { id } = await insertPlan({ calendar: 'monthly', firstDueDate: '2026-08-31' });
+
+    const expectedDates = [DAY.today, '2026-10-31', '2026-11-30', '2026-12-31'];
+    expect(await listForecastDates(id)).toEqual(expectedDates);
+  });
+
+  test('a plan by days or meter follows whichever comes first', async () => {
+    const meterId = await insertMeter([-11, 200], [-1, 300]);
+    const lastDone = { lastDoneValue: 0, lastDoneAt: getInstant(-20) };
+    const { id } = await insertPlan({ intervalDays: 45, meterId, meterInterval: 500, ...lastDone });
+
+    expect(await listForecastDates(id)).toEqual([19, 64].map(getDate));
+  });
+
+  test('a meter plan without a usage rate has no forecast', async () => {
+    const meterId = await insertMeter([-1, 300]);
+    const { id } = await insertPlan({ meterId, meterInterval: 500, lastDoneValue: 0 });
+
+    expect(await listForecastDates(id)).toEqual([]);
+  });
+
+  test('a week totals the durations of its occurrences', async () => {
+    const { id } = await insertPlan({
+      intervalDays: 2,
+      firstDueDate: DAY.today,
+      durationMinutes: 30,
+    });
+
+    const [firstEntry] = addWeekTotals(buildForecast([await readSummary(id)], DAY.today));
+
+    expect(firstEntry!.week).toEqual({ startDate: '2026-10-19', itemCount: 3, totalMinutes: 90 });
   });
 
   test('calendar dates that pass while work is open are unrecorded', async () => {
