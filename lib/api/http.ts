@@ -10,6 +10,15 @@ export const REQUEST_TIMEOUT_MS = 60_000;
 
 export type Sender = (url: string, init: RequestInit) => Promise<Response>;
 
+async function fetchWholeResponse(
+  services: CoreServices,
+  url: string,
+  init: RequestInit,
+): Promise<Response> {
+  const response = await services.fetch(url, init);
+  return new Response((await response.text()) || null, { status: response.status });
+}
+
 /** Sends a request and reads its whole body within `timeoutMs`. */
 export async function sendRequest(
   services: CoreServices,
@@ -18,10 +27,17 @@ export async function sendRequest(
   timeoutMs: number = REQUEST_TIMEOUT_MS,
 ): Promise<Response> {
   const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), timeoutMs);
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  // Aborting is not enough: Expo's `Response.text` may never settle once the body is interrupted.
+  const timeout = new Promise<never>((_resolve, reject) => {
+    timer = setTimeout(() => {
+      reject(new Error(`The request timed out after ${timeoutMs} ms.`));
+      controller.abort();
+    }, timeoutMs);
+  });
   try {
-    const response = await services.fetch(url, { ...init, signal: controller.signal });
-    return new Response((await response.text()) || null, { status: response.status });
+    const response = fetchWholeResponse(services, url, { ...init, signal: controller.signal });
+    return await Promise.race([response, timeout]);
   } catch (error) {
     throw new NetworkError(`No response from ${url}.`, { cause: error });
   } finally {

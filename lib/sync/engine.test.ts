@@ -11,6 +11,8 @@ const FIRST_RETRY_MS = 2000;
 const neverAnswer: Fault = (_respond, { signal }) =>
   new Promise((_resolve, reject) => signal?.addEventListener('abort', () => reject(signal.reason)));
 
+const neverFinishBody: Fault = async () => new Response(new ReadableStream());
+
 beforeEach(() => {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
 });
@@ -90,9 +92,12 @@ test('three entries and one 503 drain without the user', async () => {
   expect(await countPending()).toBe(0);
 });
 
-test('a request without an answer times out and is retried', async () => {
+test.each([
+  ['without an answer', neverAnswer],
+  ['whose response body never ends', neverFinishBody],
+])('a request %s times out and is retried', async (_name, fault) => {
   const { server, createLocation, countPending } = await startEngine();
-  server.injectFault('/sync/push', neverAnswer);
+  server.injectFault('/sync/push', fault);
 
   await createLocation('Yard');
   await jest.advanceTimersByTimeAsync(WRITE_DELAY_MS + REQUEST_TIMEOUT_MS + FIRST_RETRY_MS + 1);
