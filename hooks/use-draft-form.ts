@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import isEqual from 'fast-deep-equal';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 
@@ -52,15 +52,17 @@ export function useDraftForm<Input extends FieldValues, Output extends FieldValu
     defaultValues: defaultValues as DefaultValues<Input>,
   });
   const [initial] = useState<Draft<Input, Base>>({ values: defaultValues, base });
-  const [restored, setRestored] = useState<Draft<Input, Base> | null>(null);
-  const editBase = (restored ?? initial).base;
+  const [isRestored, setIsRestored] = useState(false);
+  // Not state: resetting the form stores the draft again before the next render.
+  const editBase = useRef(base);
 
   useEffect(() => {
     void database
       .read((orm) => loadDraft<Draft<Input, Base>>(orm, draftKey))
       .then((draft) => {
         if (!draft) return;
-        setRestored(draft);
+        editBase.current = draft.base;
+        setIsRestored(true);
         form.reset({ ...initial.values, ...draft.values });
       });
   }, [database, draftKey, form, initial]);
@@ -70,24 +72,25 @@ export function useDraftForm<Input extends FieldValues, Output extends FieldValu
       form.subscribe({
         formState: { values: true },
         callback: ({ values }) => {
+          const draft = { values, base: editBase.current };
           database
             .write((orm) =>
               isEqual(values, initial.values)
                 ? deleteDraft(orm, draftKey)
-                : saveDraft(orm, draftKey, { values, base: editBase }),
+                : saveDraft(orm, draftKey, draft),
             )
             .catch(() => {
               // The input is still in the form, and saving it reports the storage error.
             });
         },
       }),
-    [database, draftKey, editBase, form, initial],
+    [database, draftKey, form, initial],
   );
 
   const submit = useAction(async () => {
     let recordId: string | undefined;
     await form.handleSubmit(async (values) => {
-      recordId = await save(values, editBase);
+      recordId = await save(values, editBase.current);
     })();
     if (recordId === undefined) return;
     await database.write((orm) => deleteDraft(orm, draftKey));
@@ -95,9 +98,10 @@ export function useDraftForm<Input extends FieldValues, Output extends FieldValu
   });
 
   function discardDraft(): void {
-    setRestored(null);
+    editBase.current = initial.base;
+    setIsRestored(false);
     form.reset(initial.values);
   }
 
-  return { form, submit, isRestored: restored !== null, discardDraft };
+  return { form, submit, isRestored, discardDraft };
 }
