@@ -1,6 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/button';
 import { Card, CardBand } from '@/components/card';
@@ -35,9 +36,11 @@ export function ConflictNoteCard({ note, showsLabel }: ConflictNoteCardProps): R
   const { collection, docId } = note;
   const { data: row } = useRecord(collection, docId);
   const myFields = useDescribedFields({ collection, docId, values: note.mine });
-  const resolve = useAction((resolution: Resolution) =>
-    resolveConflictNote(workspace, note, resolution),
-  );
+  const resolve = useAction((resolution: Resolution) => {
+    // A focused field shows what was typed in it, which would hide the resolved text.
+    Keyboard.dismiss();
+    return resolveConflictNote(workspace, note, resolution);
+  });
   const copy = useAction(async () => {
     await setStringAsync(myFields.map((field) => field.text).join('\n'));
     showToast(t('sync.copied'));

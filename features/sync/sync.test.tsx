@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { readOutbox } from '@/tests/support/device';
 import { renderApp } from '@/tests/support/render-app';
@@ -56,3 +57,18 @@ test.each([
     ).toEqual(expectedLabels);
   },
 );
+
+test('resolving a conflict takes the focus from the field being edited', async () => {
+  const device = await createSyncedDevice();
+  await device.editWork({ report: 'Mine' });
+  conflictOn(device, 'report');
+  await device.sync();
+  await renderApp(device, { path: 'sync' });
+  const button = await screen.findByRole('button', { name: 'Keep both' });
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  await fireEvent.press(button);
+
+  await waitFor(() => expect(screen.queryByTestId('conflict-note')).toBeNull());
+  expect(dismissKeyboard).toHaveBeenCalled();
+});

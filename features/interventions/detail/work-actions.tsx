@@ -1,6 +1,7 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/button';
 import { ConfirmSheet } from '@/components/confirm-sheet';
@@ -49,6 +50,8 @@ export function WorkActions({ details, reportEditor }: WorkActionsProps): ReactN
   const [errorProgressKey, setErrorProgressKey] = useState(progressKey);
 
   function run(mutate: typeof startWork): void {
+    // Completion unmounts the report field, which would then never report that it lost focus.
+    Keyboard.dismiss();
     setErrorProgressKey(progressKey);
     void action.run(mutate);
   }
