@@ -12,8 +12,7 @@ import { Sheet } from './sheet';
 import { EmptyState } from './states';
 import { SearchField } from './text-field';
 
-interface PickerSheetProps<Item> {
-  title: string;
+interface PickerListProps<Item> {
   searchLabel: string;
   icon: IconName;
   /** Shown when there is nothing to choose from. */
@@ -24,15 +23,11 @@ interface PickerSheetProps<Item> {
   describeItem: (item: Item) => Pick<ListRowProps, 'title' | 'subtitle' | 'code' | 'leading'>;
   selectedIds?: readonly (string | null)[];
   onPick: (item: Item) => void;
-  onClose: () => void;
   /** Shown inside the search field, such as a scan button. */
   searchAction?: ReactNode;
-  footer?: ReactNode;
 }
 
-/** A searchable sheet from which the user picks records. */
-export function PickerSheet<Item extends { id: string }>({
-  title,
+function PickerList<Item extends { id: string }>({
   searchLabel,
   icon,
   emptyTitle,
@@ -41,10 +36,8 @@ export function PickerSheet<Item extends { id: string }>({
   describeItem,
   selectedIds = [],
   onPick,
-  onClose,
   searchAction,
-  footer,
-}: PickerSheetProps<Item>): ReactNode {
+}: PickerListProps<Item>): ReactNode {
   const [searchText, setSearchText] = useState('');
   const query = usePagedQuery([...queryKey, searchText], (orm, page) =>
     search(orm, searchText, page),
@@ -63,7 +56,7 @@ export function PickerSheet<Item extends { id: string }>({
   }
 
   return (
-    <Sheet title={title} body="fill" onClose={onClose} footer={footer}>
+    <>
       <ListHeader>
         <SearchField
           label={searchLabel}
@@ -79,6 +72,26 @@ export function PickerSheet<Item extends { id: string }>({
         emptyState={<EmptyState icon={icon} title={emptyTitle} />}
         onClearFilters={searchText ? () => setSearchText('') : undefined}
       />
+    </>
+  );
+}
+
+interface PickerSheetProps<Item> extends PickerListProps<Item> {
+  title: string;
+  onClose: () => void;
+  footer?: ReactNode;
+}
+
+/** A searchable sheet from which the user picks records. */
+export function PickerSheet<Item extends { id: string }>({
+  title,
+  onClose,
+  footer,
+  ...listProps
+}: PickerSheetProps<Item>): ReactNode {
+  return (
+    <Sheet title={title} body="fill" onClose={onClose} footer={footer}>
+      <PickerList {...listProps} />
     </Sheet>
   );
 }

@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -24,7 +24,13 @@ interface SheetProps {
   body?: 'scroll' | 'fill';
 }
 
-/** A bottom sheet, or a centred dialog on a tablet. It is open for as long as it is mounted. */
+/**
+ * A bottom sheet, or a centred dialog on a tablet. It is open for as long as it is mounted.
+ *
+ * The portal renders `children` one commit late, so a phone would undo and redo each keystroke of
+ * a text field whose `value` is state of the sheet's parent. Keep that state in a child, as
+ * `FormTextField` does, or pass it as `defaultValue`.
+ */
 export function Sheet({
   title,
   onClose,
@@ -38,6 +44,12 @@ export function Sheet({
   const isWide = useIsWideLayout();
 
   useEffect(() => Keyboard.dismiss(), []);
+
+  // A number pad has no key that closes it, so the first tap must not discard what was typed.
+  function handleOutsidePress(): void {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+    else onClose();
+  }
 
   const sheetStyle = [
     styles.sheet,
@@ -56,8 +68,15 @@ export function Sheet({
       >
         <KeyboardAvoidingView
           behavior="padding"
-          style={[styles.container, isWide ? styles.centered : styles.atBottom]}
+          style={[styles.fill, isWide ? styles.centered : styles.atBottom]}
         >
+          <Pressable
+            testID="sheet-outside"
+            accessible={false}
+            tabIndex={-1}
+            onPress={handleOutsidePress}
+            style={StyleSheet.absoluteFill}
+          />
           <View style={{ height: insets.top + SPACING.xl }} pointerEvents="none" />
           <View role="dialog" aria-label={title} style={sheetStyle}>
             <Row padding="lg">
@@ -86,8 +105,9 @@ export function Sheet({
 
 const styles = StyleSheet.create({
   modal: { marginTop: 0, marginBottom: 0 },
-  // Taps beside the sheet fall through to the backdrop, which closes it.
-  container: { flex: 1, pointerEvents: 'box-none', shadowOpacity: 0 },
+  // On iOS, Paper splits the container into two views. The inner one fills the outer only if
+  // `height` is set, and the outer one keeps taps from the backdrop whatever `pointerEvents` is.
+  container: { height: '100%', shadowOpacity: 0 },
   centered: { justifyContent: 'center', alignItems: 'center' },
   atBottom: { justifyContent: 'flex-end' },
   fill: { flex: 1 },

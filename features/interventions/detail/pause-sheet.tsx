@@ -54,7 +54,7 @@ export function PauseSheet({ interventionId, onClose }: PauseSheetProps): ReactN
       </ListGroup>
       <TextField
         label={t('interventions.otherReason')}
-        value={otherReason}
+        defaultValue={otherReason}
         onChangeText={setOtherReason}
       />
     </Sheet>

@@ -1,0 +1,46 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { I18nextProvider } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+
+import { PAPER_THEMES } from '@/constants/theme';
+import { i18n } from '@/lib/i18n';
+
+import { Sheet } from './sheet';
+
+afterEach(() => {
+  jest.restoreAllMocks();
+});
+
+async function renderSheet() {
+  const onClose = jest.fn();
+  await render(
+    <I18nextProvider i18n={i18n}>
+      <PaperProvider theme={PAPER_THEMES.light}>
+        <Sheet title="Pause" onClose={onClose}>
+          {null}
+        </Sheet>
+      </PaperProvider>
+    </I18nextProvider>,
+  );
+  return { onClose, outside: await screen.findByTestId('sheet-outside') };
+}
+
+test('a tap outside the sheet closes it', async () => {
+  const { onClose, outside } = await renderSheet();
+
+  await fireEvent.press(outside);
+
+  expect(onClose).toHaveBeenCalled();
+});
+
+test('with the keyboard open, a tap outside the sheet closes only the keyboard', async () => {
+  const { onClose, outside } = await renderSheet();
+  jest.spyOn(Keyboard, 'isVisible').mockReturnValue(true);
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  await fireEvent.press(outside);
+
+  expect(dismissKeyboard).toHaveBeenCalled();
+  expect(onClose).not.toHaveBeenCalled();
+});
