@@ -75,6 +75,8 @@ module.exports = defineConfig([
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
+      // The dev runner copies the preview's vendor files in.
+      'import/no-unresolved': ['error', { ignore: ['^\\./vendor/'] }],
       'import/order': [
         'error',
         {

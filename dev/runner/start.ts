@@ -4,7 +4,6 @@ import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 
-import concurrently from 'concurrently';
 import getPort from 'get-port';
 
 import accounts from '../accounts.json';
@@ -115,11 +114,15 @@ async function startDevelopment(): Promise<void> {
       env: { ...EXPO_ENVIRONMENT, EXPO_PUBLIC_API_URL: phoneApiUrl },
     },
   ];
+  // A static import would be compiled to CommonJS, which breaks this ES module.
+  const { concurrently } = await import('concurrently');
   await concurrently(commands, { cwd: ROOT_DIRECTORY, killOthersOn: ['failure', 'success'] })
     .result;
 }
 
-startDevelopment().catch(() => {
-  // The failed command has printed its own reason.
+startDevelopment().catch((error: object) => {
+  // A command that failed has printed its own reason. concurrently rejects with their exits.
+  const isCommandFailure = Array.isArray(error) || 'status' in error;
+  if (!isCommandFailure) console.error(error);
   process.exitCode = 1;
 });
