@@ -24,6 +24,12 @@ export const nativeRealtimeServices: RealtimeServices = {
     socket.on('disconnect', (reason) => {
       if (reason === 'io server disconnect') onRefused();
     });
-    return socket;
+    return {
+      connect() {
+        // During a handshake it would send a second one, whose refusal leaves the socket dead.
+        if (!socket.active) socket.connect();
+      },
+      disconnect: () => void socket.disconnect(),
+    };
   },
 };
