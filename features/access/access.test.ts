@@ -14,7 +14,7 @@ import {
 import { isAlreadyHeld } from './holdings';
 import { createGrant } from './mutations';
 import { listGrants } from './queries';
-import { getGrantEnd, type GrantValues } from './rules';
+import { getGrantEnd, type GrantValues, listShareableModules } from './rules';
 
 const LAST_DAY = '2099-06-15';
 
@@ -99,6 +99,17 @@ test.each([
   await addGrant({ toUserId: colleague.id });
 
   expect(await isHeld(overrides)).toBe(expected);
+});
+
+test('a module without screens cannot be shared', async () => {
+  const { workspace } = await createTestDevice({
+    user: { role: 'manager' },
+    organisation: { enabledModules: ['inventory', 'sales', 'importExport'] },
+  });
+
+  const viewer = await workspace.database.read((orm) => loadViewer(orm, workspace.account));
+
+  expect(listShareableModules(viewer!)).toEqual(['inventory']);
 });
 
 test('received grants are listed before given ones', async () => {

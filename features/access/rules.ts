@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import type { IconName } from '@/data/icons';
 import { MODULE_ICONS, type ModuleName } from '@/data/modules';
+import { SCREENLESS_MODULES } from '@/features/administration';
 import type { AccessGrant } from '@/lib/database/tables/organisations';
 import { requiredChoice, withMessage } from '@/lib/validation';
 import { hasGrant, isModuleEnabled, type Viewer } from '@/lib/viewer';
@@ -33,7 +34,7 @@ export function holdsModule(viewer: Viewer, module: string, right: AccessGrant['
 
 export function listShareableModules(viewer: Viewer): ModuleName[] {
   return viewer.organisation.enabledModules.filter(
-    (module) => module !== 'importExport' && holdsModule(viewer, module, 'view'),
+    (module) => !SCREENLESS_MODULES.includes(module) && holdsModule(viewer, module, 'view'),
   );
 }
 

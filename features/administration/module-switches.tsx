@@ -12,9 +12,7 @@ import { MODULE_ICONS, type ModuleName } from '@/data/modules';
 import { useAction } from '@/hooks/use-action';
 
 import { switchModule, updateOrganisation } from './mutations';
-import { ALL_MODULES, listLinkedModules, REQUIRED_MODULES } from './rules';
-
-const SCREENLESS_MODULES: ModuleName[] = ['purchasing', 'sales', 'contracts', 'importExport'];
+import { ALL_MODULES, listLinkedModules, REQUIRED_MODULES, SCREENLESS_MODULES } from './rules';
 
 function ModuleSwitch({ module }: { module: ModuleName }): ReactNode {
   const { t } = useTranslation();
