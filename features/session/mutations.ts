@@ -5,7 +5,8 @@ import { RuleError } from '@/lib/errors';
 import type { SyncEngine } from '@/lib/sync/engine';
 import { countUnsentWork } from '@/lib/sync/pending';
 import { deleteWorkspace, openWorkspace, type Workspace } from '@/lib/workspace';
-import { deleteProfile, updateProfile } from '@/stores/profiles';
+import { updatePreferences, usePreferences } from '@/stores/preferences';
+import { deleteProfile, findProfile, updateProfile } from '@/stores/profiles';
 import { updateSession, useSession } from '@/stores/session';
 
 import { lifecycleMutex } from './lifecycle';
@@ -18,6 +19,8 @@ export async function signIn(
 ): Promise<void> {
   const account = await authenticateUser(services, organisationCode, language);
   if (!account) return;
+  const profile = findProfile(account.userId);
+  if (profile) await updatePreferences(services.secureStorage, profile.preferences);
   await deleteProfile(services.secureStorage, account.userId);
   await updateSession(services.secureStorage, { account, organisationCode, hasExpired: false });
 }
@@ -26,6 +29,7 @@ export async function signIn(
 export async function expireSession(services: CoreServices, { userId }: Account): Promise<void> {
   if (useSession.getState().account?.userId === userId) {
     await updateSession(services.secureStorage, { account: null, hasExpired: true });
+    await updateProfile(services.secureStorage, userId, { preferences: usePreferences.getState() });
   }
   await updateProfile(services.secureStorage, userId, { hasExpired: true });
 }

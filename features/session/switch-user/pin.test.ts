@@ -1,3 +1,4 @@
+import type { DeviceServices, SignInBrowser } from '@/lib/device/types';
 import { loadViewer } from '@/lib/viewer';
 import { updatePreferences, usePreferences } from '@/stores/preferences';
 import { findProfile, restoreProfiles, useProfiles } from '@/stores/profiles';
@@ -5,7 +6,7 @@ import { useSession } from '@/stores/session';
 import { createTestDevice, USER_ID } from '@/tests/support/device';
 
 import { lockSession, MAX_PIN_ATTEMPTS, savePin, unlockSession } from './pin';
-import { expireSession } from '../mutations';
+import { expireSession, signIn } from '../mutations';
 
 const PIN = '4821';
 
@@ -27,7 +28,17 @@ async function createLockedDevice() {
     for (let index = 0; index < count; index += 1) await tryPin('0000');
   }
 
-  return { services, account, viewer, tryPin, enterWrongPins };
+  function signInWithPassword() {
+    const signInBrowser: SignInBrowser = {
+      redirectUri: 'rivetlog://auth/callback',
+      open: async (url) =>
+        `rivetlog://auth/callback?code=code&state=${new URL(url).searchParams.get('state')}`,
+    };
+    services.network.setOnline(true);
+    return signIn({ ...services, signInBrowser } as unknown as DeviceServices, 'demo', 'en');
+  }
+
+  return { services, account, viewer, tryPin, enterWrongPins, signInWithPassword };
 }
 
 test('the PIN opens the session offline', async () => {
@@ -94,6 +105,19 @@ test("unlocking restores the user's language", async () => {
   await updatePreferences(services.secureStorage, { language: 'en' });
 
   await tryPin(PIN);
+
+  expect(usePreferences.getState().language).toBe('fr');
+});
+
+test('signing in after an expiry restores the language that the user last had', async () => {
+  usePreferences.setState({ language: 'system' });
+  const { services, account, tryPin, signInWithPassword } = await createLockedDevice();
+  await tryPin(PIN);
+  await updatePreferences(services.secureStorage, { language: 'fr' });
+  await expireSession(services, account);
+  await updatePreferences(services.secureStorage, { language: 'en' });
+
+  await signInWithPassword();
 
   expect(usePreferences.getState().language).toBe('fr');
 });
