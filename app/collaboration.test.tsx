@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Row } from '@/lib/database/collections';
 import {
@@ -12,6 +12,7 @@ import {
   USER_ID,
 } from '@/tests/support/device';
 import { renderApp } from '@/tests/support/render-app';
+import { rejectEntries } from '@/tests/support/sync';
 
 function insertNotification({ workspace }: TestDevice, values?: Partial<Row<'notifications'>>) {
   return insertRow(workspace, 'notifications', {
@@ -25,13 +26,14 @@ function insertNotification({ workspace }: TestDevice, values?: Partial<Row<'not
   });
 }
 
-function insertGrant({ workspace }: TestDevice) {
+function insertGrant({ workspace }: TestDevice, values?: Partial<Row<'accessGrants'>>) {
   return insertRow(workspace, 'accessGrants', {
     fromUserId: USER_ID,
     toUserId: randomUUID(),
     scope: 'inventory',
     right: 'use',
     until: '2099-01-01T00:00:00.000Z',
+    ...values,
   });
 }
 
@@ -80,6 +82,22 @@ test("a module grant's notification names the module in the reader's words", asy
   expect(await screen.findByRole('button', { name: /shared with you.*Stock/ })).toBeOnTheScreen();
 });
 
+test("a record grant's notification opens the record", async () => {
+  const device = await createTestDevice();
+  const fan = await insertRow(device.workspace, 'equipment', { name: 'Fan', code: 'FAN-0007' });
+  const grant = await insertGrant(device, { scope: fan.id, scopeCollection: 'equipment' });
+  await insertNotification(device, {
+    kind: 'access_granted',
+    refType: 'accessGrants',
+    refId: grant.id,
+  });
+  await renderApp(device, { path: 'notifications' });
+
+  await pressButton(/shared with you/);
+
+  expect(await screen.findAllByText('FAN-0007')).not.toEqual([]);
+});
+
 test('a revoked grant leaves the list', async () => {
   const device = await createTestDevice();
   await insertGrant(device);
@@ -102,6 +120,44 @@ test('a message written offline shows as waiting, and empties the field', async 
 
   expect(await screen.findByText(/Waiting for a network/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
+});
+
+describe('a rejected message', () => {
+  /** The first message also creates the thread, which the server rejects with the messages. */
+  async function openRejectedMessages(texts: string[]) {
+    const device = await createTestDevice();
+    const { id } = await insertIntervention(device.workspace);
+    rejectEntries(device);
+    await renderApp(device, { path: `work/${id}/chat` });
+    for (const text of texts) {
+      await fireEvent.changeText(await screen.findByLabelText('Message'), text);
+      await pressButton('Send');
+      await waitFor(() => expect(screen.getByLabelText('Message')).toHaveDisplayValue(''));
+    }
+    await act(async () => device.services.network.setOnline(true));
+    await waitFor(() =>
+      expect(screen.getAllByRole('button', { name: 'Discard' })).toHaveLength(texts.length),
+    );
+    await act(async () => device.services.network.setOnline(false));
+  }
+
+  test('is queued again by Retry', async () => {
+    await openRejectedMessages(['Valve is shut']);
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText(/Waiting for a network/)).toBeOnTheScreen();
+  });
+
+  test('is discarded without the other rejected messages', async () => {
+    await openRejectedMessages(['Valve is shut', 'Wrong chat']);
+
+    await pressButton('Discard');
+    await pressButton('Discard for good');
+
+    await waitFor(() => expect(screen.getAllByTestId('message')).toHaveLength(1));
+    expect(screen.getByTestId('message')).toHaveTextContent(/Valve is shut/);
+  });
 });
 
 test('a new group opens on its conversation', async () => {

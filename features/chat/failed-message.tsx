@@ -22,7 +22,7 @@ export function FailedMessageBubble({ message }: { message: FailedMessage }): Re
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const [isDiscarding, setIsDiscarding] = useState(false);
-  const { group } = message;
+  const { group, discardedGroup } = message;
   const retry = useAction(() => retryRejectedGroup(workspace, group));
 
   const reason = retry.errorMessage ?? describeErrorCode(group.entry.errorCode, t);
@@ -37,9 +37,9 @@ export function FailedMessageBubble({ message }: { message: FailedMessage }): Re
       {isDiscarding && (
         <ConfirmSheet
           title={t('sync.discardTitle')}
-          message={t('sync.discardMessage', { count: listDiscardedEntries(group).length })}
+          message={t('sync.discardMessage', { count: listDiscardedEntries(discardedGroup).length })}
           confirmLabel={t('sync.discardConfirm')}
-          onConfirm={() => discardRejectedGroup(workspace, group)}
+          onConfirm={() => discardRejectedGroup(workspace, discardedGroup)}
           onClose={() => setIsDiscarding(false)}
         />
       )}

@@ -1,7 +1,7 @@
 import { isSameDay } from 'date-fns';
 import { type ReactNode, type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, ScrollView, StyleSheet } from 'react-native';
 
 import { Column } from '@/components/layout';
 import { MessageDivider } from '@/components/message-bubble';
@@ -83,7 +83,11 @@ export function MessageList({ conversation, ref }: MessageListProps): ReactNode 
 
   if (!query.isSuccess || messages.length + failedMessages.length === 0) {
     return (
-      <Column padding="lg" isFlexible>
+      <ScrollView
+        contentContainerStyle={styles.placeholder}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+      >
         <QueryView query={query}>
           {() => (
             <EmptyState
@@ -93,7 +97,7 @@ export function MessageList({ conversation, ref }: MessageListProps): ReactNode 
             />
           )}
         </QueryView>
-      </Column>
+      </ScrollView>
     );
   }
   return (
@@ -131,6 +135,7 @@ export function MessageList({ conversation, ref }: MessageListProps): ReactNode 
 }
 
 const styles = StyleSheet.create({
+  placeholder: { flexGrow: 1, padding: SPACING.lg },
   row: {
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,

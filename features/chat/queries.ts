@@ -15,6 +15,7 @@ import {
 import { type LocalFile, localFiles } from '@/lib/database/tables/device';
 import { interventions } from '@/lib/database/tables/interventions';
 import { type Photo, photos } from '@/lib/database/tables/photos';
+import { isCreate } from '@/lib/sync/entries';
 import { listRejectedGroups, type RejectedGroup } from '@/lib/sync/rejected';
 
 import { type Conversation, deriveThreadId } from './rules';
@@ -151,13 +152,26 @@ export function listMessages(orm: Orm, threadId: string, page: Page): Promise<Me
 export interface FailedMessage {
   id: string;
   text: string;
+  /** What a retry sends again. It starts with the thread if that was rejected too. */
   group: RejectedGroup;
+  /** The part of `group` that no other message needs. */
+  discardedGroup: RejectedGroup;
 }
 
 export async function listFailedMessages(orm: Orm, threadId: string): Promise<FailedMessage[]> {
-  return (await listRejectedGroups(orm)).flatMap((group) =>
-    [group.entry, ...group.followers]
-      .filter((entry) => entry.collection === 'chatMessages' && entry.payload.threadId === threadId)
-      .map((entry) => ({ id: entry.docId, text: String(entry.payload.text), group })),
-  );
+  return (await listRejectedGroups(orm)).flatMap((group) => {
+    const messageEntries = [group.entry, ...group.followers].filter(
+      (entry) => entry.collection === 'chatMessages' && entry.payload.threadId === threadId,
+    );
+    const includesWholeGroup = messageEntries.length === 1 && isCreate(group.entry);
+    return messageEntries.map((entry) => {
+      const photoEntries = group.followers.filter(({ docId }) => docId === entry.payload.photoId);
+      return {
+        id: entry.docId,
+        text: String(entry.payload.text),
+        group,
+        discardedGroup: includesWholeGroup ? group : { entry, followers: photoEntries },
+      };
+    });
+  });
 }

@@ -17,12 +17,20 @@ export const KIND_STYLES: Record<Notification['kind'], { icon: IconName; tone: T
   work_validated: { icon: 'verified', tone: 'darkGreen' },
 };
 
+type DetailRoute =
+  | 'EquipmentDetail'
+  | 'InterventionDetail'
+  | 'ItemDetail'
+  | 'LocationDetail'
+  | 'PreventiveDetail'
+  | 'QuestionnaireResponse';
+
 /** Each of these screens says so itself when its record is gone. */
-export const ROUTES_BY_REF_TYPE: Partial<
-  Record<string, 'InterventionDetail' | 'ItemDetail' | 'PreventiveDetail' | 'QuestionnaireResponse'>
-> = {
+export const ROUTES_BY_COLLECTION: Partial<Record<string, DetailRoute>> = {
+  equipment: 'EquipmentDetail',
   interventions: 'InterventionDetail',
   items: 'ItemDetail',
+  locations: 'LocationDetail',
   preventivePlans: 'PreventiveDetail',
   questionnaireResponses: 'QuestionnaireResponse',
 };

@@ -14,7 +14,7 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { joinParts } from '@/lib/format';
 import { showToast } from '@/stores/toast';
 
-import { KIND_STYLES, ROUTES_BY_REF_TYPE } from './kinds';
+import { KIND_STYLES, ROUTES_BY_COLLECTION } from './kinds';
 import { markNotificationsRead } from './mutations';
 import type { NotificationDetails } from './queries';
 
@@ -35,10 +35,11 @@ export function NotificationCard({
 
   function handlePress(): void {
     void markRead.run();
-    const route = ROUTES_BY_REF_TYPE[notification.refType];
-    if (route) navigation.navigate(route, { id: notification.refId });
-    else if (grant && !grant.isEnded) navigation.navigate('Access');
-    else showToast(t(grant ? 'notifications.accessEnded' : 'states.gone'));
+    const route = ROUTES_BY_COLLECTION[grant?.scopeCollection ?? notification.refType];
+    if (grant?.isEnded) showToast(t('notifications.accessEnded'));
+    else if (route) navigation.navigate(route, { id: grant?.scope ?? notification.refId });
+    else if (grant) navigation.navigate('Access');
+    else showToast(t('states.gone'));
   }
 
   const { kind, read } = notification;
