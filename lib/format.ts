@@ -29,6 +29,8 @@ export interface Formatter {
   /** "45 min" or "1 h 20" */
   formatDuration(durationMs: number): string;
   formatNumber(value: number, maxDecimals?: number): string;
+  /** "340 kB" or "1.2 MB" */
+  formatFileSize(byteCount: number): string;
 }
 
 function convertToDate(value: DateValue): Date {
@@ -58,6 +60,8 @@ export function createFormatter(language: string, t: TFunction, now: Date): Form
     format(convertToDate(value), pattern, { locale });
   const formatTime = (value: DateValue): string => formatPattern(value, 'HH:mm');
   const formatDate = (value: DateValue): string => formatPattern(value, 'd MMM yyyy');
+  const formatNumber = (value: number, maxDecimals = 4): string =>
+    value.toLocaleString(language, { maximumFractionDigits: maxDecimals });
   const getDayOffset = (value: DateValue): number =>
     differenceInCalendarDays(convertToDate(value), now);
 
@@ -88,7 +92,10 @@ export function createFormatter(language: string, t: TFunction, now: Date): Form
       return t('time.hoursAndMinutes', { hours, minutes: padTwoDigits(minutes) });
     },
 
-    formatNumber: (value, maxDecimals = 4) =>
-      value.toLocaleString(language, { maximumFractionDigits: maxDecimals }),
+    formatNumber,
+    formatFileSize: (byteCount) =>
+      byteCount < 1e6
+        ? t('common.kilobytes', { size: formatNumber(Math.ceil(byteCount / 1e3)) })
+        : t('common.megabytes', { size: formatNumber(byteCount / 1e6, 1) }),
   };
 }

@@ -45,13 +45,14 @@ function renderParts(equipment: Equipment, canEdit: boolean): ReactNode {
 function EquipmentView({ details }: { details: EquipmentDetails }): ReactNode {
   const { t } = useTranslation();
   const viewer = useViewer();
-  const [tab, setTab] = useState<TabValue>('overview');
+  const [chosenTab, setTab] = useState<TabValue>('overview');
   const serviceValues = useServiceValues(details.equipment.id);
 
   const { equipment, canUse } = details;
   const tabOptions = TABS.filter(({ module }) => isModuleEnabled(viewer, module)).map(
     ({ value }) => ({ value, label: t(`equipment.tabs.${value}`) }),
   );
+  const tab = tabOptions.some(({ value }) => value === chosenTab) ? chosenTab : 'overview';
   const canCreateWork = canUse && isModuleEnabled(viewer, 'interventions');
   return (
     <Screen

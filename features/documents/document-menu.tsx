@@ -40,7 +40,7 @@ function RenameSheet({ document, onClose }: RenameSheetProps): ReactNode {
     <Sheet title={t('documents.rename')} onClose={onClose} footer={footer}>
       <TextField
         label={t('documents.name')}
-        value={name}
+        defaultValue={name}
         onChangeText={setName}
         error={rename.errorMessage}
       />

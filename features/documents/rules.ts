@@ -5,7 +5,7 @@ import { RuleError } from '@/lib/errors';
 import { EXTENSIONS_BY_MIME } from '@/lib/media/documents';
 import type { Viewer } from '@/lib/viewer';
 
-export const BYTES_PER_MEGABYTE = 1_000_000;
+const BYTES_PER_MEGABYTE = 1_000_000;
 /** The server takes requests of up to 50 MiB, which leaves room for the multipart envelope. */
 const MAX_MEGABYTES = 50;
 

@@ -5,9 +5,6 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { joinParts } from '@/lib/format';
 
 import type { DocumentWithState } from './queries';
-import { BYTES_PER_MEGABYTE } from './rules';
-
-const BYTES_PER_KILOBYTE = 1000;
 
 const FILE_STATE_KEYS = {
   pending: 'documents.fileStates.pending',
@@ -26,17 +23,11 @@ interface DocumentDescription {
 /** Returns a function that gives the props of a document's row. */
 export function useDescribeDocument(): (document: DocumentWithState) => DocumentDescription {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatter();
-
-  function formatSize(size: number): string {
-    return size < BYTES_PER_MEGABYTE
-      ? t('documents.kilobytes', { size: formatNumber(Math.ceil(size / BYTES_PER_KILOBYTE)) })
-      : t('documents.megabytes', { size: formatNumber(size / BYTES_PER_MEGABYTE, 1) });
-  }
+  const { formatFileSize } = useFormatter();
 
   return ({ name, mime, size, fileState }) => ({
     icon: mime === 'application/pdf' ? 'picture-as-pdf' : 'image',
     title: name,
-    subtitle: joinParts(formatSize(size), t(FILE_STATE_KEYS[fileState ?? 'missing'])),
+    subtitle: joinParts(formatFileSize(size), t(FILE_STATE_KEYS[fileState ?? 'missing'])),
   });
 }

@@ -38,7 +38,7 @@ export function NewLocationSheet({ onCreated, onClose }: NewLocationSheetProps):
     <Sheet title={t('locations.new')} onClose={onClose} footer={footer}>
       <TextField
         label={t('locations.name')}
-        value={name}
+        defaultValue={name}
         onChangeText={setName}
         error={submit.errorMessage}
       />

@@ -1,5 +1,5 @@
 /** The files that records own: photos, signatures and documents. */
-import { and, eq, notExists } from 'drizzle-orm';
+import { and, eq, inArray, isNull, ne, notExists } from 'drizzle-orm';
 
 import type { WritableCollectionName } from '@/lib/api/types';
 import { getTable } from '@/lib/database/collections';
@@ -53,9 +53,26 @@ export async function saveRecordWithFile(
   }
 }
 
-/** Stops the upload of a file whose record the user deleted. The next clean-up removes it. */
+/** Stops the upload of a file that the user deleted or replaced, unless the server refuses that. */
 export async function abandonFile(orm: Orm, fileKey: string): Promise<void> {
-  await orm.update(localFiles).set({ state: 'downloaded' }).where(eq(localFiles.fileKey, fileKey));
+  await orm
+    .update(localFiles)
+    .set({ state: 'downloaded', transferredAt: null })
+    .where(and(eq(localFiles.fileKey, fileKey), inArray(localFiles.state, ['pending', 'failed'])));
+}
+
+/** Queues the record's abandoned files again. They are the cached copies never transferred. */
+export async function resumeAbandonedFiles(orm: Orm, docId: string): Promise<void> {
+  await orm
+    .update(localFiles)
+    .set({ state: 'pending', attempts: 0 })
+    .where(
+      and(
+        eq(localFiles.docId, docId),
+        eq(localFiles.state, 'downloaded'),
+        isNull(localFiles.transferredAt),
+      ),
+    );
 }
 
 /** Resolves to the file's path, after downloading it if the device lacks it. */
@@ -86,11 +103,11 @@ async function listOrphanedFiles(orm: Orm): Promise<LocalFile[]> {
     .selectDistinct({ collection: localFiles.collection })
     .from(localFiles)
     .where(isCachedCopy);
-  // A rejected record has no row, but the user can still send it again.
-  const rejectedEntry = orm
+  // A record without a row can come back while one of its entries is queued or rejected.
+  const unsettledEntry = orm
     .select({ id: outbox.id })
     .from(outbox)
-    .where(and(eq(outbox.docId, localFiles.docId), eq(outbox.state, 'rejected')));
+    .where(and(eq(outbox.docId, localFiles.docId), ne(outbox.state, 'acknowledged')));
   const orphanedFiles: LocalFile[] = [];
   for (const { collection } of owners) {
     const table = getTable(collection);
@@ -103,7 +120,7 @@ async function listOrphanedFiles(orm: Orm): Promise<LocalFile[]> {
           isCachedCopy,
           eq(localFiles.collection, collection),
           notExists(owner),
-          notExists(rejectedEntry),
+          notExists(unsettledEntry),
         ),
       );
     orphanedFiles.push(...files);

@@ -1,8 +1,10 @@
 import { addDays, addHours } from 'date-fns';
 
 import { failWithStatus, type Fault } from '@/dev/stand-ins/server';
+import { saveChanges } from '@/lib/sync/save-changes';
 import { addTestPhoto, createSyncedDevice, rejectEntries } from '@/tests/support/sync';
 
+import { abandonFile } from './files';
 import { MAX_UPLOAD_ATTEMPTS, resetFailedUpload, uploadPendingFiles } from './uploads';
 
 async function createDeviceWithPhoto() {
@@ -113,4 +115,19 @@ test('the file of a rejected photo is kept for as long as the photo needs attent
   await device.sync();
 
   expect(await device.readFiles()).toHaveLength(1);
+});
+
+test("a photo's file is still uploaded when the server refuses its deletion", async () => {
+  const device = await createDeviceWithPhoto();
+  await device.sync();
+  await saveChanges(device.workspace, async (writer) => {
+    await writer.delete('photos', device.photo);
+    await abandonFile(writer.orm, device.photo.fileKey);
+  });
+  rejectEntries(device);
+
+  await device.sync();
+  await device.attemptUploads(1);
+
+  expect(device.server.media.hasFile(device.photo.fileKey)).toBe(true);
 });

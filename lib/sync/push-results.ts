@@ -4,6 +4,7 @@ import type { ApiRecord, ErrorCode, PushResult, WritableCollectionName } from '@
 import { getTable } from '@/lib/database/collections';
 import type { Orm } from '@/lib/database/database';
 import { outbox, type OutboxEntry, syncState } from '@/lib/database/tables/device';
+import { resumeAbandonedFiles } from '@/lib/media/files';
 
 import { addConflictNotes } from './conflict-notes';
 import { isCreate, READ_STATE_COLLECTIONS } from './entries';
@@ -37,6 +38,7 @@ export async function settleResults(
 
     const errorCode = result.status === 'rejected' ? result.error?.code : undefined;
     await takeOutOfQueue(orm, entry, errorCode, now);
+    if (result.status !== 'ok') await resumeAbandonedFiles(orm, entry.docId);
     if (result.status === 'conflict') await addConflictNotes(orm, entry, result);
 
     const update = updates.get(entry.collection) ?? { records: [], removedIds: [] };

@@ -192,3 +192,14 @@ def test_reading_under_a_module_grant_needs_use(
     grant_meters_module(manager, north_technician, right)
 
     assert get_error_code(north_technician.push_one(build_reading(south_meter, 1))) == expected_code
+
+
+def test_readings_from_a_fast_clock_keep_their_order(manager, north_meter):
+    fields = {"meterId": north_meter["id"], "takenAt": "2999-01-01T00:00:00Z"}
+
+    manager.push(
+        build_create("meterReadings", value=0, replaced=True, **fields),
+        build_create("meterReadings", value=5, **fields),
+    )
+
+    assert get_last_value(manager, north_meter) == 5

@@ -287,3 +287,10 @@ def test_reading_that_syncs_after_the_completion_sets_the_last_done_value(plant)
     add_reading(plant, plan, 1250, -1)
 
     assert reload_plan(plant.manager, plan)["lastDoneValue"] == 1250
+
+
+def test_equipment_with_a_plan_cannot_be_deleted(plant, manager):
+    add_plan(plant)
+    pump = manager.pull()["equipment"][plant.north_pump["id"]]
+
+    assert manager.push_one(build_delete("equipment", pump))["status"] == "conflict"

@@ -52,7 +52,7 @@ export function ReviewActions({ response }: { response: QuestionnaireResponse })
             variant="paragraph"
             label={t('questionnaires.whatToCorrect')}
             hint={t('questionnaires.rejectHint')}
-            value={note}
+            defaultValue={note}
             onChangeText={setNote}
             error={reject.errorMessage}
           />

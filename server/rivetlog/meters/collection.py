@@ -10,7 +10,12 @@ from rivetlog.equipment.models import Equipment
 from rivetlog.equipment.scope import build_dependant_filter, build_equipment_filter_for_work
 from rivetlog.interventions.scope import build_open_work_filter
 from rivetlog.meters.models import Meter, MeterReading
-from rivetlog.meters.readings import find_latest_reading, find_neighbours, require_order
+from rivetlog.meters.readings import (
+    clamp_future_time,
+    find_latest_reading,
+    find_neighbours,
+    require_order,
+)
 from rivetlog.meters.schemas import MeterFields, MeterReadingFields, MeterReadingRecord, MeterRecord
 from rivetlog.sync.collection import Collection, Filter, Reference
 from rivetlog.sync.registry import get_collection
@@ -75,8 +80,7 @@ class MeterReadings(Collection[MeterReading]):
         reading = write.record
         if write.is_create:
             reading.user_id = write.viewer.user_id
-            # A reading in the future would put an upper limit on every reading until then.
-            reading.taken_at = min(reading.taken_at, write.transaction.now)
+            clamp_future_time(reading, write.transaction.now)
         if not reading.replaced:
             reading.final_value = None
         previous_reading, next_reading = find_neighbours(reading)

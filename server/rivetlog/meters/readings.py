@@ -1,5 +1,7 @@
 """Keeps a meter's readings in non-decreasing order by `taken_at`."""
 
+from datetime import datetime, timedelta
+
 from sqlalchemy import select
 
 from rivetlog.database import db
@@ -19,6 +21,16 @@ def find_latest_reading(*filters: Filter) -> MeterReading | None:
 def find_earliest_reading(*filters: Filter) -> MeterReading | None:
     query = select(MeterReading).where(~MeterReading.deleted, *filters)
     return db.session.scalar(query.order_by(*SORT_COLUMNS).limit(1))
+
+
+def clamp_future_time(reading: MeterReading, now: datetime) -> None:
+    """Date a reading from a fast clock now, and after the meter's other readings.
+
+    Left in the future, it would put an upper limit on every reading until then.
+    """
+    if reading.taken_at > now:
+        latest = find_latest_reading(MeterReading.meter_id == reading.meter_id)
+        reading.taken_at = max(now, latest.taken_at + timedelta(milliseconds=1)) if latest else now
 
 
 def find_neighbours(reading: MeterReading) -> tuple[MeterReading | None, MeterReading | None]:

@@ -57,9 +57,7 @@ class PreventivePlans(Collection[PreventivePlan]):
     record_schema = PreventivePlanRecord
     module = "preventives"
     references = (
-        Reference(
-            PreventivePlan.equipment_id, Equipment, on_delete="cascade", inherits_visibility=True
-        ),
+        Reference(PreventivePlan.equipment_id, Equipment, inherits_visibility=True),
         Reference(PreventivePlan.meter_id, Meter),
         Reference(PreventivePlan.procedure_id, Procedure, on_delete="keep"),
         Reference(PreventivePlan.questionnaire_id, Questionnaire, on_delete="keep"),
