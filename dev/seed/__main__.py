@@ -56,12 +56,13 @@ def seed_accounts() -> None:
                     seed_demo_plant(users)
 
 
-@commands.command("account")
-@click.argument("account_json")
-def add_account(account_json: str) -> None:
-    """Create one organisation without data, described like an entry of accounts.json."""
+@commands.command("accounts")
+@click.argument("accounts_json")
+def add_accounts(accounts_json: str) -> None:
+    """Create organisations without data, described as in accounts.json."""
     with create_app().app_context():
-        create_account(Account.model_validate_json(account_json))
+        for account in json.loads(accounts_json):
+            create_account(Account.model_validate(account))
 
 
 commands()

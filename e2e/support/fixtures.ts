@@ -11,6 +11,7 @@ import { Device } from './device';
 import { getStack } from './stack';
 import { runSeedCommand } from '../../dev/runner/stack';
 
+const ORGANISATION_BATCH_SIZE = 7;
 const PASSWORD = 'end-to-end password';
 
 /** An organisation of the test's own, without data. */
@@ -31,7 +32,7 @@ interface Fixtures {
   openDevice: (login?: Login, options?: BrowserContextOptions) => Promise<Device>;
 }
 
-function createOrganisation(): Organisation {
+function describeOrganisation(): Organisation {
   const organisationCode = randomBytes(8).toString('hex');
   const [manager, technician, colleague] = ['manager', 'technician', 'south'].map((name) => ({
     organisationCode,
@@ -40,14 +41,29 @@ function createOrganisation(): Organisation {
     role: name === 'manager' ? 'manager' : 'technician',
     isAdmin: name === 'manager',
   }));
-  const account = { organisationCode, users: [manager, technician, colleague] };
-  runSeedCommand(getStack().serverEnvironment, 'account', JSON.stringify(account));
   return { manager: manager!, technician: technician!, colleague: colleague! };
+}
+
+const unusedOrganisations: Organisation[] = [];
+
+/** Starting Python takes seconds, so one call creates the organisations of several tests. */
+function takeOrganisation(): Organisation {
+  if (unusedOrganisations.length === 0) {
+    unusedOrganisations.push(
+      ...Array.from({ length: ORGANISATION_BATCH_SIZE }, describeOrganisation),
+    );
+    const accounts = unusedOrganisations.map((organisation) => ({
+      organisationCode: organisation.manager.organisationCode,
+      users: Object.values(organisation),
+    }));
+    runSeedCommand(getStack().serverEnvironment, 'accounts', JSON.stringify(accounts));
+  }
+  return unusedOrganisations.pop()!;
 }
 
 export const test = baseTest.extend<Fixtures>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
-  organisation: ({}, provide) => provide(createOrganisation()),
+  organisation: ({}, provide) => provide(takeOrganisation()),
   managerApi: async ({ organisation }, provide) =>
     provide(await ApiUser.signIn(organisation.manager)),
   technicianApi: async ({ organisation }, provide) =>

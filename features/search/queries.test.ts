@@ -1,5 +1,5 @@
 import type { Workspace } from '@/lib/workspace';
-import { createTestDevice, insertIntervention, insertRow } from '@/tests/support/device';
+import { createTestDevice, insertIntervention, insertRow, USER_ID } from '@/tests/support/device';
 
 import { searchCollections } from './queries';
 
@@ -15,7 +15,7 @@ test('one search covers equipment, interventions, items and documents', async ()
   await insertIntervention(workspace, { title: 'Détartrer l’échangeur' });
   await insertRow(workspace, 'items', { name: 'Joint ÉCHANGEUR' });
   const file = { mime: 'application/pdf', fileKey: 'key', size: 1 };
-  await insertRow(workspace, 'documents', { name: 'Notice échangeur', ...file });
+  await insertRow(workspace, 'documents', { name: 'Notice échangeur', userId: USER_ID, ...file });
 
   const results = await searchEverything(workspace, 'echangeur');
 
