@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { IconName } from '@/data/icons';
 
+import { ConfirmSheet } from './confirm-sheet';
 import { IconButton } from './icon-button';
 import { ListGroup, ListRow } from './list-row';
 import { Sheet } from './sheet';
@@ -48,17 +49,41 @@ export function MenuSheet({ title, items, onClose }: MenuSheetProps): ReactNode 
   );
 }
 
+interface MenuButtonProps {
+  items: MenuItems;
+  /** Adds Delete as the last item, behind a confirmation. */
+  deletion?: { title: string; message: string; onConfirm: () => Promise<unknown> } | false;
+}
+
 /** The three-dot button of a header. It renders nothing when no item applies. */
-export function MenuButton({ items }: { items: MenuItems }): ReactNode {
+export function MenuButton({ items, deletion = false }: MenuButtonProps): ReactNode {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
+  const [isDeleting, setIsDeleting] = useState(false);
 
-  if (!items.some(Boolean)) return null;
+  const deleteLabel = t('common.delete');
+  const allItems: MenuItems = [
+    ...items,
+    deletion && {
+      label: deleteLabel,
+      icon: 'delete',
+      isDestructive: true,
+      onPress: () => setIsDeleting(true),
+    },
+  ];
+  if (!allItems.some(Boolean)) return null;
   const title = t('common.moreActions');
   return (
     <>
       <IconButton icon="more-vert" label={title} onPress={() => setIsOpen(true)} />
-      {isOpen && <MenuSheet title={title} items={items} onClose={() => setIsOpen(false)} />}
+      {isOpen && <MenuSheet title={title} items={allItems} onClose={() => setIsOpen(false)} />}
+      {isDeleting && deletion && (
+        <ConfirmSheet
+          {...deletion}
+          confirmLabel={deleteLabel}
+          onClose={() => setIsDeleting(false)}
+        />
+      )}
     </>
   );
 }

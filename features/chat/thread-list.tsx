@@ -7,11 +7,9 @@ import { Badge } from '@/components/badge';
 import { Button } from '@/components/button';
 import { Column } from '@/components/layout';
 import { ListCard } from '@/components/list-row';
-import { ListHeader, PagedList } from '@/components/paged-list';
-import { Screen } from '@/components/screen';
+import { SearchListScreen } from '@/components/search-list-screen';
 import { EmptyState } from '@/components/states';
 import { Text } from '@/components/text';
-import { SearchField } from '@/components/text-field';
 import type { ListSelection } from '@/components/two-panes';
 import { useViewer } from '@/contexts/workspace';
 import { MODULE_ICONS } from '@/data/modules';
@@ -70,7 +68,6 @@ export function ThreadList({ selectedId, onOpen }: ListSelection): ReactNode {
     );
   }
 
-  const isEmpty = query.data?.length === 0 && !searchText && !query.isPlaceholderData;
   const newGroupButton = (
     <Button
       variant="primary"
@@ -80,28 +77,24 @@ export function ThreadList({ selectedId, onOpen }: ListSelection): ReactNode {
     />
   );
   return (
-    <Screen title={t('modules.chat')} body="fill" footer={!isEmpty && newGroupButton}>
-      {!isEmpty && (
-        <ListHeader>
-          <SearchField label={t('chat.search')} value={searchText} onChangeText={setSearchText} />
-        </ListHeader>
-      )}
-      <PagedList
-        query={query}
-        gap="sm"
-        renderItem={renderThread}
-        emptyState={
-          <EmptyState
-            icon={MODULE_ICONS.chat}
-            tagIcon="groups"
-            title={t('chat.empty')}
-            hint={t('chat.emptyHint')}
-          >
-            {newGroupButton}
-          </EmptyState>
-        }
-        onClearFilters={searchText ? () => setSearchText('') : undefined}
-      />
-    </Screen>
+    <SearchListScreen
+      title={t('modules.chat')}
+      searchLabel={t('chat.search')}
+      searchText={searchText}
+      onChangeSearchText={setSearchText}
+      footer={newGroupButton}
+      query={query}
+      renderItem={renderThread}
+      emptyState={
+        <EmptyState
+          icon={MODULE_ICONS.chat}
+          tagIcon="groups"
+          title={t('chat.empty')}
+          hint={t('chat.emptyHint')}
+        >
+          {newGroupButton}
+        </EmptyState>
+      }
+    />
   );
 }

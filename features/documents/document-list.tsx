@@ -4,10 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { ListCard } from '@/components/list-row';
 import { ErrorText } from '@/components/notice';
-import { ListHeader, PagedList } from '@/components/paged-list';
-import { Screen } from '@/components/screen';
+import { SearchListScreen } from '@/components/search-list-screen';
 import { EmptyState } from '@/components/states';
-import { SearchField } from '@/components/text-field';
 import type { ListSelection } from '@/components/two-panes';
 import { MODULE_ICONS } from '@/data/modules';
 import { usePagedQuery } from '@/hooks/use-local-query';
@@ -25,7 +23,6 @@ export function DocumentList({ selectedId, onOpen }: ListSelection): ReactNode {
     searchDocuments(orm, searchText, page),
   );
 
-  const isEmpty = query.data?.length === 0 && !searchText && !query.isPlaceholderData;
   const uploadControls = (
     <>
       <ErrorText message={upload.errorMessage} />
@@ -39,38 +36,30 @@ export function DocumentList({ selectedId, onOpen }: ListSelection): ReactNode {
     </>
   );
   return (
-    <Screen title={t('modules.documents')} body="fill" footer={!isEmpty && uploadControls}>
-      {!isEmpty && (
-        <ListHeader>
-          <SearchField
-            label={t('documents.search')}
-            value={searchText}
-            onChangeText={setSearchText}
-          />
-        </ListHeader>
+    <SearchListScreen
+      title={t('modules.documents')}
+      searchLabel={t('documents.search')}
+      searchText={searchText}
+      onChangeSearchText={setSearchText}
+      footer={uploadControls}
+      query={query}
+      renderItem={(document) => (
+        <ListCard
+          {...describeDocument(document)}
+          isSelected={document.id === selectedId}
+          onPress={() => onOpen(document.id)}
+        />
       )}
-      <PagedList
-        query={query}
-        gap="sm"
-        renderItem={(document) => (
-          <ListCard
-            {...describeDocument(document)}
-            isSelected={document.id === selectedId}
-            onPress={() => onOpen(document.id)}
-          />
-        )}
-        emptyState={
-          <EmptyState
-            icon={MODULE_ICONS.documents}
-            tagIcon="attach-file"
-            title={t('documents.empty')}
-            hint={t('documents.emptyHint')}
-          >
-            {uploadControls}
-          </EmptyState>
-        }
-        onClearFilters={searchText ? () => setSearchText('') : undefined}
-      />
-    </Screen>
+      emptyState={
+        <EmptyState
+          icon={MODULE_ICONS.documents}
+          tagIcon="attach-file"
+          title={t('documents.empty')}
+          hint={t('documents.emptyHint')}
+        >
+          {uploadControls}
+        </EmptyState>
+      }
+    />
   );
 }

@@ -16,7 +16,7 @@ export function EquipmentMenu({ details }: { details: EquipmentDetails }): React
   const workspace = useWorkspace();
   const { isManager, organisation } = useViewer();
   const closeScreen = useCloseScreen();
-  const [sheet, setSheet] = useState<'delete' | 'unlinkTag' | null>(null);
+  const [sheet, setSheet] = useState<'unlinkTag' | null>(null);
 
   const { equipment, canUse } = details;
   const items: MenuItems = [
@@ -38,31 +38,25 @@ export function EquipmentMenu({ details }: { details: EquipmentDetails }): React
         icon: 'nfc',
         onPress: () => setSheet('unlinkTag'),
       },
-    isManager && {
-      label: t('common.delete'),
-      icon: 'delete',
-      isDestructive: true,
-      onPress: () => setSheet('delete'),
-    },
   ];
   return (
     <>
-      <MenuButton items={items} />
+      <MenuButton
+        items={items}
+        deletion={
+          isManager && {
+            title: t('equipment.deleteTitle'),
+            message: t('equipment.deleteMessage', { name: equipment.name }),
+            onConfirm: () => deleteEquipment(workspace, equipment).then(closeScreen),
+          }
+        }
+      />
       {sheet === 'unlinkTag' && (
         <ConfirmSheet
           title={t('equipment.unlinkTag')}
           message={t('equipment.unlinkTagMessage', { name: equipment.name })}
           confirmLabel={t('equipment.unlinkTag')}
           onConfirm={() => unlinkTag(workspace, equipment)}
-          onClose={() => setSheet(null)}
-        />
-      )}
-      {sheet === 'delete' && (
-        <ConfirmSheet
-          title={t('equipment.deleteTitle')}
-          message={t('equipment.deleteMessage', { name: equipment.name })}
-          confirmLabel={t('common.delete')}
-          onConfirm={() => deleteEquipment(workspace, equipment).then(closeScreen)}
           onClose={() => setSheet(null)}
         />
       )}

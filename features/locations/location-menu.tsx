@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet } from '@/components/confirm-sheet';
 import { MenuButton, type MenuItems } from '@/components/menu';
 import { useViewer, useWorkspace } from '@/contexts/workspace';
 import { useCloseScreen } from '@/hooks/use-close-screen';
@@ -16,7 +15,6 @@ export function LocationMenu({ location }: { location: Location }): ReactNode {
   const workspace = useWorkspace();
   const { isManager } = useViewer();
   const closeScreen = useCloseScreen();
-  const [isDeleting, setIsDeleting] = useState(false);
 
   const { id } = location;
   const items: MenuItems = [
@@ -35,25 +33,17 @@ export function LocationMenu({ location }: { location: Location }): ReactNode {
       icon: 'vpn-key',
       onPress: () => navigation.navigate('ShareAccess', { collection: 'locations', id }),
     },
-    isManager && {
-      label: t('common.delete'),
-      icon: 'delete',
-      isDestructive: true,
-      onPress: () => setIsDeleting(true),
-    },
   ];
   return (
-    <>
-      <MenuButton items={items} />
-      {isDeleting && (
-        <ConfirmSheet
-          title={t('locations.deleteTitle')}
-          message={t('locations.deleteMessage', { name: location.name })}
-          confirmLabel={t('common.delete')}
-          onConfirm={() => deleteLocation(workspace, location).then(closeScreen)}
-          onClose={() => setIsDeleting(false)}
-        />
-      )}
-    </>
+    <MenuButton
+      items={items}
+      deletion={
+        isManager && {
+          title: t('locations.deleteTitle'),
+          message: t('locations.deleteMessage', { name: location.name }),
+          onConfirm: () => deleteLocation(workspace, location).then(closeScreen),
+        }
+      }
+    />
   );
 }

@@ -4,10 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/button';
-import { ListHeader, PagedList } from '@/components/paged-list';
-import { Screen } from '@/components/screen';
+import { SearchListScreen } from '@/components/search-list-screen';
 import { EmptyState } from '@/components/states';
-import { SearchField } from '@/components/text-field';
 import { TreeRow } from '@/components/tree-row';
 import type { ListSelection } from '@/components/two-panes';
 import { SPACING } from '@/constants/tokens';
@@ -55,7 +53,6 @@ export function LocationTree({ selectedId, onOpen }: ListSelection): ReactNode {
     );
   }
 
-  const isEmpty = query.data?.length === 0 && !searchText && !query.isPlaceholderData;
   const addButton = isManager && (
     <Button
       variant="primary"
@@ -65,32 +62,24 @@ export function LocationTree({ selectedId, onOpen }: ListSelection): ReactNode {
     />
   );
   return (
-    <Screen title={t('shortcuts.locations')} body="fill" footer={!isEmpty && addButton}>
-      {!isEmpty && (
-        <ListHeader>
-          <SearchField
-            label={t('locations.search')}
-            value={searchText}
-            onChangeText={setSearchText}
-          />
-        </ListHeader>
-      )}
-      <PagedList
-        query={query}
-        gap="sm"
-        renderItem={renderNode}
-        emptyState={
-          <EmptyState
-            icon="place"
-            tagIcon="account-tree"
-            title={t('locations.empty')}
-            hint={t(isManager ? 'locations.emptyHint' : 'locations.emptyHintForTechnician')}
-          >
-            {addButton}
-          </EmptyState>
-        }
-        onClearFilters={searchText ? () => setSearchText('') : undefined}
-      />
-    </Screen>
+    <SearchListScreen
+      title={t('shortcuts.locations')}
+      searchLabel={t('locations.search')}
+      searchText={searchText}
+      onChangeSearchText={setSearchText}
+      footer={addButton}
+      query={query}
+      renderItem={renderNode}
+      emptyState={
+        <EmptyState
+          icon="place"
+          tagIcon="account-tree"
+          title={t('locations.empty')}
+          hint={t(isManager ? 'locations.emptyHint' : 'locations.emptyHintForTechnician')}
+        >
+          {addButton}
+        </EmptyState>
+      }
+    />
   );
 }

@@ -4,11 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button';
 import { ListCard } from '@/components/list-row';
-import { ListHeader, PagedList } from '@/components/paged-list';
-import { Screen } from '@/components/screen';
+import { SearchListScreen } from '@/components/search-list-screen';
 import { EmptyState } from '@/components/states';
 import { Text } from '@/components/text';
-import { SearchField } from '@/components/text-field';
 import type { ListSelection } from '@/components/two-panes';
 import { useViewer } from '@/contexts/workspace';
 import { MODULE_ICONS } from '@/data/modules';
@@ -59,7 +57,6 @@ export function MeterList({ selectedId, onOpen }: ListSelection): ReactNode {
     searchMeters(orm, searchText, page),
   );
 
-  const isEmpty = query.data?.length === 0 && !searchText && !query.isPlaceholderData;
   const addButton = isManager && (
     <Button
       variant="primary"
@@ -69,34 +66,30 @@ export function MeterList({ selectedId, onOpen }: ListSelection): ReactNode {
     />
   );
   return (
-    <Screen title={t('modules.meters')} body="fill" footer={!isEmpty && addButton}>
-      {!isEmpty && (
-        <ListHeader>
-          <SearchField label={t('meters.search')} value={searchText} onChangeText={setSearchText} />
-        </ListHeader>
+    <SearchListScreen
+      title={t('modules.meters')}
+      searchLabel={t('meters.search')}
+      searchText={searchText}
+      onChangeSearchText={setSearchText}
+      footer={addButton}
+      query={query}
+      renderItem={(meter) => (
+        <MeterRow
+          meter={meter}
+          isSelected={meter.id === selectedId}
+          onPress={() => onOpen(meter.id)}
+        />
       )}
-      <PagedList
-        query={query}
-        gap="sm"
-        renderItem={(meter) => (
-          <MeterRow
-            meter={meter}
-            isSelected={meter.id === selectedId}
-            onPress={() => onOpen(meter.id)}
-          />
-        )}
-        emptyState={
-          <EmptyState
-            icon={MODULE_ICONS.meters}
-            tagIcon="show-chart"
-            title={t('meters.empty')}
-            hint={t(isManager ? 'meters.emptyHint' : 'meters.emptyHintForTechnician')}
-          >
-            {addButton}
-          </EmptyState>
-        }
-        onClearFilters={searchText ? () => setSearchText('') : undefined}
-      />
-    </Screen>
+      emptyState={
+        <EmptyState
+          icon={MODULE_ICONS.meters}
+          tagIcon="show-chart"
+          title={t('meters.empty')}
+          hint={t(isManager ? 'meters.emptyHint' : 'meters.emptyHintForTechnician')}
+        >
+          {addButton}
+        </EmptyState>
+      }
+    />
   );
 }

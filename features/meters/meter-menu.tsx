@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet } from '@/components/confirm-sheet';
 import { MenuButton, type MenuItems } from '@/components/menu';
 import { useWorkspace } from '@/contexts/workspace';
 import { useCloseScreen } from '@/hooks/use-close-screen';
@@ -15,7 +14,6 @@ export function MeterMenu({ meter }: { meter: MeterSummary }): ReactNode {
   const navigation = useNavigation();
   const workspace = useWorkspace();
   const closeScreen = useCloseScreen();
-  const [isDeleting, setIsDeleting] = useState(false);
 
   const items: MenuItems = [
     {
@@ -28,25 +26,15 @@ export function MeterMenu({ meter }: { meter: MeterSummary }): ReactNode {
       icon: 'add',
       onPress: () => navigation.navigate('MeterForm', { equipmentId: meter.equipmentId }),
     },
-    {
-      label: t('common.delete'),
-      icon: 'delete',
-      isDestructive: true,
-      onPress: () => setIsDeleting(true),
-    },
   ];
   return (
-    <>
-      <MenuButton items={items} />
-      {isDeleting && (
-        <ConfirmSheet
-          title={t('meters.deleteTitle')}
-          message={t('meters.deleteMessage', { name: meter.name })}
-          confirmLabel={t('common.delete')}
-          onConfirm={() => deleteMeter(workspace, meter.id).then(closeScreen)}
-          onClose={() => setIsDeleting(false)}
-        />
-      )}
-    </>
+    <MenuButton
+      items={items}
+      deletion={{
+        title: t('meters.deleteTitle'),
+        message: t('meters.deleteMessage', { name: meter.name }),
+        onConfirm: () => deleteMeter(workspace, meter.id).then(closeScreen),
+      }}
+    />
   );
 }

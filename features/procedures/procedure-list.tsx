@@ -4,10 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button';
 import { ListCard } from '@/components/list-row';
-import { ListHeader, PagedList } from '@/components/paged-list';
-import { Screen } from '@/components/screen';
+import { SearchListScreen } from '@/components/search-list-screen';
 import { EmptyState } from '@/components/states';
-import { SearchField } from '@/components/text-field';
 import type { ListSelection } from '@/components/two-panes';
 import { useViewer } from '@/contexts/workspace';
 import { MODULE_ICONS } from '@/data/modules';
@@ -28,7 +26,6 @@ export function ProcedureList({ selectedId, onOpen }: ListSelection): ReactNode 
     (orm, page) => searchRecords(orm, 'procedures', searchText, page) as Promise<Procedure[]>,
   );
 
-  const isEmpty = query.data?.length === 0 && !searchText && !query.isPlaceholderData;
   const newButton = canEdit && (
     <Button
       variant="primary"
@@ -38,40 +35,32 @@ export function ProcedureList({ selectedId, onOpen }: ListSelection): ReactNode 
     />
   );
   return (
-    <Screen title={t('modules.procedures')} body="fill" footer={!isEmpty && newButton}>
-      {!isEmpty && (
-        <ListHeader>
-          <SearchField
-            label={t('procedures.search')}
-            value={searchText}
-            onChangeText={setSearchText}
-          />
-        </ListHeader>
+    <SearchListScreen
+      title={t('modules.procedures')}
+      searchLabel={t('procedures.search')}
+      searchText={searchText}
+      onChangeSearchText={setSearchText}
+      footer={newButton}
+      query={query}
+      renderItem={({ id, name, steps }) => (
+        <ListCard
+          icon={MODULE_ICONS.procedures}
+          title={name}
+          subtitle={describeSteps(steps, t)}
+          isSelected={id === selectedId}
+          onPress={() => onOpen(id)}
+        />
       )}
-      <PagedList
-        query={query}
-        gap="sm"
-        renderItem={({ id, name, steps }) => (
-          <ListCard
-            icon={MODULE_ICONS.procedures}
-            title={name}
-            subtitle={describeSteps(steps, t)}
-            isSelected={id === selectedId}
-            onPress={() => onOpen(id)}
-          />
-        )}
-        emptyState={
-          <EmptyState
-            icon={MODULE_ICONS.procedures}
-            tagIcon="edit"
-            title={t('procedures.empty')}
-            hint={t(canEdit ? 'procedures.emptyHint' : 'procedures.emptyHintForReaders')}
-          >
-            {newButton}
-          </EmptyState>
-        }
-        onClearFilters={searchText ? () => setSearchText('') : undefined}
-      />
-    </Screen>
+      emptyState={
+        <EmptyState
+          icon={MODULE_ICONS.procedures}
+          tagIcon="edit"
+          title={t('procedures.empty')}
+          hint={t(canEdit ? 'procedures.emptyHint' : 'procedures.emptyHintForReaders')}
+        >
+          {newButton}
+        </EmptyState>
+      }
+    />
   );
 }

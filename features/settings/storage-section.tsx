@@ -17,25 +17,19 @@ const USAGE_KINDS = ['records', 'unsentFiles', 'sentFiles', 'downloads'] as cons
 
 function StorageDetails({ usage }: { usage: StorageUsage }): ReactNode {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatter();
+  const { formatFileSize } = useFormatter();
   const workspace = useWorkspace();
   const [isConfirming, setIsConfirming] = useState(false);
 
-  function formatSize(byteCount: number): string {
-    return byteCount < 1e6
-      ? t('settings.storage.kilobytes', { size: formatNumber(Math.ceil(byteCount / 1e3)) })
-      : t('settings.storage.megabytes', { size: formatNumber(byteCount / 1e6, 1) });
-  }
-
   const totalSize = USAGE_KINDS.reduce((total, kind) => total + usage[kind], 0);
   return (
-    <Section title={t('settings.storage.title')} note={formatSize(totalSize)}>
+    <Section title={t('settings.storage.title')} note={formatFileSize(totalSize)}>
       <ListGroup>
         {USAGE_KINDS.map((kind) => (
           <ValueRow
             key={kind}
             label={t(`settings.storage.${kind}`)}
-            value={formatSize(usage[kind])}
+            value={formatFileSize(usage[kind])}
             isCode
           />
         ))}
@@ -50,7 +44,7 @@ function StorageDetails({ usage }: { usage: StorageUsage }): ReactNode {
       {isConfirming && (
         <ConfirmSheet
           variant="primary"
-          title={t('settings.storage.freeTitle', { size: formatSize(usage.downloads) })}
+          title={t('settings.storage.freeTitle', { size: formatFileSize(usage.downloads) })}
           message={t('settings.storage.freeMessage')}
           confirmLabel={t('settings.storage.free')}
           onConfirm={() => deleteDownloads(workspace)}

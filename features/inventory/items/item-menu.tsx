@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet } from '@/components/confirm-sheet';
 import { MenuButton, type MenuItems } from '@/components/menu';
 import { useViewer, useWorkspace } from '@/contexts/workspace';
 import { useCloseScreen } from '@/hooks/use-close-screen';
@@ -17,7 +16,6 @@ export function ItemMenu({ item }: { item: Item }): ReactNode {
   const workspace = useWorkspace();
   const canManage = canManageInventory(useViewer());
   const closeScreen = useCloseScreen();
-  const [isDeleting, setIsDeleting] = useState(false);
 
   if (!canManage) return null;
   const items: MenuItems = [
@@ -26,25 +24,15 @@ export function ItemMenu({ item }: { item: Item }): ReactNode {
       icon: 'edit',
       onPress: () => navigation.navigate('ItemForm', { id: item.id }),
     },
-    {
-      label: t('common.delete'),
-      icon: 'delete',
-      isDestructive: true,
-      onPress: () => setIsDeleting(true),
-    },
   ];
   return (
-    <>
-      <MenuButton items={items} />
-      {isDeleting && (
-        <ConfirmSheet
-          title={t('inventory.deleteItemTitle')}
-          message={t('inventory.deleteMessage', { name: item.name })}
-          confirmLabel={t('common.delete')}
-          onConfirm={() => deleteItem(workspace, item).then(closeScreen)}
-          onClose={() => setIsDeleting(false)}
-        />
-      )}
-    </>
+    <MenuButton
+      items={items}
+      deletion={{
+        title: t('inventory.deleteItemTitle'),
+        message: t('inventory.deleteMessage', { name: item.name }),
+        onConfirm: () => deleteItem(workspace, item).then(closeScreen),
+      }}
+    />
   );
 }

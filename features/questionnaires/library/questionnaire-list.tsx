@@ -5,10 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/badge';
 import { Button } from '@/components/button';
 import { ListCard } from '@/components/list-row';
-import { ListHeader, PagedList } from '@/components/paged-list';
-import { Screen } from '@/components/screen';
+import { SearchListScreen } from '@/components/search-list-screen';
 import { EmptyState } from '@/components/states';
-import { SearchField } from '@/components/text-field';
 import type { ListSelection } from '@/components/two-panes';
 import { useViewer } from '@/contexts/workspace';
 import { MODULE_ICONS } from '@/data/modules';
@@ -28,7 +26,6 @@ export function QuestionnaireList({ selectedId, onOpen }: ListSelection): ReactN
     searchQuestionnaires(orm, searchText, page),
   );
 
-  const isEmpty = query.data?.length === 0 && !searchText && !query.isPlaceholderData;
   const createButton = canManage && (
     <Button
       variant="primary"
@@ -38,46 +35,38 @@ export function QuestionnaireList({ selectedId, onOpen }: ListSelection): ReactN
     />
   );
   return (
-    <Screen title={t('modules.questionnaires')} body="fill" footer={!isEmpty && createButton}>
-      {!isEmpty && (
-        <ListHeader>
-          <SearchField
-            label={t('questionnaires.search')}
-            value={searchText}
-            onChangeText={setSearchText}
-          />
-        </ListHeader>
+    <SearchListScreen
+      title={t('modules.questionnaires')}
+      searchLabel={t('questionnaires.search')}
+      searchText={searchText}
+      onChangeSearchText={setSearchText}
+      footer={createButton}
+      query={query}
+      renderItem={({ id, title, questions, status }) => (
+        <ListCard
+          icon={MODULE_ICONS.questionnaires}
+          title={title}
+          subtitle={t('questionnaires.questionCount', { count: questions.length })}
+          isSelected={id === selectedId}
+          onPress={() => onOpen(id)}
+        >
+          {status === 'draft' && (
+            <RowBadges>
+              <Badge {...describeStatus(status, t)} />
+            </RowBadges>
+          )}
+        </ListCard>
       )}
-      <PagedList
-        query={query}
-        gap="sm"
-        renderItem={({ id, title, questions, status }) => (
-          <ListCard
-            icon={MODULE_ICONS.questionnaires}
-            title={title}
-            subtitle={t('questionnaires.questionCount', { count: questions.length })}
-            isSelected={id === selectedId}
-            onPress={() => onOpen(id)}
-          >
-            {status === 'draft' && (
-              <RowBadges>
-                <Badge {...describeStatus(status, t)} />
-              </RowBadges>
-            )}
-          </ListCard>
-        )}
-        emptyState={
-          <EmptyState
-            icon={MODULE_ICONS.questionnaires}
-            tagIcon="check"
-            title={t('questionnaires.empty')}
-            hint={t(canManage ? 'questionnaires.emptyHint' : 'questionnaires.emptyHintForViewer')}
-          >
-            {createButton}
-          </EmptyState>
-        }
-        onClearFilters={searchText ? () => setSearchText('') : undefined}
-      />
-    </Screen>
+      emptyState={
+        <EmptyState
+          icon={MODULE_ICONS.questionnaires}
+          tagIcon="check"
+          title={t('questionnaires.empty')}
+          hint={t(canManage ? 'questionnaires.emptyHint' : 'questionnaires.emptyHintForViewer')}
+        >
+          {createButton}
+        </EmptyState>
+      }
+    />
   );
 }
