@@ -21,6 +21,10 @@ import { formatNumberForInput } from '@/lib/numbers';
 import { type RejectedGroup, retryRejectedGroup } from '@/lib/sync/rejected';
 import { buildNumberSchema } from '@/lib/validation';
 
+// A picker can also fill in a value that was left out, which may be why the entry was rejected.
+const PICKED_KINDS = ['reference', 'date', 'instant', 'boolean'];
+const TYPED_KINDS = ['line', 'paragraph', 'number'];
+
 interface EditableField {
   name: string;
   descriptor: FieldDescriptor;
@@ -30,8 +34,9 @@ export function listEditableFields(entry: OutboxEntry): EditableField[] {
   return Object.entries(getCollectionOptions(entry.collection).fields).flatMap(
     ([name, descriptor]) => {
       const value = entry.payload[name];
-      if (!descriptor || value === undefined || value === null || Array.isArray(value)) return [];
-      return ['choice', 'custom'].includes(descriptor.kind) ? [] : [{ name, descriptor }];
+      if (!descriptor || value === undefined || Array.isArray(value)) return [];
+      const editableKinds = value === null ? PICKED_KINDS : [...PICKED_KINDS, ...TYPED_KINDS];
+      return editableKinds.includes(descriptor.kind) ? [{ name, descriptor }] : [];
     },
   );
 }
@@ -46,7 +51,7 @@ interface ValueInputProps {
 function ValueInput({ descriptor, value, onChange, error }: ValueInputProps): ReactNode {
   const { t } = useTranslation();
 
-  const props = { label: t(descriptor.labelKey), value: String(value), error };
+  const props = { label: t(descriptor.labelKey), value: value as string | null, error };
   switch (descriptor.kind) {
     case 'reference':
       return <RecordField {...props} collection={descriptor.collection} onChange={onChange} />;
@@ -63,7 +68,14 @@ function ValueInput({ descriptor, value, onChange, error }: ValueInputProps): Re
     case 'line':
     case 'paragraph':
     case 'number':
-      return <TextField {...props} variant={descriptor.kind} onChangeText={onChange} />;
+      return (
+        <TextField
+          {...props}
+          value={String(value)}
+          variant={descriptor.kind}
+          onChangeText={onChange}
+        />
+      );
     default:
       return null;
   }

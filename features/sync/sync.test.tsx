@@ -72,3 +72,11 @@ test('resolving a conflict takes the focus from the field being edited', async (
   await waitFor(() => expect(screen.queryByTestId('conflict-note')).toBeNull());
   expect(dismissKeyboard).toHaveBeenCalled();
 });
+
+test('a rejected change offers a reference that was left empty', async () => {
+  await renderRejectedLocation();
+
+  await fireEvent.press(await screen.findByRole('button', { name: 'Edit' }));
+
+  expect(await screen.findByRole('button', { name: 'Inside: Choose' })).toBeOnTheScreen();
+});
