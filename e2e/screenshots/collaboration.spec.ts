@@ -20,7 +20,9 @@ test('chat and notifications', async ({ openDevice }) => {
   await device.tap(t('photos.add'));
   await device.tap(t('photos.take'));
   await expect(device.getButton(t('chat.openPhoto'))).toBeVisible();
-  await device.getField(t('chat.message')).fill('It will hold. I polished the groove out and fitted the new seal.');
+  await device
+    .getField(t('chat.message'))
+    .fill('It will hold. I polished the groove out and fitted the new seal.');
   await captureScreen(device, 'chat', 'offline-photo');
 
   await device.openLink('/chat');
