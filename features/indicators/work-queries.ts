@@ -41,7 +41,8 @@ export async function loadWorkCounts(orm: Orm, scope: Scope, now: string): Promi
       closedCount: await orm.$count(interventions, matchClosedWork(scope, range)),
     });
   }
-  const isOverdue = lt(interventions.plannedEnd, now < period.until ? now : period.until);
+  // The unary plus keeps SQLite off the plannedEnd index, which would visit all past work.
+  const isOverdue = lt(sql`+${interventions.plannedEnd}`, now < period.until ? now : period.until);
   const previousRange = getPreviousRange(period, timeZone);
   return {
     openCount: await orm.$count(interventions, matchOpenWork(scope)),
