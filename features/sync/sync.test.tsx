@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Keyboard } from 'react-native';
+import { AppState, Keyboard } from 'react-native';
 
 import { readOutbox } from '@/tests/support/device';
 import { renderApp } from '@/tests/support/render-app';
@@ -79,4 +79,18 @@ test('a rejected change offers a reference that was left empty', async () => {
   await fireEvent.press(await screen.findByRole('button', { name: 'Edit' }));
 
   expect(await screen.findByRole('button', { name: 'Inside: Choose' })).toBeOnTheScreen();
+});
+
+test('returning to the foreground syncs', async () => {
+  const device = await createSyncedDevice();
+  await device.createLocation('Boiler house');
+  jest.mocked(AppState.addEventListener).mockClear();
+  await renderApp(device, { path: 'sync' });
+  await screen.findByText(/^Offline/);
+  // The network returns without an event, as it can while the app is suspended.
+  device.services.network.isOnline = async () => true;
+
+  for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls) listener('active');
+
+  await waitFor(async () => expect(await device.countPending()).toBe(0));
 });
