@@ -3,7 +3,8 @@ import { execFileSync } from 'node:child_process';
 import { cpSync } from 'node:fs';
 import path from 'node:path';
 
-export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
+// npm runs every script from the root. A bundled program has no meaningful `__dirname`.
+export const ROOT_DIRECTORY = process.cwd();
 export const PYTHON = path.join(ROOT_DIRECTORY, 'server/.venv/bin/python');
 export const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
