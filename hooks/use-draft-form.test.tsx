@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { WorkspaceContext } from '@/contexts/workspace';
 import { loadDraft } from '@/lib/database/drafts';
 import { i18n } from '@/lib/i18n';
+import { saveChanges } from '@/lib/sync/save-changes';
 import type { Workspace } from '@/lib/workspace';
 import { createTestDevice } from '@/tests/support/device';
 
@@ -15,7 +16,9 @@ const DRAFT_KEY = 'locations/1';
 const schema = z.object({ name: z.string() });
 
 async function renderForm(workspace: Workspace, record: { name: string }) {
-  const save = jest.fn(async () => 'record id');
+  const save = jest.fn((target: Workspace, values: { name: string }) =>
+    saveChanges(target, (writer) => writer.create('locations', values)),
+  );
   const options = { draftKey: DRAFT_KEY, schema, defaultValues: record, base: record, save };
   const { result, unmount } = await renderHook(
     () => useDraftForm({ ...options, onSaved: jest.fn() }),
@@ -52,7 +55,7 @@ test('a draft keeps its original base, however often it is restored', async () =
 
   await act(() => result.current.submit.run());
 
-  expect(save).toHaveBeenCalledWith({ name: 'Mine' }, { name: 'Yard' });
+  expect(save).toHaveBeenCalledWith(expect.anything(), { name: 'Mine' }, { name: 'Yard' });
 });
 
 test('after a draft is discarded, an edit is based on the current record', async () => {
@@ -62,7 +65,7 @@ test('after a draft is discarded, an edit is based on the current record', async
 
   await act(() => result.current.submit.run());
 
-  expect(save).toHaveBeenCalledWith({ name: 'Theirs' }, { name: 'Theirs' });
+  expect(save).toHaveBeenCalledWith(expect.anything(), { name: 'Theirs' }, { name: 'Theirs' });
 });
 
 test('saving deletes the draft', async () => {
@@ -72,4 +75,25 @@ test('saving deletes the draft', async () => {
   await act(() => result.current.submit.run());
 
   expect(await workspace.database.read((orm) => loadDraft(orm, DRAFT_KEY))).toBeNull();
+});
+
+test('the draft is deleted in the transaction that saves the record', async () => {
+  const { workspace } = await createDeviceWithDraft();
+  const { result } = await renderRestoredForm(workspace, { name: 'Yard' });
+  const transactions: string[][] = [];
+  workspace.database.subscribe((tables) => transactions.push([...tables]));
+
+  await act(() => result.current.submit.run());
+
+  expect(transactions).toContainEqual(expect.arrayContaining(['drafts', 'locations']));
+});
+
+test('a save that fails keeps the draft', async () => {
+  const { workspace } = await createDeviceWithDraft();
+  const { result, save } = await renderRestoredForm(workspace, { name: 'Yard' });
+  save.mockImplementation((target) => saveChanges(target, () => Promise.reject(new Error())));
+
+  await act(() => result.current.submit.run());
+
+  expect(await workspace.database.read((orm) => loadDraft(orm, DRAFT_KEY))).not.toBeNull();
 });

@@ -5,7 +5,9 @@ import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } fro
 import type { z } from 'zod';
 
 import { useWorkspace } from '@/contexts/workspace';
+import type { Database } from '@/lib/database/database';
 import { deleteDraft, loadDraft, saveDraft } from '@/lib/database/drafts';
+import type { Workspace } from '@/lib/workspace';
 
 import { type Action, useAction } from './use-action';
 
@@ -21,8 +23,8 @@ interface DraftFormOptions<Input extends FieldValues, Output, Base> {
   defaultValues: Input;
   /** The record being edited. `save` receives it as it was when the user began typing. */
   base: Base;
-  /** Resolves to the value that `onSaved` receives. */
-  save: (values: Output, base: Base) => Promise<string>;
+  /** Writes through `workspace`, and resolves to the value that `onSaved` receives. */
+  save: (workspace: Workspace, values: Output, base: Base) => Promise<string>;
   onSaved: (recordId: string) => void;
 }
 
@@ -37,6 +39,16 @@ export interface DraftForm<Input extends FieldValues, Output> extends DraftContr
   form: UseFormReturn<Input, unknown, Output>;
 }
 
+/** The record and the deletion of its draft commit together, so no draft can be saved twice. */
+function deleteDraftOnWrite(workspace: Workspace, draftKey: string): Workspace {
+  const write: Database['write'] = (callback) =>
+    workspace.database.write(async (orm) => {
+      await deleteDraft(orm, draftKey);
+      return callback(orm);
+    });
+  return { ...workspace, database: { ...workspace.database, write } };
+}
+
 /** A form whose input is stored as it is typed, so leaving it or a dead battery loses nothing. */
 export function useDraftForm<Input extends FieldValues, Output extends FieldValues, Base>({
   draftKey,
@@ -46,7 +58,8 @@ export function useDraftForm<Input extends FieldValues, Output extends FieldValu
   save,
   onSaved,
 }: DraftFormOptions<Input, Output, Base>): DraftForm<Input, Output> {
-  const { database } = useWorkspace();
+  const workspace = useWorkspace();
+  const { database } = workspace;
   const form = useForm<Input, unknown, Output>({
     resolver: zodResolver(schema),
     defaultValues: defaultValues as DefaultValues<Input>,
@@ -90,11 +103,9 @@ export function useDraftForm<Input extends FieldValues, Output extends FieldValu
   const submit = useAction(async () => {
     let recordId: string | undefined;
     await form.handleSubmit(async (values) => {
-      recordId = await save(values, editBase.current);
+      recordId = await save(deleteDraftOnWrite(workspace, draftKey), values, editBase.current);
     })();
-    if (recordId === undefined) return;
-    await database.write((orm) => deleteDraft(orm, draftKey));
-    onSaved(recordId);
+    if (recordId !== undefined) onSaved(recordId);
   });
 
   function discardDraft(): void {

@@ -8,7 +8,7 @@ import { ChoiceGroup } from '@/components/choice-group';
 import { DateField } from '@/components/date-field';
 import { FormField, FormScreen } from '@/components/form';
 import { Notice } from '@/components/notice';
-import { useViewer, useWorkspace } from '@/contexts/workspace';
+import { useViewer } from '@/contexts/workspace';
 import { useDraftForm } from '@/hooks/use-draft-form';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useLocalQuery } from '@/hooks/use-local-query';
@@ -50,7 +50,6 @@ interface GrantFormProps {
 export function GrantForm({ collection, id }: GrantFormProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const workspace = useWorkspace();
   const viewer = useViewer();
   const { formatPattern } = useFormatter();
   const now = useNow();
@@ -69,7 +68,7 @@ export function GrantForm({ collection, id }: GrantFormProps): ReactNode {
       right: 'view',
       lastDay: formatPattern(addDays(now, 1), 'yyyy-MM-dd'),
     },
-    save: (values) => createGrant(workspace, viewer, values),
+    save: (workspace, values) => createGrant(workspace, viewer, values),
     onSaved: () => {
       showToast(t('access.shared'));
       navigation.goBack();

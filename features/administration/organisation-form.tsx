@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { FormField, FormScreen, FormTextField } from '@/components/form';
 import { PickerSheet } from '@/components/picker-sheet';
 import { SelectField } from '@/components/select-field';
-import { useWorkspace } from '@/contexts/workspace';
 import { useDraftForm } from '@/hooks/use-draft-form';
 import type { Organisation } from '@/lib/database/tables/organisations';
 import { showToast } from '@/stores/toast';
@@ -59,14 +58,13 @@ function TimeZoneField({ value, onChange }: TimeZoneFieldProps): ReactNode {
 export function OrganisationForm({ organisation }: { organisation: Organisation }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const workspace = useWorkspace();
   const { name, timeZone, currency } = organisation;
   const draft = useDraftForm({
     draftKey: `organisations/${organisation.id}`,
     schema: organisationSchema,
     base: organisation,
     defaultValues: { name, timeZone, currency },
-    save: (values, base) => updateOrganisation(workspace, base, values),
+    save: (workspace, values, base) => updateOrganisation(workspace, base, values),
     onSaved: () => {
       showToast(t('administration.saved'));
       navigation.goBack();

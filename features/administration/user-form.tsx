@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ChoiceGroup } from '@/components/choice-group';
 import { FormField, FormScreen, FormTextField } from '@/components/form';
-import { useViewer, useWorkspace } from '@/contexts/workspace';
+import { useViewer } from '@/contexts/workspace';
 import { useDraftForm } from '@/hooks/use-draft-form';
 import type { User } from '@/lib/database/tables/organisations';
 import { useSyncStatus } from '@/stores/sync-status';
@@ -19,7 +19,6 @@ import { ACCESS_LEVELS, getAccessLevel, LOCALES, userSchema } from './rules';
 export function UserForm({ user }: { user: User | null }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const workspace = useWorkspace();
   const viewer = useViewer();
   const isOnline = useSyncStatus((status) => status.isOnline);
   const draft = useDraftForm({
@@ -33,7 +32,7 @@ export function UserForm({ user }: { user: User | null }): ReactNode {
       locationIds: user?.locationIds ?? null,
       locale: (user ?? viewer.user).locale,
     },
-    save: (values, base) =>
+    save: (workspace, values, base) =>
       base ? updateUser(workspace, base, values) : inviteUser(workspace, values),
     onSaved: () => {
       const invitationKey = isOnline ? 'invitationQueued' : 'invitationUnsent';

@@ -7,7 +7,7 @@ import { Button } from '@/components/button';
 import { Field } from '@/components/field';
 import { FormField, FormScreen, FormTextField } from '@/components/form';
 import { ListGroup, ListRow } from '@/components/list-row';
-import { useViewer, useWorkspace } from '@/contexts/workspace';
+import { useViewer } from '@/contexts/workspace';
 import { TeamPicker } from '@/features/users';
 import { useDraftForm } from '@/hooks/use-draft-form';
 import { useUserNames } from '@/hooks/use-user-names';
@@ -63,14 +63,13 @@ function MembersField({ value, onChange, error }: MembersFieldProps): ReactNode 
 export function GroupForm({ group }: { group: ChatThread | null }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const workspace = useWorkspace();
   const viewer = useViewer();
   const draft = useDraftForm({
     draftKey: `chatGroup/${group?.id ?? 'new'}`,
     schema: groupSchema,
     base: group,
     defaultValues: { name: group?.name ?? '', memberIds: group?.memberIds ?? [] },
-    save: (values, base) => saveGroup(workspace, viewer, values, base),
+    save: (workspace, values, base) => saveGroup(workspace, viewer, values, base),
     onSaved: (id) =>
       navigation.dispatch(group ? StackActions.pop() : StackActions.replace('ChatThread', { id })),
   });

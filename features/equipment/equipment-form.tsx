@@ -9,7 +9,7 @@ import { FormField, FormScreen, FormTextField } from '@/components/form';
 import { Column, Row } from '@/components/layout';
 import { Section } from '@/components/section';
 import { FieldButton } from '@/components/text-field';
-import { useViewer, useWorkspace } from '@/contexts/workspace';
+import { useViewer } from '@/contexts/workspace';
 import { LocationField } from '@/features/locations';
 import { useDraftForm } from '@/hooks/use-draft-form';
 import type { Equipment } from '@/lib/database/tables/equipment';
@@ -77,7 +77,6 @@ interface EquipmentFormProps {
 export function EquipmentForm({ equipment, preset = {} }: EquipmentFormProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const workspace = useWorkspace();
   const viewer = useViewer();
   const draft = useDraftForm({
     draftKey: `equipment/${equipment?.id ?? `new/${preset.parentId ?? preset.locationId ?? ''}`}`,
@@ -91,7 +90,7 @@ export function EquipmentForm({ equipment, preset = {} }: EquipmentFormProps): R
       criticality: equipment?.criticality ?? 'normal',
       characteristics: equipment?.characteristics ?? [],
     },
-    save: (values, base) => saveEquipment(workspace, values, base),
+    save: saveEquipment,
     onSaved: () => {
       showToast(t('equipment.saved'));
       navigation.goBack();

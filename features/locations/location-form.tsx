@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormField, FormScreen, FormTextField } from '@/components/form';
-import { useWorkspace } from '@/contexts/workspace';
 import { useDraftForm } from '@/hooks/use-draft-form';
 import type { Location } from '@/lib/database/tables/locations';
 import { formatNumberForInput } from '@/lib/numbers';
@@ -23,7 +22,6 @@ interface LocationFormProps {
 export function LocationForm({ location, parentId }: LocationFormProps): ReactNode {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
-  const workspace = useWorkspace();
 
   function formatDegrees(degrees: number | null | undefined): string {
     return typeof degrees === 'number' ? formatNumberForInput(degrees, i18n.language) : '';
@@ -39,7 +37,7 @@ export function LocationForm({ location, parentId }: LocationFormProps): ReactNo
       lat: formatDegrees(location?.lat),
       lng: formatDegrees(location?.lng),
     },
-    save: (values, base) => saveLocation(workspace, values, base),
+    save: saveLocation,
     onSaved: () => {
       showToast(t('locations.saved'));
       navigation.goBack();

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormField, FormScreen, FormTextField } from '@/components/form';
-import { useWorkspace } from '@/contexts/workspace';
 import { EquipmentField } from '@/features/equipment';
 import { useDraftForm } from '@/hooks/use-draft-form';
 import type { Meter } from '@/lib/database/tables/meters';
@@ -22,7 +21,6 @@ interface MeterFormProps {
 export function MeterForm({ meter, equipmentId }: MeterFormProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const workspace = useWorkspace();
   const draft = useDraftForm({
     draftKey: `meters/${meter?.id ?? `new/${equipmentId ?? ''}`}`,
     schema: meterSchema,
@@ -32,7 +30,7 @@ export function MeterForm({ meter, equipmentId }: MeterFormProps): ReactNode {
       name: meter?.name ?? '',
       unit: meter?.unit ?? '',
     },
-    save: (values, base) => saveMeter(workspace, values, base),
+    save: saveMeter,
     onSaved: () => {
       showToast(t('meters.saved'));
       navigation.goBack();

@@ -85,7 +85,7 @@ export function ReadingForm({ meter, reading }: ReadingFormProps): ReactNode {
     schema: buildReadingSchema(i18n.language),
     base: reading,
     defaultValues: buildInput(reading, i18n.language),
-    save: (entry, base) => saveReading(workspace, meter.id, entry, base),
+    save: (workspace, entry, base) => saveReading(workspace, meter.id, entry, base),
     onSaved: () => {
       showToast(t('meters.readingSaved'));
       navigation.goBack();

@@ -9,7 +9,6 @@ import { Notice } from '@/components/notice';
 import { Section } from '@/components/section';
 import { MAX_LINE_LENGTH } from '@/constants/limits';
 import { useServices } from '@/contexts/services';
-import { useWorkspace } from '@/contexts/workspace';
 import { useDraftForm } from '@/hooks/use-draft-form';
 import type { Procedure, Step } from '@/lib/database/tables/procedures';
 import { hideToast, showToast } from '@/stores/toast';
@@ -28,7 +27,6 @@ interface ProcedureFormProps {
 export function ProcedureForm({ procedure, isCopy = false }: ProcedureFormProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const workspace = useWorkspace();
   const { crypto } = useServices();
 
   const createStep = (): Step => ({ id: crypto.createUuid(), text: '', required: true });
@@ -45,7 +43,7 @@ export function ProcedureForm({ procedure, isCopy = false }: ProcedureFormProps)
     schema: procedureSchema,
     base,
     defaultValues,
-    save: (values, editBase) => saveProcedure(workspace, values, editBase),
+    save: saveProcedure,
     onSaved: (id) =>
       navigation.dispatch(
         base ? StackActions.pop() : StackActions.replace('ProcedureDetail', { id }),

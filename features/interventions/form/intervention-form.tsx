@@ -8,7 +8,7 @@ import { ChoiceGroup } from '@/components/choice-group';
 import { DateField } from '@/components/date-field';
 import { FormField, FormScreen, FormTextField } from '@/components/form';
 import { RecordField } from '@/components/record-field';
-import { useViewer, useWorkspace } from '@/contexts/workspace';
+import { useViewer } from '@/contexts/workspace';
 import { MODULE_ICONS } from '@/data/modules';
 import { PRIORITIES, UNSTARTED_STATUSES } from '@/data/statuses';
 import { EquipmentField } from '@/features/equipment';
@@ -66,14 +66,13 @@ export function InterventionForm({
 }: InterventionFormProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const workspace = useWorkspace();
   const viewer = useViewer();
   const draft = useDraftForm({
     draftKey: `interventions/${intervention?.id ?? JSON.stringify(presets)}`,
     schema: interventionSchema,
     base: intervention,
     defaultValues: buildDefaultValues(intervention ?? presets, viewer),
-    save: (values, base) => saveIntervention(workspace, values, base),
+    save: saveIntervention,
     onSaved: (id) =>
       navigation.dispatch(
         intervention ? StackActions.pop() : StackActions.replace('InterventionDetail', { id }),

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { FormScreen, FormTextField } from '@/components/form';
-import { useWorkspace } from '@/contexts/workspace';
 import { useDraftForm } from '@/hooks/use-draft-form';
 import type { Item } from '@/lib/database/tables/inventory';
 import { requiredText } from '@/lib/validation';
@@ -22,13 +21,12 @@ const itemSchema = z.object({
 export function ItemForm({ item }: { item: Item | null }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const workspace = useWorkspace();
   const draft = useDraftForm({
     draftKey: `items/${item?.id ?? 'new'}`,
     schema: itemSchema,
     base: item,
     defaultValues: { name: item?.name ?? '', code: item?.code ?? '', unit: item?.unit ?? '' },
-    save: (values, base) => saveItem(workspace, values, base),
+    save: saveItem,
     onSaved: (id) => {
       showToast(t('inventory.itemSaved'));
       if (item) navigation.goBack();

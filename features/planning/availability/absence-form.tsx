@@ -38,7 +38,7 @@ export function AbsenceForm({ person, absence }: AbsenceFormProps): ReactNode {
       start: absence?.start ?? null,
       end: absence?.end ?? null,
     },
-    save: (values, base) => saveAbsence(workspace, person, values, base),
+    save: (workspace, values, base) => saveAbsence(workspace, person, values, base),
     onSaved: () => navigation.goBack(),
   });
   const { control, getValues, setValue } = draft.form;

@@ -33,7 +33,7 @@ export function PlanForm({ plan, equipmentId }: PlanFormProps): ReactNode {
     schema: buildPlanSchema(i18n.language, workspace.services.clock.now),
     base: plan,
     defaultValues: buildPlanInput(plan, equipmentId, i18n.language),
-    save: (values, base) => savePlan(workspace, values, base),
+    save: savePlan,
     onSaved: (id) =>
       navigation.dispatch(
         plan ? StackActions.pop() : StackActions.replace('PreventiveDetail', { id }),

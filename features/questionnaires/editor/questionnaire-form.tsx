@@ -10,7 +10,6 @@ import { Notice } from '@/components/notice';
 import { Section } from '@/components/section';
 import { Sheet } from '@/components/sheet';
 import { useServices } from '@/contexts/services';
-import { useWorkspace } from '@/contexts/workspace';
 import { useDraftForm } from '@/hooks/use-draft-form';
 import type { Questionnaire } from '@/lib/database/tables/questionnaires';
 import { showToast } from '@/stores/toast';
@@ -34,7 +33,6 @@ interface QuestionnaireFormProps {
 export function QuestionnaireForm({ questionnaire }: QuestionnaireFormProps): ReactNode {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
-  const workspace = useWorkspace();
   const { crypto } = useServices();
   const draft = useDraftForm({
     draftKey: `questionnaires/${questionnaire?.id ?? 'new'}`,
@@ -46,7 +44,7 @@ export function QuestionnaireForm({ questionnaire }: QuestionnaireFormProps): Re
         buildQuestionInput(question, i18n.language),
       ),
     },
-    save: (values, base) => saveQuestionnaire(workspace, values, base),
+    save: saveQuestionnaire,
     onSaved: (id) =>
       navigation.dispatch(
         questionnaire ? StackActions.pop() : StackActions.replace('QuestionnaireDetail', { id }),

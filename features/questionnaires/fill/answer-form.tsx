@@ -35,7 +35,7 @@ function EditableAnswers({ context }: { context: AnswerContext }): ReactNode {
     schema: buildAnswerSchema(questions, i18n.language),
     defaultValues: buildAnswerInput(questions, ownResponse?.answers ?? [], i18n.language),
     base: null,
-    save: ({ answers }) => submitAnswers(workspace, context, answers),
+    save: (workspace, { answers }) => submitAnswers(workspace, context, answers),
     onSaved: (id) => navigation.dispatch(StackActions.popTo('QuestionnaireResponse', { id })),
   });
   const { control, getValues } = draft.form;
