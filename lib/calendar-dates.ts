@@ -31,7 +31,7 @@ function getClockFormat(timeZone: string): Intl.DateTimeFormat {
 }
 
 /** Returns the date, hour and minute that `timeZone` shows at `timeMs`, as a UTC timestamp. */
-function getLocalTimeMs(timeMs: number, timeZone: string): number {
+export function getLocalTimeMs(timeMs: number, timeZone: string): number {
   const fields = getClockFormat(timeZone).format(timeMs).match(/\d+/g) ?? [];
   const [month = NaN, day, year = NaN, hour = NaN, minute] = fields.map(Number);
   // Some engines write midnight as 24.

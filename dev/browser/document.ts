@@ -5,5 +5,6 @@ import { BrowserPdfView } from './pdf-view';
 
 export const browserDocumentServices: DocumentServices = {
   documentPicker: nativeDocumentPicker,
+  openPickedFile: async (uri) => (await fetch(uri)).blob(),
   PdfView: BrowserPdfView,
 };

@@ -12,4 +12,10 @@ export const browserSharing: SharingService = {
     const download = type === 'text/html' ? `${fileName}.html` : fileName;
     Object.assign(document.createElement('a'), { href: uri, download }).click();
   },
+  shareText: ({ text, fileName, mime }) =>
+    browserSharing.shareFile({
+      uri: URL.createObjectURL(new Blob([text], { type: mime })),
+      fileName,
+      mime,
+    }),
 };

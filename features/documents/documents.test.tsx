@@ -230,7 +230,7 @@ describe('the screens', () => {
       useEffect(() => onError(), [onError]);
       return null;
     }
-    const services = { PdfView: FailingPdfView, sharing: { shareFile } };
+    const services = { PdfView: FailingPdfView, sharing: { shareFile, shareText: jest.fn() } };
     await renderApp(device, { path: `documents/${id}`, services });
     await screen.findByText('This file cannot be shown');
 

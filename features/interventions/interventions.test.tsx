@@ -26,7 +26,10 @@ async function pressButton(name: string) {
 /** Shares the work's report, and resolves to the HTML that was rendered to the PDF. */
 async function shareReport(device: TestDevice, id: string) {
   const shareFile = jest.fn(async (_file: { uri: string }) => undefined);
-  await renderApp(device, { path: `work/${id}`, services: { sharing: { shareFile } } });
+  await renderApp(device, {
+    path: `work/${id}`,
+    services: { sharing: { shareFile, shareText: jest.fn() } },
+  });
   await pressButton('More actions');
   await fireEvent.press(await screen.findByText('Share the PDF report'));
   await waitFor(() => expect(shareFile).toHaveBeenCalled());

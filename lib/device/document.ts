@@ -8,6 +8,8 @@ export interface PickedFile {
   size: number | undefined;
 }
 
+export type FileContent = Pick<Blob, 'size' | 'arrayBuffer'>;
+
 export interface DocumentPickerService {
   /** Resolves to null if the user cancels. Some file providers ignore `mimeTypes`. */
   pickFile(mimeTypes: string[]): Promise<PickedFile | null>;
@@ -23,6 +25,8 @@ export interface PdfViewProps {
 
 export interface DocumentServices {
   documentPicker: DocumentPickerService;
+  /** Gives access to the content of a picked file, without reading it yet. */
+  openPickedFile(uri: string): Promise<FileContent>;
   /** Fills its parent with the pages of a local PDF. */
   PdfView: ComponentType<PdfViewProps>;
 }

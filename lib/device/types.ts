@@ -91,6 +91,8 @@ export interface PrintService {
 export interface SharingService {
   /** Offers the file at `uri` to the share sheet, under `fileName`. */
   shareFile(file: { uri: string; fileName: string; mime: string }): Promise<void>;
+  /** Offers `text` to the share sheet, as a UTF-8 file named `fileName`. */
+  shareText(file: { text: string; fileName: string; mime: string }): Promise<void>;
 }
 
 export interface CryptoService {

@@ -1,3 +1,5 @@
+import { File } from 'expo-file-system';
+
 import type { DocumentServices } from '@/lib/device/document';
 
 import { nativeDocumentPicker } from './document-picker';
@@ -5,5 +7,6 @@ import { NativePdfView } from './pdf-view';
 
 export const nativeDocumentServices: DocumentServices = {
   documentPicker: nativeDocumentPicker,
+  openPickedFile: async (uri) => new File(uri),
   PdfView: NativePdfView,
 };

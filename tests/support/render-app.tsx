@@ -26,7 +26,7 @@ function buildDeviceServices({ services, createCacheFile }: TestServices): Devic
       resize: async (image) => image.uri,
     },
     printing: { createPdf: async (html) => createCacheFile(html) },
-    sharing: { shareFile: async () => undefined },
+    sharing: { shareFile: async () => undefined, shareText: async () => undefined },
     signInBrowser: {
       redirectUri: 'rivetlog://auth/callback',
       open: async (url) =>

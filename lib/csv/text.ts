@@ -1,0 +1,64 @@
+/** How text is normalised on its way into and out of a file. */
+import type { CellValue, Column } from './types';
+
+/** A spreadsheet runs these as formulas. */
+const FORMULA = /^[=+\-@\t\r＝＋－＠]/;
+/** A spreadsheet drops the leading zeros of these, or rounds them. */
+const FRAGILE_DIGITS = /^(?:0\d+|\d{12,}|\d+(?:[.,]\d+)?e[+-]?\d+)$/i;
+const LEADING_APOSTROPHES = /^'+/;
+/** How other programs keep leading zeros. */
+const QUOTED_FORMULA = /^="([^"]*)"$/;
+
+function needsEscape(text: string): boolean {
+  const bareText = text.replace(LEADING_APOSTROPHES, '');
+  return FORMULA.test(bareText) || FRAGILE_DIGITS.test(bareText);
+}
+
+/** Prefixes an apostrophe to text that a spreadsheet would run or alter. */
+export function escapeText(text: string): string {
+  return needsEscape(text) ? `'${text}` : text;
+}
+
+/** The inverse of `escapeText`. */
+export function unescapeText(text: string): string {
+  if (text.startsWith("'")) return needsEscape(text) ? text.slice(1) : text;
+  return text.startsWith('=') ? (QUOTED_FORMULA.exec(text)?.[1] ?? text) : text;
+}
+
+/** Trims `text`, and gives it LF line endings. */
+export function normalizeParagraph(text: string): string {
+  return text.replace(/\r\n?/g, '\n').trim();
+}
+
+/** Trims `text`, and joins its lines with spaces. */
+export function normalizeLine(text: string): string {
+  return text.replace(/[\r\n]+/g, ' ').trim();
+}
+
+/** Lower-cases `text`, and removes its accents. */
+export function foldText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}
+
+/** The form in which headers and choices are compared. */
+export function normalizeName(name: string): string {
+  return foldText(name).replace(/[^\p{L}\p{N}]/gu, '');
+}
+
+function normalizeValue(column: Column, value: CellValue | undefined): CellValue {
+  if (typeof value !== 'string') return value ?? null;
+  if (column.kind === 'dateTime') return Math.floor(Date.parse(value) / 1000);
+  return (column.kind === 'paragraph' ? normalizeParagraph(value) : normalizeLine(value)) || null;
+}
+
+/** Whether two values are equal but for what a file loses: padding, line endings, milliseconds. */
+export function isSameValue(
+  column: Column,
+  first: CellValue | undefined,
+  second: CellValue | undefined,
+): boolean {
+  return first === second || normalizeValue(column, first) === normalizeValue(column, second);
+}
