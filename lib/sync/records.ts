@@ -5,20 +5,23 @@ import type { ApiRecord, CollectionName } from '@/lib/api/types';
 import { type RecordTable, getTable } from '@/lib/database/collections';
 import type { Orm } from '@/lib/database/database';
 import { findRow, isAnyOf } from '@/lib/database/queries';
-import { outbox } from '@/lib/database/tables/device';
+import { type FieldValues, outbox } from '@/lib/database/tables/device';
 
 import { type Change, isCreate, rebaseValues } from './entries';
+
+export function buildCreatedRow(change: Change): FieldValues {
+  const bookkeeping = { id: change.docId, rev: 0, updatedAt: change.editedAt };
+  return { ...change.payload, ...change.localValues, ...bookkeeping };
+}
 
 export async function applyChange(orm: Orm, change: Change): Promise<void> {
   const table = getTable(change.collection);
   if (change.op === 'delete') {
     await orm.delete(table).where(eq(table.id, change.docId));
   } else if (isCreate(change)) {
-    const bookkeeping = { id: change.docId, rev: 0, updatedAt: change.editedAt };
-    const row = { ...change.payload, ...change.localValues, ...bookkeeping };
     await orm
       .insert(table)
-      .values(row as RecordTable['$inferInsert'])
+      .values(buildCreatedRow(change) as RecordTable['$inferInsert'])
       .onConflictDoNothing();
   } else {
     const row = await findRow(orm, change.collection, change.docId);

@@ -141,3 +141,32 @@ test('the pending count counts records, and a photo with its file as one', async
 
   expect(await device.countPending()).toBe(2);
 });
+
+test('createMany stores the same row as create', async () => {
+  const { workspace } = await createSyncedDevice();
+  const values = { name: 'Pompe "é"', tagId: null, characteristics: [{ key: 'kW', value: '5' }] };
+
+  await saveChanges(workspace, async (writer) => {
+    await writer.create('equipment', values, { id: 'single' });
+    await writer.createMany('equipment', [{ id: 'bulk', values }]);
+  });
+
+  const [single, bulk] = await readRows(workspace, 'equipment');
+  expect(bulk).toEqual({ ...single, id: 'bulk' });
+});
+
+test('createMany queues the same entries as create, in order', async () => {
+  const { workspace } = await createSyncedDevice();
+  const values = { name: 'Yard', lat: 45.7501 };
+
+  await saveChanges(workspace, async (writer) => {
+    await writer.create('locations', values, { id: 'single' });
+    await writer.createMany('locations', [
+      { id: 'b', values },
+      { id: 'a', values },
+    ]);
+  });
+
+  const entries = (await readOutbox(workspace)).map(({ id, sequence, ...entry }) => entry);
+  expect(entries).toEqual(['single', 'b', 'a'].map((docId) => ({ ...entries[0], docId })));
+});

@@ -1,20 +1,27 @@
 import isEqual from 'fast-deep-equal';
 
 import type { Payload, WritableCollectionName } from '@/lib/api/types';
-import { getFieldGroup, type Row } from '@/lib/database/collections';
+import { getFieldGroup, getTable, type Row } from '@/lib/database/collections';
 import type { Orm } from '@/lib/database/database';
+import { insertRows } from '@/lib/database/insert-rows';
 import { getRecordLabel } from '@/lib/database/queries';
-import type { FieldValues } from '@/lib/database/tables/device';
+import { type FieldValues, outbox } from '@/lib/database/tables/device';
 import { getCurrentInstant, type Workspace } from '@/lib/workspace';
 
 import { type Change, pickFields } from './entries';
 import { queueChange } from './outbox';
+import { buildCreatedRow } from './records';
 
 export interface ChangeOptions<Name extends WritableCollectionName> {
   /** Predicted server-owned values, which show until the server answers. */
   localValues?: Partial<Row<Name>>;
   /** Names the change on the Sync screen. It defaults to the record's own label. */
   label?: string;
+}
+
+export interface NewRecord<Name extends WritableCollectionName> extends ChangeOptions<Name> {
+  id: string;
+  values: Payload<Name>;
 }
 
 /** Writes records and their outbox entries inside one transaction. */
@@ -30,6 +37,11 @@ export interface ChangeWriter {
     values: Payload<Name>,
     options?: ChangeOptions<Name> & { id?: string },
   ): Promise<string>;
+  /** Like a `create` of each record in turn, in two statements. It throws if an id exists. */
+  createMany<Name extends WritableCollectionName>(
+    collection: Name,
+    records: readonly NewRecord<Name>[],
+  ): Promise<void>;
   /**
    * Queues those of `values` that differ from `base`. Pass the record as the user saw it when
    * they began the edit: that is how the server detects a colleague's concurrent change.
@@ -47,6 +59,8 @@ export interface ChangeWriter {
   ): Promise<void>;
 }
 
+type ChangeFields = Pick<Change, 'collection' | 'docId' | 'label'> & Partial<Change>;
+
 function listChangedFields(
   collection: WritableCollectionName,
   base: FieldValues,
@@ -61,10 +75,8 @@ function createChangeWriter(workspace: Workspace, orm: Orm): ChangeWriter {
   const { createUuid } = workspace.services.crypto;
   const now = getCurrentInstant(workspace);
 
-  function queue(
-    change: Pick<Change, 'collection' | 'docId' | 'label'> & Partial<Change>,
-  ): Promise<void> {
-    return queueChange(orm, createUuid(), {
+  function buildChange(fields: ChangeFields): Change {
+    return {
       op: 'upsert',
       baseRev: 0,
       payload: {},
@@ -72,8 +84,19 @@ function createChangeWriter(workspace: Workspace, orm: Orm): ChangeWriter {
       localValues: {},
       resolvesConflict: false,
       editedAt: now,
-      ...change,
-    });
+      ...fields,
+    };
+  }
+
+  function buildCreate<Name extends WritableCollectionName>(
+    collection: Name,
+    { id, values, localValues = {}, label = getRecordLabel(collection, values) }: NewRecord<Name>,
+  ): Change {
+    return buildChange({ collection, docId: id, label, payload: values, localValues });
+  }
+
+  function queue(fields: ChangeFields): Promise<void> {
+    return queueChange(orm, createUuid(), buildChange(fields));
   }
 
   return {
@@ -81,10 +104,16 @@ function createChangeWriter(workspace: Workspace, orm: Orm): ChangeWriter {
     userId: workspace.account.userId,
     now,
 
-    async create(collection, payload, { id = createUuid(), localValues = {}, label } = {}) {
-      label ??= getRecordLabel(collection, payload);
-      await queue({ collection, docId: id, label, payload, localValues });
+    async create(collection, values, { id = createUuid(), ...options } = {}) {
+      await queue(buildCreate(collection, { ...options, id, values }));
       return id;
+    },
+
+    async createMany(collection, records) {
+      const changes = records.map((record) => buildCreate(collection, record));
+      const entries = changes.map((change) => ({ ...change, id: createUuid() }));
+      await insertRows(orm, getTable(collection), changes.map(buildCreatedRow));
+      await insertRows(orm, outbox, entries);
     },
 
     async update(collection, base, values, { localValues = {}, label, resolvesConflict } = {}) {
