@@ -22,7 +22,7 @@ export function copyVendorFiles(): void {
   }
 }
 
-interface ServerOptions {
+export interface ServerOptions {
   databaseUrl: string;
   secretKey: string;
   /** Holds the uploaded files and whatever else the server writes. */
@@ -52,9 +52,12 @@ export function buildServerEnvironment(options: ServerOptions): Record<string, s
   };
 }
 
-export function buildApiArguments(address: string): string[] {
+export function buildApiArguments(
+  address: string,
+  application = 'rivetlog.app:create_app()',
+): string[] {
   return [
-    ...['-m', 'gunicorn', 'rivetlog.app:create_app()', '--bind', address],
+    ...['-m', 'gunicorn', application, '--bind', address],
     ...['--worker-class', 'gevent', '--worker-connections', '10000', '--graceful-timeout', '1'],
   ];
 }

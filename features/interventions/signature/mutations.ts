@@ -1,18 +1,17 @@
 import type { Intervention } from '@/lib/database/tables/interventions';
-import type { ImageService } from '@/lib/device/types';
+import type { ImageService, PickedImage } from '@/lib/device/types';
 import { abandonFile, type FileReference, saveRecordWithFile } from '@/lib/media/files';
 import { type ChangeWriter, saveChanges } from '@/lib/sync/save-changes';
 import type { Workspace } from '@/lib/workspace';
 
-import { renderSignature, SIGNATURE_SIZE, type Stroke } from './drawing';
 import { loadUnlockedWork } from '../mutations';
 
 const SIGNATURE_FILE = { extension: 'jpg', collection: 'interventions' } as const;
 
 export interface Signature {
   signerName: string;
-  /** Empty when the signer signs by name alone. */
-  strokes: Stroke[];
+  /** Null when the signer signs by name alone. */
+  image: PickedImage | null;
 }
 
 export function getSignatureFile({ id, signatureFileId }: Intervention): FileReference | null {
@@ -35,15 +34,15 @@ export async function signWork(
   workspace: Workspace,
   images: Pick<ImageService, 'resize'>,
   base: Intervention,
-  { signerName, strokes }: Signature,
+  { signerName, image }: Signature,
 ): Promise<string> {
-  if (strokes.length === 0) {
+  if (!image) {
     return saveChanges(workspace, (writer) =>
       replaceSignature(writer, base, { signerName, signatureFileId: null }),
     );
   }
   // Resizing is what writes the data URI to a JPEG file.
-  const uri = await images.resize(renderSignature(strokes), SIGNATURE_SIZE.width);
+  const uri = await images.resize(image, image.width);
   return saveRecordWithFile(workspace, { ...SIGNATURE_FILE, uri }, (writer, { fileKey }) =>
     replaceSignature(writer, base, { signerName, signatureFileId: fileKey }),
   );

@@ -18,8 +18,8 @@ import type { Intervention } from '@/lib/database/tables/interventions';
 import { RuleError } from '@/lib/errors';
 import { requiredText } from '@/lib/validation';
 
-import type { Stroke } from './drawing';
-import { type Signature, signWork } from './mutations';
+import { renderSignature, type Stroke } from './drawing';
+import { signWork } from './mutations';
 import { SignaturePad } from './signature-pad';
 
 const signatureSchema = z.object({
@@ -37,7 +37,7 @@ export function SignatureSheet({ intervention, onClose }: SignatureSheetProps): 
   const workspace = useWorkspace();
   const { images } = useServices();
   const [base] = useState(intervention);
-  const { control, handleSubmit } = useForm<Signature>({
+  const { control, handleSubmit } = useForm<z.infer<typeof signatureSchema>>({
     resolver: zodResolver(signatureSchema),
     defaultValues: { signerName: '', strokes: [] },
   });
@@ -48,7 +48,7 @@ export function SignatureSheet({ intervention, onClose }: SignatureSheetProps): 
       }
       await signWork(workspace, images, base, {
         signerName,
-        strokes: method === 'drawing' ? strokes : [],
+        image: method === 'drawing' ? renderSignature(strokes) : null,
       });
       onClose();
     })(),
