@@ -5,6 +5,7 @@ import type { Notification } from '@/lib/database/tables/notifications';
 export const KIND_STYLES: Record<Notification['kind'], { icon: IconName; tone: Tone }> = {
   access_granted: { icon: 'vpn-key', tone: 'purple' },
   assignment: { icon: 'person', tone: 'blue' },
+  contract_ending: { icon: 'handshake', tone: 'orange' },
   low_stock: { icon: 'inventory', tone: 'yellow' },
   preventive_due: { icon: 'event-repeat', tone: 'orange' },
   questionnaire_rejected: { icon: 'fact-check', tone: 'red' },

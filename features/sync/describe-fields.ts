@@ -6,6 +6,7 @@ import type { Orm } from '@/lib/database/database';
 import type { FieldDescriptor } from '@/lib/database/options';
 import { findRow, getRecordLabel } from '@/lib/database/queries';
 import type { FieldValues } from '@/lib/database/tables/device';
+import type { TradeLine } from '@/lib/database/tables/trade';
 import type { Formatter } from '@/lib/format';
 
 interface DescriptionContext {
@@ -52,6 +53,15 @@ async function describeValue(
       const { itemId, qty } = value as Schemas['EquipmentPart'];
       const item = await findRow(orm, 'items', itemId);
       return `${item?.name ?? t('sync.unavailableRecord')} × ${formatter.formatNumber(qty)}`;
+    }
+    case 'tradeLine': {
+      const { description, qty, unitPrice } = value as TradeLine;
+      return `${description} · ${formatter.formatNumber(qty)} × ${formatter.formatNumber(unitPrice)}`;
+    }
+    case 'party': {
+      const id = String(value);
+      const party = (await findRow(orm, 'customers', id)) ?? (await findRow(orm, 'suppliers', id));
+      return party?.name ?? t('sync.unavailableRecord');
     }
     case 'custom':
       return descriptor.describe(value as never, row, t);

@@ -1,6 +1,7 @@
 import type { ApiRecord, CollectionName } from '@/lib/api/types';
 
 import type { CollectionOptions } from './options';
+import { attachmentOptions, attachments } from './tables/attachments';
 import {
   chatThreads,
   chatThreadOptions,
@@ -9,6 +10,7 @@ import {
   chatReadMarks,
   chatReadMarkOptions,
 } from './tables/chat';
+import { contractOptions, contracts } from './tables/contracts';
 import { documents, documentOptions } from './tables/documents';
 import { equipment, equipmentOptions } from './tables/equipment';
 import {
@@ -39,9 +41,11 @@ import {
   userOptions,
   users,
 } from './tables/organisations';
+import { customers, partyOptions, suppliers } from './tables/parties';
 import { photoOptions, photos } from './tables/photos';
 import { absences, absenceOptions } from './tables/planning';
 import { preventivePlans, preventivePlanOptions } from './tables/preventives';
+import { hourlyRateOptions, hourlyRates, itemPriceOptions, itemPrices } from './tables/prices';
 import { procedureOptions, procedures } from './tables/procedures';
 import {
   questionnaires,
@@ -49,6 +53,7 @@ import {
   questionnaireResponses,
   questionnaireResponseOptions,
 } from './tables/questionnaires';
+import { invoices, orders, quotes, tradeOptions } from './tables/trade';
 
 const COLLECTIONS = {
   accessGrants: { table: accessGrants, options: accessGrantOptions },
@@ -75,6 +80,15 @@ const COLLECTIONS = {
   chatThreads: { table: chatThreads, options: chatThreadOptions },
   chatMessages: { table: chatMessages, options: chatMessageOptions },
   chatReadMarks: { table: chatReadMarks, options: chatReadMarkOptions },
+  customers: { table: customers, options: partyOptions },
+  suppliers: { table: suppliers, options: partyOptions },
+  quotes: { table: quotes, options: tradeOptions },
+  invoices: { table: invoices, options: tradeOptions },
+  orders: { table: orders, options: tradeOptions },
+  contracts: { table: contracts, options: contractOptions },
+  attachments: { table: attachments, options: attachmentOptions },
+  itemPrices: { table: itemPrices, options: itemPriceOptions },
+  hourlyRates: { table: hourlyRates, options: hourlyRateOptions },
   users: { table: users, options: userOptions },
 };
 

@@ -7,7 +7,9 @@ export type FieldDescriptor = { labelKey: ParseKeys } & (
   | { kind: 'line' | 'paragraph' | 'number' | 'boolean' | 'date' | 'instant' }
   /** The text of a value is the translation of `<keyPrefix>.<value>`. */
   | { kind: 'choice'; keyPrefix: string }
-  | { kind: 'itemQuantity' }
+  | { kind: 'itemQuantity' | 'tradeLine' }
+  /** The id of a customer or of a supplier. */
+  | { kind: 'party' }
   | { kind: 'reference'; collection: CollectionName }
   /** `row` is the record or, where the device has none, the values being described. */
   | { kind: 'custom'; describe(value: never, row: unknown, t: TFunction): string }

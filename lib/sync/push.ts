@@ -36,7 +36,9 @@ async function takeBatch(orm: Orm, batchSize: number): Promise<OutboxEntry[]> {
 function convertToPushEntry(entry: OutboxEntry): PushEntry {
   const { id, collection, docId, op, baseRev, payload, baseValues, editedAt, resolvesConflict } =
     entry;
-  return { id, collection, docId, op, baseRev, payload, baseValues, editedAt, resolvesConflict };
+  const fields = { id, docId, op, baseRev, payload, baseValues, editedAt, resolvesConflict };
+  // TypeScript does not distribute a value over a union of more than 25 members.
+  return { collection, ...fields } as PushEntry;
 }
 
 async function sendBatch(workspace: Workspace, entries: OutboxEntry[]): Promise<void> {

@@ -1,6 +1,8 @@
 import access from './access.json';
 import administration from './administration.json';
 import chat from './chat.json';
+import commercial from './commercial.json';
+import contracts from './contracts.json';
 import documents from './documents.json';
 import equipment from './equipment.json';
 import indicators from './indicators.json';
@@ -13,6 +15,7 @@ import notifications from './notifications.json';
 import photos from './photos.json';
 import planning from './planning.json';
 import preventives from './preventives.json';
+import prices from './prices.json';
 import procedures from './procedures.json';
 import questionnaires from './questionnaires.json';
 import scan from './scan.json';
@@ -28,6 +31,8 @@ export const fr = {
   access,
   administration,
   chat,
+  commercial,
+  contracts,
   documents,
   equipment,
   indicators,
@@ -40,6 +45,7 @@ export const fr = {
   photos,
   planning,
   preventives,
+  prices,
   procedures,
   questionnaires,
   scan,

@@ -13,8 +13,10 @@ from werkzeug.exceptions import HTTPException
 from rivetlog.schemas import Schema
 
 ErrorCode = Literal[
+    "already_invoiced",
     "answers_required",
     "email_in_use",
+    "excessive_receipt",
     "excessive_return",
     "file_key_in_use",
     "forbidden",
@@ -25,10 +27,13 @@ ErrorCode = Literal[
     "invalid_request",
     "invalid_transition",
     "last_administrator",
+    "lines_required",
     "missing_parent",
     "module_disabled",
     "not_found",
+    "order_not_open",
     "organisation_not_found",
+    "quote_not_accepted",
     "rate_limited",
     "reading_out_of_order",
     "record_locked",

@@ -5,6 +5,7 @@ from typing import Any
 from rivetlog.access.collection import AccessGrants
 from rivetlog.activities.collection import Activities
 from rivetlog.chat import collection as chat
+from rivetlog.commercial import collection as commercial
 from rivetlog.documents import collection as documents
 from rivetlog.equipment.collection import EquipmentCollection
 from rivetlog.interventions.collection import Interventions
@@ -41,4 +42,5 @@ COLLECTIONS: list[Collection[Any]] = [
     *questionnaires.COLLECTIONS,
     *planning.COLLECTIONS,
     *chat.COLLECTIONS,
+    *commercial.COLLECTIONS,
 ]

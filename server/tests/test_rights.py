@@ -2,10 +2,11 @@
 
 from io import BytesIO
 from types import SimpleNamespace
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 import pytest
 
+from rivetlog.commercial.prices import derive_price_id
 from rivetlog.registry import COLLECTIONS
 from tests.chat_support import build_thread, post_message
 from tests.support import Plant, build_create, build_delete, build_update
@@ -45,6 +46,15 @@ RIGHTS = {
     "questionnaireResponses": "RCU  RCU  R    -    RC   R    R    R    R",
     "absences":               "RCUD RCUD -    -    R    -    -    -    -",
     "chatMessages":           "RC   RC   -    -    RC   -    -    -    -",
+    "customers":              "RCUD RCUD -    -    -    -    -    -    -",
+    "suppliers":              "RCUD RCUD -    -    -    -    -    -    -",
+    "quotes":                 "RCU  RCU  -    -    -    -    -    -    -",
+    "invoices":               "RCU  RCU  -    -    -    -    -    -    -",
+    "orders":                 "RCU  RCU  -    -    -    -    -    -    -",
+    "contracts":              "RCUD RCUD -    -    -    -    -    -    -",
+    "attachments":            "RCUD RCUD -    -    -    -    -    -    -",
+    "itemPrices":             "RCU  RCU  -    -    -    -    -    -    -",
+    "hourlyRates":            "RCU  RCU  -    -    -    -    -    -    -",
 }  # fmt: skip
 # Nobody writes these freely, and they are tested with their own modules.
 OTHER_COLLECTIONS = {"accessGrants", "activities", "notifications", "chatThreads", "chatReadMarks"}
@@ -57,6 +67,7 @@ CELLS = [
 REFUSAL_CODES = ("forbidden", "record_locked")
 JPEG = b"\xff\xd8\xff\xe0" + bytes(20)
 AT = "2026-01-05T08:00:00Z"
+DAY = "2026-01-05"
 QUESTIONS = [{"id": "noise", "type": "text", "label": "Noise?"}]
 
 # By collection: a valid payload, and the field that the update probe sends back unchanged.
@@ -119,6 +130,33 @@ PAYLOADS = {
         "reason",
     ),
     "chatMessages": (lambda ids: {"threadId": ids["chatThreads"], "text": "Hello"}, "text"),
+    "customers": (lambda ids: {"name": "Dairy"}, "name"),
+    "suppliers": (lambda ids: {"name": "Bearings Ltd"}, "name"),
+    "quotes": (lambda ids: {"partyId": ids["customers"], "date": DAY}, "title"),
+    "invoices": (lambda ids: {"partyId": ids["customers"], "date": DAY}, "title"),
+    "orders": (lambda ids: {"partyId": ids["suppliers"], "date": DAY}, "title"),
+    "contracts": (
+        lambda ids: {
+            "partyType": "supplier",
+            "partyId": ids["suppliers"],
+            "start": DAY,
+            "end": DAY,
+        },
+        "title",
+    ),
+    "attachments": (
+        lambda ids: {
+            "parentType": "orders",
+            "parentId": ids["orders"],
+            "name": "Order form",
+            "mime": "image/jpeg",
+            "size": 1,
+            "fileKey": str(uuid4()),
+        },
+        "name",
+    ),
+    "itemPrices": (lambda ids: {"itemId": ids["items"]}, "cost"),
+    "hourlyRates": (lambda ids: {"userId": ids["users"]}, "cost"),
 }
 
 
@@ -144,12 +182,16 @@ def add_records(plant, assignee):
         "interventions": work,
         "chatThreads": author.push_accepted(build_thread(work)),
     }
+    price_owners = {"itemPrices": "items", "hourlyRates": "users"}
     for collection, (build_payload, _) in PAYLOADS.items():
         if collection not in records:
             ids = {name: record["id"] for name, record in records.items()}
-            records[collection] = author.create(collection, **build_payload(ids))
+            entry = build_create(collection, **build_payload(ids))
+            if owner := price_owners.get(collection):
+                entry["docId"] = str(derive_price_id(UUID(ids[owner])))
+            records[collection] = author.push_accepted(entry)
     author.update("equipment", plant.south_fan, documentIds=[records["documents"]["id"]])
-    for collection in ("photos", "documents"):
+    for collection in ("photos", "documents", "attachments"):
         form = {"fileKey": records[collection]["fileKey"], "file": (BytesIO(JPEG), "file.jpg")}
         author.client.post("/media", data=form)
     return records
@@ -214,7 +256,7 @@ def select_cells(*collections):
 
 
 @pytest.mark.parametrize(
-    ("collection", "user", "expected_cell"), select_cells("photos", "documents")
+    ("collection", "user", "expected_cell"), select_cells("photos", "documents", "attachments")
 )
 def test_media_follows_the_right_to_pull(world, collection, user, expected_cell):
     file_key = world.records[collection]["fileKey"]

@@ -39,6 +39,7 @@ export const interventions = sqliteTable(
     followUpOfId: text(),
     questionnaireId: text(),
     preventivePlanId: text(),
+    customerId: text(),
     dueDate: text(),
     missedCount: integer().notNull().default(0),
     createdById: text(),
@@ -145,6 +146,7 @@ export const interventionOptions: OptionsOf<'interventions', Intervention> = {
       labelKey: 'collections.questionnaires',
     },
     preventivePlanId: null,
+    customerId: { kind: 'reference', collection: 'customers', labelKey: 'collections.customers' },
     dueDate: { kind: 'date', labelKey: 'interventions.plannedEnd' },
     missedCount: null,
     stepsDone: {

@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { isNotNull, sql } from 'drizzle-orm';
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { ApiRecord } from '@/lib/api/types';
@@ -92,6 +92,9 @@ export const stockMoves = sqliteTable(
     qty: real().notNull(),
     kind: text().$type<ApiRecord<'stockMoves'>['kind']>().notNull(),
     interventionId: text(),
+    /** The order line that a receipt delivers. */
+    orderId: text(),
+    orderLineId: text(),
     at: text().notNull(),
     userId: text().notNull(),
     /** Null until the server has accepted the move. */
@@ -101,6 +104,7 @@ export const stockMoves = sqliteTable(
     index('stockMoves_at').on(table.at),
     index('stockMoves_itemId').on(table.itemId, table.at),
     index('stockMoves_interventionId').on(table.interventionId),
+    index('stockMoves_orderId').on(table.orderId).where(isNotNull(table.orderId)),
   ],
 );
 
@@ -118,6 +122,8 @@ export const stockMoveOptions: OptionsOf<'stockMoves', StockMove> = {
       collection: 'interventions',
       labelKey: 'collections.interventions',
     },
+    orderId: { kind: 'reference', collection: 'orders', labelKey: 'collections.orders' },
+    orderLineId: null,
     at: { kind: 'instant', labelKey: 'inventory.time' },
   },
 };

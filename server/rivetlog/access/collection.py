@@ -10,7 +10,6 @@ from rivetlog.access.models import AccessGrant
 from rivetlog.access.viewer import Right, Viewer
 from rivetlog.database import db
 from rivetlog.errors import ApiError
-from rivetlog.interventions.models import Intervention
 from rivetlog.notifications.sending import notify_users
 from rivetlog.organisations.models import User
 from rivetlog.organisations.modules import ALL_MODULES
@@ -50,7 +49,7 @@ def notify_grantee(transaction: WriteTransaction, grant: AccessGrant) -> None:
     module: str | None = grant.scope
     if collection := find_collection(grant.scope_collection or ""):
         record = db.session.get_one(collection.model, UUID(grant.scope))
-        label = record.title if isinstance(record, Intervention) else record.name
+        label = collection.get_label(record)
         module = collection.module
     notify_users(transaction, [grant.to_user_id], "access_granted", grant, label, module=module)
 

@@ -88,7 +88,8 @@ def list_invalid_grants(user_id: UUID) -> list[AccessGrant]:
 
 def publish_visibility_change(transaction: WriteTransaction, grant: AccessGrant) -> None:
     """Make the grantee's next pull reflect that `grant` began or ended."""
-    if collection := find_collection(grant.scope_collection or ""):
+    collection = find_collection(grant.scope_collection or "")
+    if collection and not collection.is_restricted:
         record = db.session.get_one(collection.model, UUID(grant.scope))
         collection.renumber_visible_set(transaction, record)
     else:

@@ -10,11 +10,14 @@ from rivetlog.schemas import MAX_LIST_LENGTH, RequiredLine, Schema
 from rivetlog.sync.fields import RecordSchema
 
 
-class DocumentFields(Schema):
+class FileFields(Schema):
     name: RequiredLine
     mime: Literal["application/pdf", "image/jpeg", "image/png", "image/webp"]
     file_key: UUID
     size: int = Field(gt=0, le=MAX_UPLOAD_BYTES)
+
+
+class DocumentFields(FileFields):
     intervention_ids: list[UUID] = Field(default=[], max_length=MAX_LIST_LENGTH)
 
 

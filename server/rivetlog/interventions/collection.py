@@ -3,6 +3,7 @@
 from sqlalchemy import true
 
 from rivetlog.access.viewer import Right, Viewer
+from rivetlog.commercial.models import Customer
 from rivetlog.equipment.models import Equipment
 from rivetlog.equipment.scope import build_dependant_filter
 from rivetlog.errors import ApiError
@@ -34,6 +35,7 @@ class Interventions(Collection[Intervention]):
         Reference(Intervention.follow_up_of_id, Intervention, on_delete="keep"),
         Reference(Intervention.questionnaire_id, Questionnaire, on_delete="keep"),
         Reference(Intervention.preventive_plan_id, PreventivePlan, on_delete="keep"),
+        Reference(Intervention.customer_id, Customer, on_delete="keep"),
     )
     set_fields = frozenset({"assignee_ids", "steps_done"})
     field_groups = (
@@ -44,6 +46,9 @@ class Interventions(Collection[Intervention]):
     )
     file_key_attribute = "signature_file_id"
     is_grantable = True
+
+    def get_label(self, record: Intervention) -> str:
+        return record.title
 
     def build_access_filter(self, viewer: Viewer, right: Right) -> Filter:
         if viewer.has_module_grant("interventions", right):

@@ -47,6 +47,7 @@ class Intervention(SyncedRecord):
     preventive_plan_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("preventive_plans.id"), index=True
     )
+    customer_id: Mapped[UUID | None] = mapped_column(ForeignKey("customers.id"))
     # A preventive occurrence's due day, which rescheduling the work does not move.
     due_date: Mapped[date | None]
     # The earlier occurrences of the plan that were skipped in favour of this one.

@@ -3,6 +3,8 @@
 from uuid import UUID
 
 from rivetlog.access.viewer import Viewer
+from rivetlog.commercial.models import Customer
+from rivetlog.commercial.rights import holds_module, require_party_module
 from rivetlog.database import db
 from rivetlog.equipment.models import Equipment
 from rivetlog.errors import ApiError
@@ -35,9 +37,20 @@ def authorize_equipment(viewer: Viewer, equipment_id: UUID) -> None:
         get_collection(Equipment).require_right(viewer, equipment_id, "use")
 
 
+def authorize_customer(viewer: Viewer, customer_id: UUID | None) -> None:
+    """Check that `viewer` may set a job's customer to `customer_id`, or clear it."""
+    require_party_module(viewer, "customer")
+    if customer_id:
+        get_collection(Customer).require_right(viewer, customer_id, "use")
+    elif not holds_module(viewer, "sales", "use"):
+        raise ApiError("forbidden", "No 'use' right on the sales module.")
+
+
 def authorize_new_work(write: Write[Intervention]) -> None:
     viewer, intervention = write.viewer, write.record
     authorize_equipment(viewer, intervention.equipment_id)
+    if intervention.customer_id:
+        authorize_customer(viewer, intervention.customer_id)
     is_occurrence = any(getattr(intervention, name) for name in OCCURRENCE_FIELDS)
     if is_occurrence and not viewer.has_module_grant("preventives", "use"):
         viewer.require_manager("generate preventive work")
@@ -63,6 +76,8 @@ def authorize_assignment(write: Write[Intervention]) -> None:
 
 def authorize_change(write: Write[Intervention]) -> None:
     viewer, intervention = write.viewer, write.record
+    if "customer_id" in write.values:
+        authorize_customer(viewer, write.values["customer_id"])
     if viewer.is_manager:
         return
     fields = set(write.values)

@@ -46,6 +46,7 @@ class InterventionFields(Schema):
     follow_up_of_id: UUID | None = None
     questionnaire_id: UUID | None = None
     preventive_plan_id: UUID | None = None
+    customer_id: UUID | None = None
     due_date: date | None = None
     missed_count: int = Field(default=0, ge=0, le=100_000)
 

@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import Select, select, true
 
 from rivetlog.access.viewer import Right, Viewer
+from rivetlog.commercial.models import Order
 from rivetlog.errors import ApiError, ErrorBody
 from rivetlog.interventions.models import Intervention
 from rivetlog.interventions.scope import build_open_work_child_filter
@@ -102,6 +103,7 @@ class StockMoves(InventoryCollection[StockMove]):
         Reference(StockMove.store_id, Store),
         Reference(StockMove.to_store_id, Store),
         Reference(StockMove.intervention_id, Intervention),
+        Reference(StockMove.order_id, Order),
     )
 
     def build_priority_filter(self, viewer: Viewer) -> Filter:

@@ -52,6 +52,9 @@ class StockMove(SyncedRecord):
     qty: Mapped[Decimal]
     kind: Mapped[str]
     intervention_id: Mapped[UUID | None] = mapped_column(ForeignKey("interventions.id"), index=True)
+    # The order line that a receipt delivers.
+    order_id: Mapped[UUID | None] = mapped_column(ForeignKey("orders.id"), index=True)
+    order_line_id: Mapped[UUID | None]
     at: Mapped[datetime]
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     # Orders moves by their arrival at the server.

@@ -5,10 +5,13 @@ from decimal import Decimal
 from sqlalchemy import func, select
 
 from rivetlog.access.viewer import Viewer
+from rivetlog.commercial.models import Order
+from rivetlog.commercial.rights import require_party_module
 from rivetlog.database import db
 from rivetlog.errors import ApiError
 from rivetlog.interventions.rights import authorize_work_record
 from rivetlog.inventory.models import StockMove
+from rivetlog.sync.registry import get_collection
 
 MANAGER_KINDS = {"receipt", "transfer"}
 OUTGOING_KINDS = {"issue", "transfer"}
@@ -25,7 +28,10 @@ def require_inventory_manager(viewer: Viewer, action: str) -> None:
 
 
 def authorize_move(viewer: Viewer, move: StockMove) -> None:
-    if move.kind in MANAGER_KINDS:
+    if move.order_id:
+        require_party_module(viewer, "supplier")
+        get_collection(Order).require_right(viewer, move.order_id, "use")
+    elif move.kind in MANAGER_KINDS:
         require_inventory_manager(viewer, f"record a {move.kind}")
     if move.intervention_id:
         if not viewer.is_module_enabled("interventions"):
@@ -56,6 +62,10 @@ def validate_move(move: StockMove) -> None:
         raise ApiError("invalid_payload", "toStoreId must differ from storeId.")
     if move.intervention_id and move.kind not in WORK_KINDS:
         raise ApiError("invalid_payload", f"interventionId must be null for kind {move.kind!r}.")
+    if (move.order_id is None) != (move.order_line_id is None):
+        raise ApiError("invalid_payload", "orderId and orderLineId must be set together.")
+    if move.order_id and move.kind != "receipt":
+        raise ApiError("invalid_payload", f"orderId must be null for kind {move.kind!r}.")
     if move.kind == "return":
         if move.intervention_id is None:
             raise ApiError("invalid_payload", "interventionId is required for a return.")

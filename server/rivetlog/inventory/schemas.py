@@ -52,6 +52,10 @@ class StockMoveFields(Schema):
     )
     kind: Literal["issue", "return", "receipt", "transfer", "count"]
     intervention_id: UUID | None = None
+    order_id: UUID | None = None
+    order_line_id: UUID | None = Field(
+        default=None, description="The line that a receipt delivers."
+    )
     at: Instant
 
 

@@ -12,6 +12,7 @@ from rivetlog.sync.models import SyncedRecord
 NotificationKind = Literal[
     "access_granted",
     "assignment",
+    "contract_ending",
     "low_stock",
     "preventive_due",
     "questionnaire_rejected",

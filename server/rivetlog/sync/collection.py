@@ -61,6 +61,9 @@ class Collection(ABC, Generic[RecordT]):
     file_key_attribute: ClassVar[str | None] = None
     # True when an access grant may name a single record of this collection.
     is_grantable: ClassVar[bool] = False
+    # True when a record grant can change `is_available`. No `removedIds` could withdraw the
+    # records when it ends, so such a grant resets its holder's devices.
+    is_restricted: ClassVar[bool] = False
     # The models of other modules whose writes `observe_write` receives.
     observed_models: ClassVar[tuple[type[SyncedRecord], ...]] = ()
 
@@ -73,6 +76,10 @@ class Collection(ABC, Generic[RecordT]):
             for name, field_type in field_types.items()
         }
         return create_model(f"{self.model.__name__}Payload", __base__=Schema, **optional_fields)
+
+    def get_label(self, record: RecordT) -> str:
+        """Name a record of a grantable collection to its grantee."""
+        return str(getattr(record, "name", ""))
 
     def is_available(self, viewer: Viewer) -> bool:
         """Return whether `viewer` may know of this collection at all."""

@@ -1,0 +1,160 @@
+CREATE TABLE `attachments` (
+	`id` text PRIMARY KEY NOT NULL,
+	`rev` integer NOT NULL,
+	`updatedAt` text NOT NULL,
+	`epoch` integer DEFAULT 0 NOT NULL,
+	`parentType` text NOT NULL,
+	`parentId` text NOT NULL,
+	`name` text NOT NULL,
+	`mime` text NOT NULL,
+	`fileKey` text NOT NULL,
+	`size` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `attachments_parentId` ON `attachments` (`parentId`);--> statement-breakpoint
+CREATE TABLE `contracts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`rev` integer NOT NULL,
+	`updatedAt` text NOT NULL,
+	`epoch` integer DEFAULT 0 NOT NULL,
+	`partyType` text NOT NULL,
+	`partyId` text NOT NULL,
+	`title` text DEFAULT '' NOT NULL,
+	`reference` text DEFAULT '' NOT NULL,
+	`notes` text DEFAULT '' NOT NULL,
+	`start` text NOT NULL,
+	`end` text NOT NULL,
+	`noticeDays` integer DEFAULT 30 NOT NULL,
+	`equipmentIds` text DEFAULT '[]' NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `contracts_partyId` ON `contracts` (`partyId`);--> statement-breakpoint
+CREATE TABLE `customers` (
+	`id` text PRIMARY KEY NOT NULL,
+	`rev` integer NOT NULL,
+	`updatedAt` text NOT NULL,
+	`epoch` integer DEFAULT 0 NOT NULL,
+	`name` text NOT NULL,
+	`contact` text DEFAULT '' NOT NULL,
+	`email` text DEFAULT '' NOT NULL,
+	`phone` text DEFAULT '' NOT NULL,
+	`address` text DEFAULT '' NOT NULL,
+	`notes` text DEFAULT '' NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `customers_name` ON `customers` ("name" collate nocase);--> statement-breakpoint
+CREATE TABLE `suppliers` (
+	`id` text PRIMARY KEY NOT NULL,
+	`rev` integer NOT NULL,
+	`updatedAt` text NOT NULL,
+	`epoch` integer DEFAULT 0 NOT NULL,
+	`name` text NOT NULL,
+	`contact` text DEFAULT '' NOT NULL,
+	`email` text DEFAULT '' NOT NULL,
+	`phone` text DEFAULT '' NOT NULL,
+	`address` text DEFAULT '' NOT NULL,
+	`notes` text DEFAULT '' NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `suppliers_name` ON `suppliers` ("name" collate nocase);--> statement-breakpoint
+CREATE TABLE `hourlyRates` (
+	`id` text PRIMARY KEY NOT NULL,
+	`rev` integer NOT NULL,
+	`updatedAt` text NOT NULL,
+	`epoch` integer DEFAULT 0 NOT NULL,
+	`cost` real,
+	`salePrice` real,
+	`userId` text
+);
+--> statement-breakpoint
+CREATE TABLE `itemPrices` (
+	`id` text PRIMARY KEY NOT NULL,
+	`rev` integer NOT NULL,
+	`updatedAt` text NOT NULL,
+	`epoch` integer DEFAULT 0 NOT NULL,
+	`cost` real,
+	`salePrice` real,
+	`itemId` text NOT NULL,
+	`supplierId` text
+);
+--> statement-breakpoint
+CREATE INDEX `itemPrices_itemId` ON `itemPrices` (`itemId`);--> statement-breakpoint
+CREATE TABLE `invoices` (
+	`id` text PRIMARY KEY NOT NULL,
+	`rev` integer NOT NULL,
+	`updatedAt` text NOT NULL,
+	`epoch` integer DEFAULT 0 NOT NULL,
+	`partyType` text NOT NULL,
+	`partyId` text NOT NULL,
+	`title` text DEFAULT '' NOT NULL,
+	`reference` text DEFAULT '' NOT NULL,
+	`notes` text DEFAULT '' NOT NULL,
+	`number` text,
+	`date` text NOT NULL,
+	`dueDate` text,
+	`status` text DEFAULT 'draft' NOT NULL,
+	`lines` text DEFAULT '[]' NOT NULL,
+	`total` real DEFAULT 0 NOT NULL,
+	`interventionId` text,
+	`quoteId` text,
+	`orderId` text,
+	`receivedLineIds` text DEFAULT '[]' NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `invoices_date` ON `invoices` (`date`);--> statement-breakpoint
+CREATE INDEX `invoices_partyId` ON `invoices` (`partyId`,`date`);--> statement-breakpoint
+CREATE INDEX `invoices_interventionId` ON `invoices` (`interventionId`);--> statement-breakpoint
+CREATE TABLE `orders` (
+	`id` text PRIMARY KEY NOT NULL,
+	`rev` integer NOT NULL,
+	`updatedAt` text NOT NULL,
+	`epoch` integer DEFAULT 0 NOT NULL,
+	`partyType` text NOT NULL,
+	`partyId` text NOT NULL,
+	`title` text DEFAULT '' NOT NULL,
+	`reference` text DEFAULT '' NOT NULL,
+	`notes` text DEFAULT '' NOT NULL,
+	`number` text,
+	`date` text NOT NULL,
+	`dueDate` text,
+	`status` text DEFAULT 'draft' NOT NULL,
+	`lines` text DEFAULT '[]' NOT NULL,
+	`total` real DEFAULT 0 NOT NULL,
+	`interventionId` text,
+	`quoteId` text,
+	`orderId` text,
+	`receivedLineIds` text DEFAULT '[]' NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `orders_date` ON `orders` (`date`);--> statement-breakpoint
+CREATE INDEX `orders_partyId` ON `orders` (`partyId`,`date`);--> statement-breakpoint
+CREATE INDEX `orders_interventionId` ON `orders` (`interventionId`);--> statement-breakpoint
+CREATE TABLE `quotes` (
+	`id` text PRIMARY KEY NOT NULL,
+	`rev` integer NOT NULL,
+	`updatedAt` text NOT NULL,
+	`epoch` integer DEFAULT 0 NOT NULL,
+	`partyType` text NOT NULL,
+	`partyId` text NOT NULL,
+	`title` text DEFAULT '' NOT NULL,
+	`reference` text DEFAULT '' NOT NULL,
+	`notes` text DEFAULT '' NOT NULL,
+	`number` text,
+	`date` text NOT NULL,
+	`dueDate` text,
+	`status` text DEFAULT 'draft' NOT NULL,
+	`lines` text DEFAULT '[]' NOT NULL,
+	`total` real DEFAULT 0 NOT NULL,
+	`interventionId` text,
+	`quoteId` text,
+	`orderId` text,
+	`receivedLineIds` text DEFAULT '[]' NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `quotes_date` ON `quotes` (`date`);--> statement-breakpoint
+CREATE INDEX `quotes_partyId` ON `quotes` (`partyId`,`date`);--> statement-breakpoint
+CREATE INDEX `quotes_interventionId` ON `quotes` (`interventionId`);--> statement-breakpoint
+ALTER TABLE `interventions` ADD `customerId` text;--> statement-breakpoint
+ALTER TABLE `stockMoves` ADD `orderId` text;--> statement-breakpoint
+ALTER TABLE `stockMoves` ADD `orderLineId` text;--> statement-breakpoint
+CREATE INDEX `stockMoves_orderId` ON `stockMoves` (`orderId`) WHERE "stockMoves"."orderId" is not null;
