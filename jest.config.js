@@ -7,6 +7,7 @@ const ESM_PACKAGE_PREFIXES = [
   'standard-navigation',
   '@shopify',
   '@formatjs',
+  '@exodus/bytes',
   'victory-native',
   'd3-',
   'internmap',

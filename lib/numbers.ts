@@ -1,7 +1,7 @@
 import type { ParseKeys } from 'i18next';
 
-const MAX_DECIMALS = 4;
-const MAX_INTEGER_DIGITS = 11;
+export const MAX_DECIMALS = 4;
+export const MAX_INTEGER_DIGITS = 11;
 
 const PLAIN_NUMBER = /^(-?)(\d*)(?:[.,](\d*))?$/;
 const GROUPED_NUMBER = /^(-?)([1-9]\d{0,2}(?:([ .,'])\d{3})(?:\3\d{3})*)(?:(?!\3)[.,](\d+))?$/;

@@ -8,6 +8,10 @@ const FRAGILE_DIGITS = /^(?:0\d+|\d{12,}|\d+(?:[.,]\d+)?e[+-]?\d+)$/i;
 const LEADING_APOSTROPHES = /^'+/;
 /** How other programs keep leading zeros. */
 const QUOTED_FORMULA = /^="([^"]*)"$/;
+/** Control characters but tab and line endings, the zero-width space, and a stray byte order mark. */
+const INVISIBLE_CHARACTERS = /[\0-\x08\x0b\x0c\x0e-\x1f\x7f\u200b\ufeff]/g;
+/** Such text skips `normalize`, which is a call into the platform on Hermes. */
+const PRINTABLE_ASCII = /^[ -~]*$/;
 
 function needsEscape(text: string): boolean {
   const bareText = text.replace(LEADING_APOSTROPHES, '');
@@ -25,20 +29,33 @@ export function unescapeText(text: string): string {
   return text.startsWith('=') ? (QUOTED_FORMULA.exec(text)?.[1] ?? text) : text;
 }
 
+/** Composes accents, replaces no-break spaces and removes invisible characters. */
+function normalizeCharacters(text: string): string {
+  return text
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(/[\u00a0\u2007\u202f]/g, ' ')
+    .normalize('NFC');
+}
+
 /** Trims `text`, and gives it LF line endings. */
 export function normalizeParagraph(text: string): string {
-  return text.replace(/\r\n?/g, '\n').trim();
+  if (PRINTABLE_ASCII.test(text)) return text.trim();
+  return normalizeCharacters(text).replace(/\r\n?/g, '\n').trim();
 }
 
 /** Trims `text`, and joins its lines with spaces. */
 export function normalizeLine(text: string): string {
-  return text.replace(/[\r\n]+/g, ' ').trim();
+  if (PRINTABLE_ASCII.test(text)) return text.trim();
+  return normalizeCharacters(text)
+    .replace(/[\r\n]+/g, ' ')
+    .trim();
 }
 
-/** Lower-cases `text`, and removes its accents. */
+/** Lower-cases `text`, removes its accents and replaces full-width characters. */
 export function foldText(text: string): string {
+  if (PRINTABLE_ASCII.test(text)) return text.toLowerCase();
   return text
-    .normalize('NFD')
+    .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase();
 }

@@ -20,7 +20,7 @@ export interface Choice {
 
 interface BaseColumn {
   key: string;
-  /** When several headers of a file match, the earliest spelling whose column has values wins. */
+  /** Among a file's headers, the first spelling wins, then the earliest whose column has values. */
   headers: Names;
   /** The file must have the column, and a row with an empty cell is invalid. */
   isRequired?: boolean;
@@ -130,6 +130,9 @@ export interface FormatContext extends CsvLocale {
   /** An ISO 8601 instant. */
   now: string;
   enabledModules: readonly string[];
+  createUuid(): string;
+  /** The rows that were kept from `planImport` for an invalid cell, with their valid cells. */
+  invalidRows?: { line: number; values: Partial<Record<string, CellValue>> }[];
 }
 
 export interface ExportRow {

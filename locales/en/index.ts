@@ -5,6 +5,7 @@ import commercial from './commercial.json';
 import contracts from './contracts.json';
 import documents from './documents.json';
 import equipment from './equipment.json';
+import importExport from './importExport.json';
 import indicators from './indicators.json';
 import interventions from './interventions.json';
 import inventory from './inventory.json';
@@ -35,6 +36,7 @@ export const en = {
   contracts,
   documents,
   equipment,
+  importExport,
   indicators,
   interventions,
   inventory,
