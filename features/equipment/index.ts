@@ -8,3 +8,5 @@ export { LabelButton } from './labels/label-button';
 export { LocationEquipment } from './location-equipment';
 export { Nomenclature } from './nomenclature';
 export { canUseEquipment, type EquipmentDetails, useEquipmentDetails } from './queries';
+export { EquipmentDirectory, loadEquipmentCells, type Machine } from './spreadsheet/directory';
+export { equipmentFormat } from './spreadsheet/format';

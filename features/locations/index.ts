@@ -12,3 +12,5 @@ export {
   matchUsableLocation,
   useLocationDetails,
 } from './queries';
+export { LocationDirectory } from './spreadsheet/directory';
+export { locationFormat } from './spreadsheet/format';

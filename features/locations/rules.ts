@@ -6,7 +6,7 @@ import { buildNumberSchema, requiredText, withMessage } from '@/lib/validation';
 /** About 10 cm on the ground. */
 export const COORDINATE_DECIMALS = 6;
 /** Map apps copy coordinates at a double's full precision. */
-const MAX_TYPED_DECIMALS = 17;
+export const MAX_TYPED_DECIMALS = 17;
 const EARTH_RADIUS_METRES = 6_371_000;
 
 export interface LocationInput {

@@ -5,6 +5,7 @@ import commercial from './commercial.json';
 import contracts from './contracts.json';
 import documents from './documents.json';
 import equipment from './equipment.json';
+import formats from './formats.json';
 import importExport from './importExport.json';
 import indicators from './indicators.json';
 import interventions from './interventions.json';
@@ -36,6 +37,7 @@ export const en = {
   contracts,
   documents,
   equipment,
+  formats,
   importExport,
   indicators,
   interventions,
