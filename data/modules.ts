@@ -1,5 +1,6 @@
 import type { ParseKeys } from 'i18next';
 
+import type { CommercialCollection } from './commercial';
 import type { IconName } from './icons';
 
 export const MODULE_ICONS = {
@@ -27,6 +28,8 @@ export interface Audience {
   module?: ModuleName;
   /** `manager` also admits a technician who holds a `use` grant on `module`. */
   role?: 'manager' | 'administrator';
+  /** Admits those who may see records of this commercial collection, or of any. */
+  commercial?: CommercialCollection | 'any';
 }
 
 type Routes = ReactNavigation.RootParamList;

@@ -1,5 +1,14 @@
 import { and, eq } from 'drizzle-orm';
 
+import {
+  COMMERCIAL_COLLECTIONS,
+  type CommercialCollection,
+  getCommercialModule,
+  isCommercialCollection,
+  PARTY_MODULES,
+  PARTY_TYPES,
+  type PartyType,
+} from '@/data/commercial';
 import type { Audience, ModuleName } from '@/data/modules';
 import { type Tab, TABS } from '@/data/tabs';
 import type { CollectionName } from '@/lib/api/types';
@@ -11,6 +20,7 @@ import {
   type Organisation,
   type User,
 } from '@/lib/database/tables/organisations';
+import { PARTY_COLLECTIONS } from '@/lib/database/tables/parties';
 
 import type { Account } from './api/tokens';
 
@@ -55,7 +65,37 @@ export function listGrantedIds(viewer: Viewer, collection: CollectionName, right
     .map((grant) => grant.scope);
 }
 
-export function isInAudience(viewer: Viewer, { module, role }: Audience): boolean {
+/** Returns whether the device can hold rows of `collection`, of `partyType` if it is given. */
+export function canViewCommercial(
+  viewer: Viewer,
+  collection: CommercialCollection,
+  partyType?: PartyType,
+): boolean {
+  if (!partyType) return PARTY_TYPES.some((type) => canViewCommercial(viewer, collection, type));
+  const module = getCommercialModule(collection, partyType);
+  const partyCollection = PARTY_COLLECTIONS[partyType];
+  const isParty = collection === 'customers' || collection === 'suppliers';
+  if (isParty && collection !== partyCollection) return false;
+  if (!isModuleEnabled(viewer, module) || !isModuleEnabled(viewer, PARTY_MODULES[partyType])) {
+    return false;
+  }
+  if (viewer.isManager || hasGrant(viewer, module, 'view')) return true;
+  // A grant on a party opens its records, and a grant on a record or on contracts opens parties.
+  return viewer.grants.some(({ scope, scopeCollection }) => {
+    if (scopeCollection === collection || scopeCollection === partyCollection) return true;
+    const isOnRecord =
+      isCommercialCollection(scopeCollection) &&
+      scopeCollection !== 'customers' &&
+      scopeCollection !== 'suppliers';
+    return isParty && (isOnRecord || (scope === 'contracts' && isModuleEnabled(viewer, scope)));
+  });
+}
+
+export function isInAudience(viewer: Viewer, { module, role, commercial }: Audience): boolean {
+  if (commercial) {
+    const collections = commercial === 'any' ? COMMERCIAL_COLLECTIONS : [commercial];
+    if (!collections.some((collection) => canViewCommercial(viewer, collection))) return false;
+  }
   if (module && !isModuleEnabled(viewer, module)) return false;
   if (role === 'administrator') return viewer.user.isAdmin;
   if (role === 'manager') return viewer.isManager || (!!module && hasGrant(viewer, module, 'use'));

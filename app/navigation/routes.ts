@@ -6,6 +6,7 @@ import type { ScreenDefinitions } from './types';
 import { ACCESS_SCREENS, type AccessRoutes } from '../access/routes';
 import { ADMINISTRATION_SCREENS, type AdministrationRoutes } from '../administration/routes';
 import { CHAT_SCREENS, type ChatRoutes } from '../chat/routes';
+import { COMMERCIAL_SCREENS, type CommercialRoutes } from '../commercial/routes';
 import { DOCUMENT_SCREENS, type DocumentRoutes } from '../documents/routes';
 import { type EquipmentRoutes, EQUIPMENT_SCREENS } from '../equipment/routes';
 import { INDICATOR_SCREENS, type IndicatorRoutes } from '../indicators/routes';
@@ -35,6 +36,7 @@ type StackRoutes = ScanRoutes &
   PlanningRoutes &
   QuestionnaireRoutes &
   ChatRoutes &
+  CommercialRoutes &
   NotificationRoutes &
   AccessRoutes &
   AdministrationRoutes &
@@ -60,6 +62,7 @@ export const STACK_SCREENS: ScreenDefinitions<StackRoutes> = {
   ...PLANNING_SCREENS,
   ...QUESTIONNAIRE_SCREENS,
   ...CHAT_SCREENS,
+  ...COMMERCIAL_SCREENS,
   ...NOTIFICATION_SCREENS,
   ...ACCESS_SCREENS,
   ...ADMINISTRATION_SCREENS,

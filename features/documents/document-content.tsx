@@ -13,14 +13,14 @@ import { OUTLINE_WIDTH, SPACING } from '@/constants/tokens';
 import { useServices } from '@/contexts/services';
 import { usePalette } from '@/hooks/use-palette';
 import { HttpError } from '@/lib/api/errors';
-import type { Document } from '@/lib/database/tables/documents';
+import type { FileFields } from '@/lib/media/documents';
 import { useSyncStatus } from '@/stores/sync-status';
 
 function StateFrame({ children }: { children: ReactNode }): ReactNode {
   return <ScrollView contentContainerStyle={styles.state}>{children}</ScrollView>;
 }
 
-export function FileView({ document, uri }: { document: Document; uri: string }): ReactNode {
+export function FileView({ document, uri }: { document: FileFields; uri: string }): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const { PdfView } = useServices();

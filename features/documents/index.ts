@@ -1,5 +1,9 @@
 export { DocumentList } from './document-list';
 export { DocumentView } from './document-view';
 export { EquipmentDocuments } from './equipment-documents';
+export { FileScreen } from './file-screen';
 export { InterventionDocuments } from './intervention-documents';
+export { savePickedFile } from './mutations';
 export { useDocument } from './queries';
+export { DOCUMENT_MIME_TYPES } from './rules';
+export { useDescribeDocument } from './use-describe-document';

@@ -5,7 +5,7 @@ import type { Document } from '@/lib/database/tables/documents';
 import { interventions } from '@/lib/database/tables/interventions';
 import type { PickedFile } from '@/lib/device/document';
 import { RuleError } from '@/lib/errors';
-import { EXTENSIONS_BY_MIME } from '@/lib/media/documents';
+import { EXTENSIONS_BY_MIME, type FileCollection, type FileFields } from '@/lib/media/documents';
 import { abandonFile, saveRecordWithFile } from '@/lib/media/files';
 import { type ChangeWriter, saveChanges } from '@/lib/sync/save-changes';
 import type { Workspace } from '@/lib/workspace';
@@ -36,23 +36,31 @@ async function writeAttachment(
   }
 }
 
+/** Checks and stores `file`. `saveOwner` writes its record, and resolves to the record's id. */
+export async function savePickedFile(
+  workspace: Workspace,
+  file: PickedFile,
+  collection: FileCollection,
+  saveOwner: (writer: ChangeWriter, fileFields: FileFields) => Promise<string>,
+): Promise<string> {
+  const mime = getDocumentMime(file);
+  if (file.size) checkFileSize(file.size);
+  const source = { uri: file.uri, extension: EXTENSIONS_BY_MIME[mime], collection };
+  return saveRecordWithFile(workspace, source, (writer, { fileKey, size }) => {
+    checkFileSize(size);
+    return saveOwner(writer, { name: getDocumentName(file), mime, fileKey, size });
+  });
+}
+
 /** Adds `file` to the library, and attaches it to `parent` if there is one. Resolves to its id. */
-export async function addDocument(
+export function addDocument(
   workspace: Workspace,
   file: PickedFile,
   parent?: DocumentParent,
 ): Promise<string> {
-  const mime = getDocumentMime(file);
-  if (file.size) checkFileSize(file.size);
-  const extension = EXTENSIONS_BY_MIME[mime];
-  const source = { uri: file.uri, extension, collection: 'documents' } as const;
-  return saveRecordWithFile(workspace, source, async (writer, { fileKey, size }) => {
-    checkFileSize(size);
-    const id = await writer.create(
-      'documents',
-      { name: getDocumentName(file), mime, fileKey, size },
-      { localValues: { userId: writer.userId } },
-    );
+  return savePickedFile(workspace, file, 'documents', async (writer, fileFields) => {
+    const localValues = { userId: writer.userId };
+    const id = await writer.create('documents', fileFields, { localValues });
     if (parent) await writeAttachment(writer, id, parent, true);
     return id;
   });

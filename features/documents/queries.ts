@@ -8,6 +8,7 @@ import { type LocalFile, localFiles } from '@/lib/database/tables/device';
 import { type Document, documents } from '@/lib/database/tables/documents';
 import { type Equipment, equipment } from '@/lib/database/tables/equipment';
 import { type Intervention, interventions } from '@/lib/database/tables/interventions';
+import type { FileFields } from '@/lib/media/documents';
 
 /** A record that documents can be attached to. */
 export interface DocumentParent {
@@ -16,7 +17,8 @@ export interface DocumentParent {
 }
 
 /** `fileState` is null until the file is on the device. */
-export type DocumentWithState = Document & { fileState: LocalFile['state'] | null };
+export type FileWithState = FileFields & { id: string; fileState: LocalFile['state'] | null };
+export type DocumentWithState = Document & FileWithState;
 
 function selectDocuments(orm: Orm, condition: SQL | undefined) {
   return orm

@@ -4,7 +4,7 @@ import type { IconName } from '@/data/icons';
 import { useFormatter } from '@/hooks/use-formatter';
 import { joinParts } from '@/lib/format';
 
-import type { DocumentWithState } from './queries';
+import type { FileWithState } from './queries';
 
 const FILE_STATE_KEYS = {
   pending: 'documents.fileStates.pending',
@@ -21,7 +21,7 @@ interface DocumentDescription {
 }
 
 /** Returns a function that gives the props of a document's row. */
-export function useDescribeDocument(): (document: DocumentWithState) => DocumentDescription {
+export function useDescribeDocument(): (document: FileWithState) => DocumentDescription {
   const { t } = useTranslation();
   const { formatFileSize } = useFormatter();
 

@@ -2,6 +2,10 @@ import type { Document } from '@/lib/database/tables/documents';
 
 import type { FileExtension, FileReference } from './files';
 
+/** The collections whose records are files that a user picked. */
+export type FileCollection = 'documents' | 'attachments';
+export type FileFields = Pick<Document, 'name' | 'mime' | 'fileKey' | 'size'>;
+
 /** The types of file that the server accepts. */
 export const EXTENSIONS_BY_MIME: Record<Document['mime'], FileExtension> = {
   'application/pdf': 'pdf',

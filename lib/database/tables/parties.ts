@@ -1,12 +1,12 @@
 import { sql } from 'drizzle-orm';
 import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { ApiRecord } from '@/lib/api/types';
+import type { PartyType } from '@/data/commercial';
 
 import { defineTextColumn, recordColumns } from '../columns';
 import type { FieldDescriptor, OptionsOf } from '../options';
 
-export type PartyType = ApiRecord<'contracts'>['partyType'];
+export type { PartyType };
 
 function definePartyTable(name: string) {
   return sqliteTable(

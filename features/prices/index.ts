@@ -1,0 +1,2 @@
+export { writeItemPrice } from './mutations';
+export { findHourlyRate, findItemPrice } from './queries';
