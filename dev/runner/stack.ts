@@ -43,6 +43,7 @@ export function buildServerEnvironment(options: ServerOptions): Record<string, s
     ALLOWED_ORIGINS: JSON.stringify(options.previewOrigins),
     REDIRECT_URIS: JSON.stringify(['rivetlog://auth/callback', ...callbackUris]),
     PUBLIC_URL: options.publicUrl,
+    LOG_LEVEL: process.env.LOG_LEVEL ?? 'warning',
     MAIL_SERVER: '127.0.0.1',
     MAIL_PORT: String(options.mailPort),
     MAIL_SECURITY: 'none',
@@ -57,8 +58,8 @@ export function buildApiArguments(
   application = 'rivetlog.app:create_app()',
 ): string[] {
   return [
-    ...['-m', 'gunicorn', application, '--bind', address],
-    ...['--worker-class', 'gevent', '--worker-connections', '10000', '--graceful-timeout', '1'],
+    ...['-m', 'gunicorn', application, '--config', 'python:rivetlog.gunicorn_config'],
+    ...['--bind', address, '--graceful-timeout', '1'],
   ];
 }
 

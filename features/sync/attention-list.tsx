@@ -7,6 +7,7 @@ import { ListCard } from '@/components/list-row';
 import { ErrorText } from '@/components/notice';
 import { Section } from '@/components/section';
 import { useUploadRetry } from '@/hooks/use-upload-retry';
+import { describeErrorCode } from '@/lib/describe-error';
 
 import { ConflictNoteCard } from './conflict-note';
 import { type UnsentFile, useAttentionItems } from './queries';
@@ -15,6 +16,7 @@ import { RejectedCard } from './rejected-card';
 function FailedUploadCard({ file }: { file: UnsentFile }): ReactNode {
   const { t } = useTranslation();
   const retry = useUploadRetry(file.fileKey);
+  const refusalReason = file.errorCode ? describeErrorCode(file.errorCode, t) : undefined;
   return (
     <ListCard
       icon="cloud-off"
@@ -22,7 +24,7 @@ function FailedUploadCard({ file }: { file: UnsentFile }): ReactNode {
       subtitle={t('sync.uploadFailed')}
       trailing={<LinkButton label={t('common.retry')} onPress={() => void retry.run()} />}
     >
-      <ErrorText message={retry.errorMessage} />
+      <ErrorText message={retry.errorMessage ?? refusalReason} />
     </ListCard>
   );
 }

@@ -43,13 +43,14 @@ export interface WaitingRecord {
   editedAt: string | null;
 }
 
-export type UnsentFile = Pick<LocalFile, 'fileKey'> & WaitingRecord;
+export type UnsentFile = Pick<LocalFile, 'fileKey' | 'errorCode'> & WaitingRecord;
 
 /** A file takes its label from its record's entry, which is kept after it is acknowledged. */
 function listFiles(orm: Orm, state: LocalFile['state']): Promise<UnsentFile[]> {
   return orm
     .select({
       fileKey: localFiles.fileKey,
+      errorCode: localFiles.errorCode,
       docId: localFiles.docId,
       collection: localFiles.collection,
       label: sql<string>`coalesce(${outbox.label}, '')`,

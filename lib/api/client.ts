@@ -79,7 +79,11 @@ export function createApiClient(services: CoreServices, account: Account): ApiCl
       const response = await sendAuthorized((headers) =>
         sendRequest(services, url, { method: 'POST', headers, body }, UPLOAD_TIMEOUT_MS),
       );
-      if (!response.ok) throw new HttpError(response.status);
+      if (!response.ok) {
+        // A proxy's error page is not JSON.
+        const errorBody = (await response.json().catch(() => ({}))) as Schemas['ErrorBody'];
+        throw new HttpError(response.status, errorBody);
+      }
       // A captive portal also answers 200, so only the echoed key proves that the file is stored.
       const reply = (await response.json()) as Schemas['FileReference'];
       if (reply.fileKey !== fileKey) throw new NetworkError(`No receipt for fileKey ${fileKey}.`);

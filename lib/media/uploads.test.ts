@@ -131,3 +131,29 @@ test("a photo's file is still uploaded when the server refuses its deletion", as
 
   expect(device.server.media.hasFile(device.photo.fileKey)).toBe(true);
 });
+
+test.each<[string, Fault, string]>([
+  ["a proxy's size limit", async () => new Response('<html>', { status: 413 }), 'too_large'],
+  [
+    'the limit on image dimensions',
+    async () => Response.json({ code: 'image_too_large', message: '' }, { status: 413 }),
+    'image_too_large',
+  ],
+  ['its type', async () => new Response(null, { status: 415 }), 'unsupported_file_type'],
+])('a file refused for %s fails at once, with the reason', async (_cause, fault, errorCode) => {
+  const { server, readFiles, attemptUploads } = await createDeviceWithPhoto();
+  server.injectFault('/media', fault);
+
+  await attemptUploads(2);
+
+  expect(await readFiles()).toMatchObject([{ state: 'failed', attempts: 1, errorCode }]);
+});
+
+test('attempts that the rate limit refuses do not count', async () => {
+  const { server, readFiles, attemptUploads } = await createDeviceWithPhoto();
+  server.injectFault('/media', failWithStatus(429), MAX_UPLOAD_ATTEMPTS);
+
+  await attemptUploads(MAX_UPLOAD_ATTEMPTS + 1);
+
+  expect(await readFiles()).toMatchObject([{ state: 'uploaded' }]);
+});

@@ -1,21 +1,41 @@
 import { and, eq } from 'drizzle-orm';
 
-import { SessionExpiredError } from '@/lib/api/errors';
+import { HttpError, SessionExpiredError } from '@/lib/api/errors';
+import type { ErrorCode } from '@/lib/api/types';
 import { type LocalFile, localFiles } from '@/lib/database/tables/device';
 import { getRetryDelayMs } from '@/lib/sync/backoff';
 import { getCurrentInstant, type Workspace } from '@/lib/workspace';
 
 export const MAX_UPLOAD_ATTEMPTS = 5;
+const RATE_LIMIT_DELAY_MS = 60_000;
+/** The statuses that another attempt cannot change, with the reason to show if a proxy gave none. */
+const REFUSAL_CODES_BY_STATUS: Partial<Record<number, ErrorCode>> = {
+  409: 'file_key_in_use',
+  413: 'too_large',
+  415: 'unsupported_file_type',
+};
+
+function findRefusalCode(error: unknown): ErrorCode | null {
+  if (!(error instanceof HttpError)) return null;
+  const defaultCode = REFUSAL_CODES_BY_STATUS[error.status];
+  return defaultCode ? (error.code ?? defaultCode) : null;
+}
 
 async function recordAttempt(
   workspace: Workspace,
   file: LocalFile,
   state: LocalFile['state'],
+  errorCode: ErrorCode | null = null,
 ): Promise<void> {
   await workspace.database.write((orm) =>
     orm
       .update(localFiles)
-      .set({ state, attempts: file.attempts + 1, transferredAt: getCurrentInstant(workspace) })
+      .set({
+        state,
+        errorCode,
+        attempts: file.attempts + 1,
+        transferredAt: getCurrentInstant(workspace),
+      })
       .where(and(eq(localFiles.fileKey, file.fileKey), eq(localFiles.state, 'pending'))),
   );
 }
@@ -47,8 +67,11 @@ export async function uploadPendingFiles(workspace: Workspace): Promise<number |
       if (error instanceof SessionExpiredError) throw error;
       // An attempt made offline does not count. Reconnecting starts the next one.
       if (!(await workspace.services.network.isOnline())) return null;
-      const hasAttemptsLeft = file.attempts + 1 < MAX_UPLOAD_ATTEMPTS;
-      await recordAttempt(workspace, file, hasAttemptsLeft ? 'pending' : 'failed');
+      // Nor does one that the rate limit refused, which would also refuse the other files.
+      if (error instanceof HttpError && error.status === 429) return RATE_LIMIT_DELAY_MS;
+      const refusalCode = findRefusalCode(error);
+      const hasAttemptsLeft = !refusalCode && file.attempts + 1 < MAX_UPLOAD_ATTEMPTS;
+      await recordAttempt(workspace, file, hasAttemptsLeft ? 'pending' : 'failed', refusalCode);
       if (hasAttemptsLeft) delaysMs.push(getRetryDelayMs(file.attempts + 1));
     }
   }

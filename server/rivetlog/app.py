@@ -1,7 +1,5 @@
 """The application factory."""
 
-from pathlib import Path
-
 from flask_compress import Compress
 from flask_cors import CORS
 from flask_mail import Mail
@@ -14,19 +12,32 @@ from rivetlog import SERVER_VERSION, health
 from rivetlog.auth import password_pages, sign_in
 from rivetlog.auth import routes as auth_routes
 from rivetlog.auth.rate_limits import limiter
-from rivetlog.config import MAX_BODY_BYTES, Settings
+from rivetlog.config import MAX_BODY_BYTES, MIGRATIONS_DIRECTORY, Settings
 from rivetlog.database import db
 from rivetlog.errors import ErrorBody, register_error_handlers, render_validation_error
+from rivetlog.logs.requests import register_request_logging
 from rivetlog.mail import pages as mail_pages
+from rivetlog.media import cli as media_cli
 from rivetlog.media import routes as media_routes
 from rivetlog.organisations import cli as organisations_cli
 from rivetlog.realtime.server import register_realtime
 from rivetlog.registry import COLLECTIONS
+from rivetlog.request_bodies import accept_push_body
+from rivetlog.security_headers import add_security_headers
 from rivetlog.sync import cli as sync_cli
 from rivetlog.sync import routes as sync_routes
 from rivetlog.sync.registry import register_collections
 
-MIGRATIONS_DIRECTORY = Path(__file__).parent / "migrations"
+SESSION_PARAMETERS = {
+    "timezone": "UTC",
+    # JIT compilation of the visibility filters takes longer than running them.
+    "jit": "off",
+    # PostgreSQL then frees the locks of a machine that vanished after a minute, not two hours.
+    "tcp_keepalives_idle": "30",
+    "tcp_keepalives_interval": "10",
+    "tcp_keepalives_count": "3",
+    "tcp_user_timeout": "60s",
+}
 
 
 def create_app(settings: Settings | None = None) -> OpenAPI:
@@ -48,10 +59,17 @@ def create_app(settings: Settings | None = None) -> OpenAPI:
         SQLALCHEMY_ENGINE_OPTIONS={
             "pool_pre_ping": True,
             "hide_parameters": True,
-            # JIT compilation of the visibility filters takes longer than running them.
-            "connect_args": {"options": "-c timezone=UTC -c jit=off"},
+            "pool_size": settings.database_pool_size,
+            "max_overflow": 0,
+            "connect_args": {
+                "connect_timeout": 10,
+                "options": " ".join(
+                    f"-c {name}={value}" for name, value in SESSION_PARAMETERS.items()
+                ),
+            },
         },
         RATELIMIT_STORAGE_URI=settings.redis_url or "memory://",
+        RATELIMIT_STORAGE_OPTIONS={"socket_timeout": 2} if settings.redis_url else {},
         COMPRESS_ALGORITHM="gzip",
         COMPRESS_LEVEL=3,
     )
@@ -60,6 +78,8 @@ def create_app(settings: Settings | None = None) -> OpenAPI:
         app.wsgi_app, x_for=proxy_count, x_proto=proxy_count, x_host=proxy_count
     )
 
+    register_request_logging(app)
+    app.after_request(add_security_headers)
     db.init_app(app)
     limiter.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
@@ -72,11 +92,14 @@ def create_app(settings: Settings | None = None) -> OpenAPI:
 
     app.register_api(health.blueprint)
     app.register_api(auth_routes.blueprint)
-    app.register_api(sync_routes.create_blueprint())
+    sync_blueprint = sync_routes.create_blueprint()
+    sync_blueprint.before_request(accept_push_body)
+    app.register_api(sync_blueprint)
     app.register_api(media_routes.blueprint)
     app.register_blueprint(sign_in.blueprint)
     app.register_blueprint(password_pages.blueprint)
     app.register_blueprint(mail_pages.blueprint)
+    app.cli.add_command(media_cli.commands)
     app.cli.add_command(organisations_cli.commands)
     app.cli.add_command(sync_cli.commands)
     return app

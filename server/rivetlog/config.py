@@ -9,8 +9,13 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
 
 APP_REDIRECT_URI = "rivetlog://auth/callback"
-MAX_BODY_BYTES = 4 * 1024 * 1024
+MIGRATIONS_DIRECTORY = Path(__file__).parent / "migrations"
+MAX_BODY_BYTES = 64 * 1024
+MAX_PUSH_BYTES = 4 * 1024 * 1024
 MAX_UPLOAD_BYTES = 50 * 1024 * 1024
+MAX_JSON_DEPTH = 32
+MAX_IMAGE_EDGE = 30_000
+MAX_IMAGE_PIXEL_COUNT = 210_000_000
 
 
 class Settings(BaseSettings):
@@ -21,6 +26,9 @@ class Settings(BaseSettings):
     secret_key: str = Field(min_length=32)
     media_directory: Path
     redis_url: str | None = None
+    database_pool_size: int = Field(default=15, ge=1)
+    worker_concurrency: int = Field(default=2, ge=1)
+    requests_per_minute: int = Field(default=6000, ge=1)
     allowed_origins: list[str] = []
     redirect_uris: list[str] = [APP_REDIRECT_URI]
     trusted_proxy_count: int = Field(default=0, ge=0)

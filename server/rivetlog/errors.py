@@ -3,7 +3,7 @@
 from http import HTTPStatus
 from typing import Literal
 
-from flask import Flask, Response, current_app, jsonify
+from flask import Flask, Response, current_app, jsonify, request
 from flask_openapi3.types import ResponseDict
 from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
@@ -20,6 +20,7 @@ ErrorCode = Literal[
     "excessive_return",
     "file_key_in_use",
     "forbidden",
+    "image_too_large",
     "insufficient_stock",
     "internal_error",
     "invalid_grant",
@@ -95,7 +96,14 @@ def render_validation_error(error: ValidationError) -> Response:
 def render_http_error(error: HTTPException) -> Response:
     status = error.code or HTTPStatus.INTERNAL_SERVER_ERROR
     code = CODES_BY_STATUS.get(status, "invalid_request")
-    return render_api_error(ApiError(code, error.description or error.name, status))
+    message = error.description or error.name
+    if code == "too_large":
+        message = f"The body exceeds this route's limit of {request.max_content_length} bytes."
+    response = render_api_error(ApiError(code, message, status))
+    response.headers.extend(header for header in error.get_headers() if header[0] == "Allow")
+    if code == "rate_limited":
+        response.headers["Retry-After"] = "60"
+    return response
 
 
 def render_transient_error(error: Exception) -> Response:
@@ -105,7 +113,15 @@ def render_transient_error(error: Exception) -> Response:
     )
 
 
+def render_unexpected_error(error: Exception) -> Response:
+    """Flask's own handler would log the request's path, which can hold a secret."""
+    current_app.logger.error("Unexpected error", exc_info=error)
+    message = "The server raised an unexpected error."
+    return render_api_error(ApiError("internal_error", message, HTTPStatus.INTERNAL_SERVER_ERROR))
+
+
 def register_error_handlers(app: Flask) -> None:
+    app.register_error_handler(Exception, render_unexpected_error)
     app.register_error_handler(ApiError, render_api_error)
     app.register_error_handler(HTTPException, render_http_error)
     for error_type in TRANSIENT_ERRORS:

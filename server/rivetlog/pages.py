@@ -11,12 +11,10 @@ from rivetlog.organisations.schemas import Locale
 
 LOCALES: tuple[str, ...] = get_args(Locale)
 PAGE_HEADERS = {
-    "Cache-Control": "no-store",
     "Content-Security-Policy": (
         "default-src 'none'; style-src 'self'; font-src 'self'; img-src 'self'; "
         "frame-ancestors 'none'"
     ),
-    "Referrer-Policy": "no-referrer",
 }
 
 

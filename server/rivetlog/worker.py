@@ -1,27 +1,32 @@
-"""The Celery application: `celery -A rivetlog.worker worker --beat`."""
+"""The Celery application: `celery --app rivetlog.worker worker --beat`."""
 
 from collections.abc import Callable
 from datetime import timedelta
+from logging.config import dictConfig
 
 from celery import Celery
+from celery.signals import setup_logging
 
 from rivetlog.app import create_app
-from rivetlog.auth.cleanup import delete_expired_credentials
 from rivetlog.config import Settings
-from rivetlog.mail.sending import send_queued_mail
-from rivetlog.preventives.generation import generate_due_work
-
-# Each job must be idempotent: the PostgreSQL broker can lose a task, and the next run covers it.
-PERIODIC_JOBS: dict[Callable[[], None], timedelta] = {
-    delete_expired_credentials: timedelta(hours=1),
-    generate_due_work: timedelta(minutes=5),
-    send_queued_mail: timedelta(seconds=10),
-}
+from rivetlog.jobs import PERIODIC_JOBS
+from rivetlog.logs.output import build_logging_config
 
 settings = Settings()
+logging_config = build_logging_config()
 flask_app = create_app(settings)
 app = Celery("rivetlog", broker=settings.redis_url or f"sqla+{settings.database_url}")
-app.conf.task_ignore_result = True
+app.conf.update(
+    task_ignore_result=True,
+    worker_concurrency=settings.worker_concurrency,
+    # A long job must not hold back the mail job.
+    worker_prefetch_multiplier=1,
+)
+
+
+@setup_logging.connect
+def configure_logging(**_: object) -> None:
+    dictConfig(logging_config)
 
 
 def schedule_job(job: Callable[[], None], interval: timedelta) -> None:
@@ -30,7 +35,9 @@ def schedule_job(job: Callable[[], None], interval: timedelta) -> None:
         with flask_app.app_context():
             job()
 
-    app.add_periodic_task(interval.total_seconds(), run_job.s(), name=job.__name__)
+    # The runs that piled up while no worker was running expire.
+    seconds = interval.total_seconds()
+    app.add_periodic_task(seconds, run_job.s(), name=job.__name__, expires=seconds * 6)
 
 
 for periodic_job, job_interval in PERIODIC_JOBS.items():

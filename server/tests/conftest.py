@@ -1,39 +1,33 @@
 """Each test process gets a throwaway database, and each test its own organisation in it."""
 
-import os
-from uuid import uuid4
-
 import pytest
 from argon2 import PasswordHasher, profiles
-from flask_migrate import upgrade
-from sqlalchemy import make_url
-from sqlalchemy_utils import create_database, drop_database
 
-from rivetlog.app import create_app
 from rivetlog.auth import passwords
-from rivetlog.config import Settings
-from rivetlog.database import db
+from tests.databases import open_migrated_app
 from tests.support import Plant
 
 
 @pytest.fixture(scope="session")
 def app(tmp_path_factory):
-    server_url = make_url(os.environ.get("DATABASE_URL", "postgresql://"))
-    database_url = server_url.set(database=f"rivetlog_test_{uuid4().hex}")
-    settings = Settings(
-        database_url=database_url.render_as_string(hide_password=False),
-        secret_key=uuid4().hex,
-        media_directory=tmp_path_factory.mktemp("media"),
-        redis_url=None,
-    )
-    create_database(settings.database_url)
-    app = create_app(settings)
-    with app.app_context():
-        upgrade()
-    yield app
-    with app.app_context():
-        db.engine.dispose()
-    drop_database(settings.database_url)
+    with open_migrated_app(tmp_path_factory.mktemp("media")) as app:
+        yield app
+
+
+@pytest.fixture(scope="module")
+def private_app(tmp_path_factory):
+    """An application whose database only the tests of one file use."""
+    with open_migrated_app(tmp_path_factory.mktemp("media")) as app:
+        yield app
+
+
+@pytest.fixture
+def override_settings(app, monkeypatch):
+    def override(**changes):
+        settings = app.config["SETTINGS"].model_copy(update=changes)
+        monkeypatch.setitem(app.config, "SETTINGS", settings)
+
+    return override
 
 
 @pytest.fixture(autouse=True)

@@ -1,7 +1,10 @@
 """Drives the API as the app does."""
 
 from collections import defaultdict
+from io import BytesIO
 from uuid import uuid4
+
+from PIL import Image
 
 from rivetlog.auth.oauth import start_session
 from rivetlog.clock import get_current_time
@@ -14,6 +17,15 @@ from rivetlog.organisations.accounts import (
 )
 
 PASSWORD = "correct horse battery"
+
+
+def build_image(image_format="JPEG", size=(2, 2)):
+    content = BytesIO()
+    Image.new("1", size).save(content, image_format)
+    return content.getvalue()
+
+
+JPEG = build_image()
 
 
 def build_entry(collection, doc_id, payload, *, base_rev=0, base_values=None, **overrides):

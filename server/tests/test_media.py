@@ -4,9 +4,8 @@ from uuid import uuid4
 import pytest
 
 from rivetlog.media import routes
-from tests.support import Plant, build_create, build_delete
+from tests.support import JPEG, Plant, build_create, build_delete
 
-JPEG = b"\xff\xd8\xff\xe0" + bytes(200)
 OTHER_JPEG = JPEG + b"other"
 
 

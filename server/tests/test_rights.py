@@ -9,7 +9,7 @@ import pytest
 from rivetlog.commercial.prices import derive_price_id
 from rivetlog.registry import COLLECTIONS
 from tests.chat_support import build_thread, post_message
-from tests.support import Plant, build_create, build_delete, build_update
+from tests.support import JPEG, Plant, build_create, build_delete, build_update
 
 # The columns. The users from `outsider` on are technicians limited to the north site.
 USERS = (
@@ -65,7 +65,6 @@ CELLS = [
     for user, cell in zip(USERS, row.split(), strict=True)
 ]
 REFUSAL_CODES = ("forbidden", "record_locked")
-JPEG = b"\xff\xd8\xff\xe0" + bytes(20)
 AT = "2026-01-05T08:00:00Z"
 DAY = "2026-01-05"
 QUESTIONS = [{"id": "noise", "type": "text", "label": "Noise?"}]

@@ -69,6 +69,8 @@ export const localFiles = sqliteTable(
     size: integer().notNull(),
     state: text({ enum: ['pending', 'failed', 'uploaded', 'downloaded'] }).notNull(),
     attempts: integer().notNull().default(0),
+    /** Why the server refused the last upload attempt. */
+    errorCode: text().$type<ErrorCode>(),
     /** The time of the last upload attempt, or of the download. */
     transferredAt: text(),
   },

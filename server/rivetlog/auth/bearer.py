@@ -6,21 +6,39 @@ from typing import Any
 from flask import request
 
 from rivetlog.access.grants import end_invalid_grants
-from rivetlog.auth.tokens import find_user_by_access_token
+from rivetlog.auth.tokens import decode_token, find_user_by_access_token
 from rivetlog.errors import ApiError
 from rivetlog.organisations.models import User
 
 BEARER_SECURITY: list[dict[str, list[Any]]] = [{"bearer": []}]
 
 
+def get_bearer_token() -> str:
+    authorization = request.authorization
+    return (authorization.token or "") if authorization and authorization.type == "bearer" else ""
+
+
+def read_access_claims() -> dict[str, Any]:
+    """Return the claims of a signed, unexpired bearer token, or none. It may have been revoked."""
+    return decode_token("access", get_bearer_token()) or {}
+
+
+def build_unauthorized_error() -> ApiError:
+    return ApiError(
+        "unauthorized", "The access token is missing or invalid.", HTTPStatus.UNAUTHORIZED
+    )
+
+
+def require_access_token() -> None:
+    """Refuse an anonymous request without a database query."""
+    if not read_access_claims():
+        raise build_unauthorized_error()
+
+
 def authenticate_request() -> User:
     """Return the bearer token's user, whose grants are then up to date."""
-    authorization = request.authorization
-    token = authorization.token if authorization and authorization.type == "bearer" else None
-    user = find_user_by_access_token(token) if token else None
+    user = find_user_by_access_token(get_bearer_token())
     if user is None:
-        raise ApiError(
-            "unauthorized", "The access token is missing or invalid.", HTTPStatus.UNAUTHORIZED
-        )
+        raise build_unauthorized_error()
     end_invalid_grants(user)
     return user

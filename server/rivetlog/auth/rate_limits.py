@@ -1,21 +1,39 @@
-"""Rate limits on guessing passwords and organisation codes, and on requesting mail."""
+"""Rate limits on all requests, on guessing passwords and codes, and on requesting mail."""
 
 from http import HTTPStatus
 
 from flask import Response, request
-from flask_limiter import Limiter
+from flask_limiter import ApplicationLimit, Limiter
 from flask_limiter.util import get_remote_address
 
+from rivetlog.auth.bearer import read_access_claims
 from rivetlog.auth.tokens import hash_token
+from rivetlog.config import get_settings
 from rivetlog.pages import render_message
 
 # Only failures count, so a crew that signs in from one address is not locked out.
 FAILURES_PER_ACCOUNT = "10 per 15 minutes"
-FAILURES_PER_ADDRESS = "300 per 15 minutes"
+FAILURES_PER_ADDRESS = "1000 per 15 minutes"
 RESET_REQUESTS_PER_ACCOUNT = "3 per 15 minutes"
-RESET_REQUESTS_PER_ADDRESS = "60 per 15 minutes"
+RESET_REQUESTS_PER_ADDRESS = "300 per 15 minutes"
 
-limiter = Limiter(get_remote_address)
+
+def get_client_key() -> str:
+    """Count each signed-in device apart, so that a crew behind one address shares no limit."""
+    return str(read_access_claims().get("sid") or get_remote_address())
+
+
+def get_request_limit() -> str:
+    return f"{get_settings().requests_per_minute} per minute"
+
+
+limiter = Limiter(
+    get_remote_address,
+    application_limits=[ApplicationLimit(get_request_limit, key_function=get_client_key)],
+    # While Redis is unreachable, each process counts on its own.
+    in_memory_fallback_enabled=True,
+    swallow_errors=True,
+)
 
 
 def get_account_key() -> str:

@@ -14,6 +14,7 @@ from rivetlog.auth.tokens import TokenResponse, revoke_session
 from rivetlog.database import db
 from rivetlog.errors import ERROR_RESPONSES, ApiError
 from rivetlog.organisations.accounts import find_organisation
+from rivetlog.request_bodies import check_json_depth
 from rivetlog.schemas import Schema
 
 TOKEN_FIELDS = ("grant_type", "client_id", "code", "code_verifier", "redirect_uri", "refresh_token")
@@ -31,6 +32,7 @@ TOKEN_REQUEST_BODY = {
 }
 
 blueprint = APIBlueprint("auth", __name__, abp_responses=ERROR_RESPONSES, url_prefix="/auth")
+blueprint.before_request(check_json_depth)
 
 
 class DiscoverRequest(Schema):

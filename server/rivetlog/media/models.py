@@ -19,3 +19,5 @@ class MediaFile(Base):
     created_at: Mapped[datetime]
     mime: Mapped[str | None]
     sha256: Mapped[str | None]
+    # When the cleanup job first found that no record names the key.
+    orphaned_at: Mapped[datetime | None]

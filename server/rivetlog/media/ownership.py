@@ -20,9 +20,10 @@ def claim_file_key(file_key: UUID, user_id: UUID) -> MediaFile:
     db.session.execute(
         insert(MediaFile)
         .values(key=file_key, owner_id=user_id, created_at=get_current_time())
-        .on_conflict_do_nothing()
+        # The update locks the row, so that the cleanup job cannot delete it.
+        .on_conflict_do_update(index_elements=[MediaFile.key], set_={"orphaned_at": None})
     )
-    media_file = db.session.get_one(MediaFile, file_key, with_for_update=True)
+    media_file = db.session.get_one(MediaFile, file_key, populate_existing=True)
     if media_file.owner_id != user_id:
         raise ApiError(
             "file_key_in_use", f"fileKey {file_key} belongs to another user.", HTTPStatus.CONFLICT

@@ -16,8 +16,9 @@ from rivetlog.config import MAX_UPLOAD_BYTES
 from rivetlog.database import db
 from rivetlog.errors import ERROR_RESPONSES, ApiError
 from rivetlog.media.models import MediaFile
-from rivetlog.media.storage import ALLOWED_MIME_TYPES, get_file_path, store_upload
-from rivetlog.schemas import Schema
+from rivetlog.media.storage import get_file_path, store_upload
+from rivetlog.media.validation import ALLOWED_MIME_TYPES
+from rivetlog.schemas import MAX_LINE_LENGTH, Schema
 from rivetlog.sync.registry import list_available_collections
 
 BINARY_RESPONSE = {
@@ -40,6 +41,14 @@ class FileReference(Schema):
     file_key: UUID
 
 
+def check_upload_form() -> None:
+    """flask-openapi3 takes text for a file, and fails on a long field that resembles JSON."""
+    if "file" not in request.files:
+        raise ApiError("invalid_request", "file: must be a file part of a multipart body")
+    if any(len(value) > MAX_LINE_LENGTH for value in request.form.values()):
+        raise ApiError("invalid_request", f"A form field exceeds {MAX_LINE_LENGTH} characters.")
+
+
 @blueprint.before_request
 def authenticate_before_reading_body() -> None:
     if request.method == "POST":
@@ -47,6 +56,7 @@ def authenticate_before_reading_body() -> None:
         request.max_content_length = MAX_UPLOAD_BYTES
         # Free the database connection while a slow upload arrives.
         db.session.close()
+        check_upload_form()
 
 
 def can_view_file(viewer: Viewer, file_key: UUID) -> bool:
@@ -80,6 +90,5 @@ def download_file(path: FileReference) -> Response:
     if not (media_file and can_view_file(viewer, path.file_key) and file_path.exists()):
         raise ApiError("not_found", f"No file has the key {path.file_key}.", HTTPStatus.NOT_FOUND)
     response = send_file(file_path, mimetype=media_file.mime)
-    response.headers["X-Content-Type-Options"] = "nosniff"
     response.headers["Cache-Control"] = "private, no-store"
     return response

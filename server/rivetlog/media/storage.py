@@ -7,15 +7,15 @@ from pathlib import Path
 from tempfile import TemporaryDirectory
 from uuid import UUID
 
-import filetype
 from werkzeug.datastructures import FileStorage
 
 from rivetlog.config import get_settings
 from rivetlog.database import db
 from rivetlog.errors import ApiError
 from rivetlog.media.ownership import claim_file_key
+from rivetlog.media.validation import validate_content
 
-ALLOWED_MIME_TYPES = ("image/jpeg", "image/png", "image/webp", "application/pdf")
+UPLOAD_DIRECTORY_PREFIX = "tmp"
 
 
 def get_file_path(file_key: UUID) -> Path:
@@ -32,20 +32,23 @@ def write_upload(upload: FileStorage, path: Path) -> str:
         return hashlib.file_digest(file, "sha256").hexdigest()
 
 
+def flush_directory(directory: Path) -> None:
+    """Make a rename in `directory` survive a power failure."""
+    descriptor = os.open(directory, os.O_RDONLY)
+    try:
+        os.fsync(descriptor)
+    finally:
+        os.close(descriptor)
+
+
 def store_upload(upload: FileStorage, file_key: UUID, user_id: UUID) -> None:
     """Store `upload` under `file_key`. Repeating an upload succeeds; other content conflicts."""
     path = get_file_path(file_key)
     path.parent.mkdir(parents=True, exist_ok=True)
-    with TemporaryDirectory(dir=path.parent) as temporary_directory:
+    with TemporaryDirectory(prefix=UPLOAD_DIRECTORY_PREFIX, dir=path.parent) as temporary_directory:
         temporary_path = Path(temporary_directory) / "upload"
         sha256 = write_upload(upload, temporary_path)
-        mime = filetype.guess_mime(temporary_path)
-        if mime not in ALLOWED_MIME_TYPES:
-            raise ApiError(
-                "unsupported_file_type",
-                f"The file's type must be one of {', '.join(ALLOWED_MIME_TYPES)}.",
-                HTTPStatus.UNSUPPORTED_MEDIA_TYPE,
-            )
+        mime = validate_content(temporary_path)
 
         media_file = claim_file_key(file_key, user_id)
         if media_file.sha256 not in (None, sha256):
@@ -53,6 +56,7 @@ def store_upload(upload: FileStorage, file_key: UUID, user_id: UUID) -> None:
                 "file_key_in_use", f"fileKey {file_key} holds other content.", HTTPStatus.CONFLICT
             )
         temporary_path.replace(path)
+        flush_directory(path.parent)
         media_file.mime = mime
         media_file.sha256 = sha256
         db.session.commit()

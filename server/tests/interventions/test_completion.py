@@ -4,14 +4,12 @@ from uuid import uuid4
 import pytest
 
 from tests.interventions.support import format_hours_ago, push_edit
-from tests.support import build_delete
-
-JPEG_CONTENT = b"\xff\xd8\xff\xe0\x00\x10JFIF\x00" + bytes(32)
+from tests.support import JPEG, build_delete
 
 
 def sign_work(device, work):
     file_key = str(uuid4())
-    upload = {"fileKey": file_key, "file": (BytesIO(JPEG_CONTENT), "signature.jpg")}
+    upload = {"fileKey": file_key, "file": (BytesIO(JPEG), "signature.jpg")}
     assert device.client.post("/media", data=upload).status_code == 200
     return push_edit(device, work, signatureFileId=file_key, signerName="Lena Roth")
 
@@ -57,7 +55,7 @@ def test_a_second_signature_loses_with_its_name(manager, technician, work):
 def test_whoever_sees_the_work_downloads_its_signature(manager, technician, work):
     signed_work = sign_work(technician, work)["record"]
 
-    assert download_signature(manager, signed_work).data == JPEG_CONTENT
+    assert download_signature(manager, signed_work).data == JPEG
 
 
 def test_the_signature_of_hidden_work_is_not_served(plant, technician, north_technician):

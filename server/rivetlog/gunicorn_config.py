@@ -1,0 +1,30 @@
+"""Serves the API: `gunicorn --config python:rivetlog.gunicorn_config`.
+
+gunicorn itself reads PORT, WEB_CONCURRENCY and GUNICORN_CMD_ARGS. This module must not import the
+application, whose libraries have to load after gevent has patched Python.
+"""
+
+import os
+from typing import TYPE_CHECKING
+
+from rivetlog.logs.output import build_logging_config
+
+if TYPE_CHECKING:
+    from gunicorn.arbiter import Arbiter
+
+wsgi_app = "rivetlog.app:create_app()"
+worker_class = "gevent"
+# Each open app holds one WebSocket.
+worker_connections = 10_000
+# Longer than a proxy's usual idle timeout of 60 s, so that the proxy closes a connection first.
+keepalive = 75
+# WebSockets never finish, so a stop can take this long.
+graceful_timeout = 10
+# Its default path would be shared by all the servers of one user.
+control_socket_disable = True
+logconfig_dict = build_logging_config()
+
+
+def on_starting(server: "Arbiter") -> None:
+    if server.cfg.workers > 1 and not os.environ.get("REDIS_URL"):
+        raise RuntimeError(f"Running {server.cfg.workers} API processes requires REDIS_URL.")
