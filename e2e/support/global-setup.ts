@@ -39,7 +39,7 @@ export default async function startStack() {
   const { stateDirectory, serverEnvironment } = server;
   try {
     if (process.env.E2E_SEED_DEMO) runSeedCommand(serverEnvironment, 'demo');
-    const apiArguments = [...buildApiArguments(`127.0.0.1:${apiPort}`), '--log-level', 'warning'];
+    const apiArguments = buildApiArguments(`127.0.0.1:${apiPort}`);
     await server.startApi(apiUrl, apiArguments);
   } catch (error) {
     await server.stop();
