@@ -154,6 +154,7 @@ CREATE TABLE `quotes` (
 CREATE INDEX `quotes_date` ON `quotes` (`date`);--> statement-breakpoint
 CREATE INDEX `quotes_partyId` ON `quotes` (`partyId`,`date`);--> statement-breakpoint
 CREATE INDEX `quotes_interventionId` ON `quotes` (`interventionId`);--> statement-breakpoint
+ALTER TABLE `localFiles` ADD `errorCode` text;--> statement-breakpoint
 ALTER TABLE `interventions` ADD `customerId` text;--> statement-breakpoint
 ALTER TABLE `stockMoves` ADD `orderId` text;--> statement-breakpoint
 ALTER TABLE `stockMoves` ADD `orderLineId` text;--> statement-breakpoint

@@ -288,6 +288,9 @@ def upgrade() -> None:
     op.create_foreign_key(
         op.f("fk_interventions_customer_id"), "interventions", "customers", ["customer_id"], ["id"]
     )
+    op.add_column(
+        "media_files", sa.Column("orphaned_at", sa.DateTime(timezone=True), nullable=True)
+    )
     op.add_column("stock_moves", sa.Column("order_id", sa.Uuid(), nullable=True))
     op.add_column("stock_moves", sa.Column("order_line_id", sa.Uuid(), nullable=True))
     op.create_index(op.f("ix_stock_moves_order_id"), "stock_moves", ["order_id"], unique=False)
@@ -301,6 +304,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_stock_moves_order_id"), table_name="stock_moves")
     op.drop_column("stock_moves", "order_line_id")
     op.drop_column("stock_moves", "order_id")
+    op.drop_column("media_files", "orphaned_at")
     op.drop_constraint(op.f("fk_interventions_customer_id"), "interventions", type_="foreignkey")
     op.drop_column("interventions", "customer_id")
     op.drop_index(op.f("ix_quotes_quote_id"), table_name="quotes")
