@@ -75,8 +75,11 @@ module.exports = defineConfig([
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
-      // The dev runner copies the preview's vendor files in.
-      'import/no-unresolved': ['error', { ignore: ['^\\./vendor/'] }],
+      // The dev runner copies the preview's vendor files in, and bench/ installs its own packages.
+      'import/no-unresolved': [
+        'error',
+        { ignore: ['^\\./vendor/', '^@nozbe/', '^better-sqlite3$'] },
+      ],
       'import/order': [
         'error',
         {

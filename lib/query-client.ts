@@ -2,6 +2,8 @@ import { QueryClient } from '@tanstack/react-query';
 
 import type { Database, Orm } from '@/lib/database/database';
 
+export const DOWNLOAD_REFRESH_MS = 1000;
+
 /** The tables that each cached query has read, so that a write refreshes exactly those queries. */
 const tablesByQuery = new WeakMap<object, Set<string>>();
 
@@ -27,11 +29,35 @@ export function readForQuery<Data>(
   return database.read(read, (tableName) => tables.add(tableName));
 }
 
-/** Returns a function that unsubscribes. */
+/**
+ * Refreshes the queries that a write affects: at once, except that the pages of a long download
+ * share one refresh per `DOWNLOAD_REFRESH_MS`. Returns a function that unsubscribes.
+ */
 export function invalidateOnWrites(client: QueryClient, database: Database): () => void {
-  return database.subscribe((changedTables) => {
+  const downloadedTables = new Set<string>();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function invalidateTables(names: string[]): void {
     void client.invalidateQueries({
-      predicate: (query) => [...changedTables].some((name) => tablesByQuery.get(query)?.has(name)),
+      predicate: (query) => names.some((name) => tablesByQuery.get(query)?.has(name)),
     });
+  }
+
+  function flushDownloadedTables(): void {
+    timer = undefined;
+    if (downloadedTables.size === 0) return;
+    invalidateTables([...downloadedTables]);
+    downloadedTables.clear();
+    timer = setTimeout(flushDownloadedTables, DOWNLOAD_REFRESH_MS);
+  }
+
+  const unsubscribe = database.subscribe((changedTables, isMoreExpected) => {
+    if (!isMoreExpected) return invalidateTables([...changedTables]);
+    changedTables.forEach((name) => downloadedTables.add(name));
+    if (!timer) flushDownloadedTables();
   });
+  return () => {
+    unsubscribe();
+    clearTimeout(timer);
+  };
 }

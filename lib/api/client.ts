@@ -3,16 +3,17 @@ import { Mutex } from 'async-mutex';
 import type { CoreServices } from '@/lib/device/types';
 
 import { HttpError, NetworkError, SessionExpiredError } from './errors';
-import { createTypedClient, sendRequest, unwrapResponse } from './http';
+import { createTypedClient, requestBytes, sendRequest, unwrapResponse } from './http';
 import { type Account, loadTokens, obtainTokens, type Tokens } from './tokens';
-import type { PullPage, Schemas } from './types';
+import type { Schemas } from './types';
 
 const UPLOAD_TIMEOUT_MS = 300_000;
 
 /** The calls of a signed-in user. Each refreshes an expired access token by itself. */
 export interface ApiClient {
   push(request: Schemas['PushRequest']): Promise<Schemas['PushResponse']>;
-  pull(cursor: string | null): Promise<PullPage>;
+  /** Resolves to the JSON of a `PullPage`, in UTF-8. */
+  pull(cursor: string | null): Promise<Uint8Array>;
   uploadFile(fileKey: string, path: string): Promise<void>;
   /** Resolves to the file's size in bytes. */
   downloadFile(
@@ -69,7 +70,14 @@ export function createApiClient(services: CoreServices, account: Account): ApiCl
   return {
     push: (body) => unwrapResponse(client.POST('/sync/push', { body })),
 
-    pull: (since) => unwrapResponse(client.GET('/sync/pull', { params: { query: { since } } })),
+    async pull(cursor) {
+      const query = cursor === null ? '' : `?since=${encodeURIComponent(cursor)}`;
+      const { status, bytes, error } = await sendAuthorized((headers) =>
+        requestBytes(services, `${services.apiUrl}/sync/pull${query}`, { method: 'GET', headers }),
+      );
+      if (!bytes) throw new HttpError(status, error);
+      return bytes;
+    },
 
     async uploadFile(fileKey, path) {
       const body = new FormData();

@@ -10,22 +10,14 @@ export const REQUEST_TIMEOUT_MS = 60_000;
 
 export type Sender = (url: string, init: RequestInit) => Promise<Response>;
 
-async function fetchWholeResponse(
+/** Sends a request, and reads its whole body with `readBody`, within `timeoutMs`. */
+async function sendWithTimeout<Result>(
   services: CoreServices,
   url: string,
   init: RequestInit,
-): Promise<Response> {
-  const response = await services.fetch(url, init);
-  return new Response((await response.text()) || null, { status: response.status });
-}
-
-/** Sends a request and reads its whole body within `timeoutMs`. */
-export async function sendRequest(
-  services: CoreServices,
-  url: string,
-  init: RequestInit,
-  timeoutMs: number = REQUEST_TIMEOUT_MS,
-): Promise<Response> {
+  timeoutMs: number,
+  readBody: (response: Response) => Promise<Result>,
+): Promise<Result> {
   const controller = new AbortController();
   let timer: ReturnType<typeof setTimeout> | undefined;
   // Aborting is not enough: Expo's `Response.text` may never settle once the body is interrupted.
@@ -36,13 +28,50 @@ export async function sendRequest(
     }, timeoutMs);
   });
   try {
-    const response = fetchWholeResponse(services, url, { ...init, signal: controller.signal });
-    return await Promise.race([response, timeout]);
+    const result = services.fetch(url, { ...init, signal: controller.signal }).then(readBody);
+    return await Promise.race([result, timeout]);
   } catch (error) {
     throw new NetworkError(`No response from ${url}.`, { cause: error });
   } finally {
     clearTimeout(timer);
   }
+}
+
+/** Resolves to a response whose body has already arrived. */
+export function sendRequest(
+  services: CoreServices,
+  url: string,
+  init: RequestInit,
+  timeoutMs: number = REQUEST_TIMEOUT_MS,
+): Promise<Response> {
+  return sendWithTimeout(
+    services,
+    url,
+    init,
+    timeoutMs,
+    async (response) => new Response((await response.text()) || null, { status: response.status }),
+  );
+}
+
+export interface BinaryReply {
+  status: number;
+  /** Only for a successful request. */
+  bytes?: Uint8Array;
+  error?: Schemas['ErrorBody'];
+}
+
+/** Like `sendRequest`, without decoding the body. */
+export function requestBytes(
+  services: CoreServices,
+  url: string,
+  init: RequestInit,
+): Promise<BinaryReply> {
+  return sendWithTimeout(services, url, init, REQUEST_TIMEOUT_MS, async (response) => {
+    const { ok, status } = response;
+    if (ok) return { status, bytes: new Uint8Array(await response.arrayBuffer()) };
+    // A proxy's error page is not JSON.
+    return { status, error: await response.json().catch(() => undefined) };
+  });
 }
 
 export function createTypedClient(baseUrl: string, send: Sender): Client<paths> {

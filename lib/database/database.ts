@@ -4,7 +4,8 @@ import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import type { SqlConnection, SqlValue } from '@/lib/device/types';
 
 export type Orm = SqliteRemoteDatabase;
-export type ChangeListener = (changedTables: ReadonlySet<string>) => void;
+/** `isMoreExpected` is true for a page of a download that has further pages. */
+export type ChangeListener = (changedTables: ReadonlySet<string>, isMoreExpected: boolean) => void;
 
 /**
  * Serialises access to one connection. Without that, a statement could join another caller's
@@ -17,8 +18,17 @@ export interface Database {
     callback: (orm: Orm) => Promise<Result>,
     onTableRead?: (tableName: string) => void,
   ): Promise<Result>;
-  /** Runs `callback` in a transaction, then tells subscribers which tables it wrote to. */
+  /** Runs `callback` in a durable transaction, then tells subscribers which tables it wrote to. */
   write<Result>(callback: (orm: Orm) => Promise<Result>): Promise<Result>;
+  /**
+   * Like `write`, only for data that can be downloaded again. The commit does not wait for the
+   * disk, so a power failure may undo it. If other callers are waiting, `yieldLock` commits the
+   * work so far and lets them go first.
+   */
+  writeDownloaded(
+    callback: (orm: Orm, yieldLock: () => Promise<void>) => Promise<void>,
+    isMoreExpected: boolean,
+  ): Promise<void>;
   /** Returns a function that unsubscribes. */
   subscribe(listener: ChangeListener): () => void;
   /** Waits for the calls made so far. Closing again is harmless. */
@@ -29,11 +39,15 @@ export interface Database {
 const READ_TABLE_PATTERN = /\b(?:from|join)\s+"(\w+)"/gi;
 const WRITTEN_TABLE_PATTERN = /^\s*(?:insert into|update|delete from)\s+"(\w+)"/gi;
 
+const BEGIN_DURABLE = 'pragma synchronous = full; begin immediate';
+const BEGIN_DOWNLOADED = 'pragma synchronous = normal; begin immediate';
+
 export async function runInTransaction<Result>(
   connection: SqlConnection,
   callback: () => Promise<Result>,
+  beginScript: string = BEGIN_DURABLE,
 ): Promise<Result> {
-  await connection.executeScript('begin immediate');
+  await connection.executeScript(beginScript);
   try {
     const result = await callback();
     await connection.executeScript('commit');
@@ -58,7 +72,31 @@ export function createOrm(connection: SqlConnection, onStatement?: (sql: string)
 export function createDatabase(connection: SqlConnection): Database {
   const mutex = new Mutex();
   const listeners = new Set<ChangeListener>();
+  let waiterCount = 0;
   let closing: Promise<void> | undefined;
+
+  async function acquireLock(): Promise<void> {
+    waiterCount += 1;
+    await mutex.acquire();
+    waiterCount -= 1;
+  }
+
+  async function runLocked<Result>(callback: () => Promise<Result>): Promise<Result> {
+    await acquireLock();
+    try {
+      return await callback();
+    } finally {
+      mutex.release();
+    }
+  }
+
+  async function yieldLock(): Promise<void> {
+    if (waiterCount === 0) return;
+    await connection.executeScript('commit');
+    mutex.release();
+    await acquireLock();
+    await connection.executeScript(BEGIN_DOWNLOADED);
+  }
 
   function createTrackingOrm(pattern: RegExp, onTable?: (tableName: string) => void): Orm {
     return createOrm(connection, (sql) => {
@@ -68,16 +106,27 @@ export function createDatabase(connection: SqlConnection): Database {
 
   return {
     read: (callback, onTableRead) =>
-      mutex.runExclusive(() => callback(createTrackingOrm(READ_TABLE_PATTERN, onTableRead))),
+      runLocked(() => callback(createTrackingOrm(READ_TABLE_PATTERN, onTableRead))),
 
     async write(callback) {
       const changedTables = new Set<string>();
       const orm = createTrackingOrm(WRITTEN_TABLE_PATTERN, (name) => changedTables.add(name));
-      const result = await mutex.runExclusive(() =>
-        runInTransaction(connection, () => callback(orm)),
-      );
-      listeners.forEach((listener) => listener(changedTables));
+      const result = await runLocked(() => runInTransaction(connection, () => callback(orm)));
+      listeners.forEach((listener) => listener(changedTables, false));
       return result;
+    },
+
+    async writeDownloaded(callback, isMoreExpected) {
+      const changedTables = new Set<string>();
+      const orm = createTrackingOrm(WRITTEN_TABLE_PATTERN, (name) => changedTables.add(name));
+      try {
+        await runLocked(() =>
+          runInTransaction(connection, () => callback(orm, yieldLock), BEGIN_DOWNLOADED),
+        );
+      } finally {
+        // Even after an error, `yieldLock` may have committed a part.
+        listeners.forEach((listener) => listener(changedTables, isMoreExpected));
+      }
     },
 
     subscribe(listener) {
@@ -85,6 +134,6 @@ export function createDatabase(connection: SqlConnection): Database {
       return () => listeners.delete(listener);
     },
 
-    close: () => (closing ??= mutex.runExclusive(() => connection.close())),
+    close: () => (closing ??= runLocked(() => connection.close())),
   };
 }

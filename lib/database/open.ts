@@ -3,6 +3,7 @@ import type { DatabaseService, SqlConnection } from '@/lib/device/types';
 import { createDatabase, createOrm, type Database, runInTransaction } from './database';
 import migrations from './migrations/bundle.json';
 import { buildSearchSchema } from './search';
+import { CONNECTION_SETTINGS } from './settings';
 import { syncState } from './tables/device';
 
 /** Applies the pending migrations and rebuilds outdated search indexes, all or nothing. */
@@ -31,7 +32,7 @@ async function upgradeSchema(connection: SqlConnection): Promise<void> {
 export async function openDatabase(service: DatabaseService, name: string): Promise<Database> {
   const connection = await service.open(name);
   try {
-    await connection.executeScript('pragma journal_mode = wal; pragma synchronous = full');
+    await connection.executeScript(CONNECTION_SETTINGS);
     await runInTransaction(connection, () => upgradeSchema(connection));
   } catch (error) {
     await connection.close();

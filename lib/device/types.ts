@@ -4,7 +4,7 @@ import type { DocumentServices } from './document';
 import type { RealtimeServices } from './realtime';
 import type { CapturedImage, ScanServices } from './scan';
 
-export type SqlValue = string | number | null;
+export type SqlValue = string | number | Uint8Array | null;
 
 /** One SQLite connection. Its caller never runs two statements at once. */
 export interface SqlConnection {

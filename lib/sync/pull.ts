@@ -1,33 +1,99 @@
-import { lt } from 'drizzle-orm';
+import { between, lt, max, sql } from 'drizzle-orm';
 
-import type { PullPage } from '@/lib/api/types';
+import type { CollectionName } from '@/lib/api/types';
 import { COLLECTION_NAMES, getTable } from '@/lib/database/collections';
 import type { Orm } from '@/lib/database/database';
 import { syncState } from '@/lib/database/tables/device';
 import type { Workspace } from '@/lib/workspace';
 
-import { deleteSettledRows, storeServerRecords } from './records';
+import { type ParsedPage, parsePage } from './page';
+import { deleteRemovedRows, deleteSettledRows, upsertServerRecords } from './records';
 import { adoptGeneration, loadSyncState } from './state';
 
-/** Stores a page together with its cursor, so that an interrupted download resumes. */
-async function storePage(orm: Orm, page: PullPage): Promise<void> {
+/** The most rows that are written before a waiting screen or save gets the database. */
+export const SLICE_SIZE = 400;
+
+interface PageWriter {
+  orm: Orm;
+  epoch: number;
+  /** Call it before each write, with the most rows that the write can change. */
+  reserveRows(rowCount: number): Promise<void>;
+}
+
+/** A page of up to `SLICE_SIZE` rows never yields, so a screen sees all of it or none. */
+function createPageWriter(orm: Orm, epoch: number, yieldLock: () => Promise<void>): PageWriter {
+  let sliceRowCount = 0;
+  return {
+    orm,
+    epoch,
+    async reserveRows(rowCount) {
+      sliceRowCount += rowCount;
+      if (sliceRowCount <= SLICE_SIZE) return;
+      await yieldLock();
+      sliceRowCount = rowCount;
+    },
+  };
+}
+
+async function storeCollection(
+  { orm, epoch, reserveRows }: PageWriter,
+  page: ParsedPage,
+  name: CollectionName,
+): Promise<void> {
+  const { jsonb, count = 0, deletedIds = [] } = page.changes[name] ?? {};
+  const goneIds = [...(page.removedIds[name] ?? []), ...deletedIds];
+  for (let start = 0; start < goneIds.length; start += SLICE_SIZE) {
+    const ids = goneIds.slice(start, start + SLICE_SIZE);
+    await reserveRows(ids.length);
+    await deleteRemovedRows(orm, name, ids);
+  }
+  for (let start = 0; start < count; start += SLICE_SIZE) {
+    await reserveRows(Math.min(SLICE_SIZE, count - start));
+    const records = sql`jsonb_each(${jsonb}) where key >= ${start} and key < ${start + SLICE_SIZE}`;
+    await upsertServerRecords(orm, name, records, epoch);
+  }
+}
+
+/** Deletes the rows that the download now ending did not deliver. */
+async function deleteEarlierEpochs(
+  { orm, epoch, reserveRows }: PageWriter,
+  name: CollectionName,
+): Promise<void> {
+  const table = getTable(name);
+  const rowid = sql<number>`${table}.rowid`;
+  const isStale = lt(table.epoch, epoch);
+  const last = await orm
+    .select({ rowid: max(rowid) })
+    .from(table)
+    .get();
+  for (let start = 1; start <= Number(last?.rowid); start += SLICE_SIZE) {
+    await reserveRows(SLICE_SIZE);
+    const isInSlice = between(rowid, start, start + SLICE_SIZE - 1);
+    await deleteSettledRows(orm, table, sql`${isInSlice} and ${isStale}`);
+  }
+}
+
+/** The cursor is stored last, so a page that is interrupted is downloaded and applied again. */
+async function storeRecords(
+  orm: Orm,
+  page: ParsedPage,
+  yieldLock: () => Promise<void>,
+): Promise<void> {
   const state = await loadSyncState(orm);
   // A download starts a new epoch, which marks every existing row as unconfirmed.
   const isFirstPage = state.cursor === null;
   const epoch = isFirstPage ? state.epoch + 1 : state.epoch;
   const isDownloading = isFirstPage || state.isDownloading;
+  if (isFirstPage) await orm.update(syncState).set({ epoch });
 
+  const writer = createPageWriter(orm, epoch, yieldLock);
   for (const name of COLLECTION_NAMES) {
-    const update = { records: page.changes[name] ?? [], removedIds: page.removedIds[name] ?? [] };
-    await storeServerRecords(orm, name, update, epoch);
-    if (isDownloading && !page.hasMore) {
-      const table = getTable(name);
-      await deleteSettledRows(orm, table, lt(table.epoch, epoch));
-    }
+    await storeCollection(writer, page, name);
+    if (isDownloading && !page.hasMore) await deleteEarlierEpochs(writer, name);
   }
   await orm
     .update(syncState)
-    .set({ cursor: page.cursor, epoch, isDownloading: isDownloading && page.hasMore });
+    .set({ cursor: page.cursor, isDownloading: isDownloading && page.hasMore });
 }
 
 export interface PullProgress {
@@ -36,16 +102,44 @@ export interface PullProgress {
   progress: number;
 }
 
-export async function pullPage(workspace: Workspace): Promise<PullProgress> {
-  const { cursor } = await workspace.database.read(loadSyncState);
-  const page = await workspace.api.pull(cursor);
-  return workspace.database.write(async (orm) => {
+export async function storePage({ database }: Workspace, page: ParsedPage): Promise<PullProgress> {
+  const mustRestart = await database.write(async (orm) => {
     const isRestored = await adoptGeneration(orm, page.generation);
-    if (isRestored || page.requiresReset) {
-      await orm.update(syncState).set({ cursor: null });
-      return { hasMore: true, progress: 0 };
-    }
-    await storePage(orm, page);
-    return { hasMore: page.hasMore, progress: page.progress };
+    if (page.requiresReset) await orm.update(syncState).set({ cursor: null });
+    return isRestored || page.requiresReset;
   });
+  if (mustRestart) return { hasMore: true, progress: 0 };
+  await database.writeDownloaded(
+    (orm, yieldLock) => storeRecords(orm, page, yieldLock),
+    page.hasMore,
+  );
+  return { hasMore: page.hasMore, progress: page.progress };
+}
+
+/** A request that was started before its page was needed. */
+export interface PageRequest {
+  cursor: string | null;
+  body: Promise<Uint8Array>;
+}
+
+export function requestPage(workspace: Workspace, cursor: string | null): PageRequest {
+  const body = workspace.api.pull(cursor);
+  body.catch(() => {
+    // The error is thrown where `body` is awaited, which a discarded request never is.
+  });
+  return { cursor, body };
+}
+
+/** Downloads the page that follows the stored cursor, unless `request` is already for that page. */
+export async function downloadPage(
+  workspace: Workspace,
+  request?: PageRequest,
+): Promise<ParsedPage> {
+  const { cursor } = await workspace.database.read(loadSyncState);
+  const body = await (request?.cursor === cursor ? request.body : workspace.api.pull(cursor));
+  return workspace.database.read((orm) => parsePage(orm, body));
+}
+
+export async function pullPage(workspace: Workspace): Promise<PullProgress> {
+  return storePage(workspace, await downloadPage(workspace));
 }

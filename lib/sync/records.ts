@@ -34,24 +34,6 @@ export async function applyChange(orm: Orm, change: Change): Promise<void> {
   }
 }
 
-/** Upserts `records` in one statement. Fields that the table lacks are ignored. */
-async function upsertRecords(
-  orm: Orm,
-  table: RecordTable,
-  records: readonly ApiRecord[],
-  epoch: number,
-): Promise<void> {
-  const fields = Object.keys(getTableColumns(table)).filter((field) => field !== 'epoch');
-  const joinFields = (format: (field: string) => string): SQL =>
-    sql.raw(fields.map(format).join(', '));
-  await orm.run(sql`
-    insert into ${table} (epoch, ${joinFields((field) => `"${field}"`)})
-    select ${epoch}, ${joinFields((field) => `value ->> '${field}'`)}
-    from jsonb_each(${JSON.stringify(records)}) where true
-    on conflict (id) do update
-    set epoch = excluded.epoch, ${joinFields((field) => `"${field}" = excluded."${field}"`)}`);
-}
-
 /** Deletes the rows that match `condition`, except those with queued changes. */
 export async function deleteSettledRows(
   orm: Orm,
@@ -65,6 +47,50 @@ export async function deleteSettledRows(
   await orm.delete(table).where(and(condition, notExists(queuedEntries)));
 }
 
+export function deleteRemovedRows(
+  orm: Orm,
+  name: CollectionName,
+  ids: readonly string[],
+): Promise<void> {
+  const table = getTable(name);
+  return deleteSettledRows(orm, table, isAnyOf(table.id, ids));
+}
+
+async function reapplyQueuedChanges(orm: Orm, name: CollectionName, records: SQL): Promise<void> {
+  const isQueued = sql`${eq(outbox.state, 'queued')} and ${outbox.collection} = ${name}`;
+  // Listing the records' ids costs a pass over them, and the queue is usually empty.
+  if ((await orm.$count(outbox, isQueued)) === 0) return;
+  const queuedEntries = await orm
+    .select()
+    .from(outbox)
+    .where(sql`${isQueued} and ${outbox.docId} in (select value ->> '$.id' from ${records})`)
+    .orderBy(outbox.sequence);
+  for (const entry of queuedEntries) await applyChange(orm, entry);
+}
+
+/**
+ * Upserts those of `records` that are not deleted, then re-applies the queued changes on top.
+ * `records` is a call of `jsonb_each` with a `where` clause. Fields that the table lacks are ignored.
+ */
+export async function upsertServerRecords(
+  orm: Orm,
+  name: CollectionName,
+  records: SQL,
+  epoch: number,
+): Promise<void> {
+  const table = getTable(name);
+  const liveRecords = sql`${records} and value ->> '$.deleted' is not true`;
+  const fields = Object.keys(getTableColumns(table)).filter((field) => field !== 'epoch');
+  const joinFields = (format: (field: string) => string): SQL =>
+    sql.raw(fields.map(format).join(', '));
+  await orm.run(sql`
+    insert into ${table} (epoch, ${joinFields((field) => `"${field}"`)})
+    select ${epoch}, ${joinFields((field) => `value ->> '$.${field}'`)} from ${liveRecords}
+    on conflict (id) do update
+    set epoch = excluded.epoch, ${joinFields((field) => `"${field}" = excluded."${field}"`)}`);
+  await reapplyQueuedChanges(orm, name, liveRecords);
+}
+
 /** Stores what the server says of a collection, then re-applies the queued changes on top. */
 export async function storeServerRecords(
   orm: Orm,
@@ -72,20 +98,14 @@ export async function storeServerRecords(
   { records, removedIds }: { records: readonly ApiRecord[]; removedIds: readonly string[] },
   epoch: number,
 ): Promise<void> {
-  const table = getTable(name);
   const deletedIds = records.filter((record) => record.deleted).map((record) => record.id);
   const goneIds = [...removedIds, ...deletedIds];
-  if (goneIds.length > 0) await deleteSettledRows(orm, table, isAnyOf(table.id, goneIds));
-
-  const liveRecords = records.filter((record) => !record.deleted);
-  if (liveRecords.length === 0) return;
-  await upsertRecords(orm, table, liveRecords, epoch);
-
-  const liveIds = liveRecords.map((record) => record.id);
-  const queuedEntries = await orm
-    .select()
-    .from(outbox)
-    .where(and(eq(outbox.state, 'queued'), isAnyOf(outbox.docId, liveIds)))
-    .orderBy(outbox.sequence);
-  for (const entry of queuedEntries) await applyChange(orm, entry);
+  if (goneIds.length > 0) await deleteRemovedRows(orm, name, goneIds);
+  if (records.length === 0) return;
+  await upsertServerRecords(
+    orm,
+    name,
+    sql`jsonb_each(${JSON.stringify(records)}) where true`,
+    epoch,
+  );
 }

@@ -1,16 +1,22 @@
-import { syncState } from '@/lib/database/tables/device';
+import { eq } from 'drizzle-orm';
+
+import { outbox, syncState } from '@/lib/database/tables/device';
 import { deleteOrphanedFiles } from '@/lib/media/files';
 import type { Workspace } from '@/lib/workspace';
 
 import { expireAcknowledgedWork } from './outbox';
 import { deleteUnconfirmedRows, listProvisionalIds } from './provisional';
-import { pullPage } from './pull';
+import { downloadPage, type PageRequest, requestPage, storePage } from './pull';
 import { pushOutbox } from './push';
 
 export interface SyncOptions {
   /** Called after each page but the last. */
   onProgress?: (fraction: number) => void;
   signal?: AbortSignal;
+}
+
+async function hasQueuedEntries({ database }: Workspace): Promise<boolean> {
+  return (await database.read((orm) => orm.$count(outbox, eq(outbox.state, 'queued')))) > 0;
 }
 
 /**
@@ -22,9 +28,17 @@ export async function synchronizeRecords(
   { onProgress, signal }: SyncOptions = {},
 ): Promise<void> {
   const provisionalIds = await workspace.database.read(listProvisionalIds);
+  let nextRequest: PageRequest | undefined;
   for (;;) {
-    await pushOutbox(workspace);
-    const { hasMore, progress } = await pullPage(workspace);
+    if (await hasQueuedEntries(workspace)) {
+      await pushOutbox(workspace);
+      // A page that was read before the push would undo what the push brought back.
+      nextRequest = undefined;
+    }
+    const page = await downloadPage(workspace, nextRequest);
+    // The next page downloads while this one is stored.
+    nextRequest = page.hasMore ? requestPage(workspace, page.cursor) : undefined;
+    const { hasMore, progress } = await storePage(workspace, page);
     if (signal?.aborted) return;
     if (!hasMore) break;
     onProgress?.(progress);
