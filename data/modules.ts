@@ -32,6 +32,8 @@ export interface Audience {
   commercial?: CommercialCollection | 'any';
 }
 
+export const IMPORT_EXPORT_AUDIENCE: Audience = { module: 'importExport', role: 'administrator' };
+
 type Routes = ReactNavigation.RootParamList;
 type RouteWithoutParams = {
   [Name in keyof Routes]: undefined extends Routes[Name] ? Name : never;
@@ -60,6 +62,7 @@ export const SHORTCUTS: Shortcut[] = [
   buildShortcut('Planning', 'planning'),
   buildShortcut('Indicators', 'indicators'),
   { ...buildShortcut('Questionnaires', 'questionnaires'), labelKey: 'shortcuts.questionnaires' },
+  { ...buildShortcut('ImportExport', 'importExport'), ...IMPORT_EXPORT_AUDIENCE },
   {
     route: 'Administration',
     role: 'administrator',

@@ -9,6 +9,7 @@ import { CHAT_SCREENS, type ChatRoutes } from '../chat/routes';
 import { COMMERCIAL_SCREENS, type CommercialRoutes } from '../commercial/routes';
 import { DOCUMENT_SCREENS, type DocumentRoutes } from '../documents/routes';
 import { type EquipmentRoutes, EQUIPMENT_SCREENS } from '../equipment/routes';
+import { IMPORT_SCREENS, type ImportRoutes } from '../import/routes';
 import { INDICATOR_SCREENS, type IndicatorRoutes } from '../indicators/routes';
 import { INTERVENTION_SCREENS, type InterventionRoutes } from '../interventions/routes';
 import { INVENTORY_SCREENS, type InventoryRoutes } from '../inventory/routes';
@@ -33,6 +34,7 @@ type StackRoutes = ScanRoutes &
   ProcedureRoutes &
   PreventiveRoutes &
   IndicatorRoutes &
+  ImportRoutes &
   PlanningRoutes &
   QuestionnaireRoutes &
   ChatRoutes &
@@ -59,6 +61,7 @@ export const STACK_SCREENS: ScreenDefinitions<StackRoutes> = {
   ...PROCEDURE_SCREENS,
   ...PREVENTIVE_SCREENS,
   ...INDICATOR_SCREENS,
+  ...IMPORT_SCREENS,
   ...PLANNING_SCREENS,
   ...QUESTIONNAIRE_SCREENS,
   ...CHAT_SCREENS,

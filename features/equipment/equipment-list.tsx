@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button';
+import { ImportButton } from '@/components/import-button';
 import { ListCard } from '@/components/list-row';
 import { ListHeader, PagedList } from '@/components/paged-list';
 import { Screen } from '@/components/screen';
@@ -78,6 +79,7 @@ export function EquipmentList({ selectedId, onOpen }: ListSelection): ReactNode 
             hint={t('equipment.emptyHint')}
           >
             {addButton}
+            <ImportButton collection="equipment" />
           </EmptyState>
         }
         onClearFilters={isFiltered ? () => setFilters(NO_FILTERS) : undefined}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/button';
+import { ImportButton } from '@/components/import-button';
 import { SearchListScreen } from '@/components/search-list-screen';
 import { EmptyState } from '@/components/states';
 import { TreeRow } from '@/components/tree-row';
@@ -78,6 +79,7 @@ export function LocationTree({ selectedId, onOpen }: ListSelection): ReactNode {
           hint={t(isManager ? 'locations.emptyHint' : 'locations.emptyHintForTechnician')}
         >
           {addButton}
+          <ImportButton collection="locations" />
         </EmptyState>
       }
     />

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button';
+import { ImportButton } from '@/components/import-button';
 import { ListCard } from '@/components/list-row';
 import { SearchListScreen } from '@/components/search-list-screen';
 import { EmptyState } from '@/components/states';
@@ -88,6 +89,7 @@ export function MeterList({ selectedId, onOpen }: ListSelection): ReactNode {
           hint={t(isManager ? 'meters.emptyHint' : 'meters.emptyHintForTechnician')}
         >
           {addButton}
+          <ImportButton collection="meters" />
         </EmptyState>
       }
     />

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button';
+import { ImportButton } from '@/components/import-button';
 import { ListHeader, PagedList } from '@/components/paged-list';
 import { Screen } from '@/components/screen';
 import { EmptyState } from '@/components/states';
@@ -111,6 +112,7 @@ export function PlanList(selection: ListSelection): ReactNode {
       hint={t(canManage ? 'preventives.emptyHint' : 'preventives.emptyHintViewOnly')}
     >
       {addButton}
+      <ImportButton collection="preventivePlans" />
     </EmptyState>
   );
   return (

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button';
+import { ImportButton } from '@/components/import-button';
 import { ListCard } from '@/components/list-row';
 import { SearchListScreen } from '@/components/search-list-screen';
 import { EmptyState } from '@/components/states';
@@ -59,6 +60,7 @@ export function ProcedureList({ selectedId, onOpen }: ListSelection): ReactNode 
           hint={t(canEdit ? 'procedures.emptyHint' : 'procedures.emptyHintForReaders')}
         >
           {newButton}
+          <ImportButton collection="procedures" />
         </EmptyState>
       }
     />

@@ -30,6 +30,7 @@ export interface Question {
   line: number;
   header: string;
   cell: string;
+  /** Numbers, or `YYYY-MM-DD` dates. */
   readings: Readings;
 }
 
@@ -91,8 +92,8 @@ function inferConvention(scan: ScannedColumn, allScans: ScannedColumn[]): Conven
 function findQuestion(sheet: CsvSheet, { index, topic, readings }: ScannedColumn): Question | null {
   for (const { line, cells } of sheet.records) {
     const cell = cells[index] ?? '';
-    const cellReadings = readings.get(cell) ?? NO_READINGS;
-    if (isAmbiguous(cellReadings)) {
+    if (isAmbiguous(readings.get(cell) ?? NO_READINGS)) {
+      const cellReadings = (topic === 'dateOrder' ? readDate : readNumber)(unescapeText(cell));
       return { topic, line, header: sheet.headers[index] ?? '', cell, readings: cellReadings };
     }
   }

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { Orm } from '@/lib/database/database';
+import type { Language } from '@/locales';
 
 import type { Question } from './column-parsers';
 import type { Answers } from './conventions';
@@ -99,4 +100,15 @@ export function describeProblem(
   if (!cell) return t('importExport.problem.inColumn', { header, reason });
   const text = cell.length > MAX_QUOTED_LENGTH ? `${cell.slice(0, MAX_QUOTED_LENGTH)}…` : cell;
   return t('importExport.problem.inCell', { header, text, reason });
+}
+
+export function describeMissingColumns(
+  columns: Column[],
+  language: Language,
+  t: TFunction,
+): string {
+  return t('importExport.missingColumns', {
+    count: columns.length,
+    columns: columns.map(({ headers }) => headers[language][0]).join(', '),
+  });
 }

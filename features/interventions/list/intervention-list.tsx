@@ -2,6 +2,7 @@ import isEqual from 'fast-deep-equal';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ImportButton } from '@/components/import-button';
 import { ListHeader, PagedList } from '@/components/paged-list';
 import { Screen } from '@/components/screen';
 import { EmptyState } from '@/components/states';
@@ -62,6 +63,7 @@ export function InterventionList({ selectedId, onOpen }: ListSelection): ReactNo
             hint={t('interventions.emptyHint')}
           >
             <NewInterventionButton />
+            <ImportButton collection="interventions" />
           </EmptyState>
         }
         onClearFilters={isFiltered ? () => setFilters(NO_FILTERS) : undefined}

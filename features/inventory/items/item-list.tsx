@@ -6,6 +6,7 @@ import { Button } from '@/components/button';
 import { Chip, ChipBar } from '@/components/choice-group';
 import { FilterChip } from '@/components/filter-chip';
 import { IconButton } from '@/components/icon-button';
+import { ImportButton } from '@/components/import-button';
 import { ListCard } from '@/components/list-row';
 import { MenuButton, type MenuItems } from '@/components/menu';
 import { ListHeader, PagedList } from '@/components/paged-list';
@@ -165,6 +166,7 @@ export function ItemList({ selectedId, onOpen }: ListSelection): ReactNode {
             hint={t(canManage ? 'inventory.emptyHint' : 'inventory.emptyTechnicianHint')}
           >
             {canManage && <Button variant="primary" {...addProps} />}
+            <ImportButton collection="items" />
           </EmptyState>
         }
         onClearFilters={isFiltered ? () => setFilters(NO_FILTERS) : undefined}
