@@ -8,13 +8,13 @@ import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { WelcomeScreen } from '@/components/welcome-screen';
 import { useServices } from '@/contexts/services';
-import { useViewer } from '@/contexts/workspace';
+import { useViewer, useWorkspace } from '@/contexts/workspace';
 import { useAction } from '@/hooks/use-action';
 import { RuleError } from '@/lib/errors';
-import { useProfile, useProfiles } from '@/stores/profiles';
+import { findProfile, useProfile, useProfiles } from '@/stores/profiles';
 import { showToast } from '@/stores/toast';
 
-import { PIN_LENGTH, savePin } from './pin';
+import { PIN_LENGTH, savePin, verifyPin } from './pin';
 
 interface NewPinPadProps {
   /** If it throws, the pad shows why and starts again. */
@@ -48,10 +48,27 @@ export function NewPinSheet({
 }: NewPinPadProps & { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const { user } = useViewer();
+  const { services, account } = useWorkspace();
+  // Otherwise anyone at an unlocked device could give themselves lasting access to the account.
+  const [isVerified, setIsVerified] = useState(!findProfile(account.userId));
+  const verify = useAction(async (pin: string) => {
+    await verifyPin(services, account, pin);
+    setIsVerified(true);
+  });
+
   return (
     <Sheet title={t('switchUser.choosePin')} onClose={onClose}>
       <Text variant="secondary">{t('switchUser.choosePinHint', { name: user.displayName })}</Text>
-      <NewPinPad onChoose={onChoose} />
+      {isVerified ? (
+        <NewPinPad onChoose={onChoose} />
+      ) : (
+        <PinPad
+          label={t('switchUser.currentPin')}
+          digitCount={PIN_LENGTH}
+          error={verify.errorMessage}
+          onComplete={(pin) => void verify.run(pin)}
+        />
+      )}
     </Sheet>
   );
 }

@@ -41,14 +41,15 @@ export async function lockSession({ secureStorage }: CoreServices, viewer: Viewe
   await updateSession(secureStorage, { account: null, hasExpired: false });
 }
 
-export async function unlockSession(
+/** Throws if `pin` is wrong, which counts as an attempt. Resolves to the account's profile. */
+export async function verifyPin(
   services: CoreServices,
   account: Account,
   pin: string,
-): Promise<void> {
+): Promise<Profile> {
   const { secureStorage } = services;
   const profile = findProfile(account.userId);
-  if (!profile || needsPassword(profile)) throw new RuleError('errors.unauthorized');
+  if (!profile || needsPassword(profile)) throw new RuleError('switchUser.needsPassword');
 
   // Stored before the check, so that killing the app after a wrong PIN gains no attempt.
   const failedAttemptCount = profile.failedAttemptCount + 1;
@@ -58,7 +59,16 @@ export async function unlockSession(
   }
 
   await updateProfile(secureStorage, account.userId, { failedAttemptCount: 0 });
-  await updatePreferences(secureStorage, profile.preferences);
-  const { organisationCode } = profile;
+  return profile;
+}
+
+export async function unlockSession(
+  services: CoreServices,
+  account: Account,
+  pin: string,
+): Promise<void> {
+  const { secureStorage } = services;
+  const { preferences, organisationCode } = await verifyPin(services, account, pin);
+  await updatePreferences(secureStorage, preferences);
   await updateSession(secureStorage, { account, organisationCode, hasExpired: false });
 }
