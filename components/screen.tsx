@@ -36,6 +36,8 @@ export interface ScreenProps extends HeaderProps {
   body?: 'scroll' | 'fill';
   /** Adds pull to refresh to a `scroll` body. */
   isRefreshable?: boolean;
+  /** Lets a `scroll` body use the whole width of a tablet. */
+  isFullWidth?: boolean;
 }
 
 function useIsInTab(): boolean {
@@ -87,6 +89,7 @@ export function Screen({
   footer,
   body = 'scroll',
   isRefreshable = false,
+  isFullWidth = false,
   ...headerProps
 }: ScreenProps): ReactNode {
   const palette = usePalette();
@@ -113,6 +116,7 @@ export function Screen({
           style={styles.fill}
           contentContainerStyle={[
             styles.content,
+            isFullWidth && styles.fullWidth,
             { paddingBottom: SPACING.xxl + (footer ? 0 : bottomInset) },
           ]}
         >
@@ -153,6 +157,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.xs,
   },
+  fullWidth: { maxWidth: '100%' },
   footer: { borderTopWidth: OUTLINE_WIDTH },
   // The raised Scan tab reaches into this margin.
   footerAboveTabBar: { marginBottom: SPACING.sm, borderTopWidth: OUTLINE_WIDTH },

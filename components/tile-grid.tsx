@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
@@ -22,13 +22,17 @@ export interface Tile {
 }
 
 export function TileGrid({ tiles }: { tiles: Tile[] }): ReactNode {
-  const { width } = useSafeAreaFrame();
+  const frame = useSafeAreaFrame();
+  const [width, setWidth] = useState(frame.width - SPACING.xl);
   const { fontScale } = useWindowDimensions();
 
-  const fittingCount = Math.floor((width - SPACING.xl) / (MIN_TILE_WIDTH * fontScale));
+  const fittingCount = Math.floor(width / (MIN_TILE_WIDTH * fontScale));
   const columnCount = Math.max(1, Math.min(fittingCount, MAX_COLUMN_COUNT, tiles.length));
   return (
-    <View style={styles.grid}>
+    <View
+      style={styles.grid}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
+    >
       {tiles.map(({ label, icon, onPress, count }) => (
         <View key={label} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
           <PressableSurface onPress={onPress} radius={RADIUS.card} faceStyle={styles.tile}>

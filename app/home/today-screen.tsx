@@ -1,10 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/button';
 import { IfModuleEnabled } from '@/components/if-module-enabled';
 import { Screen } from '@/components/screen';
+import { SideBySide } from '@/components/side-by-side';
 import { TileGrid } from '@/components/tile-grid';
 import { useViewer } from '@/contexts/workspace';
+import { FirstSteps, useFirstStepsProgress } from '@/features/first-steps';
 import { ManagerWork, MyWork, SiteWork } from '@/features/interventions';
 import { NotificationBell } from '@/features/notifications';
 import { ResponsesToValidate } from '@/features/questionnaires';
@@ -16,10 +20,34 @@ import { useNow } from '@/hooks/use-now';
 
 import { useShortcuts } from './use-shortcuts';
 
+function TodayWork(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isManager } = useViewer();
+  const firstSteps = useFirstStepsProgress();
+
+  return (
+    <>
+      {firstSteps && <FirstSteps progress={firstSteps} />}
+      <MyWork />
+      {!isManager && <SiteWork />}
+      {isManager && (!firstSteps || firstSteps.openWorkId) && (
+        <>
+          <ManagerWork />
+          <Button
+            icon="add"
+            label={t('interventions.new')}
+            onPress={() => navigation.navigate('InterventionForm', {})}
+          />
+        </>
+      )}
+    </>
+  );
+}
+
 export function TodayScreen(): ReactNode {
   const { t } = useTranslation();
   const { formatPattern } = useFormatter();
-  const { isManager } = useViewer();
   const now = useNow();
   const shortcuts = useShortcuts();
 
@@ -34,17 +62,25 @@ export function TodayScreen(): ReactNode {
         </>
       }
       isRefreshable
+      isFullWidth
     >
       <SyncBadge />
       <CurrentUserButton />
-      <IfModuleEnabled module="interventions">
-        <MyWork />
-        {isManager ? <ManagerWork /> : <SiteWork />}
-      </IfModuleEnabled>
-      <IfModuleEnabled module="questionnaires">
-        <ResponsesToValidate />
-      </IfModuleEnabled>
-      <TileGrid tiles={shortcuts} />
+      <SideBySide
+        main={
+          <IfModuleEnabled module="interventions">
+            <TodayWork />
+          </IfModuleEnabled>
+        }
+        side={
+          <>
+            <IfModuleEnabled module="questionnaires">
+              <ResponsesToValidate />
+            </IfModuleEnabled>
+            <TileGrid tiles={shortcuts} />
+          </>
+        }
+      />
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import commercial from './commercial.json';
 import contracts from './contracts.json';
 import documents from './documents.json';
 import equipment from './equipment.json';
+import firstSteps from './firstSteps.json';
 import formats from './formats.json';
 import importExport from './importExport.json';
 import indicators from './indicators.json';
@@ -37,6 +38,7 @@ export const fr = {
   contracts,
   documents,
   equipment,
+  firstSteps,
   formats,
   importExport,
   indicators,

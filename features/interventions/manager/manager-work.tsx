@@ -11,7 +11,6 @@ import { HintRow, ListGroup, ListRow } from '@/components/list-row';
 import { Section } from '@/components/section';
 import { QueryView } from '@/components/states';
 import { Text } from '@/components/text';
-import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
 import { useLocalQuery } from '@/hooks/use-local-query';
 import { useNow } from '@/hooks/use-now';
 import { useUserNames } from '@/hooks/use-user-names';
@@ -25,14 +24,13 @@ const COLLAPSED_TIMER_COUNT = 3;
 function QueueFigure({ queue, workCount }: { queue: QueueName; workCount: number }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isWide = useIsWideLayout();
 
   const { tone, icon } = QUEUE_STYLES[queue];
   const isEmpty = workCount === 0;
   const activeColor = tone === 'red' ? 'error' : 'text';
   const color = isEmpty ? 'secondaryText' : activeColor;
   return (
-    <View style={isWide ? styles.quarterWidth : styles.halfWidth}>
+    <View style={styles.halfWidth}>
       <Card
         tone={isEmpty ? 'plain' : tone}
         onPress={() => navigation.navigate('WorkQueue', { queue })}
@@ -113,5 +111,4 @@ export function ManagerWork(): ReactNode {
 
 const styles = StyleSheet.create({
   halfWidth: { flexGrow: 1, flexBasis: '40%' },
-  quarterWidth: { flexGrow: 1, flexBasis: '20%' },
 });

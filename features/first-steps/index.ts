@@ -1,0 +1,1 @@
+export { FirstSteps, useFirstStepsProgress } from './first-steps';
