@@ -12,7 +12,13 @@ const SCREENSHOT_VARIANTS: Record<string, Project['use']> = {
   phone: {},
   'phone-dark': { colorScheme: 'dark' },
   'small-french': { viewport: buildViewport(320, 640), locale: 'fr-FR' },
+  'phone-large-text': {},
   tablet: { viewport: buildViewport(1180, 820) },
+  'tablet-portrait-dark-french': {
+    viewport: buildViewport(820, 1180),
+    colorScheme: 'dark',
+    locale: 'fr-FR',
+  },
 };
 
 export default defineConfig({

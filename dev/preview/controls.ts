@@ -5,6 +5,7 @@ import { persist } from 'zustand/middleware';
 export interface Controls {
   apiUrl: string;
   isPhoneSized: boolean;
+  hasLargeText: boolean;
   isAirplaneMode: boolean;
   isCameraDenied: boolean;
   isShutterManual: boolean;
@@ -18,6 +19,7 @@ export const useControls = create<Controls>()(
     (): Controls => ({
       apiUrl: `http://${location.hostname}:8000`,
       isPhoneSized: true,
+      hasLargeText: false,
       isAirplaneMode: false,
       isCameraDenied: false,
       isShutterManual: false,

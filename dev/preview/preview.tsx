@@ -3,10 +3,12 @@ import type { ReactNode } from 'react';
 
 import { useControls } from './controls';
 import { PHONE_WIDTH } from './dimensions';
+import { emulateLargeText } from './large-text';
 import { Toolbar } from './toolbar';
 import { createBrowserServices } from '../browser/services';
 
 const services = createBrowserServices();
+if (useControls.getState().hasLargeText) emulateLargeText();
 
 export function Preview(): ReactNode {
   const isPhoneSized = useControls((controls) => controls.isPhoneSized);

@@ -17,6 +17,7 @@ const SWITCHES: [keyof Omit<Controls, 'apiUrl'>, string][] = [
   ['forcesServerErrors', 'Force 5xx'],
   ['forcesDelays', 'Force delays'],
   ['isPhoneSized', 'Phone size'],
+  ['hasLargeText', 'Large text (after a reload)'],
 ];
 
 const LOGINS = accounts.flatMap(({ organisationCode, users }) =>

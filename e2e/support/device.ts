@@ -30,9 +30,12 @@ export class Device {
     this.t = i18n.t;
   }
 
-  static async launch(context: BrowserContext, language: 'en' | 'fr') {
+  static async launch(context: BrowserContext, language: 'en' | 'fr', hasLargeText: boolean) {
     const { apiUrl, previewUrl } = getStack();
-    const controls = JSON.stringify({ state: { apiUrl, isPhoneSized: false }, version: 0 });
+    const controls = JSON.stringify({
+      state: { apiUrl, isPhoneSized: false, hasLargeText },
+      version: 0,
+    });
     await context.addInitScript((json) => {
       if (location.protocol === 'http:') localStorage['preview-controls'] ??= json;
     }, controls);

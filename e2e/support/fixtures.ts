@@ -79,6 +79,7 @@ export const test = baseTest.extend<Fixtures>({
       const device = await Device.launch(
         context,
         (options?.locale ?? locale)?.startsWith('fr') ? 'fr' : 'en',
+        test.info().project.name.endsWith('large-text'),
       );
       if (login) await device.signIn(login);
       return device;

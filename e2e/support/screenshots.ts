@@ -1,6 +1,7 @@
 import type { Login } from './api-user';
 import type { Device } from './device';
 import { expect, test } from './fixtures';
+import { listScreenFaults } from './screen-audit';
 import accounts from '../../dev/accounts.json';
 
 const [administrator, manager, technician, southTechnician] = accounts[0]!.users.map(
@@ -20,7 +21,7 @@ export function buildScreenshotPath(screen: string, state: string) {
   return `screenshots/${screen}--${state}--${variant}.png`;
 }
 
-/** Saves the app's screen once it has loaded and stopped moving. */
+/** Saves the app's screen once it has loaded and stopped moving, and audits it. */
 export async function captureScreen(device: Device, screen: string, state: string) {
   await expect(
     device.app.getByRole('progressbar', { name: device.t('states.loading') }),
@@ -38,4 +39,5 @@ export async function captureScreen(device: Device, screen: string, state: strin
       { intervals: [100] },
     )
     .toBe(true);
+  expect.soft(await listScreenFaults(device), path).toEqual([]);
 }
