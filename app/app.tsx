@@ -5,16 +5,19 @@ import { Archivo_900Black } from '@expo-google-fonts/archivo/900Black';
 import { JetBrainsMono_700Bold } from '@expo-google-fonts/jetbrains-mono/700Bold';
 import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { CrashBoundary } from '@/components/crash-boundary';
+import { WelcomeScreen } from '@/components/welcome-screen';
 import { ServicesContext } from '@/contexts/services';
 import { SessionGate, useRestoredState } from '@/features/session';
 import { PreferencesProvider } from '@/features/settings';
 import type { DeviceServices } from '@/lib/device/types';
 
+import { createLinking } from './navigation/linking';
 import { RootNavigator } from './navigation/root-navigator';
 
 void preventAutoHideAsync();
@@ -28,6 +31,7 @@ export function App({ services }: { services: DeviceServices }): ReactNode {
     ...MaterialIcons.font,
   });
   const isRestored = useRestoredState(services.secureStorage);
+  const [linking] = useState(createLinking);
 
   const isReady = isRestored && (areFontsLoaded || fontError !== null);
   useEffect(() => {
@@ -41,9 +45,11 @@ export function App({ services }: { services: DeviceServices }): ReactNode {
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <KeyboardProvider>
             <PreferencesProvider>
-              <SessionGate>
-                <RootNavigator />
-              </SessionGate>
+              <CrashBoundary Frame={WelcomeScreen}>
+                <SessionGate>
+                  <RootNavigator linking={linking} />
+                </SessionGate>
+              </CrashBoundary>
             </PreferencesProvider>
           </KeyboardProvider>
         </SafeAreaProvider>

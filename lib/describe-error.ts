@@ -8,11 +8,10 @@ import { RuleError } from '@/lib/errors';
 // What SQLite, Android and iOS each say when storage is full.
 const STORAGE_FULL_PATTERN = /disk is full|SQLITE_FULL|ENOSPC|no space left|enough space/i;
 
-function isStorageFull(error: unknown): boolean {
-  return (
-    error instanceof Error &&
-    (STORAGE_FULL_PATTERN.test(error.message) || isStorageFull(error.cause))
-  );
+/** Drizzle wraps SQLite's error in one whose message quotes the user's text, so read the root cause. */
+export function isStorageFull(error: unknown): boolean {
+  const cause = error instanceof Error && error.cause;
+  return cause ? isStorageFull(cause) : STORAGE_FULL_PATTERN.test(String(error));
 }
 
 /** A newer server may send a code that this version has no text for. */

@@ -1,4 +1,4 @@
-import { type LinkingOptions, NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -15,26 +15,13 @@ import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
 import { usePalette } from '@/hooks/use-palette';
 import { isInAudience } from '@/lib/viewer';
 
-import { type RootRoutes, STACK_SCREENS } from './routes';
+import type { AppLinking } from './linking';
+import { STACK_SCREENS } from './routes';
+import { renderScreenLayout } from './screen-layout';
 import { SideRail } from './side-rail';
 import { TabNavigator } from './tab-navigator';
 
 const Stack = createNativeStackNavigator();
-
-const LINKING: LinkingOptions<RootRoutes> = {
-  prefixes: ['rivetlog://'],
-  config: {
-    initialRouteName: 'Tabs',
-    screens: {
-      Tabs: {
-        screens: { Today: '', Work: 'work', Scan: 'scan', Equipment: 'equipment', More: 'more' },
-      },
-      ...Object.fromEntries(
-        Object.entries(STACK_SCREENS).flatMap(([name, { path }]) => (path ? [[name, path]] : [])),
-      ),
-    },
-  },
-};
 
 function NoPermissionScreen(): ReactNode {
   return (
@@ -44,7 +31,7 @@ function NoPermissionScreen(): ReactNode {
   );
 }
 
-export function RootNavigator(): ReactNode {
+export function RootNavigator({ linking }: { linking: AppLinking }): ReactNode {
   const viewer = useViewer();
   const theme = useTheme();
   const palette = usePalette();
@@ -59,13 +46,14 @@ export function RootNavigator(): ReactNode {
   return (
     <NavigationContainer
       theme={NAVIGATION_THEMES[theme.dark ? 'dark' : 'light']}
-      linking={LINKING}
+      linking={linking}
       documentTitle={{ enabled: false }}
     >
       {/* Sheets render here, below every provider. */}
       <Portal.Host>
         <Stack.Navigator
           screenOptions={{ headerShown: false }}
+          screenLayout={renderScreenLayout}
           layout={({ children, state }) => (
             <View style={[styles.frame, frameStyle]}>
               {isWide && <SideRail stackState={state} />}

@@ -7,6 +7,7 @@ import type { TabName } from '@/data/tabs';
 import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
 import { listTabs } from '@/lib/viewer';
 
+import { renderScreenLayout } from './screen-layout';
 import { EquipmentListScreen } from '../equipment/list-screen';
 import { MoreScreen } from '../home/more-screen';
 import { TodayScreen } from '../home/today-screen';
@@ -36,7 +37,11 @@ export function TabNavigator(): ReactNode {
   }
 
   return (
-    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={renderScreenLayout}
+      tabBar={renderTabBar}
+    >
       {tabs.map(({ name }) => (
         <Tabs.Screen key={name} name={name} component={TAB_SCREENS[name]} />
       ))}

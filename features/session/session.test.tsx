@@ -170,6 +170,29 @@ describe('a shared device', () => {
     expect(screen.queryByText('Replace seal', { includeHiddenElements: true })).toBeNull();
   });
 
+  test('the link that launched the app does not open for the next user', async () => {
+    const device = await createTestDevice();
+    await shareDevice(device);
+    await renderApp(device, { path: 'more' });
+
+    await pressButton(/Switch user/);
+    await pressButton(/Awa Diallo/);
+    await enterPin('2222');
+
+    expect(await screen.findByRole('heading', { name: 'Today' })).toBeOnTheScreen();
+  });
+
+  test('changing a PIN needs the current one', async () => {
+    const device = await createTestDevice();
+    await shareDevice(device);
+    await renderApp(device, { path: 'settings' });
+
+    await pressButton(/Change your PIN/);
+    await enterPin('9999');
+
+    expect(await screen.findByText('Wrong PIN. 4 tries left.')).toBeOnTheScreen();
+  });
+
   test('the outbox of a user who switched away is sent', async () => {
     const device = await createTestDevice();
     const locationId = await saveUnsentWork(device.workspace);

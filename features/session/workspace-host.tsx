@@ -1,7 +1,10 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactNode, useLayoutEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { ErrorState } from '@/components/states';
+import { Button } from '@/components/button';
+import { ErrorText } from '@/components/notice';
+import { EmptyState } from '@/components/states';
 import { WelcomeScreen } from '@/components/welcome-screen';
 import {
   SyncEngineContext,
@@ -12,6 +15,7 @@ import {
 import { AccountLanguageSync } from '@/features/settings';
 import { useLocalQuery } from '@/hooks/use-local-query';
 import type { Account } from '@/lib/api/tokens';
+import { isStorageFull } from '@/lib/describe-error';
 import { loadViewer } from '@/lib/viewer';
 import { useSyncStatus } from '@/stores/sync-status';
 import { hideToast } from '@/stores/toast';
@@ -22,8 +26,21 @@ import { PendingCountReporter } from './switch-user/pending-counts';
 import { useOpenWorkspace } from './use-open-workspace';
 
 function StartupState({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {
+  const { t } = useTranslation();
   return (
-    <WelcomeScreen>{error ? <ErrorState error={error} onRetry={onRetry} /> : null}</WelcomeScreen>
+    <WelcomeScreen>
+      {!!error && (
+        <EmptyState
+          variant="alert"
+          icon="sd-card-alert"
+          title={t('session.openFailed')}
+          hint={t('session.openFailedHint')}
+        >
+          {isStorageFull(error) && <ErrorText message={t('errors.storageFull')} />}
+          <Button variant="primary" icon="refresh" label={t('common.retry')} onPress={onRetry} />
+        </EmptyState>
+      )}
+    </WelcomeScreen>
   );
 }
 
