@@ -7,11 +7,13 @@ from uuid import UUID
 
 from flask_sqlalchemy import SQLAlchemy
 from pydantic import TypeAdapter
-from sqlalchemy import DateTime, Dialect, MetaData, Numeric, Text, TypeDecorator, Uuid
+from sqlalchemy import DateTime, Dialect, MetaData, Numeric, Table, Text, TypeDecorator, Uuid
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import DeclarativeBase
 
 ValueT = TypeVar("ValueT")
+
+SNAPSHOT_OPTIONS = {"isolation_level": "REPEATABLE READ"}
 
 
 class Base(DeclarativeBase):
@@ -55,3 +57,22 @@ class PydanticJson(TypeDecorator[ValueT]):
 
 
 db = SQLAlchemy(metadata=Base.metadata)
+
+
+def get_table(model: type[Base]) -> Table:
+    """Return the table of `model`, for a statement that needs nothing of the ORM."""
+    return Base.metadata.tables[model.__tablename__]
+
+
+def begin_snapshot() -> None:
+    """Read from one snapshot from now on. This commits an open transaction that has none."""
+    if db.session().in_transaction():
+        if db.session.connection().get_execution_options().items() >= SNAPSHOT_OPTIONS.items():
+            return
+        db.session.commit()
+    db.session.connection(execution_options=SNAPSHOT_OPTIONS)
+
+
+def end_read() -> None:
+    """End a read-only transaction. A rollback would discard the connection's prepared plans."""
+    db.session.commit()

@@ -4,12 +4,12 @@ from dataclasses import replace
 from typing import cast
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from rivetlog.access.models import AccessGrant
 from rivetlog.access.viewer import Right, Viewer, load_viewer
 from rivetlog.clock import get_current_time
-from rivetlog.database import db
+from rivetlog.database import db, end_read
 from rivetlog.equipment.models import Equipment
 from rivetlog.equipment.scope import build_equipment_scope_filter
 from rivetlog.locations.models import Location
@@ -23,6 +23,11 @@ from rivetlog.sync.transaction import WriteTransaction, begin_write
 
 # A technician with every location holds all that a grant on one of these modules gives.
 LOCATION_SCOPED_MODULES = {"equipment", "interventions", "meters", "documents"}
+SELECT_ACTIVE_GRANTS = select(AccessGrant).where(
+    (AccessGrant.to_user_id == bindparam("user_id"))
+    | (AccessGrant.from_user_id == bindparam("user_id")),
+    ~AccessGrant.is_ended,
+)
 
 
 def holds_record(viewer: Viewer, model: type[SyncedRecord], record_id: UUID, right: Right) -> bool:
@@ -78,10 +83,9 @@ def is_backed_by_grantor(grant: AccessGrant) -> bool:
 
 def list_invalid_grants(user_id: UUID) -> list[AccessGrant]:
     now = get_current_time()
-    is_party = (AccessGrant.to_user_id == user_id) | (AccessGrant.from_user_id == user_id)
     return [
         grant
-        for grant in db.session.scalars(select(AccessGrant).where(is_party, ~AccessGrant.is_ended))
+        for grant in db.session.scalars(SELECT_ACTIVE_GRANTS, {"user_id": user_id})
         if grant.until <= now or not is_backed_by_grantor(grant)
     ]
 
@@ -100,7 +104,10 @@ def end_invalid_grants(user: User) -> None:
     """End the grants to and from `user` that expired, or whose grantor lost the right."""
     if not list_invalid_grants(user.id):
         return
-    with begin_write(user.organisation_id) as transaction:
+    organisation_id = user.organisation_id
+    # A pull authenticates in a snapshot, which cannot lock a counter that has changed since.
+    end_read()
+    with begin_write(organisation_id) as transaction:
         for grant in list_invalid_grants(user.id):
             with transaction.edit(grant):
                 grant.is_ended = True

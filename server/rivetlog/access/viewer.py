@@ -5,7 +5,7 @@ from dataclasses import dataclass, field
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import CTE, Select, select
+from sqlalchemy import CTE, Select, bindparam, select
 
 from rivetlog.access.models import AccessGrant
 from rivetlog.database import db
@@ -14,6 +14,16 @@ from rivetlog.organisations.models import Organisation, User
 from rivetlog.organisations.modules import Module
 
 Right = Literal["view", "use"]
+
+# A viewer is out of date after a write to one of these.
+VIEWER_MODELS = {AccessGrant, Organisation, User}
+SELECT_MODULES_AND_GRANTS = (
+    select(Organisation.enabled_modules, AccessGrant)
+    .outerjoin(
+        AccessGrant, (AccessGrant.to_user_id == bindparam("user_id")) & ~AccessGrant.is_ended
+    )
+    .where(Organisation.id == bindparam("organisation_id"))
+)
 
 
 @dataclass(frozen=True)
@@ -58,20 +68,16 @@ class Viewer:
             raise ApiError("forbidden", f"Only a manager may {action}.")
 
 
-def list_active_grants(user_id: UUID) -> Sequence[AccessGrant]:
-    query = select(AccessGrant).filter_by(to_user_id=user_id, is_ended=False)
-    return db.session.scalars(query).all()
-
-
 def load_viewer(user: User) -> Viewer:
     is_manager = user.role == "manager"
-    modules = select(Organisation.enabled_modules).filter_by(id=user.organisation_id)
+    parameters = {"organisation_id": user.organisation_id, "user_id": user.id}
+    rows = db.session.execute(SELECT_MODULES_AND_GRANTS, parameters).all()
     return Viewer(
         user_id=user.id,
         organisation_id=user.organisation_id,
         is_manager=is_manager,
         is_admin=user.is_admin,
         location_ids=None if is_manager else user.location_ids,
-        enabled_modules=db.session.scalars(modules).one(),
-        grants=[] if is_manager else list_active_grants(user.id),
+        enabled_modules=rows[0].enabled_modules,
+        grants=[] if is_manager else [grant for _, grant in rows if grant],
     )

@@ -9,7 +9,7 @@ from rivetlog.interventions.scope import build_open_work_child_filter
 from rivetlog.schemas import Instant
 from rivetlog.sync.collection import Collection, Filter, Reference
 from rivetlog.sync.fields import RecordSchema
-from rivetlog.sync.models import HistoryEntry
+from rivetlog.sync.models import IS_ACTIVITY, HistoryEntry
 from rivetlog.sync.registry import get_collection
 from rivetlog.sync.transaction import HistoryAction
 
@@ -38,8 +38,7 @@ class Activities(Collection[HistoryEntry]):
         return interventions.build_reference_filter(HistoryEntry.record_id, viewer, right)
 
     def build_candidate_filter(self, viewer: Viewer) -> Filter:
-        # The intervention itself says who created it and when.
-        return (HistoryEntry.collection == "interventions") & (HistoryEntry.action != "create")
+        return IS_ACTIVITY
 
     def build_priority_filter(self, viewer: Viewer) -> Filter:
         return build_open_work_child_filter(HistoryEntry.record_id, viewer)

@@ -7,6 +7,7 @@ from uuid import UUID
 
 import jwt
 from pydantic import BaseModel
+from sqlalchemy import bindparam, select
 
 from rivetlog.auth.models import DeviceSession
 from rivetlog.clock import get_current_time
@@ -17,6 +18,11 @@ from rivetlog.organisations.models import User
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 REFRESH_TOKEN_LIFETIME = timedelta(days=90)
 ALGORITHM = "HS256"
+SELECT_SESSION_USER = (
+    select(User)
+    .join(DeviceSession)
+    .where(DeviceSession.id == bindparam("session_id"), User.is_active)
+)
 
 TokenKind = Literal["access", "refresh"]
 
@@ -78,8 +84,9 @@ def find_active_user(user_id: UUID) -> User | None:
 
 def find_user_by_access_token(access_token: str) -> User | None:
     claims = decode_token("access", access_token)
-    session = db.session.get(DeviceSession, UUID(claims["sid"])) if claims else None
-    return find_active_user(session.user_id) if session else None
+    if claims is None:
+        return None
+    return db.session.scalar(SELECT_SESSION_USER, {"session_id": UUID(claims["sid"])})
 
 
 def rotate_session(refresh_token: str) -> DeviceSession | None:

@@ -11,6 +11,7 @@ from rivetlog.errors import ApiError
 from rivetlog.interventions.models import Intervention
 from rivetlog.organisations.queries import list_manager_ids
 from rivetlog.sync.collection import Filter
+from rivetlog.sync.queries import has_member, matches_target
 from rivetlog.sync.registry import get_collection
 
 
@@ -20,7 +21,7 @@ def build_work_filter(viewer: Viewer, right: Right) -> Filter:
         return false()
     if viewer.is_manager:
         return true()
-    is_involved = Intervention.assignee_ids.contains([viewer.user_id]) | (
+    is_involved = has_member(Intervention.assignee_ids, viewer.user_id) | (
         Intervention.created_by_id == viewer.user_id
     )
     if viewer.has_module_grant("chat", right):
@@ -29,16 +30,12 @@ def build_work_filter(viewer: Viewer, right: Right) -> Filter:
 
 
 def build_thread_filter(viewer: Viewer, right: Right) -> Filter:
-    is_about_own_work = (
-        exists()
-        .where(
-            Intervention.id == ChatThread.intervention_id,
-            ~Intervention.deleted,
-            build_work_filter(viewer, right),
-        )
-        .correlate_except(Intervention)
+    is_about_own_work = matches_target(
+        ChatThread.intervention_id,
+        Intervention,
+        ~Intervention.deleted & build_work_filter(viewer, right),
     )
-    return ChatThread.member_ids.contains([viewer.user_id]) | is_about_own_work
+    return has_member(ChatThread.member_ids, viewer.user_id) | is_about_own_work
 
 
 def authorize_posting(viewer: Viewer, thread: ChatThread) -> None:

@@ -105,7 +105,9 @@ class EquipmentCollection(Collection[Equipment]):
     def apply_effects(self, write: Write[Equipment]) -> None:
         equipment = write.record
         if write.is_create:
-            if equipment.parent_id:
+            # Whoever sees the parent's subtree already sees the path to the parent's location.
+            parent = equipment.parent_id and db.session.get_one(Equipment, equipment.parent_id)
+            if parent and parent.location_id != equipment.location_id:
                 renumber_location_paths(write.transaction, Location.id == equipment.location_id)
         elif write.has_changed("location_id", "parent_id"):
             self.renumber_visible_set(write.transaction, equipment)

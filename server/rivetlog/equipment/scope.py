@@ -3,30 +3,40 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, SQLColumnExpression, exists, false, select, true
+from sqlalchemy import Select, SQLColumnExpression, select, true
 
 from rivetlog.access.viewer import Right, Viewer
 from rivetlog.equipment.models import Equipment
 from rivetlog.interventions.models import Intervention
 from rivetlog.locations.scope import build_location_scope_filter
 from rivetlog.sync.collection import Filter
-from rivetlog.sync.queries import is_any_of, select_subtree_ids
+from rivetlog.sync.queries import (
+    add_descendant_ids,
+    has_member,
+    is_any_of,
+    match_all_if,
+    matches_target,
+)
+
+
+def select_work_equipment_ids(viewer: Viewer, work_filter: Filter) -> Select[UUID]:
+    is_enabled = match_all_if(viewer.is_module_enabled("interventions"))
+    query = select(Intervention.equipment_id).where(is_enabled, work_filter, ~Intervention.deleted)
+    return query.correlate(None)
 
 
 def build_equipment_filter_for_work(viewer: Viewer, work_filter: Filter) -> Filter:
     """Match the equipment of the interventions that match `work_filter`."""
-    if not viewer.is_module_enabled("interventions"):
-        return false()
-    equipment_ids = select(Intervention.equipment_id).where(work_filter, ~Intervention.deleted)
-    return Equipment.id.in_(equipment_ids.correlate(None))
+    return Equipment.id.in_(select_work_equipment_ids(viewer, work_filter))
 
 
 def select_extra_scope_ids(viewer: Viewer, right: Right) -> Select[UUID]:
-    is_assigned = Intervention.assignee_ids.contains([viewer.user_id])
-    roots = build_equipment_filter_for_work(viewer, is_assigned)
+    is_assigned = has_member(Intervention.assignee_ids, viewer.user_id)
+    root_ids = select_work_equipment_ids(viewer, is_assigned)
     if granted_ids := viewer.list_granted_ids("equipment", right):
-        roots |= is_any_of(Equipment.id, granted_ids)
-    return select_subtree_ids(Equipment, roots)
+        granted_roots = select(Equipment.id).where(is_any_of(Equipment.id, granted_ids))
+        root_ids = select(root_ids.union_all(granted_roots).subquery())
+    return add_descendant_ids(Equipment, root_ids)
 
 
 def build_extra_scope_filter(viewer: Viewer, right: Right) -> Filter:
@@ -47,10 +57,8 @@ def build_dependant_filter(
     """Match rows, such as interventions, whose `equipment_id_column` is in the user's scope."""
     if viewer.location_ids is None:
         return true()
-    return (
-        exists()
-        .where(Equipment.id == equipment_id_column, build_equipment_scope_filter(viewer, right))
-        .correlate_except(Equipment)
+    return matches_target(
+        equipment_id_column, Equipment, build_equipment_scope_filter(viewer, right)
     )
 
 

@@ -8,12 +8,12 @@ from rivetlog.access.viewer import Viewer
 from rivetlog.interventions.models import Intervention
 from rivetlog.interventions.status import OPEN_STATUSES
 from rivetlog.sync.collection import Filter
+from rivetlog.sync.queries import has_member
 
 
 def build_open_work_filter(viewer: Viewer) -> Filter:
-    return Intervention.assignee_ids.contains([viewer.user_id]) & Intervention.status.in_(
-        OPEN_STATUSES
-    )
+    is_assigned = has_member(Intervention.assignee_ids, viewer.user_id)
+    return is_assigned & Intervention.status.in_(OPEN_STATUSES)
 
 
 def build_open_work_child_filter(

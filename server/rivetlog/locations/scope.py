@@ -16,8 +16,8 @@ def build_location_scope_filter(
     """Match rows whose `location_id_column` lies in a subtree that `viewer` holds `right` on."""
     if viewer.location_ids is None or viewer.has_module_grant("equipment", right):
         return true()
-    root_ids = [*viewer.location_ids, *viewer.list_granted_ids("locations", right)]
-    ids = viewer.share_query(
-        f"locations/{right}", lambda: select_subtree_ids(Location, is_any_of(Location.id, root_ids))
-    )
+    is_root = is_any_of(Location.id, viewer.location_ids)
+    if granted_ids := viewer.list_granted_ids("locations", right):
+        is_root |= is_any_of(Location.id, granted_ids)
+    ids = viewer.share_query(f"locations/{right}", lambda: select_subtree_ids(Location, is_root))
     return location_id_column.in_(ids)

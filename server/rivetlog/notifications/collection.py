@@ -2,6 +2,9 @@
 
 from uuid import UUID
 
+from sqlalchemy import Text, any_, literal
+from sqlalchemy.dialects.postgresql import ARRAY
+
 from rivetlog.access.viewer import Right, Viewer
 from rivetlog.notifications.models import Notification, NotificationKind
 from rivetlog.schemas import Instant, Schema
@@ -31,7 +34,8 @@ class Notifications(Collection[Notification]):
     record_schema = NotificationRecord
 
     def build_access_filter(self, viewer: Viewer, right: Right) -> Filter:
-        is_shown = Notification.module.is_(None) | Notification.module.in_(viewer.enabled_modules)
+        modules = literal(list(viewer.enabled_modules), ARRAY(Text))
+        is_shown = Notification.module.is_(None) | (Notification.module == any_(modules))
         return (Notification.user_id == viewer.user_id) & is_shown
 
     def build_candidate_filter(self, viewer: Viewer) -> Filter:

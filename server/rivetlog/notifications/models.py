@@ -4,7 +4,7 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from rivetlog.sync.models import SyncedRecord
@@ -28,8 +28,9 @@ NotificationKind = Literal[
 
 class Notification(SyncedRecord):
     __tablename__ = "notifications"
+    __table_args__ = (Index(None, "user_id", "change_number"),)
 
-    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     actor_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     kind: Mapped[str]
     ref_type: Mapped[str]

@@ -36,7 +36,7 @@ def apply_entry(transaction: WriteTransaction, viewer: Viewer, entry: Entry) -> 
     if not collection.is_available(viewer):
         raise ApiError("forbidden", f"No right on the {collection.name} collection.")
 
-    record = db.session.get(collection.model, entry.doc_id)
+    record = transaction.records.find(collection.model, entry.doc_id)
     if record is None and entry.is_create:
         fields = dict(collection.fields_schema.model_validate(entry.payload or {}))
         record = collection.model(id=entry.doc_id, **fields)

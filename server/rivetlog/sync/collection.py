@@ -7,9 +7,10 @@ from typing import TYPE_CHECKING, Any, ClassVar, Generic, Literal, TypeVar
 from uuid import UUID
 
 from pydantic import Field, create_model
-from sqlalchemy import ColumnElement, SQLColumnExpression, exists, false, select, true
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, bindparam, false, select, true
 from sqlalchemy.orm import InstrumentedAttribute
 
+from rivetlog.access.statements import execute_for_viewer
 from rivetlog.access.viewer import Right, Viewer
 from rivetlog.database import db
 from rivetlog.errors import ApiError, ErrorBody
@@ -18,7 +19,7 @@ from rivetlog.schemas import Schema
 from rivetlog.sync.fields import RecordSchema, get_field_types
 from rivetlog.sync.models import SyncedRecord
 from rivetlog.sync.protocol import Entry
-from rivetlog.sync.queries import is_any_of
+from rivetlog.sync.queries import is_any_of, matches_target
 
 if TYPE_CHECKING:
     from rivetlog.sync.transaction import WriteTransaction
@@ -43,7 +44,11 @@ class Reference:
 
 
 class Collection(ABC, Generic[RecordT]):
-    """A synced collection. The write hooks run in the order of their definitions."""
+    """A synced collection. The write hooks run in the order of their definitions.
+
+    A filter must depend on nothing but its arguments, and use the viewer's ids only in SQL
+    expressions: `access.statements` shares it between users.
+    """
 
     name: ClassVar[str]
     model: type[RecordT]
@@ -106,18 +111,21 @@ class Collection(ABC, Generic[RecordT]):
         access_filter = self.build_access_filter(viewer, right)
         if access_filter.compare(true()):
             return access_filter
-        return (
-            exists().where(self.model.id == id_column, access_filter).correlate_except(self.model)
+        return matches_target(id_column, self.model, access_filter)
+
+    def select_accessible_id(self, viewer: Viewer, right: Right) -> Select[UUID]:
+        return select(self.model.id).where(
+            self.model.id == bindparam("record_id"),
+            self.model.organisation_id == viewer.organisation_id,
+            self.build_access_filter(viewer, right),
         )
 
     def has_right(self, viewer: Viewer, record_id: UUID, right: Right) -> bool:
         """Return whether the stored record `record_id` exists and `viewer` holds `right` on it."""
-        query = select(self.model.id).where(
-            self.model.id == record_id,
-            self.model.organisation_id == viewer.organisation_id,
-            self.build_access_filter(viewer, right),
-        )
-        return self.is_available(viewer) and db.session.scalar(query) is not None
+        if not self.is_available(viewer):
+            return False
+        rows = execute_for_viewer(self.select_accessible_id, viewer, right, record_id=record_id)
+        return rows.first() is not None
 
     def require_right(self, viewer: Viewer, record_id: UUID, right: Right) -> None:
         if not self.has_right(viewer, record_id, right):

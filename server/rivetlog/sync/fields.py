@@ -12,6 +12,8 @@ from rivetlog.schemas import Instant, Schema
 
 Values = dict[str, Any]
 
+get_wire_name = cache(to_camel)
+
 
 class RecordSchema(Schema):
     id: UUID
@@ -38,16 +40,16 @@ def parse_valid_fields(schema: type[Schema], wire_values: Values) -> Values:
     """Parse the fields of `wire_values` that are valid under `schema`, and skip the others."""
     values: Values = {}
     for name, adapter in get_field_adapters(schema).items():
-        if to_camel(name) in wire_values:
+        if get_wire_name(name) in wire_values:
             with suppress(ValidationError):
-                values[name] = adapter.validate_python(wire_values[to_camel(name)])
+                values[name] = adapter.validate_python(wire_values[get_wire_name(name)])
     return values
 
 
 def serialize_fields(schema: type[Schema], values: Values) -> Values:
     """Return the wire format of the `values` that are fields of `schema`."""
     return {
-        to_camel(name): adapter.dump_python(values[name], mode="json", by_alias=True)
+        get_wire_name(name): adapter.dump_python(values[name], mode="json", by_alias=True)
         for name, adapter in get_field_adapters(schema).items()
         if name in values
     }

@@ -4,7 +4,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Index, event
+from sqlalchemy import BigInteger, ForeignKey, Index, event, literal_column
 from sqlalchemy.orm import Mapped, Mapper, mapped_column
 
 from rivetlog.database import Base
@@ -39,6 +39,19 @@ class HistoryEntry(SyncedRecord):
     edited_at: Mapped[datetime]
     changes: Mapped[dict[str, Any]]
     lost_values: Mapped[dict[str, Any]]
+
+
+# The history entries that devices receive. The intervention itself says who created it and when.
+# Bind parameters would keep a prepared plan from using the partial index.
+IS_ACTIVITY = (HistoryEntry.collection == literal_column("'interventions'")) & (
+    HistoryEntry.action != literal_column("'create'")
+)
+Index(
+    "ix_history_entries_activities",
+    HistoryEntry.organisation_id,
+    HistoryEntry.change_number,
+    postgresql_where=IS_ACTIVITY,
+)
 
 
 class ChangeCounter(Base):

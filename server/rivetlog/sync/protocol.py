@@ -1,5 +1,6 @@
 """The messages of push and pull."""
 
+from functools import cache
 from typing import Any, Literal
 from uuid import UUID
 
@@ -45,6 +46,12 @@ class Outcome(Schema):
 
 class PullQuery(Schema):
     since: str | None = Field(default=None, description="The last cursor. Omit it to download all.")
+
+    @classmethod
+    @cache
+    def model_json_schema(cls, *args: Any, **kwargs: Any) -> dict[str, Any]:  # type: ignore[override]  # noqa: ANN401
+        """Cached, because flask-openapi3 calls it for every request."""
+        return super().model_json_schema(*args, **kwargs)
 
 
 class SyncStatus(Schema):

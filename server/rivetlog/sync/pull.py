@@ -1,36 +1,37 @@
 """Reads one page of the changes that a user may see."""
 
-import json
+from collections import defaultdict
+from collections.abc import Sequence
 from typing import Any
-from uuid import UUID
 
-from sqlalchemy import ScalarSelect, and_, func, or_, select, union_all
+from sqlalchemy import Row
 
-from rivetlog.access.viewer import Viewer, load_viewer
-from rivetlog.database import db
+from rivetlog.access.statements import execute_for_viewer
+from rivetlog.access.viewer import load_viewer
+from rivetlog.database import begin_snapshot, db, end_read
 from rivetlog.organisations.models import User
-from rivetlog.sync.collection import Collection, Filter
 from rivetlog.sync.cursor import Cursor
 from rivetlog.sync.models import ChangeCounter
+from rivetlog.sync.page_queries import PLANNER_SETTINGS, select_page, select_priority_rows
 from rivetlog.sync.protocol import PullStatus
-from rivetlog.sync.registry import list_available_collections
-from rivetlog.sync.serialization import (
-    build_candidate_filter,
-    select_json_array,
-    select_visible_rows,
-)
+from rivetlog.sync.queries import SELECT_COUNTER
 
 PAGE_SIZE = 2000
 
+# The rows of `page_queries.group_by_collection`.
+Groups = Sequence[Row[*tuple[Any, ...]]]
+
 
 def pull_page(user: User, cursor: Cursor | None) -> str:
-    """Return the JSON text of a pull response, read from one snapshot."""
-    user_id = user.id
-    db.session.rollback()
-    db.session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
-    user = db.session.get_one(User, user_id)
-    counter = db.session.get_one(ChangeCounter, user.organisation_id)
+    """Return the JSON text of a pull response. Rights, counter and records share one snapshot."""
+    begin_snapshot()
+    page = read_page(user, cursor)
+    end_read()
+    return page
 
+
+def read_page(user: User, cursor: Cursor | None) -> str:
+    counter = db.session.scalars(SELECT_COUNTER, {"organisation_id": user.organisation_id}).one()
     if cursor and not is_cursor_current(cursor, user, counter):
         status = PullStatus(
             requires_reset=True,
@@ -39,28 +40,27 @@ def pull_page(user: User, cursor: Cursor | None) -> str:
             has_more=False,
             progress=0,
         )
-        return render_page(status, {}, {})
+        return render_page(status, [])
+    if cursor and is_at_end(cursor, counter):
+        return render_page(build_status(cursor, counter), [])
 
+    viewer = load_viewer(user)
     start = cursor or Cursor(0, counter.value, user.scope_version, counter.generation)
-    page_end = counter.value
-    changes: dict[str, str] = {}
-    removed_ids: dict[str, list[UUID]] = {}
-    if start.change_number < counter.value:
-        viewer = load_viewer(user)
-        if counter.value - start.change_number > PAGE_SIZE:
-            page_end = find_page_end(viewer, start) or counter.value
-        has_priority_rows = cursor is None and page_end < counter.value
-        changes = load_changes(viewer, start, page_end, has_priority_rows)
-        removed_ids = load_removed_ids(viewer, start, page_end)
-
-    status = PullStatus(
-        requires_reset=False,
-        generation=counter.generation,
-        cursor=start._replace(change_number=page_end).encode(),
-        has_more=page_end < counter.value,
-        progress=page_end / counter.value,
-    )
-    return render_page(status, changes, removed_ids)
+    db.session.execute(PLANNER_SETTINGS)
+    groups = execute_for_viewer(
+        select_page,
+        viewer,
+        PAGE_SIZE,
+        after=start.change_number,
+        download_start=start.download_start,
+    ).all()
+    end = start._replace(change_number=find_page_end(groups, counter))
+    if cursor is None and not is_at_end(end, counter):
+        priority_groups = execute_for_viewer(
+            select_priority_rows, viewer, after=end.change_number, download_start=end.download_start
+        )
+        groups = [*groups, *priority_groups]
+    return render_page(build_status(end, counter), groups)
 
 
 def is_cursor_current(cursor: Cursor, user: User, counter: ChangeCounter) -> bool:
@@ -72,75 +72,39 @@ def is_cursor_current(cursor: Cursor, user: User, counter: ChangeCounter) -> boo
     )
 
 
-def build_changed_filter(collection: Collection[Any], start: Cursor) -> Filter:
-    """Match rows changed after the download began. The device may hold an older version."""
-    changed_filter: Filter = collection.model.change_number > start.download_start
-    return changed_filter
+def is_at_end(cursor: Cursor, counter: ChangeCounter) -> bool:
+    return cursor.change_number == counter.value
 
 
-def find_page_end(viewer: Viewer, start: Cursor) -> int | None:
-    """Return the change number of the page's last row, or None if fewer rows remain."""
-    change_numbers = union_all(
-        *(
-            select(collection.model.change_number)
-            .where(
-                build_candidate_filter(collection, viewer),
-                collection.model.change_number > start.change_number,
-                or_(
-                    build_changed_filter(collection, start),
-                    and_(~collection.model.deleted, collection.build_access_filter(viewer, "view")),
-                ),
-            )
-            .order_by(collection.model.change_number)
-            .limit(PAGE_SIZE)
-            for collection in list_available_collections(viewer)
-        )
-    ).subquery()
-    query = select(change_numbers.c.change_number).order_by(change_numbers.c.change_number)
-    page_end: int | None = db.session.scalar(query.offset(PAGE_SIZE - 1).limit(1))
+def find_page_end(groups: Groups, counter: ChangeCounter) -> int:
+    """A page that is not full holds all that remained, so it covers every change number."""
+    if sum(group.row_count for group in groups) < PAGE_SIZE:
+        return counter.value
+    page_end: int = max(group.last_change_number for group in groups)
     return page_end
 
 
-def load_changes(
-    viewer: Viewer, start: Cursor, page_end: int, has_priority_rows: bool
-) -> dict[str, str]:
-    """Return the JSON array of each collection's visible records."""
-    arrays: dict[str, ScalarSelect[Any]] = {}
-    for collection in list_available_collections(viewer):
-        model = collection.model
-        row_filter = model.change_number.between(start.change_number + 1, page_end)
-        if has_priority_rows:
-            row_filter |= collection.build_priority_filter(viewer)
-        row_filter &= ~model.deleted | build_changed_filter(collection, start)
-        arrays[collection.name] = select_json_array(
-            select_visible_rows(collection, viewer, row_filter)
-        )
-    return dict(zip(arrays, db.session.execute(select(*arrays.values())).one(), strict=True))
+def build_status(end: Cursor, counter: ChangeCounter) -> PullStatus:
+    return PullStatus(
+        requires_reset=False,
+        generation=counter.generation,
+        cursor=end.encode(),
+        has_more=not is_at_end(end, counter),
+        progress=end.change_number / counter.value,
+    )
 
 
-def load_removed_ids(viewer: Viewer, start: Cursor, page_end: int) -> dict[str, list[UUID]]:
-    if page_end <= start.download_start:
-        return {}
-    arrays = {
-        collection.name: select(func.array_agg(collection.model.id))
-        .where(
-            build_candidate_filter(collection, viewer),
-            collection.model.change_number.between(start.change_number + 1, page_end),
-            build_changed_filter(collection, start),
-            # A filter on a null column is null rather than false.
-            ~func.coalesce(collection.build_access_filter(viewer, "view"), False),
-        )
-        .scalar_subquery()
-        for collection in list_available_collections(viewer)
-    }
-    id_lists = db.session.execute(select(*arrays.values())).one()
-    return {name: ids for name, ids in zip(arrays, id_lists, strict=True) if ids}
-
-
-def render_page(
-    status: PullStatus, changes: dict[str, str], removed_ids: dict[str, list[UUID]]
-) -> str:
-    """Splice the JSON arrays from PostgreSQL into the response without parsing them."""
-    members = [f'"{name}":{array}' for name, array in changes.items() if array != "[]"]
-    envelope = json.dumps({**status.model_dump(), "removedIds": removed_ids}, default=str)
-    return f'{{"changes":{{{",".join(members)}}},{envelope.removeprefix("{")}'
+def render_page(status: PullStatus, groups: Groups) -> str:
+    """Splice the JSON text from PostgreSQL into the response without parsing it."""
+    records_by_collection = defaultdict(list)
+    for group in groups:
+        if group.records:
+            records_by_collection[group.collection].append(group.records)
+    changes = ",".join(
+        f'"{name}":[{",".join(records)}]' for name, records in records_by_collection.items()
+    )
+    removed_ids = ",".join(
+        f'"{group.collection}":{group.removed_ids}' for group in groups if group.removed_ids
+    )
+    status_members = status.model_dump_json().removeprefix("{")
+    return f'{{"changes":{{{changes}}},"removedIds":{{{removed_ids}}},{status_members}'

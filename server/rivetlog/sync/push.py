@@ -1,25 +1,32 @@
 """Applies a batch of outbox entries, each exactly once and independently of the others."""
 
 from collections import defaultdict
+from collections.abc import Iterable
 from typing import Any
 from uuid import UUID
 
 from flask import current_app
 from pydantic import ValidationError
-from sqlalchemy import select
+from sqlalchemy import bindparam, insert, select
 
-from rivetlog.access.viewer import Viewer, load_viewer
-from rivetlog.database import db
+from rivetlog.access.viewer import VIEWER_MODELS, Viewer, load_viewer
+from rivetlog.database import db, get_table
 from rivetlog.errors import TRANSIENT_ERRORS, ApiError, ErrorBody, describe_validation_error
 from rivetlog.organisations.models import User
 from rivetlog.sync.apply import apply_entry
+from rivetlog.sync.collection import Collection
 from rivetlog.sync.cursor import Cursor
 from rivetlog.sync.models import PushReceipt
 from rivetlog.sync.protocol import Entry, EntryHeader, Outcome, SyncStatus
-from rivetlog.sync.queries import is_any_of
-from rivetlog.sync.registry import find_collection, list_available_collections
+from rivetlog.sync.queries import RECORD_IDS, is_any_of
+from rivetlog.sync.registry import find_collection
 from rivetlog.sync.serialization import load_visible_records
 from rivetlog.sync.transaction import WriteTransaction, begin_write
+
+SELECT_RECEIPTS = select(PushReceipt.entry_id, PushReceipt.outcome).where(
+    PushReceipt.user_id == bindparam("user_id"), is_any_of(PushReceipt.entry_id, RECORD_IDS)
+)
+INSERT_RECEIPTS = insert(get_table(PushReceipt))
 
 
 def push_entries(
@@ -30,7 +37,7 @@ def push_entries(
         is_restored = generation not in (None, transaction.generation) or (
             cursor is not None and cursor.generation != transaction.generation
         )
-        results = [] if is_restored else apply_entries(transaction, user, headers)
+        results = [] if is_restored else Push(transaction, user).apply(headers)
         status = SyncStatus(
             requires_reset=is_restored
             or (cursor is not None and cursor.scope_version != user.scope_version),
@@ -39,51 +46,88 @@ def push_entries(
     return {**status.model_dump(mode="json"), "results": results}
 
 
-def apply_entries(
-    transaction: WriteTransaction, user: User, headers: list[EntryHeader]
-) -> list[dict[str, Any]]:
-    transaction.user_id = user.id
-    receipts = db.session.scalars(
-        select(PushReceipt).where(
-            PushReceipt.user_id == user.id,
-            is_any_of(PushReceipt.entry_id, [header.id for header in headers]),
-        )
-    )
-    outcomes = {receipt.entry_id: receipt.outcome for receipt in receipts}
-    entries: dict[UUID, Entry] = {}
-    for header in headers:
+class Push:
+    """One user's entries within one write transaction."""
+
+    def __init__(self, transaction: WriteTransaction, user: User) -> None:
+        self.transaction = transaction
+        self.user = user
+        self.initial_viewer = load_viewer(user)
+        transaction.user_id = user.id
+
+    def get_viewer(self) -> Viewer:
+        """An earlier entry of the batch may have changed the user's rights."""
+        if self.transaction.written_ids.keys() & VIEWER_MODELS:
+            return load_viewer(self.user)
+        return self.initial_viewer
+
+    def apply(self, headers: list[EntryHeader]) -> list[dict[str, Any]]:
+        """Return one result for each of `headers`. An entry with a receipt is not applied again."""
+        outcomes = self.load_receipts([header.id for header in headers])
+        entries: dict[UUID, Entry] = {}
+        for header in headers:
+            try:
+                entries.setdefault(header.id, Entry.model_validate(header.model_dump()))
+            except ValidationError as error:
+                if header.id not in entries:
+                    outcomes.setdefault(header.id, build_rejection(error).model_dump())
+
+        if new_entries := [entry for entry in entries.values() if entry.id not in outcomes]:
+            new_outcomes = {
+                entry.id: outcome.model_dump()
+                for entry, outcome in zip(new_entries, self.apply_batch(new_entries), strict=True)
+            }
+            self.store_receipts(new_outcomes)
+            outcomes |= new_outcomes
+
+        records = load_entry_records(self.get_viewer(), entries.values())
+        return [
+            {"id": header.id, **outcomes[header.id], "record": records.get(header.id)}
+            for header in headers
+        ]
+
+    def apply_batch(self, entries: list[Entry]) -> list[Outcome]:
+        """Apply `entries` in one savepoint. If one fails, apply each in a savepoint of its own."""
         try:
-            entries[header.id] = Entry.model_validate(header.model_dump())
-        except ValidationError as error:
-            outcomes.setdefault(header.id, build_rejection(error).model_dump())
-        if header.id not in outcomes:
-            outcomes[header.id] = apply_once(transaction, user, entries[header.id])
+            with self.transaction.begin_savepoint():
+                for collection, group in group_by_collection(entries).items():
+                    if len(group) > 1:
+                        doc_ids = [entry.doc_id for entry in group]
+                        self.transaction.records.preload(collection.model, doc_ids)
+                return [self.apply_one(entry) for entry in entries]
+        except TRANSIENT_ERRORS:
+            raise
+        except Exception as error:  # noqa: BLE001
+            if len(entries) == 1:
+                return [self.reject(entries[0], error)]
+        return [outcome for entry in entries for outcome in self.apply_batch([entry])]
 
-    records = load_entry_records(load_viewer(user), entries)
-    return [
-        {"id": header.id, **outcomes[header.id], "record": records.get(header.id)}
-        for header in headers
-    ]
+    def apply_one(self, entry: Entry) -> Outcome:
+        self.transaction.edited_at = entry.edited_at or self.transaction.now
+        outcome = apply_entry(self.transaction, self.get_viewer(), entry)
+        # PostgreSQL must check this entry's values before a later entry replaces them.
+        db.session.flush()
+        return outcome
 
-
-def apply_once(transaction: WriteTransaction, user: User, entry: Entry) -> dict[str, Any]:
-    """Apply `entry` in a savepoint, and store its receipt in the same transaction."""
-    transaction.edited_at = entry.edited_at or transaction.now
-    try:
-        with db.session.begin_nested():
-            # An earlier entry of the batch may have changed the user's rights.
-            outcome = apply_entry(transaction, load_viewer(user), entry)
-    except TRANSIENT_ERRORS:
-        raise
-    except Exception as error:  # noqa: BLE001
+    def reject(self, entry: Entry, error: Exception) -> Outcome:
         outcome = build_rejection(error)
-    if outcome.error and (collection := find_collection(entry.collection)):
-        collection.observe_rejection(transaction, entry, outcome.error)
-    receipt = PushReceipt(
-        user_id=user.id, entry_id=entry.id, outcome=outcome.model_dump(), created_at=transaction.now
-    )
-    db.session.add(receipt)
-    return receipt.outcome
+        if outcome.error and (collection := find_collection(entry.collection)):
+            collection.observe_rejection(self.transaction, entry, outcome.error)
+        return outcome
+
+    def load_receipts(self, entry_ids: list[UUID]) -> dict[UUID, dict[str, Any]]:
+        parameters = {"user_id": self.user.id, "record_ids": entry_ids}
+        return {
+            row.entry_id: row.outcome for row in db.session.execute(SELECT_RECEIPTS, parameters)
+        }
+
+    def store_receipts(self, outcomes: dict[UUID, dict[str, Any]]) -> None:
+        common_values = {"user_id": self.user.id, "created_at": self.transaction.now}
+        receipts = [
+            {**common_values, "entry_id": entry_id, "outcome": outcome}
+            for entry_id, outcome in outcomes.items()
+        ]
+        db.session.execute(INSERT_RECEIPTS, receipts)
 
 
 def build_rejection(error: Exception) -> Outcome:
@@ -97,15 +141,21 @@ def build_rejection(error: Exception) -> Outcome:
     return Outcome(status="rejected", error=body)
 
 
-def load_entry_records(viewer: Viewer, entries: dict[UUID, Entry]) -> dict[UUID, Any]:
+def group_by_collection(entries: Iterable[Entry]) -> dict[Collection[Any], list[Entry]]:
+    """Skip the entries that name an unknown collection."""
+    groups = defaultdict(list)
+    for entry in entries:
+        if collection := find_collection(entry.collection):
+            groups[collection].append(entry)
+    return groups
+
+
+def load_entry_records(viewer: Viewer, entries: Iterable[Entry]) -> dict[UUID, Any]:
     """Return, by entry id, the current record of each entry, where `viewer` may see it."""
-    entries_by_collection = defaultdict(list)
-    for entry in entries.values():
-        entries_by_collection[entry.collection].append(entry)
     records: dict[UUID, Any] = {}
-    for collection in list_available_collections(viewer):
-        if collection_entries := entries_by_collection[collection.name]:
-            ids = {entry.doc_id for entry in collection_entries}
-            visible_records = load_visible_records(collection, viewer, ids)
-            records |= {entry.id: visible_records.get(entry.doc_id) for entry in collection_entries}
+    for collection, group in group_by_collection(entries).items():
+        if collection.is_available(viewer):
+            doc_ids = {entry.doc_id for entry in group}
+            visible_records = load_visible_records(collection, viewer, doc_ids)
+            records |= {entry.id: visible_records.get(entry.doc_id) for entry in group}
     return records

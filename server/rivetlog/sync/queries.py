@@ -5,22 +5,29 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
+    BindParameter,
     ColumnElement,
     Select,
     SQLColumnExpression,
     Uuid,
     any_,
+    bindparam,
     false,
+    func,
+    inspect,
     literal,
     select,
     true,
 )
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.dialects.postgresql import ARRAY, array
 from sqlalchemy.orm import Mapped, aliased
 
-from rivetlog.database import db
+from rivetlog.database import db, get_table
 from rivetlog.errors import ApiError
-from rivetlog.sync.models import SyncedRecord
+from rivetlog.sync.models import ChangeCounter, SyncedRecord
+
+RECORD_IDS = bindparam("record_ids", type_=ARRAY(Uuid))
+SELECT_COUNTER = select(ChangeCounter).filter_by(organisation_id=bindparam("organisation_id"))
 
 
 class TreeRecord(SyncedRecord):
@@ -35,17 +42,48 @@ def match_all_if(condition: bool) -> ColumnElement[bool]:
     return true() if condition else false()
 
 
-def is_any_of(column: SQLColumnExpression[Any], ids: Iterable[UUID]) -> ColumnElement[bool]:
+def is_any_of(
+    column: SQLColumnExpression[Any], ids: Iterable[UUID] | BindParameter[Any]
+) -> ColumnElement[bool]:
     """Like `IN`, with one array parameter however many `ids` there are."""
-    return column == any_(literal(list(ids), ARRAY(Uuid)))
+    parameter = ids if isinstance(ids, BindParameter) else literal(list(ids), ARRAY(Uuid))
+    return column == any_(parameter)
+
+
+def has_member(column: SQLColumnExpression[Any], member_id: UUID) -> ColumnElement[bool]:
+    """Match rows whose array `column` holds `member_id`, which may be a bind parameter."""
+    return column.contains(array([member_id], type_=Uuid))
+
+
+def matches_target(
+    id_column: SQLColumnExpression[Any], target: type[SyncedRecord], condition: ColumnElement[bool]
+) -> ColumnElement[bool]:
+    """Match rows whose `id_column` names a row of `target` that meets `condition`.
+
+    This costs one index lookup a row. For `EXISTS`, PostgreSQL may read all of `target` instead.
+    """
+    query = select(condition).select_from(target).where(target.id == id_column)
+    return query.correlate_except(target).scalar_subquery().is_(True)
 
 
 def select_subtree_ids(model: type[TreeRecord], root_filter: ColumnElement[bool]) -> Select[UUID]:
     """Select the ids of the rows that match `root_filter`, and of their descendants."""
-    tree = select(model.id).where(root_filter).correlate(None).cte(recursive=True, nesting=True)
-    child = aliased(model)
-    tree = tree.union(select(child.id).where(child.parent_id == tree.c.id))
-    return select(tree.c.id)
+    return add_descendant_ids(model, select(model.id).where(root_filter))
+
+
+def add_descendant_ids(model: type[TreeRecord], root_ids: Select[UUID]) -> Select[UUID]:
+    """Select `root_ids` and the ids of their descendants, some of them more than once.
+
+    Each level is one array, whose children take one index scan. For a recursive join, PostgreSQL
+    may read the whole table once for each level.
+    """
+    roots = func.array(root_ids.correlate(None).scalar_subquery())
+    levels = select(roots.label("ids")).cte(recursive=True, nesting=True)
+    child = get_table(model).alias()
+    child_ids = select(child.c.id).where(child.c.parent_id == any_(levels.c.ids)).correlate(levels)
+    # The recursion ends when a level repeats, which the empty array does.
+    levels = levels.union(select(func.array(child_ids.scalar_subquery())).select_from(levels))
+    return select(func.unnest(levels.c.ids, type_=Uuid()).label("id"))
 
 
 def select_ancestor_ids(model: type[TreeRecord], leaf_filter: ColumnElement[bool]) -> Select[UUID]:
@@ -58,6 +96,9 @@ def select_ancestor_ids(model: type[TreeRecord], leaf_filter: ColumnElement[bool
 
 
 def refuse_cycle(record: TreeRecord) -> None:
+    if record.parent_id is None or inspect(record).transient:
+        # A record that is not stored yet has no descendants.
+        return
     model = type(record)
     ancestor_ids = db.session.scalars(select_ancestor_ids(model, model.id == record.parent_id))
     if record.id in set(ancestor_ids):

@@ -37,7 +37,7 @@ def load_new_targets(reference: Reference, write: Write[Any]) -> list[SyncedReco
         if target_id in previous_ids:
             continue
         with db.session.no_autoflush:
-            target = db.session.get(reference.target, target_id)
+            target = write.transaction.records.find(reference.target, target_id)
         if (
             target is None
             or target.organisation_id != write.viewer.organisation_id

@@ -6,6 +6,7 @@ from flask import Response
 from flask_openapi3.blueprint import APIBlueprint
 
 from rivetlog.auth.bearer import BEARER_SECURITY, authenticate_request
+from rivetlog.database import begin_snapshot
 from rivetlog.errors import ERROR_RESPONSES
 from rivetlog.sync.api_schemas import (
     build_pull_response_schema,
@@ -38,6 +39,8 @@ def create_blueprint() -> APIBlueprint:
     @blueprint.get("/pull", responses={200: build_pull_response_schema()})
     def pull_changes(query: PullQuery) -> Response:
         """Read the next page of changes."""
+        # Authenticating in the page's snapshot saves a transaction.
+        begin_snapshot()
         page = pull_page(authenticate_request(), Cursor.decode(query.since))
         return Response(page, mimetype="application/json", headers={"Cache-Control": "no-store"})
 

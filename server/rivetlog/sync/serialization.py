@@ -7,35 +7,41 @@ from uuid import UUID
 
 from pydantic.alias_generators import to_camel
 from sqlalchemy import (
+    ColumnElement,
     DateTime,
-    Label,
-    ScalarSelect,
-    Subquery,
-    Text,
+    Select,
     and_,
-    cast,
     func,
+    join,
     literal_column,
     select,
+    true,
 )
+from sqlalchemy.sql.selectable import NamedFromClause
 
+from rivetlog.access.statements import execute_for_viewer
 from rivetlog.access.viewer import Viewer
-from rivetlog.database import db
 from rivetlog.sync.collection import Collection, Filter
-from rivetlog.sync.queries import is_any_of
+from rivetlog.sync.queries import RECORD_IDS, is_any_of
 
+# `to_char` writes in the connection's time zone, which the engine's options set to UTC.
 INSTANT_FORMAT: Any = literal_column("""'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'""")
 
 
 @cache
-def list_wire_columns(collection: Collection[Any]) -> list[Label[Any]]:
+def build_wire_row(collection: Collection[Any]) -> NamedFromClause:
     columns = []
     for name in collection.record_schema.model_fields:
         column = getattr(collection.model, name)
         if isinstance(column.type, DateTime):
-            column = func.to_char(func.timezone("UTC", column), INSTANT_FORMAT)
+            column = func.to_char(column, INSTANT_FORMAT)
         columns.append(column.label(to_camel(name)))
-    return columns
+    return select(*columns).correlate(collection.model).lateral("wire")
+
+
+def build_record_json(collection: Collection[Any]) -> ColumnElement[Any]:
+    """Return a record's JSON, for use in `select_candidates`."""
+    return func.to_json(build_wire_row(collection).table_valued())
 
 
 def build_candidate_filter(collection: Collection[Any], viewer: Viewer) -> Filter:
@@ -45,29 +51,27 @@ def build_candidate_filter(collection: Collection[Any], viewer: Viewer) -> Filte
     )
 
 
-def select_visible_rows(
-    collection: Collection[Any], viewer: Viewer, row_filter: Filter
-) -> Subquery:
+def select_candidates(collection: Collection[Any], viewer: Viewer) -> Select[*tuple[Any, ...]]:
+    """Select no column yet, from the rows that `viewer` may see or may have seen."""
+    rows = join(collection.model, build_wire_row(collection), true())
+    return select().select_from(rows).where(build_candidate_filter(collection, viewer))
+
+
+def select_visible_records(viewer: Viewer, collection: Collection[Any]) -> Select[*tuple[Any, ...]]:
     return (
-        select(*list_wire_columns(collection))
+        select_candidates(collection, viewer)
+        .add_columns(collection.model.id, build_record_json(collection))
         .where(
-            build_candidate_filter(collection, viewer),
+            is_any_of(collection.model.id, RECORD_IDS),
             collection.build_access_filter(viewer, "view"),
-            row_filter,
         )
-        .subquery()
     )
-
-
-def select_json_array(rows: Subquery) -> ScalarSelect[Any]:
-    """Select `rows` as the text of a JSON array."""
-    array = cast(func.json_agg(rows.table_valued()), Text)
-    return select(func.coalesce(array, "[]")).select_from(rows).scalar_subquery()
 
 
 def load_visible_records(
     collection: Collection[Any], viewer: Viewer, record_ids: Iterable[UUID]
 ) -> dict[UUID, dict[str, Any]]:
-    rows = select_visible_rows(collection, viewer, is_any_of(collection.model.id, record_ids))
-    query = select(rows.c.id, func.to_json(rows.table_valued()))
-    return {record_id: record for record_id, record in db.session.execute(query)}  # noqa: C416
+    rows = execute_for_viewer(
+        select_visible_records, viewer, collection, record_ids=list(record_ids)
+    )
+    return {record_id: record for record_id, record in rows}  # noqa: C416

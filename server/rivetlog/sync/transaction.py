@@ -8,15 +8,21 @@ from typing import Literal
 from uuid import UUID, uuid4
 
 from flask import current_app
-from sqlalchemy import Uuid, func, inspect, literal, update
-from sqlalchemy.dialects.postgresql import ARRAY, insert
+from sqlalchemy import inspect
 
 from rivetlog.clock import get_current_time
 from rivetlog.database import db
 from rivetlog.schemas import MAX_LINE_LENGTH
 from rivetlog.sync.fields import RecordSchema, Values, serialize_fields
-from rivetlog.sync.models import ChangeCounter, HistoryEntry, NumberSequence, SyncedRecord
+from rivetlog.sync.models import ChangeCounter, SyncedRecord
+from rivetlog.sync.record_cache import RecordCache
 from rivetlog.sync.registry import get_collection, list_collections
+from rivetlog.sync.write_queries import (
+    INSERT_HISTORY,
+    ISSUE_NUMBER,
+    LOCK_COUNTER,
+    build_renumbering,
+)
 
 HistoryAction = Literal["create", "update", "delete", "attach", "conflict"]
 BOOKKEEPING_ATTRIBUTES = {*RecordSchema.model_fields, "organisation_id", "change_number"}
@@ -26,6 +32,10 @@ def read_values(record: SyncedRecord) -> Values:
     """Return the column values of `record`, without those that sync maintains."""
     names = inspect(type(record)).column_attrs.keys()
     return {name: getattr(record, name) for name in names if name not in BOOKKEEPING_ATTRIBUTES}
+
+
+def serialize_values(record: SyncedRecord, values: Values) -> Values:
+    return serialize_fields(get_collection(type(record)).record_schema, values)
 
 
 def omit_long_texts(changes: Values) -> Values:
@@ -49,6 +59,8 @@ class WriteTransaction:
         self.edited_at = self.now
         # The records written so far. It can name some whose savepoint was rolled back.
         self.written_ids: defaultdict[type[SyncedRecord], set[UUID]] = defaultdict(set)
+        self.records = RecordCache()
+        self._pending_history: list[Values] = []
 
     @property
     def effective_time(self) -> datetime:
@@ -57,8 +69,15 @@ class WriteTransaction:
 
     def create(self, record: SyncedRecord) -> None:
         record.id = record.id or uuid4()
-        self._insert(record)
-        self._add_history(record, "create", read_values(record), {})
+        record.organisation_id = self.organisation_id
+        record.rev = 0
+        record.deleted = False
+        self._stamp(record)
+        self._add_history(record, "create", serialize_values(record, read_values(record)), {})
+        self.records.add(record)
+        db.session.add(record)
+        # The session does not order inserts by foreign key, and the next record may name this one.
+        db.session.flush()
 
     def save(self, record: SyncedRecord, previous: Values, lost_values: Values) -> None:
         """Store what differs from `previous`, and the values that lost a conflict."""
@@ -68,7 +87,12 @@ class WriteTransaction:
         if changes:
             self._stamp(record)
         if changes or lost_values:
-            self._add_history(record, "update" if changes else "conflict", changes, lost_values)
+            self._add_history(
+                record,
+                "update" if changes else "conflict",
+                serialize_values(record, changes),
+                serialize_values(record, lost_values),
+            )
 
     @contextmanager
     def edit(self, record: SyncedRecord) -> Iterator[None]:
@@ -85,36 +109,20 @@ class WriteTransaction:
     def mark_attached(self, parent: SyncedRecord, child: SyncedRecord) -> None:
         """Raise the revision of `parent`, so that a delete made unaware of `child` conflicts."""
         self._stamp(parent)
-        entry = self._add_history(parent, "attach", {}, {})
-        entry.changes = {"collection": get_collection(type(child)).name, "id": str(child.id)}
+        changes = {"collection": get_collection(type(child)).name, "id": str(child.id)}
+        self._add_history(parent, "attach", changes, {})
 
     def issue_number(self, prefix: str) -> str:
         """Return the organisation's next human-readable number, such as `INT-1001`."""
-        value = db.session.scalar(
-            insert(NumberSequence)
-            .values(organisation_id=self.organisation_id, prefix=prefix, value=1001)
-            .on_conflict_do_update(
-                constraint="pk_number_sequences", set_={"value": NumberSequence.value + 1}
-            )
-            .returning(NumberSequence.value)
-        )
-        return f"{prefix}-{value}"
+        parameters = {"organisation_id": self.organisation_id, "prefix": prefix}
+        return f"{prefix}-{db.session.scalar(ISSUE_NUMBER, parameters)}"
 
     def renumber(self, model: type[SyncedRecord], record_ids: Iterable[UUID]) -> None:
         """Give records new change numbers, so that each device's next pull re-evaluates them."""
-        ids = list(record_ids)
-        rows = (
-            func.unnest(literal(ids, ARRAY(Uuid)))
-            .table_valued("id", with_ordinality="position")
-            .render_derived()
-        )
-        db.session.execute(
-            update(model)
-            .where(model.id == rows.c.id)
-            .values(change_number=self.last_change_number + rows.c.position),
-            execution_options={"synchronize_session": False},
-        )
-        self.last_change_number += len(ids)
+        if ids := list(record_ids):
+            parameters = {"record_ids": ids, "last_change_number": self.last_change_number}
+            db.session.execute(build_renumbering(model), parameters)
+            self.last_change_number += len(ids)
 
     def renumber_with_dependants(
         self, model: type[SyncedRecord], record_ids: Iterable[UUID]
@@ -135,39 +143,57 @@ class WriteTransaction:
         for visited_model, ids in visited.items():
             self.renumber(visited_model, ids)
 
-    def _insert(self, record: SyncedRecord) -> None:
-        record.organisation_id = self.organisation_id
-        record.rev = 0
-        record.deleted = False
-        self._stamp(record)
-        db.session.add(record)
+    @contextmanager
+    def begin_savepoint(self) -> Iterator[None]:
+        """Undo the block's writes, history included, if it raises."""
+        self.flush_history()
+        try:
+            with db.session.begin_nested():
+                yield
+                self.flush_history()
+        except BaseException:
+            self._pending_history.clear()
+            self.records.clear()
+            raise
+
+    def flush_history(self) -> None:
+        """Insert the history entries so far. Until then, a query of `HistoryEntry` misses them."""
+        if self._pending_history:
+            db.session.execute(INSERT_HISTORY, self._pending_history)
+            self._pending_history = []
+
+    def _take_change_number(self) -> int:
+        self.last_change_number += 1
+        return self.last_change_number
 
     def _stamp(self, record: SyncedRecord) -> None:
-        self.last_change_number += 1
-        record.change_number = self.last_change_number
+        record.change_number = self._take_change_number()
         record.rev += 1
         record.updated_at = self.now
         self.written_ids[type(record)].add(record.id)
 
     def _add_history(
         self, record: SyncedRecord, action: HistoryAction, changes: Values, lost_values: Values
-    ) -> HistoryEntry:
-        # The record goes first: the history entry's foreign keys may name it.
-        db.session.flush()
-        collection = get_collection(type(record))
-        entry = HistoryEntry(
-            id=uuid4(),
-            collection=collection.name,
-            record_id=record.id,
-            record_rev=record.rev,
-            action=action,
-            user_id=self.user_id,
-            edited_at=self.edited_at,
-            changes=omit_long_texts(serialize_fields(collection.record_schema, changes)),
-            lost_values=serialize_fields(collection.record_schema, lost_values),
+    ) -> None:
+        """`changes` and `lost_values` are in wire format."""
+        self._pending_history.append(
+            {
+                "id": uuid4(),
+                "organisation_id": self.organisation_id,
+                "rev": 1,
+                "change_number": self._take_change_number(),
+                "updated_at": self.now,
+                "deleted": False,
+                "collection": get_collection(type(record)).name,
+                "record_id": record.id,
+                "record_rev": record.rev,
+                "action": action,
+                "user_id": self.user_id,
+                "edited_at": self.edited_at,
+                "changes": omit_long_texts(changes),
+                "lost_values": lost_values,
+            }
         )
-        self._insert(entry)
-        return entry
 
 
 CommitListener = Callable[[WriteTransaction], None]
@@ -197,11 +223,13 @@ def begin_write(organisation_id: UUID) -> Iterator[WriteTransaction]:
     row. The block must do no network or file I/O.
     """
     try:
-        counter = db.session.get_one(ChangeCounter, organisation_id, with_for_update=True)
-        # Objects loaded before the lock was granted may be stale.
+        db.session.flush()
+        # Objects loaded before the lock is granted may be stale by then.
         db.session.expire_all()
+        counter = db.session.scalars(LOCK_COUNTER, {"organisation_id": organisation_id}).one()
         transaction = WriteTransaction(counter)
         yield transaction
+        transaction.flush_history()
         counter.value = transaction.last_change_number
         db.session.commit()
     except BaseException:

@@ -284,12 +284,26 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_quotes_party_id"), "quotes", ["party_id"], unique=False)
     op.create_index(op.f("ix_quotes_quote_id"), "quotes", ["quote_id"], unique=False)
+    op.create_index(
+        "ix_history_entries_activities",
+        "history_entries",
+        ["organisation_id", "change_number"],
+        unique=False,
+        postgresql_where=sa.text("collection = 'interventions' AND action != 'create'"),
+    )
     op.add_column("interventions", sa.Column("customer_id", sa.Uuid(), nullable=True))
     op.create_foreign_key(
         op.f("fk_interventions_customer_id"), "interventions", "customers", ["customer_id"], ["id"]
     )
     op.add_column(
         "media_files", sa.Column("orphaned_at", sa.DateTime(timezone=True), nullable=True)
+    )
+    op.drop_index(op.f("ix_notifications_user_id"), table_name="notifications")
+    op.create_index(
+        op.f("ix_notifications_user_id_change_number"),
+        "notifications",
+        ["user_id", "change_number"],
+        unique=False,
     )
     op.add_column("stock_moves", sa.Column("order_id", sa.Uuid(), nullable=True))
     op.add_column("stock_moves", sa.Column("order_line_id", sa.Uuid(), nullable=True))
@@ -304,9 +318,16 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_stock_moves_order_id"), table_name="stock_moves")
     op.drop_column("stock_moves", "order_line_id")
     op.drop_column("stock_moves", "order_id")
+    op.drop_index(op.f("ix_notifications_user_id_change_number"), table_name="notifications")
+    op.create_index(op.f("ix_notifications_user_id"), "notifications", ["user_id"], unique=False)
     op.drop_column("media_files", "orphaned_at")
     op.drop_constraint(op.f("fk_interventions_customer_id"), "interventions", type_="foreignkey")
     op.drop_column("interventions", "customer_id")
+    op.drop_index(
+        "ix_history_entries_activities",
+        table_name="history_entries",
+        postgresql_where=sa.text("collection = 'interventions' AND action != 'create'"),
+    )
     op.drop_index(op.f("ix_quotes_quote_id"), table_name="quotes")
     op.drop_index(op.f("ix_quotes_party_id"), table_name="quotes")
     op.drop_index(op.f("ix_quotes_organisation_id_change_number"), table_name="quotes")

@@ -1,0 +1,85 @@
+"""Shares the statements that contain visibility filters between users with the same rights.
+
+Building such a statement takes longer than running it, so it is built once, for a template viewer
+whose ids are bind parameters.
+"""
+
+from collections.abc import Callable, Hashable
+from functools import lru_cache
+from typing import Any, NamedTuple, cast
+from uuid import UUID
+
+from sqlalchemy import Executable, Result, Uuid, bindparam
+from sqlalchemy.dialects.postgresql import ARRAY
+
+from rivetlog.access.models import AccessGrant
+from rivetlog.access.viewer import Viewer
+from rivetlog.database import db
+
+MAX_CACHED_STATEMENT_COUNT = 256
+
+USER_ID = bindparam("viewer_user_id", type_=Uuid())
+ORGANISATION_ID = bindparam("viewer_organisation_id", type_=Uuid())
+LOCATION_IDS = bindparam("viewer_location_ids", type_=ARRAY(Uuid))
+
+
+class Rights(NamedTuple):
+    """All that a filter may read of a viewer, other than the ids that are bind parameters."""
+
+    is_manager: bool
+    is_admin: bool
+    has_every_location: bool
+    enabled_modules: tuple[str, ...]
+    # Each grant's scope, scope collection and right.
+    grants: frozenset[tuple[str, str | None, str]]
+
+
+def get_rights(viewer: Viewer) -> Rights:
+    return Rights(
+        is_manager=viewer.is_manager,
+        is_admin=viewer.is_admin,
+        has_every_location=viewer.location_ids is None,
+        enabled_modules=tuple(viewer.enabled_modules),
+        grants=frozenset((item.scope, item.scope_collection, item.right) for item in viewer.grants),
+    )
+
+
+def build_template_viewer(rights: Rights) -> Viewer:
+    return Viewer(
+        user_id=cast(UUID, USER_ID),
+        organisation_id=cast(UUID, ORGANISATION_ID),
+        is_manager=rights.is_manager,
+        is_admin=rights.is_admin,
+        location_ids=None if rights.has_every_location else cast(list[UUID], LOCATION_IDS),
+        enabled_modules=rights.enabled_modules,
+        grants=[
+            AccessGrant(scope=scope, scope_collection=scope_collection, right=right)
+            for scope, scope_collection, right in rights.grants
+        ],
+    )
+
+
+@lru_cache(maxsize=MAX_CACHED_STATEMENT_COUNT)
+def build_shared_statement(
+    build_statement: Callable[..., Executable], rights: Rights, *arguments: Hashable
+) -> Executable:
+    return build_statement(build_template_viewer(rights), *arguments)
+
+
+def execute_for_viewer(
+    build_statement: Callable[..., Executable],
+    viewer: Viewer,
+    *arguments: Hashable,
+    **parameters: object,
+) -> Result[*tuple[Any, ...]]:
+    """Run `build_statement(viewer, *arguments)`, binding `parameters`.
+
+    `build_statement` must be a pure function: its result is cached.
+    """
+    statement = build_shared_statement(build_statement, get_rights(viewer), *arguments)
+    viewer_parameters = {
+        USER_ID.key: viewer.user_id,
+        ORGANISATION_ID.key: viewer.organisation_id,
+        LOCATION_IDS.key: viewer.location_ids,
+    }
+    return db.session.execute(statement, viewer_parameters | parameters)

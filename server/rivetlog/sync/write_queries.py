@@ -1,0 +1,33 @@
+"""The statements of a write transaction, built once because every write runs them."""
+
+from functools import cache
+
+from sqlalchemy import BigInteger, Update, bindparam, func, update
+from sqlalchemy.dialects.postgresql import insert
+
+from rivetlog.database import get_table
+from rivetlog.sync.models import HistoryEntry, NumberSequence, SyncedRecord
+from rivetlog.sync.queries import RECORD_IDS, SELECT_COUNTER
+
+LOCK_COUNTER = SELECT_COUNTER.with_for_update()
+INSERT_HISTORY = insert(get_table(HistoryEntry))
+ISSUE_NUMBER = (
+    insert(get_table(NumberSequence))
+    .values(value=1001)
+    .on_conflict_do_update(
+        constraint="pk_number_sequences", set_={"value": NumberSequence.value + 1}
+    )
+    .returning(NumberSequence.value)
+)
+
+
+@cache
+def build_renumbering(model: type[SyncedRecord]) -> Update:
+    """Give the `record_ids` consecutive change numbers after `last_change_number`."""
+    rows = func.unnest(RECORD_IDS).table_valued("id", with_ordinality="position").render_derived()
+    table = get_table(model)
+    return (
+        update(table)
+        .where(table.c.id == rows.c.id)
+        .values(change_number=bindparam("last_change_number", type_=BigInteger()) + rows.c.position)
+    )

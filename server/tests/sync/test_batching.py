@@ -1,0 +1,98 @@
+"""What sharing statements and applying entries in batches must save, and must not change."""
+
+from contextlib import contextmanager
+
+import pytest
+from sqlalchemy import event
+
+from rivetlog.database import db
+from tests.support import build_create, build_update
+
+
+@pytest.fixture
+def record_statements(app):
+    with app.app_context():
+        engine = db.engine
+
+    @contextmanager
+    def record():
+        statements = []
+
+        def add_statement(statement, **_):
+            statements.append(statement)
+
+        event.listen(engine, "before_cursor_execute", add_statement, named=True)
+        yield statements
+        event.remove(engine, "before_cursor_execute", add_statement)
+
+    return record
+
+
+@pytest.mark.parametrize("role", ["manager", "north_technician"])
+def test_a_pull_with_nothing_new_runs_three_queries(request, record_statements, role):
+    device = request.getfixturevalue(role)
+    device.pull()
+
+    with record_statements() as statements:
+        device.pull_page()
+
+    assert len(statements) == 3
+
+
+def test_a_pull_of_several_collections_runs_six_queries(plant, north_technician, record_statements):
+    north_technician.pull()
+    plant.add_intervention(north_technician, equipment=plant.south_fan)
+
+    with record_statements() as statements:
+        page = north_technician.pull_page()
+
+    assert {"equipment", "interventions", "notifications"} <= page["changes"].keys()
+    assert len(statements) == 6
+
+
+def test_each_further_created_machine_costs_one_statement(plant, manager, record_statements):
+    def count_statements(entry_count):
+        entries = [
+            build_create("equipment", name="Seal", parentId=plant.north_pump["id"])
+            for _ in range(entry_count)
+        ]
+        with record_statements() as statements:
+            manager.push(*entries)
+        return len(statements)
+
+    assert count_statements(12) - count_statements(2) == 10
+
+
+def test_users_who_share_a_statement_get_their_own_records(plant, north_technician):
+    south_technician = plant.add_device(location_ids=[plant.south_site["id"]])
+
+    assert north_technician.pull_list("equipment") == [plant.north_pump]
+    assert south_technician.pull_list("equipment") == [plant.south_fan]
+
+
+def test_an_entry_that_removes_a_right_binds_the_rest_of_its_batch(plant):
+    administrator = plant.add_device(role="manager", is_admin=True)
+    user = administrator.pull()["users"][administrator.user_id]
+
+    results = administrator.push(
+        build_update("users", user, role="technician"), build_create("locations", name="Yard")
+    )
+
+    assert [result["status"] for result in results] == ["ok", "rejected"]
+
+
+def test_a_batch_with_a_rejected_entry_applies_the_others_once(plant, manager):
+    work = plant.add_intervention()
+
+    manager.push(
+        build_update("interventions", work, title="Renamed"),
+        build_create("locations", name=""),
+        build_create("interventions", title="Leak", equipmentId=plant.north_pump["id"]),
+    )
+
+    records = manager.pull()
+    assert [item["changes"] for item in records["activities"].values()] == [{"title": "Renamed"}]
+    assert {(item["number"], item["rev"]) for item in records["interventions"].values()} == {
+        ("INT-1001", 2),
+        ("INT-1002", 1),
+    }
