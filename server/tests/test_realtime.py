@@ -165,6 +165,32 @@ def test_other_changes_are_announced_at_most_every_30_seconds(
     assert event_counts == [0, 1, 0, 1]
 
 
+def test_a_message_to_many_devices_is_carried_at_once_and_spreads_their_pulls(
+    app, connect, manager, technician
+):
+    group = create_group(manager, technician)
+    sockets = [connect(sign_in_again(app, technician)) for _ in range(11)]
+
+    message = post_message(manager, group)
+
+    # The technician's first session is the twelfth.
+    assert list_events(sockets[0]) == [{"maxDelayMs": 3000, "records": {"chatMessages": [message]}}]
+
+
+@pytest.mark.parametrize(
+    ("device_count", "expected_ms"), [(1, 10_000), (60, 15_000), (200, 30_000)]
+)
+def test_an_announcement_is_spread_more_in_a_larger_organisation(
+    connect, sweep_after, plant, technician, device_count, expected_ms
+):
+    sockets = [connect(technician) for _ in range(device_count)]
+    plant.add_equipment(plant.north_site)
+
+    sweep_after(seconds=31)
+
+    assert list_events(sockets[0]) == [{"maxDelayMs": expected_ms}]
+
+
 def test_nothing_is_announced_without_a_change(connect, sweep_after, technician):
     socket = connect(technician)
 

@@ -68,16 +68,22 @@ class Viewer:
             raise ApiError("forbidden", f"Only a manager may {action}.")
 
 
-def load_viewer(user: User) -> Viewer:
+def build_viewer(
+    user: User, enabled_modules: Sequence[str], grants: Sequence[AccessGrant]
+) -> Viewer:
     is_manager = user.role == "manager"
-    parameters = {"organisation_id": user.organisation_id, "user_id": user.id}
-    rows = db.session.execute(SELECT_MODULES_AND_GRANTS, parameters).all()
     return Viewer(
         user_id=user.id,
         organisation_id=user.organisation_id,
         is_manager=is_manager,
         is_admin=user.is_admin,
         location_ids=None if is_manager else user.location_ids,
-        enabled_modules=rows[0].enabled_modules,
-        grants=[] if is_manager else [grant for _, grant in rows if grant],
+        enabled_modules=enabled_modules,
+        grants=[] if is_manager else grants,
     )
+
+
+def load_viewer(user: User) -> Viewer:
+    parameters = {"organisation_id": user.organisation_id, "user_id": user.id}
+    rows = db.session.execute(SELECT_MODULES_AND_GRANTS, parameters).all()
+    return build_viewer(user, rows[0].enabled_modules, [grant for _, grant in rows if grant])

@@ -2,14 +2,15 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from rivetlog.database import db
 from rivetlog.organisations.models import User
 
+SELECT_MANAGER_IDS = select(User.id).filter_by(
+    organisation_id=bindparam("organisation_id"), role="manager", is_active=True
+)
+
 
 def list_manager_ids(organisation_id: UUID) -> list[UUID]:
-    query = select(User.id).filter_by(
-        organisation_id=organisation_id, role="manager", is_active=True
-    )
-    return list(db.session.scalars(query))
+    return list(db.session.scalars(SELECT_MANAGER_IDS, {"organisation_id": organisation_id}))

@@ -1,5 +1,6 @@
 """The users whom a change concerns, and who therefore hear of it at once."""
 
+from collections import defaultdict
 from uuid import UUID
 
 from sqlalchemy import select
@@ -12,10 +13,10 @@ from rivetlog.interventions.models import Intervention
 from rivetlog.notifications.models import Notification
 from rivetlog.organisations.models import Organisation, User
 from rivetlog.sync.models import SyncedRecord
-from rivetlog.sync.queries import is_any_of
+from rivetlog.sync.queries import load_records
 from rivetlog.sync.transaction import WriteTransaction
 
-ADDRESSED_MODELS = (
+ADDRESSED_MODELS: tuple[type[SyncedRecord], ...] = (
     AccessGrant,
     ChatMessage,
     ChatReadMark,
@@ -46,10 +47,12 @@ def list_concerned_ids(record: SyncedRecord) -> list[UUID]:
     return []
 
 
-def find_concerned_ids(transaction: WriteTransaction) -> set[UUID]:
-    user_ids: set[UUID] = set()
+def find_audience(transaction: WriteTransaction) -> dict[UUID, set[type[SyncedRecord]]]:
+    """Return, by the id of each concerned user, the models of the records that concern them."""
+    audience = defaultdict(set)
     for model in ADDRESSED_MODELS:
         if record_ids := transaction.written_ids.get(model):
-            for record in db.session.scalars(select(model).where(is_any_of(model.id, record_ids))):
-                user_ids.update(list_concerned_ids(record))
-    return user_ids
+            for record in load_records(model, record_ids):
+                for user_id in list_concerned_ids(record):
+                    audience[user_id].add(model)
+    return audience

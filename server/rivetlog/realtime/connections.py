@@ -1,5 +1,6 @@
 """The sockets that are connected to this process."""
 
+from collections import Counter
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
@@ -11,15 +12,15 @@ from sqlalchemy import select
 from rivetlog.auth.models import DeviceSession
 from rivetlog.auth.tokens import decode_token, find_user_by_access_token
 from rivetlog.clock import get_current_time
-from rivetlog.database import db
+from rivetlog.database import db, end_read
 from rivetlog.organisations.models import User
+from rivetlog.realtime.jitter import get_max_delay_ms
 from rivetlog.sync.models import ChangeCounter
 from rivetlog.sync.queries import is_any_of
 
 SWEEP_INTERVAL_SECONDS = 5
 ANNOUNCEMENT_INTERVAL = timedelta(seconds=30)
-# Each device waits a random part of this, so that an organisation does not pull all at once.
-ANNOUNCEMENT_JITTER_MS = 10_000
+MIN_ANNOUNCEMENT_DELAY_MS = 10_000
 
 
 @dataclass
@@ -56,6 +57,7 @@ class Connections:
             announced_change_number=counter.value,
             announced_at=get_current_time(),
         )
+        end_read()
         if not self.is_sweeping:
             self.is_sweeping = True
             self.socketio.start_background_task(self.sweep_forever)
@@ -85,9 +87,9 @@ class Connections:
         Reading the counters, rather than observing commits, also covers other processes' writes.
         """
         connections = dict(self.by_socket_id)
-        organisation_ids = {connection.organisation_id for connection in connections.values()}
+        device_counts = Counter(connection.organisation_id for connection in connections.values())
         counters = db.session.scalars(
-            select(ChangeCounter).where(is_any_of(ChangeCounter.organisation_id, organisation_ids))
+            select(ChangeCounter).where(is_any_of(ChangeCounter.organisation_id, device_counts))
         )
         change_numbers = {counter.organisation_id: counter.value for counter in counters}
         now = get_current_time()
@@ -96,13 +98,15 @@ class Connections:
             is_due = now - connection.announced_at >= ANNOUNCEMENT_INTERVAL
             if is_due and change_number != connection.announced_change_number:
                 connection.announced_change_number, connection.announced_at = change_number, now
-                event = {"maxDelayMs": ANNOUNCEMENT_JITTER_MS}
+                delay_ms = get_max_delay_ms(device_counts[connection.organisation_id])
+                event = {"maxDelayMs": max(delay_ms, MIN_ANNOUNCEMENT_DELAY_MS)}
                 self.socketio.emit("pull", event, to=socket_id)
 
     def sweep(self) -> None:
         with self.app.app_context():
             self.drop_unauthorized()
             self.announce_changes()
+            end_read()
 
     def sweep_forever(self) -> None:
         while True:

@@ -1,6 +1,7 @@
 """SQL building blocks for visibility filters and rules."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
+from functools import cache
 from typing import Any
 from uuid import UUID
 
@@ -48,6 +49,15 @@ def is_any_of(
     """Like `IN`, with one array parameter however many `ids` there are."""
     parameter = ids if isinstance(ids, BindParameter) else literal(list(ids), ARRAY(Uuid))
     return column == any_(parameter)
+
+
+@cache
+def select_records(model: type[SyncedRecord]) -> Select[SyncedRecord]:
+    return select(model).where(is_any_of(model.id, RECORD_IDS))
+
+
+def load_records(model: type[SyncedRecord], record_ids: Iterable[UUID]) -> Sequence[SyncedRecord]:
+    return db.session.scalars(select_records(model), {"record_ids": list(record_ids)}).all()
 
 
 def has_member(column: SQLColumnExpression[Any], member_id: UUID) -> ColumnElement[bool]:

@@ -4,12 +4,10 @@ from collections.abc import Collection
 from typing import cast
 from uuid import UUID
 
-from sqlalchemy import select
-
 from rivetlog.database import db
 from rivetlog.sync.collection import RecordT
 from rivetlog.sync.models import SyncedRecord
-from rivetlog.sync.queries import is_any_of
+from rivetlog.sync.queries import load_records
 
 
 class RecordCache:
@@ -25,7 +23,7 @@ class RecordCache:
 
     def preload(self, model: type[SyncedRecord], record_ids: Collection[UUID]) -> None:
         self._records |= {(model, record_id): None for record_id in record_ids}
-        for record in db.session.scalars(select(model).where(is_any_of(model.id, record_ids))):
+        for record in load_records(model, record_ids):
             self.add(record)
 
     def add(self, record: SyncedRecord) -> None:

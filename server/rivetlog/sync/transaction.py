@@ -11,7 +11,7 @@ from flask import current_app
 from sqlalchemy import inspect
 
 from rivetlog.clock import get_current_time
-from rivetlog.database import db
+from rivetlog.database import db, end_read
 from rivetlog.schemas import MAX_LINE_LENGTH
 from rivetlog.sync.fields import RecordSchema, Values, serialize_fields
 from rivetlog.sync.models import ChangeCounter, SyncedRecord
@@ -209,6 +209,7 @@ def call_commit_listeners(transaction: WriteTransaction) -> None:
     for listener in _commit_listeners:
         try:
             listener(transaction)
+            end_read()
         except Exception:
             # The write is already committed, so its caller must not see a failure.
             current_app.logger.exception("A commit listener failed")
