@@ -73,15 +73,24 @@ interface FormScreenProps {
   title: string;
   submitLabel?: string;
   draft: DraftControls;
+  /** Pinned above the save button, such as a running total. */
+  summary?: ReactNode;
   children: ReactNode;
 }
 
 /** The screen around a `useDraftForm` form, with its pinned save button. */
-export function FormScreen({ title, submitLabel, draft, children }: FormScreenProps): ReactNode {
+export function FormScreen({
+  title,
+  submitLabel,
+  draft,
+  summary,
+  children,
+}: FormScreenProps): ReactNode {
   const { t } = useTranslation();
 
   const footer = (
     <>
+      {summary}
       <ErrorText message={draft.submit.errorMessage} />
       <Button
         variant="primary"

@@ -29,6 +29,7 @@ import { listPartsUsed, PartsUsedSection } from '@/features/inventory';
 import { PhotoSection } from '@/features/photos';
 import { InterventionQuestionnaire } from '@/features/questionnaires';
 import { ConflictNotes } from '@/features/sync';
+import { WorkTradeSection } from '@/features/trade';
 import { isModuleEnabled } from '@/lib/viewer';
 
 import type { InterventionRoutes } from './routes';
@@ -77,6 +78,7 @@ function InterventionView({ details }: { details: InterventionDetails }): ReactN
       </IfModuleEnabled>
       <TeamSection details={details} />
       <TimeSection details={details} />
+      <WorkTradeSection intervention={intervention} />
       <LinkedWork intervention={intervention} />
       <ActivitySection intervention={intervention} />
     </Screen>

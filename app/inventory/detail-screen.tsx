@@ -11,6 +11,7 @@ import {
   useItemDetails,
 } from '@/features/inventory';
 import { ConflictNotes } from '@/features/sync';
+import { ItemOrders } from '@/features/trade';
 
 import type { InventoryRoutes } from './routes';
 import type { ScreenProps } from '../navigation/types';
@@ -32,6 +33,7 @@ export function ItemDetail({ id }: { id: string }): ReactNode {
             <ConflictNotes key={level.id} docId={level.id} />
           ))}
           <ItemStock item={item} />
+          <ItemOrders itemId={id} />
           <RecentMoves itemId={id} />
         </Screen>
       )}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { TwoPanes } from '@/components/two-panes';
 import { MODULE_ICONS } from '@/data/modules';
 import { ItemList } from '@/features/inventory';
+import { ReorderNotice } from '@/features/trade';
 
 import { ItemDetail } from './detail-screen';
 
@@ -13,7 +14,7 @@ export function InventoryScreen(): ReactNode {
   const navigation = useNavigation();
   return (
     <TwoPanes
-      renderList={(selection) => <ItemList {...selection} />}
+      renderList={(selection) => <ItemList {...selection} notice={<ReorderNotice />} />}
       renderDetail={(id) => <ItemDetail id={id} />}
       onNavigate={(id) => navigation.navigate('ItemDetail', { id })}
       placeholder={{ icon: MODULE_ICONS.inventory, title: t('inventory.selectOne') }}

@@ -24,6 +24,7 @@ import { SCAN_SCREENS, type ScanRoutes } from '../scan/routes';
 import { SEARCH_SCREENS, type SearchRoutes } from '../search/routes';
 import { SETTINGS_SCREENS, type SettingsRoutes } from '../settings/routes';
 import { SYNC_SCREENS, type SyncRoutes } from '../sync/routes';
+import { TRADE_SCREENS, type TradeRoutes } from '../trade/routes';
 
 type StackRoutes = ScanRoutes &
   SearchRoutes &
@@ -36,6 +37,7 @@ type StackRoutes = ScanRoutes &
   IndicatorRoutes &
   ImportRoutes &
   PlanningRoutes &
+  TradeRoutes &
   QuestionnaireRoutes &
   ChatRoutes &
   CommercialRoutes &
@@ -63,6 +65,7 @@ export const STACK_SCREENS: ScreenDefinitions<StackRoutes> = {
   ...INDICATOR_SCREENS,
   ...IMPORT_SCREENS,
   ...PLANNING_SCREENS,
+  ...TRADE_SCREENS,
   ...QUESTIONNAIRE_SCREENS,
   ...CHAT_SCREENS,
   ...COMMERCIAL_SCREENS,

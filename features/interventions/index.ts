@@ -23,7 +23,7 @@ export {
   listInterventions,
   useInterventionDetails,
 } from './queries';
-export { getOverdueMs, isOpen } from './rules';
+export { getOverdueMs, isOpen, sumWorkedMs } from './rules';
 export { ShareReportButton } from './pdf/share-report-button';
 export { useReportSharing } from './pdf/use-report-sharing';
 export { SignatureSection } from './signature/signature-section';

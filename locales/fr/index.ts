@@ -28,6 +28,7 @@ import settings from './settings.json';
 import shared from './shared.json';
 import switchUser from './switchUser.json';
 import sync from './sync.json';
+import trade from './trade.json';
 
 export const fr = {
   ...shared,
@@ -60,4 +61,5 @@ export const fr = {
   settings,
   switchUser,
   sync,
+  trade,
 };

@@ -104,7 +104,12 @@ function ItemCard({ item, storeId, ...props }: ItemCardProps): ReactNode {
   );
 }
 
-export function ItemList({ selectedId, onOpen }: ListSelection): ReactNode {
+interface ItemListProps extends ListSelection {
+  /** Shown above the items. */
+  notice?: ReactNode;
+}
+
+export function ItemList({ selectedId, onOpen, notice }: ItemListProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canManage = canManageInventory(useViewer());
@@ -147,6 +152,7 @@ export function ItemList({ selectedId, onOpen }: ListSelection): ReactNode {
     >
       {!isEmpty && <FilterBar filters={filters} onChange={setFilters} onScan={onOpen} />}
       <OpenCountNotices />
+      {notice}
       <PagedList
         query={query}
         gap="sm"

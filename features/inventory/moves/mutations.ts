@@ -11,7 +11,7 @@ import { sumQuantities } from '../rules';
 import { getStockQty } from '../stock-levels';
 
 type NewMove = Pick<StockMove, 'itemId' | 'storeId' | 'kind' | 'qty'> &
-  Partial<Pick<StockMove, 'toStoreId' | 'interventionId' | 'at'>>;
+  Partial<Pick<StockMove, 'toStoreId' | 'interventionId' | 'orderId' | 'orderLineId' | 'at'>>;
 
 /** `qty` is always positive here, or 0 for a count. */
 interface MoveValues {
@@ -33,11 +33,16 @@ export async function getMoveTime(orm: Orm, itemId: string, now: string): Promis
   return latest?.at && latest.at > now ? latest.at : now;
 }
 
-export async function createMove(writer: ChangeWriter, move: NewMove): Promise<string> {
+/** `id` is for derived ids, such as that of an order's delivery. */
+export async function createMove(
+  writer: ChangeWriter,
+  move: NewMove,
+  id?: string,
+): Promise<string> {
   const item = await requireRow(writer.orm, 'items', move.itemId);
   await requireRow(writer.orm, 'stores', move.storeId);
   const at = move.at ?? (await getMoveTime(writer.orm, move.itemId, writer.now));
-  const options = { label: item.name, localValues: { userId: writer.userId } };
+  const options = { id, label: item.name, localValues: { userId: writer.userId } };
   return writer.create('stockMoves', { ...move, at }, options);
 }
 

@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/button';
+import { IfModuleEnabled } from '@/components/if-module-enabled';
+import { PagedList } from '@/components/paged-list';
+import { Screen } from '@/components/screen';
+import { EmptyState } from '@/components/states';
+import type { ListSelection } from '@/components/two-panes';
+import { useViewer } from '@/contexts/workspace';
+import { listPartyTypes } from '@/features/commercial';
+import { usePagedQuery } from '@/hooks/use-local-query';
+import { useOrganisationDay } from '@/hooks/use-organisation-day';
+import type { TradeCollection } from '@/lib/database/tables/trade';
+
+import { FilterBar } from './filter-bar';
+import { TradeCard } from './trade-card';
+import { matchTradeFilters, NO_TRADE_FILTERS } from '../conditions';
+import { TRADE_KINDS } from '../kinds';
+import { listTradeSummaries } from '../queries';
+import { ReorderNotice } from '../reorder/entry-points';
+
+interface TradeListProps extends ListSelection {
+  collection: TradeCollection;
+}
+
+export function TradeList({ collection, selectedId, onOpen }: TradeListProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { today } = useOrganisationDay();
+  const canCreate = listPartyTypes(useViewer(), collection, 'use').length > 0;
+  const [filters, setFilters] = useState(NO_TRADE_FILTERS);
+  const query = usePagedQuery(['tradeList', collection, filters, today], (orm, page) =>
+    listTradeSummaries(orm, collection, matchTradeFilters(collection, filters, today), page),
+  );
+  const isFiltered = Object.values(filters).some(Boolean);
+  const isEmpty = query.data?.length === 0 && !isFiltered && !query.isPlaceholderData;
+  const { icon, formRoute } = TRADE_KINDS[collection];
+
+  const createButton = canCreate && (
+    <Button
+      variant="primary"
+      icon="add"
+      label={t(`trade.${collection}.new`)}
+      onPress={() => navigation.navigate(formRoute, {})}
+    />
+  );
+  return (
+    <Screen title={t(`trade.${collection}.plural`)} body="fill" footer={!isEmpty && createButton}>
+      {!isEmpty && (
+        <FilterBar
+          collection={collection}
+          filters={filters}
+          onChange={(changes) => setFilters({ ...filters, ...changes })}
+        />
+      )}
+      {collection === 'orders' && (
+        <IfModuleEnabled module="inventory">
+          <ReorderNotice />
+        </IfModuleEnabled>
+      )}
+      <PagedList
+        query={query}
+        gap="lg"
+        renderItem={(summary) => (
+          <TradeCard
+            summary={summary}
+            isSelected={summary.id === selectedId}
+            onPress={() => onOpen(summary.id)}
+          />
+        )}
+        emptyState={
+          <EmptyState
+            icon={icon}
+            title={t(`trade.${collection}.empty`)}
+            hint={t(canCreate ? `trade.${collection}.emptyHint` : 'trade.emptyViewerHint')}
+          >
+            {createButton}
+          </EmptyState>
+        }
+        onClearFilters={isFiltered ? () => setFilters(NO_TRADE_FILTERS) : undefined}
+      />
+    </Screen>
+  );
+}
