@@ -16,6 +16,8 @@ interface SearchListScreenProps<Item> {
   /** Replaces the search field and the footer while there are no records at all. */
   emptyState: ReactNode;
   footer: ReactNode;
+  /** Shown in the header while the list has rows. */
+  actions?: ReactNode;
 }
 
 /** A screen that is one searchable list. */
@@ -25,12 +27,18 @@ export function SearchListScreen<Item extends { id: string }>({
   searchText,
   onChangeSearchText,
   footer,
+  actions,
   ...listProps
 }: SearchListScreenProps<Item>): ReactNode {
   const { data, isPlaceholderData } = listProps.query;
   const isEmpty = data?.length === 0 && !searchText && !isPlaceholderData;
   return (
-    <Screen title={title} body="fill" footer={!isEmpty && footer}>
+    <Screen
+      title={title}
+      body="fill"
+      actions={!!data?.length && actions}
+      footer={!isEmpty && footer}
+    >
       {!isEmpty && (
         <ListHeader>
           <SearchField label={searchLabel} value={searchText} onChangeText={onChangeSearchText} />

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/avatar';
 import { Badge } from '@/components/badge';
 import { Button } from '@/components/button';
+import { ExportButton } from '@/components/export-button';
 import { ListCard } from '@/components/list-row';
 import { ListHeader, PagedList } from '@/components/paged-list';
 import { Screen } from '@/components/screen';
@@ -16,6 +17,7 @@ import type { User } from '@/lib/database/tables/organisations';
 
 import { listUsers } from './queries';
 import { getAccessLevel } from './rules';
+import { exportUsers } from './spreadsheet';
 
 export function InviteButton(): ReactNode {
   const { t } = useTranslation();
@@ -44,8 +46,19 @@ export function UserList({ selectedId, onOpen }: ListSelection): ReactNode {
     listUsers(orm, searchText, page),
   );
 
+  const exportButton = (
+    <ExportButton
+      title={t('administration.people')}
+      load={(orm, context) => exportUsers(orm, context, searchText)}
+    />
+  );
   return (
-    <Screen title={t('administration.people')} body="fill" footer={<InviteButton />}>
+    <Screen
+      title={t('administration.people')}
+      actions={!!query.data?.length && exportButton}
+      body="fill"
+      footer={<InviteButton />}
+    >
       <ListHeader>
         <SearchField
           label={t('common.searchPeople')}

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button';
+import { ExportButton } from '@/components/export-button';
 import { ListCard } from '@/components/list-row';
 import { ErrorText } from '@/components/notice';
 import { SearchListScreen } from '@/components/search-list-screen';
@@ -11,6 +12,7 @@ import { MODULE_ICONS } from '@/data/modules';
 import { usePagedQuery } from '@/hooks/use-local-query';
 
 import { searchDocuments } from './queries';
+import { exportDocuments } from './spreadsheet';
 import { useDescribeDocument } from './use-describe-document';
 import { useUpload } from './use-upload';
 
@@ -38,6 +40,12 @@ export function DocumentList({ selectedId, onOpen }: ListSelection): ReactNode {
   return (
     <SearchListScreen
       title={t('modules.documents')}
+      actions={
+        <ExportButton
+          title={t('modules.documents')}
+          load={(orm) => exportDocuments(orm, searchText)}
+        />
+      }
       searchLabel={t('documents.search')}
       searchText={searchText}
       onChangeSearchText={setSearchText}

@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button';
+import { ExportButton } from '@/components/export-button';
 import { ImportButton } from '@/components/import-button';
 import { ListCard } from '@/components/list-row';
 import { ListHeader, PagedList } from '@/components/paged-list';
@@ -18,6 +19,7 @@ import { FilterBar } from './filter-bar';
 import { type EquipmentFilters, matchEquipmentFilters, NO_FILTERS } from './filters';
 import { PrintListButton } from './labels/print-list-button';
 import { listEquipment } from './queries';
+import { exportEquipment } from './spreadsheet/format';
 
 export function EquipmentList({ selectedId, onOpen }: ListSelection): ReactNode {
   const { t } = useTranslation();
@@ -41,11 +43,20 @@ export function EquipmentList({ selectedId, onOpen }: ListSelection): ReactNode 
       onPress={() => navigation.navigate('EquipmentForm', {})}
     />
   );
+  const actions = (
+    <>
+      <ExportButton
+        title={t('modules.equipment')}
+        load={(orm) => exportEquipment(orm, matchEquipmentFilters(filters))}
+      />
+      <PrintListButton filters={filters} />
+    </>
+  );
   return (
     <Screen
       title={t('tabs.Equipment')}
       body="fill"
-      actions={!!query.data?.length && <PrintListButton filters={filters} />}
+      actions={!!query.data?.length && actions}
       footer={!isEmpty && addButton}
     >
       {!isEmpty && (

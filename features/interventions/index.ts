@@ -28,3 +28,4 @@ export { ShareReportButton } from './pdf/share-report-button';
 export { useReportSharing } from './pdf/use-report-sharing';
 export { SignatureSection } from './signature/signature-section';
 export { TimeSection } from './time/time-section';
+export { interventionFormat } from './spreadsheet/format';

@@ -22,3 +22,4 @@ export { listStockLevels } from './stock-levels';
 export { StorePicker } from './stores/store-field';
 export { StoreList } from './stores/store-list';
 export { useQuantityFormat } from './use-quantity-format';
+export { itemFormat } from './spreadsheet/format';

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/button';
+import { ExportButton } from '@/components/export-button';
 import { ImportButton } from '@/components/import-button';
 import { SearchListScreen } from '@/components/search-list-screen';
 import { EmptyState } from '@/components/states';
@@ -14,6 +15,7 @@ import { useViewer } from '@/contexts/workspace';
 import { usePagedQuery } from '@/hooks/use-local-query';
 import { joinParts } from '@/lib/format';
 
+import { exportLocations } from './spreadsheet/format';
 import { listLocationTree, type LocationNode, searchLocationNodes } from './tree-queries';
 
 /** Deeper levels are indented no further, which keeps their names legible on a small phone. */
@@ -65,6 +67,12 @@ export function LocationTree({ selectedId, onOpen }: ListSelection): ReactNode {
   return (
     <SearchListScreen
       title={t('shortcuts.locations')}
+      actions={
+        <ExportButton
+          title={t('shortcuts.locations')}
+          load={(orm) => exportLocations(orm, searchText)}
+        />
+      }
       searchLabel={t('locations.search')}
       searchText={searchText}
       onChangeSearchText={setSearchText}

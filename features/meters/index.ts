@@ -4,3 +4,5 @@ export { MeterList } from './meter-list';
 export { MeterView } from './meter-view';
 export { type MeterDetails, useMeterDetails } from './queries';
 export { ReadingForm } from './reading-form';
+export { MeterDirectory } from './spreadsheet/directory';
+export { meterFormat, readingFormat } from './spreadsheet/format';

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button';
+import { ExportButton } from '@/components/export-button';
 import { ImportButton } from '@/components/import-button';
 import { ListCard } from '@/components/list-row';
 import { SearchListScreen } from '@/components/search-list-screen';
@@ -16,6 +17,7 @@ import { usePagedQuery } from '@/hooks/use-local-query';
 import { joinParts } from '@/lib/format';
 
 import { type MeterSummary, searchMeters } from './queries';
+import { exportMeters } from './spreadsheet/format';
 import { useFormatValue } from './use-format-value';
 
 interface MeterRowProps {
@@ -69,6 +71,9 @@ export function MeterList({ selectedId, onOpen }: ListSelection): ReactNode {
   return (
     <SearchListScreen
       title={t('modules.meters')}
+      actions={
+        <ExportButton title={t('modules.meters')} load={(orm) => exportMeters(orm, searchText)} />
+      }
       searchLabel={t('meters.search')}
       searchText={searchText}
       onChangeSearchText={setSearchText}

@@ -5,15 +5,21 @@ import { useTranslation } from 'react-i18next';
 import { MenuButton, type MenuItems } from '@/components/menu';
 import { useWorkspace } from '@/contexts/workspace';
 import { useCloseScreen } from '@/hooks/use-close-screen';
+import { useExport } from '@/hooks/use-export';
 
 import { deleteMeter } from './mutations';
 import type { MeterSummary } from './queries';
+import { exportReadings } from './spreadsheet/format';
 
 export function MeterMenu({ meter }: { meter: MeterSummary }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const workspace = useWorkspace();
   const closeScreen = useCloseScreen();
+  const exportItem = useExport({
+    title: `${meter.equipmentName} ${meter.name}`,
+    load: (orm) => exportReadings(orm, meter.id),
+  });
 
   const items: MenuItems = [
     {
@@ -26,6 +32,7 @@ export function MeterMenu({ meter }: { meter: MeterSummary }): ReactNode {
       icon: 'add',
       onPress: () => navigation.navigate('MeterForm', { equipmentId: meter.equipmentId }),
     },
+    !!meter.latest && exportItem,
   ];
   return (
     <MenuButton

@@ -6,7 +6,7 @@ import { useViewer } from '@/contexts/workspace';
 import { canUseEquipment } from '@/features/equipment';
 import { type LocalQuery, useLocalQuery } from '@/hooks/use-local-query';
 import type { Orm } from '@/lib/database/database';
-import { ignoreCase, type Page } from '@/lib/database/queries';
+import { ALL_ROWS, ignoreCase, type Page } from '@/lib/database/queries';
 import { matchSearchText } from '@/lib/database/search';
 import { equipment } from '@/lib/database/tables/equipment';
 import { type Meter, type MeterReading, meterReadings, meters } from '@/lib/database/tables/meters';
@@ -14,11 +14,10 @@ import { hasGrant } from '@/lib/viewer';
 
 const CHART_BUCKET_COUNT = 100;
 const FIRST_ROW: Page = { limit: 1, offset: 0 };
-const ALL_ROWS: Page = { limit: Number.MAX_SAFE_INTEGER, offset: 0 };
 
 // Readings of the same instant sort in the only order that the rules accept.
 const OLDEST_FIRST = [meterReadings.takenAt, meterReadings.replaced, meterReadings.value];
-const NEWEST_FIRST = OLDEST_FIRST.map((column) => desc(column));
+export const NEWEST_FIRST = OLDEST_FIRST.map((column) => desc(column));
 
 export interface MeterSummary extends Omit<Meter, 'lastValue'> {
   equipmentName: string;

@@ -11,3 +11,4 @@ export { listPlanSummaries, usePlanDetails } from './queries';
 export { ServiceOverdueBadge } from './service-overdue-badge';
 export type { PlanSummary } from './summary';
 export { useServiceValues } from './use-service-values';
+export { planFormat } from './spreadsheet/format';

@@ -9,10 +9,7 @@ import type { Workspace } from '@/lib/workspace';
 import type { PlanValues } from './form/schema';
 import { findValueAt } from './meter-queries';
 import { findPlanSummary } from './queries';
-import { deriveOccurrenceId, getWorkDates, NO_SKIP } from './schedule';
-
-/** Changing one of these restarts the schedule, which forgets any skipped occurrence. */
-const STARTING_POINT_FIELDS = ['lastDoneAt', 'lastDoneValue', 'meterId', 'firstDueDate'] as const;
+import { deriveOccurrenceId, getWorkDates, NO_SKIP, STARTING_POINT_FIELDS } from './schedule';
 
 /** A meter plan that is not due now counts from the reading of its last completion, or today's. */
 async function resolveLastDoneValue(

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button';
+import { ExportButton } from '@/components/export-button';
 import { ImportButton } from '@/components/import-button';
 import { ListHeader, PagedList } from '@/components/paged-list';
 import { Screen } from '@/components/screen';
@@ -21,6 +22,7 @@ import { buildForecast, FORECAST_DAYS } from './forecast';
 import { addWeekTotals, ForecastRow } from './forecast-row';
 import { PlanCard } from './plan-card';
 import { canManagePlans, listPlanSummaries, matchPlanSearch } from './queries';
+import { exportForecast, exportPlans } from './spreadsheet/format';
 
 interface TabProps extends ListSelection {
   searchText: string;
@@ -115,8 +117,20 @@ export function PlanList(selection: ListSelection): ReactNode {
       <ImportButton collection="preventivePlans" />
     </EmptyState>
   );
+  const exportTab = tab === 'plans' ? exportPlans : exportForecast;
+  const exportButton = (
+    <ExportButton
+      title={t('modules.preventives')}
+      load={(orm, context) => exportTab(orm, context, searchText)}
+    />
+  );
   return (
-    <Screen title={t('modules.preventives')} body="fill" footer={!isEmpty && addButton}>
+    <Screen
+      title={t('modules.preventives')}
+      actions={!isEmpty && exportButton}
+      body="fill"
+      footer={!isEmpty && addButton}
+    >
       {!isEmpty && (
         <ListHeader>
           <SearchField

@@ -19,6 +19,14 @@ const WORK_START_HOUR = 8;
 
 export const NO_SKIP = { settledDate: null, skippedAt: null, skippedValue: null };
 
+/** Changing one of these restarts the schedule, which forgets any skipped occurrence. */
+export const STARTING_POINT_FIELDS = [
+  'lastDoneAt',
+  'lastDoneValue',
+  'meterId',
+  'firstDueDate',
+] as const;
+
 export interface Replacement {
   takenAt: string;
   finalValue: number;

@@ -1,2 +1,3 @@
 export { writeItemPrice } from './mutations';
 export { findHourlyRate, findItemPrice } from './queries';
+export { derivePriceId } from './rules';

@@ -1,3 +1,4 @@
 export { ProcedureDetail } from './procedure-detail';
 export { ProcedureForm } from './procedure-form';
 export { ProcedureList } from './procedure-list';
+export { procedureFormat } from './spreadsheet';

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button';
+import { ExportButton } from '@/components/export-button';
 import { ImportButton } from '@/components/import-button';
 import { ListCard } from '@/components/list-row';
 import { SearchListScreen } from '@/components/search-list-screen';
@@ -16,6 +17,7 @@ import type { Procedure } from '@/lib/database/tables/procedures';
 
 import { describeSteps } from './describe-steps';
 import { canEditProcedures } from './rules';
+import { exportProcedures } from './spreadsheet';
 
 export function ProcedureList({ selectedId, onOpen }: ListSelection): ReactNode {
   const { t } = useTranslation();
@@ -38,6 +40,12 @@ export function ProcedureList({ selectedId, onOpen }: ListSelection): ReactNode 
   return (
     <SearchListScreen
       title={t('modules.procedures')}
+      actions={
+        <ExportButton
+          title={t('modules.procedures')}
+          load={(orm) => exportProcedures(orm, searchText)}
+        />
+      }
       searchLabel={t('procedures.search')}
       searchText={searchText}
       onChangeSearchText={setSearchText}

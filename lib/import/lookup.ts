@@ -1,5 +1,5 @@
 /** Finds records by the names and codes that a file gives them. */
-import { type Column, or, sql } from 'drizzle-orm';
+import { and, type Column, or, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { CollectionName } from '@/lib/api/types';
@@ -45,23 +45,25 @@ export class TextIndex<Member> {
 }
 
 /** SQLite folds ASCII letters only, so any other text is selected and then compared here. */
-function matchPossibleKeys(column: Column, keys: Set<string>) {
+function matchPossibleKeys(column: Column, keys: Set<string>): SQL {
   return sql`(${column} collate nocase in (select value from json_each(${JSON.stringify([...keys])}))
     or ${column} glob '*[^ -~]*')`;
 }
 
-/** Loads the records that hold one of `texts` in one of `columns`. */
+/** Loads the records that meet `condition` and hold one of `texts` in one of `columns`. */
 export async function loadByText<Name extends CollectionName>(
   orm: Orm,
   collection: Name,
   columns: SQLiteColumn[],
   texts: OptionalText[],
+  condition?: SQL,
 ): Promise<Row<Name>[]> {
   const table = getTable(collection);
   const keys = collectKeys(texts);
+  const isPossibleMatch = or(...columns.map((column) => matchPossibleKeys(column, keys)));
   const possibleMatches = await orm.values<[string, ...OptionalText[]]>(sql`
     select ${sql.join([table.id, ...columns], sql`, `)} from ${table}
-    where ${or(...columns.map((column) => matchPossibleKeys(column, keys)))}`);
+    where ${and(condition, isPossibleMatch)}`);
   const ids = possibleMatches
     .filter(([, ...values]) => values.some((value) => keys.has(buildKey(value))))
     .map(([id]) => id);

@@ -106,7 +106,8 @@ export class ImportPlanner {
       const related = this.unusedRelatedWrites.get(value as string);
       if (!related) return [];
       this.unusedRelatedWrites.delete(related.id);
-      const messageKey = `formats.notes.creates.${related.collection as RelatedCollection}` as const;
+      const messageKey =
+        `formats.notes.creates.${related.collection as RelatedCollection}` as const;
       this.addNote(messageKey, related.values.name as string, related.id);
       return this.includeRelated(related);
     });

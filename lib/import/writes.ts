@@ -6,10 +6,13 @@ import type { ChangeWriter } from '@/lib/sync/save-changes';
 
 /** The server refuses a reference to a record that it has not received yet. */
 const WRITE_ORDER = [
+  'customers',
+  'suppliers',
   'locations',
   'stores',
   'equipment',
   'items',
+  'itemPrices',
   'stocks',
   'stockMoves',
   'meters',

@@ -73,7 +73,11 @@ export class EquipmentDirectory {
 
     const locationId = this.locations.resolveId(this.planner, 'location', location);
     const values = { name, code: code ?? '', locationId };
-    const machine = { ...values, id: this.planner.addRelated('equipment', values), isPlanned: true };
+    const machine = {
+      ...values,
+      id: this.planner.addRelated('equipment', values),
+      isPlanned: true,
+    };
     this.index.add(machine);
     return [machine];
   }

@@ -125,7 +125,9 @@ export async function planImport(
       label: name,
       detail: joinParts(code, locations.formatPath(locationId)),
       isNew: saved.isNew,
-      changedColumns: saved.changedColumns.flatMap((key) => (key === 'characteristics' ? changedHeaders : key)),
+      changedColumns: saved.changedColumns.flatMap((key) =>
+        key === 'characteristics' ? changedHeaders : key,
+      ),
     };
   });
 }

@@ -2,6 +2,7 @@ import isEqual from 'fast-deep-equal';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ExportButton } from '@/components/export-button';
 import { ImportButton } from '@/components/import-button';
 import { ListHeader, PagedList } from '@/components/paged-list';
 import { Screen } from '@/components/screen';
@@ -17,6 +18,7 @@ import { listInterventions } from '../queries';
 import { FilterBar } from './filter-bar';
 import { matchWorkFilters, NO_FILTERS, type WorkFilters } from './filters';
 import { InterventionCard } from './intervention-card';
+import { exportInterventions } from '../spreadsheet/format';
 
 export function InterventionList({ selectedId, onOpen }: ListSelection): ReactNode {
   const { t } = useTranslation();
@@ -33,8 +35,19 @@ export function InterventionList({ selectedId, onOpen }: ListSelection): ReactNo
 
   const isFiltered = !isEqual(filters, NO_FILTERS);
   const isEmpty = query.data?.length === 0 && !isFiltered && !query.isPlaceholderData;
+  const exportButton = (
+    <ExportButton
+      title={t('modules.interventions')}
+      load={(orm) => exportInterventions(orm, matchWorkFilters(filters, now))}
+    />
+  );
   return (
-    <Screen title={t('tabs.Work')} body="fill" footer={!isEmpty && <NewInterventionButton />}>
+    <Screen
+      title={t('tabs.Work')}
+      actions={!!query.data?.length && exportButton}
+      body="fill"
+      footer={!isEmpty && <NewInterventionButton />}
+    >
       {!isEmpty && (
         <ListHeader>
           <SearchField

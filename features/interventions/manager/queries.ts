@@ -28,14 +28,14 @@ const { completedAt, createdAt, createdById, plannedEnd, preventivePlanId, prior
 const isRaisedByTechnician = sql`(${preventivePlanId} is null and exists (
   select 1 from ${users} where ${users.id} = ${createdById} and ${users.role} = 'technician'))`;
 
-const QUEUE_ORDERS: Record<QueueName, SQL[]> = {
+export const QUEUE_ORDERS: Record<QueueName, SQL[]> = {
   requests: [asc(priority), asc(createdAt)],
   unassigned: [asc(priority), asc(createdAt)],
   overdue: [asc(plannedEnd)],
   toValidate: [asc(completedAt)],
 };
 
-function matchQueue(queue: QueueName, now: Date): SQL | undefined {
+export function matchQueue(queue: QueueName, now: Date): SQL | undefined {
   switch (queue) {
     case 'requests':
       return and(eq(status, 'planned'), isRaisedByTechnician);

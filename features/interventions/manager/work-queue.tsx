@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button';
+import { ExportButton } from '@/components/export-button';
 import { Row } from '@/components/layout';
 import { ErrorText } from '@/components/notice';
 import { PagedList } from '@/components/paged-list';
@@ -16,10 +17,19 @@ import { useNow } from '@/hooks/use-now';
 import { RuleError } from '@/lib/errors';
 import { showToast } from '@/stores/toast';
 
-import { listQueue, QUEUE_NAMES, QUEUE_STYLES, type QueueItem, type QueueName } from './queries';
+import {
+  listQueue,
+  matchQueue,
+  QUEUE_NAMES,
+  QUEUE_ORDERS,
+  QUEUE_STYLES,
+  type QueueItem,
+  type QueueName,
+} from './queries';
 import { TriageCard } from './triage-card';
 import { ValidationCard } from './validation-card';
 import { validateSeveral } from '../mutations';
+import { exportInterventions } from '../spreadsheet/format';
 
 interface WorkQueueProps extends ListSelection {
   queue: QueueName;
@@ -29,6 +39,18 @@ function useQueue(queue: QueueName): PagedQuery<QueueItem> {
   const now = useNow();
   return usePagedQuery(['workQueue', queue, queue === 'overdue' && now], (orm, page) =>
     listQueue(orm, queue, now, page),
+  );
+}
+
+function QueueExportButton({ queue }: { queue: QueueName }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ExportButton
+      title={t(`interventions.queues.${queue}.title`)}
+      load={(orm, { now }) =>
+        exportInterventions(orm, matchQueue(queue, new Date(now)), QUEUE_ORDERS[queue])
+      }
+    />
   );
 }
 
@@ -48,7 +70,11 @@ function TriageQueue({ queue, selectedId, onOpen }: WorkQueueProps): ReactNode {
   const { t } = useTranslation();
   const query = useQueue(queue);
   return (
-    <Screen title={t(`interventions.queues.${queue}.title`)} body="fill">
+    <Screen
+      title={t(`interventions.queues.${queue}.title`)}
+      actions={!!query.data?.length && <QueueExportButton queue={queue} />}
+      body="fill"
+    >
       <PagedList
         query={query}
         renderItem={(item) => (
@@ -116,7 +142,12 @@ function ValidationQueue({ queue, selectedId, onOpen }: WorkQueueProps): ReactNo
     </>
   );
   return (
-    <Screen title={t(`interventions.queues.${queue}.title`)} body="fill" footer={footer}>
+    <Screen
+      title={t(`interventions.queues.${queue}.title`)}
+      actions={!!query.data?.length && <QueueExportButton queue={queue} />}
+      body="fill"
+      footer={footer}
+    >
       <PagedList
         query={query}
         gap="lg"

@@ -17,19 +17,20 @@ import { SearchField } from '@/components/text-field';
 import type { ListSelection } from '@/components/two-panes';
 import { useViewer } from '@/contexts/workspace';
 import { MODULE_ICONS } from '@/data/modules';
+import { useExport } from '@/hooks/use-export';
 import { useLocalQuery, usePagedQuery } from '@/hooks/use-local-query';
 import { ignoreCase } from '@/lib/database/queries';
 import { stores } from '@/lib/database/tables/inventory';
 import { joinParts } from '@/lib/format';
 
-import { filterItems, type ItemFilters, type StockedItem } from './queries';
+import { filterItems, type ItemFilters, NO_FILTERS, type StockedItem } from './queries';
 import { StockBadges } from './stock-badges';
 import { OpenCountNotices, StartCountButton } from '../count/count-entry-points';
 import { canManageInventory } from '../rules';
+import { exportItems } from '../spreadsheet/format';
 import { findLevel } from '../stock-levels';
 import { useQuantityFormat } from '../use-quantity-format';
 
-const NO_FILTERS: ItemFilters = { searchText: '', storeId: null, status: null };
 const STATUSES = ['low', 'recount'] as const;
 
 interface FilterBarProps {
@@ -117,6 +118,10 @@ export function ItemList({ selectedId, onOpen, notice }: ItemListProps): ReactNo
   const query = usePagedQuery(['itemList', filters], (orm, page) =>
     filterItems(orm, filters, page),
   );
+  const exportItem = useExport({
+    title: t('modules.inventory'),
+    load: (orm) => exportItems(orm, filters),
+  });
 
   const isFiltered = Object.values(filters).some(Boolean);
   const isEmpty = query.data?.length === 0 && !isFiltered && !query.isPlaceholderData;
@@ -136,6 +141,7 @@ export function ItemList({ selectedId, onOpen, notice }: ItemListProps): ReactNo
       icon: 'warehouse',
       onPress: () => navigation.navigate('Stores'),
     },
+    !isEmpty && exportItem,
   ];
   const actions = (
     <>

@@ -72,16 +72,25 @@ export interface ItemFilters {
   status: 'low' | 'recount' | null;
 }
 
-export async function filterItems(
+export const NO_FILTERS: ItemFilters = { searchText: '', storeId: null, status: null };
+
+export async function matchItemFilters(
   orm: Orm,
   { searchText, storeId, status }: ItemFilters,
-  page: Page,
-): Promise<StockedItem[]> {
+): Promise<SQL | undefined> {
   const hasMatchingLevel =
     storeId || status
       ? await matchItemsByLevel(orm, storeId, LEVEL_CONDITIONS[status ?? 'stocked'])
       : undefined;
-  return listItems(orm, and(matchSearchText('items', searchText), hasMatchingLevel), page);
+  return and(matchSearchText('items', searchText), hasMatchingLevel);
+}
+
+export async function filterItems(
+  orm: Orm,
+  filters: ItemFilters,
+  page: Page,
+): Promise<StockedItem[]> {
+  return listItems(orm, await matchItemFilters(orm, filters), page);
 }
 
 /** Finds another item with `code`, in any letter case. */

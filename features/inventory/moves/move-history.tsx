@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/card';
+import { ExportButton } from '@/components/export-button';
 import { HintRow, ListGroup, ListRow } from '@/components/list-row';
 import { PagedList } from '@/components/paged-list';
 import { Screen } from '@/components/screen';
@@ -17,6 +18,7 @@ import type { StockMove } from '@/lib/database/tables/inventory';
 import { joinParts } from '@/lib/format';
 
 import { listMoves, type MoveSummary } from './queries';
+import { exportMoves } from '../spreadsheet/exports';
 import { useQuantityFormat } from '../use-quantity-format';
 
 const RECENT_MOVE_COUNT = 5;
@@ -106,8 +108,16 @@ export function MoveHistory({ itemId }: { itemId?: string }): ReactNode {
   const { data: item } = useRecord('items', itemId);
   const query = usePagedQuery(['moveHistory', itemId], (orm, page) => listMoves(orm, itemId, page));
 
+  const exportButton = (
+    <ExportButton title={t('formats.labels.stockMoves')} load={(orm) => exportMoves(orm, itemId)} />
+  );
   return (
-    <Screen title={t('inventory.history')} overline={item?.name} body="fill">
+    <Screen
+      title={t('inventory.history')}
+      actions={!!query.data?.length && exportButton}
+      overline={item?.name}
+      body="fill"
+    >
       <PagedList
         query={query}
         gap="sm"

@@ -11,6 +11,7 @@ export interface MoveSummary {
   id: string;
   move: StockMove;
   itemName: string | null;
+  itemCode: string | null;
   storeName: string | null;
   toStoreName: string | null;
   workTitle: string | null;
@@ -30,6 +31,7 @@ export function listMoves(
       id: stockMoves.id,
       move: stockMoves,
       itemName: items.name,
+      itemCode: items.code,
       storeName: stores.name,
       toStoreName: toStores.name,
       workTitle: interventions.title,

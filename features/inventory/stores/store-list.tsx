@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button';
 import { ConfirmSheet } from '@/components/confirm-sheet';
+import { ExportButton } from '@/components/export-button';
 import { ListCard } from '@/components/list-row';
 import { type MenuItems, MenuSheet } from '@/components/menu';
 import { PagedList } from '@/components/paged-list';
@@ -16,6 +17,7 @@ import type { Store } from '@/lib/database/tables/inventory';
 import { deleteStore } from './mutations';
 import { searchStores } from './queries';
 import { StoreSheet } from './store-sheet';
+import { exportStores } from '../spreadsheet/exports';
 
 type OpenSheet = { name: 'menu' | 'delete'; store: Store } | { name: 'form'; store: Store | null };
 
@@ -49,8 +51,14 @@ export function StoreList(): ReactNode {
       onPress={() => setSheet({ name: 'form', store: null })}
     />
   );
+  const exportButton = <ExportButton title={t('inventory.stores')} load={exportStores} />;
   return (
-    <Screen title={t('inventory.stores')} body="fill" footer={!!query.data?.length && addButton}>
+    <Screen
+      title={t('inventory.stores')}
+      actions={!!query.data?.length && exportButton}
+      body="fill"
+      footer={!!query.data?.length && addButton}
+    >
       <PagedList
         query={query}
         gap="sm"

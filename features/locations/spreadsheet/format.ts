@@ -1,5 +1,3 @@
-import type { SQL } from 'drizzle-orm';
-
 import type {
   Column,
   ExportTable,
@@ -9,6 +7,7 @@ import type {
   ParsedRow,
 } from '@/lib/csv/types';
 import type { Orm } from '@/lib/database/database';
+import { matchSearchText } from '@/lib/database/search';
 import { type Location, locations } from '@/lib/database/tables/locations';
 import { RuleError } from '@/lib/errors';
 import { MAX_LIST_TEXT_LENGTH } from '@/lib/import/columns';
@@ -94,7 +93,8 @@ async function planImport(
     tree.checkParent(row, parent, isPath || parentIds.length > 0);
     if ((lat === null) !== (lng === null)) throw new RuleError('locations.incompleteCoordinates');
 
-    const newParentId = parentIds.length > 1 ? null : directory.resolveId(planner, 'parent', parent);
+    const newParentId =
+      parentIds.length > 1 ? null : directory.resolveId(planner, 'parent', parent);
     const base = matcher.match({
       line: row.line,
       key: buildKey(name, newParentId ?? parent),
@@ -113,9 +113,12 @@ async function planImport(
 }
 
 /** Lists each location after its parent. */
-export async function exportLocations(orm: Orm, condition?: SQL): Promise<ExportTable> {
+export async function exportLocations(orm: Orm, searchText: string): Promise<ExportTable> {
   const directory = await LocationDirectory.load(orm);
-  const records = await orm.select().from(locations).where(condition);
+  const records = await orm
+    .select()
+    .from(locations)
+    .where(matchSearchText('locations', searchText));
   const rows = records
     .map(({ id, name, parentId, lat, lng }) => ({
       sortKey: buildKey(...splitPath(directory.formatPath(id))),
@@ -132,5 +135,5 @@ export const locationFormat: ImportFormat<typeof COLUMNS> = {
   module: 'equipment',
   columns: COLUMNS,
   planImport,
-  loadExport: (orm) => exportLocations(orm),
+  loadExport: (orm) => exportLocations(orm, ''),
 };

@@ -6,9 +6,9 @@ import { buildNumberSchema, requiredChoice, requiredText, withMessage } from '@/
 
 import { CALENDARS } from '../calendar';
 
-const MAX_INTERVAL_DAYS = 36_500;
-const MAX_LEAD_DAYS = 365;
-const MAX_DURATION_MINUTES = 60_000;
+export const MAX_INTERVAL_DAYS = 36_500;
+export const MAX_LEAD_DAYS = 365;
+export const MAX_DURATION_MINUTES = 60_000;
 const DEFAULT_DURATION_MINUTES = 60;
 
 export const TRIGGERS = ['days', 'meter', 'either', 'calendar'] as const;

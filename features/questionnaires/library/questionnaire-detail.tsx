@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, LinkButton } from '@/components/button';
 import { Card, CardBand } from '@/components/card';
 import { ConfirmSheet } from '@/components/confirm-sheet';
+import { ExportButton } from '@/components/export-button';
 import { Column } from '@/components/layout';
 import { HintRow, ListGroup } from '@/components/list-row';
 import { MenuButton, type MenuItems } from '@/components/menu';
@@ -24,6 +25,7 @@ import { loadQuestionnaireResponses } from '../queries';
 import { ResponseRow } from '../review/response-row';
 import { canManageQuestionnaires } from '../rules';
 import { QuestionnairePreview } from './questionnaire-preview';
+import { exportResponses } from '../spreadsheet';
 
 const RESPONSE_PAGE_SIZE = 20;
 const TABS = ['questions', 'answers'] as const;
@@ -97,10 +99,18 @@ export function QuestionnaireDetail({
       onPress: () => setConfirmation('delete'),
     },
   ];
+  const actions = (
+    <>
+      {tab === 'answers' && (
+        <ExportButton title={title} load={(orm, context) => exportResponses(orm, context, id)} />
+      )}
+      {canManage && <MenuButton items={menuItems} />}
+    </>
+  );
   return (
     <Screen
       overline={t('collections.questionnaires')}
-      actions={canManage && <MenuButton items={menuItems} />}
+      actions={actions}
       footer={canManage && <Button variant="primary" {...(isDraft ? publish : edit)} />}
       isRefreshable
     >

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/badge';
 import { Button } from '@/components/button';
+import { ExportButton } from '@/components/export-button';
 import { ListCard } from '@/components/list-row';
 import { SearchListScreen } from '@/components/search-list-screen';
 import { EmptyState } from '@/components/states';
@@ -16,6 +17,7 @@ import { describeStatus } from '../describe';
 import { searchQuestionnaires } from '../queries';
 import { RowBadges } from '../review/response-row';
 import { canManageQuestionnaires } from '../rules';
+import { exportQuestionnaires } from '../spreadsheet';
 
 export function QuestionnaireList({ selectedId, onOpen }: ListSelection): ReactNode {
   const { t } = useTranslation();
@@ -37,6 +39,12 @@ export function QuestionnaireList({ selectedId, onOpen }: ListSelection): ReactN
   return (
     <SearchListScreen
       title={t('modules.questionnaires')}
+      actions={
+        <ExportButton
+          title={t('modules.questionnaires')}
+          load={(orm) => exportQuestionnaires(orm, searchText)}
+        />
+      }
       searchLabel={t('questionnaires.search')}
       searchText={searchText}
       onChangeSearchText={setSearchText}

@@ -149,6 +149,7 @@ export const interventionOptions: OptionsOf<'interventions', Intervention> = {
     customerId: { kind: 'reference', collection: 'customers', labelKey: 'collections.customers' },
     dueDate: { kind: 'date', labelKey: 'interventions.plannedEnd' },
     missedCount: null,
+    importedHistory: null,
     stepsDone: {
       kind: 'custom',
       describe: (stepId: string, work: Intervention | null) =>

@@ -65,6 +65,8 @@ class Interventions(Collection[Intervention]):
         rights.authorize_new_work(write)
 
     def authorize_update(self, write: Write[Intervention]) -> None:
+        if "imported_history" in write.values:
+            raise ApiError("invalid_payload", "importedHistory is accepted only on a create.")
         rights.authorize_change(write)
         write.refuse_changes(*rights.OCCURRENCE_FIELDS, "follow_up_of_id")
 

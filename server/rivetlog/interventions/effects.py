@@ -25,7 +25,8 @@ from rivetlog.sync.write import Write
 
 
 def apply_effects(write: Write[Intervention]) -> None:
-    send_notifications(write)
+    if not (write.is_create and write.record.imported_history):
+        send_notifications(write)
     publish_visibility_changes(write)
     if not write.is_create and write.has_changed("status", "assignee_ids"):
         stop_timers(write)

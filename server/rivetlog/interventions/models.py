@@ -7,13 +7,14 @@ from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from rivetlog.database import PydanticJson
-from rivetlog.interventions.schemas import StepTick
+from rivetlog.interventions.schemas import ImportedHistory, StepTick
 from rivetlog.procedures.schemas import Step
 from rivetlog.sync.models import SyncedRecord
 
 
 class Intervention(SyncedRecord):
     __tablename__ = "interventions"
+    __allow_unmapped__ = True
     __table_args__ = (Index(None, "assignee_ids", postgresql_using="gin"),)
 
     number: Mapped[str]
@@ -55,6 +56,9 @@ class Intervention(SyncedRecord):
     created_by_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     created_at: Mapped[datetime]
     completed_at: Mapped[datetime | None]
+
+    # Not a column: it is set only while the entry that imports the work is applied.
+    imported_history: ImportedHistory | None = None
 
 
 class TimeEntry(SyncedRecord):

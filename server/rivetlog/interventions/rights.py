@@ -46,8 +46,17 @@ def authorize_customer(viewer: Viewer, customer_id: UUID | None) -> None:
         raise ApiError("forbidden", "No 'use' right on the sales module.")
 
 
+def authorize_import(viewer: Viewer) -> None:
+    if not viewer.is_admin:
+        raise ApiError("forbidden", "Only an administrator may set importedHistory.")
+    if not viewer.is_module_enabled("importExport"):
+        raise ApiError("module_disabled", "The importExport module is disabled.")
+
+
 def authorize_new_work(write: Write[Intervention]) -> None:
     viewer, intervention = write.viewer, write.record
+    if intervention.imported_history:
+        authorize_import(viewer)
     authorize_equipment(viewer, intervention.equipment_id)
     if intervention.customer_id:
         authorize_customer(viewer, intervention.customer_id)

@@ -6,7 +6,7 @@ from rivetlog.database import db
 from rivetlog.errors import ApiError
 from rivetlog.interventions.models import Intervention, TimeEntry
 from rivetlog.interventions.rights import PROCEDURE_FIELDS, SIGNATURE_FIELDS
-from rivetlog.interventions.schemas import StepTick
+from rivetlog.interventions.schemas import ImportedHistory, StepTick
 from rivetlog.interventions.status import (
     FINISHED_STATUSES,
     OPEN_STATUSES,
@@ -87,6 +87,17 @@ def initialize_intervention(transaction: WriteTransaction, intervention: Interve
     derive_assignment_fields(intervention)
 
 
+def apply_history(intervention: Intervention, history: ImportedHistory, now: datetime) -> None:
+    if (history.completed_at is not None) != (intervention.status in FINISHED_STATUSES):
+        raise ApiError(
+            "invalid_payload", "importedHistory.completedAt must be set for finished work only."
+        )
+    if intervention.preventive_plan_id:
+        raise ApiError("invalid_payload", "importedHistory excludes preventivePlanId.")
+    intervention.created_at = min(history.created_at, now)
+    intervention.completed_at = min(history.completed_at, now) if history.completed_at else None
+
+
 def check_span(name: str, start: datetime | None, end: datetime | None) -> None:
     if start and end and end < start:
         raise ApiError("invalid_payload", f"{name}End must not be before {name}Start.")
@@ -105,9 +116,11 @@ def apply_rules(write: Write[Intervention]) -> None:
     intervention = write.record
     check_values(intervention)
     if write.is_create:
-        if intervention.status not in UNSTARTED_STATUSES:
+        if intervention.status not in UNSTARTED_STATUSES and not intervention.imported_history:
             raise ApiError("invalid_transition", "A new intervention is planned or assigned.")
         initialize_intervention(write.transaction, intervention)
+        if intervention.imported_history:
+            apply_history(intervention, intervention.imported_history, write.transaction.now)
     elif write.has_changed("status"):
         apply_transition(write)
     derive_assignment_fields(intervention)

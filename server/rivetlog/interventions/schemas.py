@@ -23,7 +23,14 @@ class StepTick(Schema):
     at: Instant
 
 
-class InterventionFields(Schema):
+class ImportedHistory(Schema):
+    """The dates of work that an administrator imports, in any status."""
+
+    created_at: Instant
+    completed_at: Instant | None = None
+
+
+class InterventionValues(Schema):
     title: RequiredLine
     equipment_id: UUID
     description: Paragraph = ""
@@ -51,7 +58,11 @@ class InterventionFields(Schema):
     missed_count: int = Field(default=0, ge=0, le=100_000)
 
 
-class InterventionRecord(InterventionFields, RecordSchema):
+class InterventionFields(InterventionValues):
+    imported_history: ImportedHistory | None = Field(default=None, description="On a create only.")
+
+
+class InterventionRecord(InterventionValues, RecordSchema):
     number: str
     step_ticks: list[StepTick]
     created_by_id: UUID | None

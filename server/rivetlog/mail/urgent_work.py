@@ -16,6 +16,8 @@ def queue_urgent_work_mail(intervention: Intervention) -> None:
     """Mail a new `intervention`, if it is urgent, to its assignees or else to the managers."""
     if intervention.priority != URGENT_PRIORITY or intervention.status not in OPEN_STATUSES:
         return
+    if intervention.imported_history:
+        return
     author_id = intervention.created_by_id
     values = {
         "intervention_id": str(intervention.id),

@@ -29,6 +29,13 @@ def test_other_priorities_are_not_mailed(plant, technician, inbox):
     assert inbox.receive() == []
 
 
+def test_imported_urgent_work_is_not_mailed(plant, technician, inbox):
+    history = {"createdAt": "2024-03-01T08:00:00Z"}
+    plant.add_intervention(technician, priority=1, importedHistory=history)
+
+    assert inbox.receive() == []
+
+
 def test_editing_urgent_work_does_not_mail_it_again(plant, manager, technician, inbox):
     manager.update("interventions", plant.add_intervention(technician, priority=1), title="Leak")
 
