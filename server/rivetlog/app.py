@@ -12,7 +12,7 @@ from rivetlog import SERVER_VERSION, health
 from rivetlog.auth import password_pages, sign_in
 from rivetlog.auth import routes as auth_routes
 from rivetlog.auth.rate_limits import limiter
-from rivetlog.config import MAX_BODY_BYTES, MIGRATIONS_DIRECTORY, Settings
+from rivetlog.config import MAX_BODY_BYTES, MIGRATIONS_DIRECTORY, Settings, load_settings
 from rivetlog.database import db
 from rivetlog.errors import ErrorBody, register_error_handlers, render_validation_error
 from rivetlog.logs.requests import register_request_logging
@@ -41,7 +41,7 @@ SESSION_PARAMETERS = {
 
 
 def create_app(settings: Settings | None = None) -> OpenAPI:
-    settings = settings or Settings()
+    settings = settings or load_settings()
     app = OpenAPI(
         "rivetlog",
         info=Info(title="Rivetlog API", version=SERVER_VERSION),

@@ -4,7 +4,7 @@ from pathlib import Path
 from typing import Literal, Self
 
 from flask import current_app
-from pydantic import Field, HttpUrl, SecretStr, field_validator, model_validator
+from pydantic import Field, HttpUrl, SecretStr, ValidationError, field_validator, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
 
@@ -57,6 +57,21 @@ class Settings(BaseSettings):
         if self.mail_server and not (self.mail_sender and self.public_url):
             raise ValueError("MAIL_SERVER requires MAIL_SENDER and PUBLIC_URL")
         return self
+
+
+class InvalidSettingsError(Exception):
+    """Names each environment variable that is missing or invalid."""
+
+
+def load_settings() -> Settings:
+    try:
+        return Settings()
+    except ValidationError as error:
+        problems = [
+            ": ".join([*(str(name).upper() for name in detail["loc"]), detail["msg"]])
+            for detail in error.errors()
+        ]
+        raise InvalidSettingsError("; ".join(problems)) from None
 
 
 def get_settings() -> Settings:

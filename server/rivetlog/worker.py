@@ -8,11 +8,11 @@ from celery import Celery
 from celery.signals import setup_logging
 
 from rivetlog.app import create_app
-from rivetlog.config import Settings
+from rivetlog.config import load_settings
 from rivetlog.jobs import PERIODIC_JOBS
 from rivetlog.logs.output import build_logging_config
 
-settings = Settings()
+settings = load_settings()
 logging_config = build_logging_config()
 flask_app = create_app(settings)
 app = Celery("rivetlog", broker=settings.redis_url or f"sqla+{settings.database_url}")

@@ -30,9 +30,11 @@ def override_settings(app, monkeypatch):
     return override
 
 
-@pytest.fixture(autouse=True)
-def _use_fast_password_hashing(monkeypatch):
-    monkeypatch.setattr(passwords, "hasher", PasswordHasher.from_parameters(profiles.CHEAPEST))
+@pytest.fixture(autouse=True, scope="session")
+def _use_fast_password_hashing():
+    with pytest.MonkeyPatch.context() as monkeypatch:
+        monkeypatch.setattr(passwords, "hasher", PasswordHasher.from_parameters(profiles.CHEAPEST))
+        yield
 
 
 @pytest.fixture

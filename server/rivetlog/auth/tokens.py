@@ -59,6 +59,9 @@ def encode_token(kind: TokenKind, session: DeviceSession, lifetime: timedelta) -
 
 
 def decode_token(kind: TokenKind, token: str) -> dict[str, Any] | None:
+    # PyJWT fails to encode an unpaired surrogate, with an error that is not its own.
+    if not token.isascii():
+        return None
     try:
         return jwt.decode(token, load_signing_key(), [ALGORITHM], audience=kind)
     except jwt.InvalidTokenError:

@@ -1,0 +1,45 @@
+import logging
+from types import SimpleNamespace
+
+import pytest
+
+from rivetlog.auth.rate_limits import limiter
+from tests.chat_support import build_read_mark
+from tests.fuzzing.support import FAR_FUTURE
+from tests.support import Plant
+from tests.test_rights import add_records
+
+
+def build_organisation(app):
+    """Create an organisation with a record in every writable collection."""
+    plant = Plant(app)
+    technician = plant.add_device(location_ids=[plant.north_site["id"]])
+    records = add_records(plant, technician)
+    records["accessGrants"] = plant.manager.create(
+        "accessGrants", toUserId=technician.user_id, scope="meters", right="use", until=FAR_FUTURE
+    )
+    read_mark = build_read_mark(records["chatThreads"], technician)
+    records["chatReadMarks"] = technician.push_accepted(read_mark)
+    records["notifications"] = technician.pull_list("notifications")[0]
+    return SimpleNamespace(
+        manager=plant.manager, technician=technician, records=records, code=plant.code
+    )
+
+
+@pytest.fixture(scope="module")
+def own(private_app):
+    return build_organisation(private_app)
+
+
+@pytest.fixture(scope="module")
+def foreign(private_app):
+    return build_organisation(private_app)
+
+
+@pytest.fixture(autouse=True)
+def _forbid_logged_errors(caplog):
+    """Commit listeners and jobs log their errors rather than raise them."""
+    yield
+    limiter.reset()
+    errors = [record for record in caplog.get_records("call") if record.levelno >= logging.ERROR]
+    assert [(record.getMessage(), record.exc_info) for record in errors] == []
