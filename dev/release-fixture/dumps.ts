@@ -3,7 +3,9 @@ import { execFileSync } from 'node:child_process';
 import { DatabaseSync } from 'node:sqlite';
 
 function buildEmptyTableError(tableName: string): Error {
-  return new Error(`Table ${tableName} is empty. Add rows to it in dev/release-fixture/records.ts.`);
+  return new Error(
+    `Table ${tableName} is empty. Add rows to it in dev/release-fixture/records.ts.`,
+  );
 }
 
 function dumpTable(database: DatabaseSync, tableName: string): string {

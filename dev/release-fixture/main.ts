@@ -4,11 +4,10 @@ import { execFileSync } from 'node:child_process';
 import { cpSync, mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import getPort from 'get-port';
-
 import { pushOutbox } from '@/lib/sync/push';
 import { getStorageName } from '@/lib/workspace';
 import { version } from '@/package.json';
+import getPort from 'get-port';
 
 import { createDevices, type Device } from './devices';
 import { dumpPhoneDatabase, dumpServerDatabase } from './dumps';

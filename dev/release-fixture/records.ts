@@ -4,15 +4,25 @@ import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 
-import { v5 as deriveUuid } from 'uuid';
-
 import { saveRecordWithFile } from '@/lib/media/files';
 import { type ChangeWriter, saveChanges } from '@/lib/sync/save-changes';
+import { v5 as deriveUuid } from 'uuid';
 
 import type { Device } from './devices';
 
 const CHAT_NAMESPACE = '6d0f6c1e-3b0a-4f5e-9a57-0c8e2f41b7d3';
 const AWKWARD_TEXT = 'L’échangeur "n° 2" fuit\n\tO\'Brien \\ 100 % 🔧';
+const QUESTION = {
+  id: 'noise',
+  type: 'text' as const,
+  label: 'Noise?',
+  required: true,
+  options: [],
+  acceptableAnswers: [],
+  min: null,
+  max: null,
+  unit: '',
+};
 
 export interface RecordIds {
   equipmentId: string;
@@ -77,7 +87,7 @@ async function addWork(writer: ChangeWriter, label: string, equipmentId: string)
   const procedureId = await writer.create('procedures', { name: `Greasing ${label}`, steps });
   const questionnaire = {
     title: `Check ${label}`,
-    questions: [{ id: 'noise', type: 'text' as const, label: 'Noise?' }],
+    questions: [QUESTION],
   };
   const questionnaireId = await writer.create('questionnaires', {
     ...questionnaire,
@@ -117,7 +127,11 @@ async function addWork(writer: ChangeWriter, label: string, equipmentId: string)
 
 async function addPlant(writer: ChangeWriter, label: string): Promise<RecordIds> {
   const stockIds = await addStock(writer, label);
-  const locationId = await writer.create('locations', { name: `Hall ${label}`, lat: 48.8, lng: 2.3 });
+  const locationId = await writer.create('locations', {
+    name: `Hall ${label}`,
+    lat: 48.8,
+    lng: 2.3,
+  });
   const equipmentId = await writer.create('equipment', {
     name: `Échangeur ${label}`,
     code: `PMP-${label}`,

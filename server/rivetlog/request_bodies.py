@@ -34,6 +34,11 @@ def check_json_depth() -> None:
         )
 
 
+def parse_form() -> None:
+    """Refuse a large form before a rate limit reads it, and takes the error for a Redis failure."""
+    request.get_data(parse_form_data=True)
+
+
 def accept_push_body() -> None:
     """Read a large body only for a signed-in device."""
     if request.method == "POST":

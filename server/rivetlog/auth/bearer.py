@@ -14,8 +14,9 @@ BEARER_SECURITY: list[dict[str, list[Any]]] = [{"bearer": []}]
 
 
 def get_bearer_token() -> str:
-    authorization = request.authorization
-    return (authorization.token or "") if authorization and authorization.type == "bearer" else ""
+    """`request.authorization` would raise on Basic credentials that are not ASCII."""
+    scheme, _, token = request.headers.get("Authorization", "").partition(" ")
+    return token.strip() if scheme.lower() == "bearer" else ""
 
 
 def read_access_claims() -> dict[str, Any]:

@@ -18,9 +18,11 @@ from rivetlog.mail.queue import queue_mail
 from rivetlog.organisations.accounts import find_organisation, find_user
 from rivetlog.organisations.models import Organisation, User
 from rivetlog.pages import render_message, render_page
+from rivetlog.request_bodies import parse_form
 from rivetlog.sync.transaction import begin_write
 
 blueprint = Blueprint("passwords", __name__)
+blueprint.before_request(parse_form)
 blueprint.register_error_handler(HTTPStatus.TOO_MANY_REQUESTS, render_rate_limit_page)
 
 

@@ -18,8 +18,10 @@ from rivetlog.database import db
 from rivetlog.organisations.accounts import find_organisation, find_user
 from rivetlog.organisations.models import Organisation, User
 from rivetlog.pages import render_message, render_page
+from rivetlog.request_bodies import parse_form
 
 blueprint = Blueprint("sign_in", __name__)
+blueprint.before_request(parse_form)
 blueprint.register_error_handler(HTTPStatus.TOO_MANY_REQUESTS, render_rate_limit_page)
 
 

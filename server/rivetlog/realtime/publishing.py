@@ -4,12 +4,12 @@ from collections.abc import Iterable
 from typing import Any
 from uuid import UUID
 
-from flask import has_request_context, request
+from flask import has_request_context
 from sqlalchemy import bindparam, func, select
 
 from rivetlog.access.viewer import Viewer, build_viewer
+from rivetlog.auth.bearer import read_access_claims
 from rivetlog.auth.models import DeviceSession
-from rivetlog.auth.tokens import decode_token
 from rivetlog.chat.models import ChatMessage
 from rivetlog.config import get_settings
 from rivetlog.database import db
@@ -42,8 +42,7 @@ SELECT_SESSIONS = (
 
 
 def find_requesting_session_id() -> UUID | None:
-    authorization = request.authorization if has_request_context() else None
-    claims = decode_token("access", authorization.token or "") if authorization else None
+    claims = read_access_claims() if has_request_context() else None
     return UUID(claims["sid"]) if claims else None
 
 

@@ -8,7 +8,7 @@ from uuid import uuid4
 
 import pytest
 import schemathesis
-from hypothesis import given
+from hypothesis import example, given
 from hypothesis import strategies as st
 from schemathesis.specs.openapi import checks as openapi_checks
 
@@ -194,6 +194,7 @@ def test_hostile_text_in_the_path_of_every_route(app, own, text):
     st.sampled_from(["", "Bearer ", "Basic ", "bytes=", "multipart/form-data; boundary="]),
     st.text(st.characters(codec="latin-1", exclude_characters="\r\n"), max_size=12),
 )
+@example("Authorization", "Basic ", "é")
 def test_a_hostile_header(own, name, prefix, text):
     client, headers = own.manager.client, {name: prefix + text}
 

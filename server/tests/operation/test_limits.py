@@ -56,7 +56,7 @@ def build_png_header(width, height):
 
 
 @pytest.mark.parametrize(("excess", "expected_status"), [(0, 200), (1, 413)])
-def test_push_size(manager, excess, expected_status):
+def test_a_push_may_be_as_large_as_its_limit(manager, excess, expected_status):
     text = '{"entries": []}'.ljust(MAX_PUSH_BYTES + excess)
 
     assert post_text(manager.client, "/sync/push", text).status_code == expected_status
@@ -104,7 +104,7 @@ def test_a_text_that_is_too_long_rejects_only_its_entry(plant, manager, field, m
 @pytest.mark.parametrize(
     ("depth", "expected_status"), [(MAX_JSON_DEPTH, 200), (MAX_JSON_DEPTH + 1, 400), (100_000, 400)]
 )
-def test_json_nesting(manager, depth, expected_status):
+def test_json_may_nest_as_deep_as_its_limit(manager, depth, expected_status):
     response = post_text(manager.client, "/sync/push", build_nested_push(depth))
 
     assert response.status_code == expected_status
@@ -169,6 +169,16 @@ def test_forged_tokens_share_the_limit_of_their_address(app, limit_requests):
     ]
 
     assert [response.status_code for response in responses] == [401, 429]
+
+
+def test_an_oversized_form_does_not_lift_the_limit_on_failed_sign_ins(app, plant, technician):
+    flow = SignInFlow(app, plant.code)
+    for _ in range(10):
+        flow.submit(technician.email, "guess")
+
+    responses = [flow.submit(technician.email, text) for text in ("x" * MAX_BODY_BYTES, "guess")]
+
+    assert [response.status_code for response in responses] == [413, 429]
 
 
 def test_health_checks_are_never_limited(app, limit_requests):
