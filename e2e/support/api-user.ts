@@ -70,8 +70,8 @@ export class ApiUser {
     });
   }
 
-  create<Name extends WritableCollectionName>(collection: Name, payload: Payload<Name>) {
-    return this.push<Name>({ collection, docId: randomUUID(), baseRev: 0, payload });
+  create<Name extends WritableCollectionName>(collection: Name, payload: Payload<Name>, docId: string = randomUUID()) {
+    return this.push<Name>({ collection, docId, baseRev: 0, payload });
   }
 
   update<Name extends WritableCollectionName>(

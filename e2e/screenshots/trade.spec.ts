@@ -1,0 +1,121 @@
+import { expect, test } from '../support/fixtures';
+import { openSharedDocument } from '../support/printing';
+import { buildScreenshotPath, captureScreen } from '../support/screenshots';
+import { confirmAction, createTradeRecords, fillLine, getTotal } from '../support/trade';
+
+test('a quote, from an empty list to its invoice', async ({ openDevice, organisation, managerApi }) => {
+  const { customer } = await createTradeRecords(managerApi);
+  await managerApi.create('invoices', {
+    ...{ partyId: customer.id, title: 'Boiler inspection', status: 'sent' },
+    ...{ date: '2025-11-03', dueDate: '2025-12-03', reference: 'BDP-2291' },
+    lines: [{ description: 'Annual inspection and certificate', qty: 1, unitPrice: 1480 }],
+  });
+  const device = await openDevice(organisation.manager);
+  const { t } = device;
+  await device.followLink('/quotes');
+  await expect(device.getText(t('trade.quotes.empty'))).toBeVisible();
+  await captureScreen(device, 'quotes', 'empty');
+
+  await device.tap(t('trade.quotes.new'));
+  await device.tap(t('common.save'));
+  await captureScreen(device, 'quote-form', 'invalid');
+  await device.tap(`${t('collections.customers')}: ${t('common.choose')}`);
+  await device.getButton(customer.name).click();
+  await device.getField(t('commercial.subject')).fill('Feed pump overhaul');
+  await device.tap(t('trade.lines.addItem'));
+  await device.getButton('Mechanical seal').click();
+  await expect(getTotal(device)).toContainText('62');
+  await device.tap(t('trade.lines.add'));
+  await fillLine(device, 'Strip, clean and align', '6,5', '58');
+
+  await device.page.reload();
+  await expect(device.getText(t('common.draftRestored'))).toBeVisible();
+  await expect(getTotal(device)).toContainText('439');
+  await device.getButton(t('trade.lines.add')).scrollIntoViewIfNeeded();
+  await captureScreen(device, 'quote-form', 'lines');
+  await device.tap(t('common.save'));
+  await expect(device.getText('QUO-1001')).toBeVisible();
+  await captureScreen(device, 'quote', 'draft');
+
+  await confirmAction(device, t('trade.actions.sent'));
+  await confirmAction(device, t('trade.actions.accepted'));
+  await captureScreen(device, 'quote', 'accepted');
+  await confirmAction(device, t('trade.actions.invoices'));
+  await expect(device.getText('INV-1002')).toBeVisible();
+  const { page } = await openSharedDocument(device, () => device.tap(t('trade.sharePdf')));
+  await page.screenshot({ path: buildScreenshotPath('invoice', 'pdf') });
+  await page.close();
+
+  await device.openLink('/invoices');
+  await expect(device.getText('Boiler inspection')).toBeVisible();
+  await captureScreen(device, 'invoices', 'list');
+  await device.getText('Boiler inspection').click();
+  await expect(getTotal(device)).toBeVisible();
+  await captureScreen(device, 'invoice', 'overdue');
+});
+
+test('an order, from low stock to a part delivery', async ({ openDevice, organisation, managerApi }) => {
+  const { item } = await createTradeRecords(managerApi);
+  const device = await openDevice(organisation.manager);
+  const { t } = device;
+  await device.followLink('/stock');
+  await expect(device.getText(t('trade.reorder.notice', { count: 1 }))).toBeVisible();
+  await captureScreen(device, 'stock', 'to-reorder');
+  await device.tap(t('trade.reorder.action'));
+  await expect(device.getText('Northern Seals')).toBeVisible();
+  await captureScreen(device, 'reorder', 'list');
+
+  await device.tap(t('trade.reorder.prepare'));
+  await device.tap(t('trade.lines.add'));
+  await fillLine(device, 'Express carriage', '1', '25');
+  await device.tap(t('common.save'));
+  await confirmAction(device, t('trade.actions.sent'));
+  await device.tap(t('trade.actions.receive'));
+  await device.getField('Mechanical seal').fill('5');
+  await captureScreen(device, 'delivery', 'form');
+  await device.tap(t('trade.receipt.confirm'));
+  await expect(device.getText(t('trade.receipt.saved'))).toBeVisible();
+  await captureScreen(device, 'delivery', 'receipt');
+  await device.tap(t('common.done'));
+  await captureScreen(device, 'order', 'partly-received');
+
+  await device.followLink(`/items/${item.id}`);
+  await device.getButton('PO-1001').scrollIntoViewIfNeeded();
+  await captureScreen(device, 'item', 'on-order');
+});
+
+test('invoicing finished work', async ({ openDevice, organisation, managerApi }) => {
+  const { customer, supplier, item, store, pump } = await createTradeRecords(managerApi);
+  let work = await managerApi.create('interventions', {
+    ...{ title: 'Replace seal', equipmentId: pump.id, customerId: customer.id },
+    assigneeIds: [managerApi.userId],
+  });
+  const interventionId = work.id;
+  await managerApi.create('stockMoves', {
+    ...{ itemId: item.id, storeId: store.id, interventionId },
+    ...{ kind: 'issue', qty: -1, at: new Date().toISOString() },
+  });
+  await managerApi.create('timeEntries', {
+    interventionId,
+    ...{ start: '2026-01-12T08:00:00.000Z', end: '2026-01-12T09:30:00.000Z' },
+  });
+  await managerApi.create('quotes', {
+    ...{ partyType: 'supplier', partyId: supplier.id, interventionId, date: '2026-01-10' },
+    lines: [{ description: 'Lap the seal faces', qty: 1, unitPrice: 210 }],
+  });
+  work = await managerApi.update('interventions', work, { status: 'in_progress' });
+  work = await managerApi.update('interventions', work, { report: 'Seal replaced.' });
+  await managerApi.update('interventions', work, { status: 'done' });
+  const device = await openDevice(organisation.manager);
+  const { t } = device;
+
+  await device.followLink(`/work/${interventionId}`);
+  await device.getButton(t('trade.work.invoice')).scrollIntoViewIfNeeded();
+  await captureScreen(device, 'intervention', 'commercial');
+  await device.tap(t('trade.work.invoice'));
+  await expect(getTotal(device)).toBeVisible();
+  await captureScreen(device, 'intervention', 'invoice');
+  await device.tap(t('trade.actions.invoices'));
+  await expect(device.getText('INV-1001')).toBeVisible();
+  await captureScreen(device, 'invoice', 'from-work');
+});
