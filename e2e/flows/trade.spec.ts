@@ -81,7 +81,9 @@ test('two offline devices that receive one delivery and invoice one quote do eac
 
   const [work, ...otherWork] = await managerApi.list('interventions');
   expect(otherWork).toEqual([]);
-  expect(await managerApi.list('invoices')).toMatchObject([{ total: 900, interventionId: work!.id }]);
+  expect(await managerApi.list('invoices')).toMatchObject([
+    { total: 900, interventionId: work!.id },
+  ]);
   expect(await managerApi.list('stocks')).toMatchObject([{ qty: 7 }]);
   expect(await managerApi.list('orders')).toMatchObject([{ lines: [{ qty: 8, receivedQty: 5 }] }]);
 });

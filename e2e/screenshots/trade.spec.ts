@@ -3,7 +3,11 @@ import { openSharedDocument } from '../support/printing';
 import { buildScreenshotPath, captureScreen } from '../support/screenshots';
 import { confirmAction, createTradeRecords, fillLine, getTotal } from '../support/trade';
 
-test('a quote, from an empty list to its invoice', async ({ openDevice, organisation, managerApi }) => {
+test('a quote, from an empty list to its invoice', async ({
+  openDevice,
+  organisation,
+  managerApi,
+}) => {
   const { customer } = await createTradeRecords(managerApi);
   await managerApi.create('invoices', {
     ...{ partyId: customer.id, title: 'Boiler inspection', status: 'sent' },
@@ -28,6 +32,14 @@ test('a quote, from an empty list to its invoice', async ({ openDevice, organisa
   await device.tap(t('trade.lines.add'));
   await fillLine(device, 'Strip, clean and align', '6,5', '58');
 
+  await device.tap(t('trade.lines.remove', { number: 1 }));
+  await expect(getTotal(device)).toContainText('377');
+  await device.tap(t('common.undo'));
+
+  // The reopened form reads its draft after the last write to it, so the restart cannot precede that.
+  await device.tap(t('common.back'));
+  await device.tap(t('trade.quotes.new'));
+  await expect(device.getText(t('common.draftRestored'))).toBeVisible();
   await device.page.reload();
   await expect(device.getText(t('common.draftRestored'))).toBeVisible();
   await expect(getTotal(device)).toContainText('439');
@@ -37,6 +49,11 @@ test('a quote, from an empty list to its invoice', async ({ openDevice, organisa
   await expect(device.getText('QUO-1001')).toBeVisible();
   await captureScreen(device, 'quote', 'draft');
 
+  await device.tap(t('trade.actions.edit'));
+  await device.getField(t('trade.lines.qty')).fill('7');
+  await device.tap(t('common.save'));
+  await expect(device.getButton(t('trade.actions.edit'))).toBeVisible();
+  await expect(getTotal(device)).toContainText('468');
   await confirmAction(device, t('trade.actions.sent'));
   await confirmAction(device, t('trade.actions.accepted'));
   await captureScreen(device, 'quote', 'accepted');
@@ -54,7 +71,11 @@ test('a quote, from an empty list to its invoice', async ({ openDevice, organisa
   await captureScreen(device, 'invoice', 'overdue');
 });
 
-test('an order, from low stock to a part delivery', async ({ openDevice, organisation, managerApi }) => {
+test('an order, from low stock to a partial delivery', async ({
+  openDevice,
+  organisation,
+  managerApi,
+}) => {
   const { item } = await createTradeRecords(managerApi);
   const device = await openDevice(organisation.manager);
   const { t } = device;

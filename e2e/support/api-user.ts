@@ -70,7 +70,11 @@ export class ApiUser {
     });
   }
 
-  create<Name extends WritableCollectionName>(collection: Name, payload: Payload<Name>, docId: string = randomUUID()) {
+  create<Name extends WritableCollectionName>(
+    collection: Name,
+    payload: Payload<Name>,
+    docId: string = randomUUID(),
+  ) {
     return this.push<Name>({ collection, docId, baseRev: 0, payload });
   }
 

@@ -77,7 +77,12 @@ describe('saving', () => {
     const context = { today: '2026-03-01', language: 'en', createUuid: randomUUID };
 
     const initial = await device.read((orm) =>
-      loadInitialValues(orm, 'quotes', { copyOfId: source.id }, { ...context, defaultPartyType: 'customer' }),
+      loadInitialValues(
+        orm,
+        'quotes',
+        { copyOfId: source.id },
+        { ...context, defaultPartyType: 'customer' },
+      ),
     );
 
     expect(initial).toMatchObject({
@@ -89,7 +94,11 @@ describe('saving', () => {
 
 describe('the list', () => {
   async function listTitles(collection: TradeCollection, filters: Partial<TradeFilters>) {
-    const condition = matchTradeFilters(collection, { ...NO_TRADE_FILTERS, ...filters }, '2026-02-01');
+    const condition = matchTradeFilters(
+      collection,
+      { ...NO_TRADE_FILTERS, ...filters },
+      '2026-02-01',
+    );
     const summaries = await device.read((orm) => listTradeSummaries(orm, collection, condition));
     return summaries.map(({ title }) => title);
   }
@@ -113,7 +122,11 @@ describe('the list', () => {
   test('an order is awaited until its last line has arrived', async () => {
     for (const receivedQty of [1, 2]) {
       const lines = [buildLine({ qty: 2, receivedQty })];
-      await device.insertDocument('orders', { title: `${receivedQty} of 2`, status: 'sent', lines });
+      await device.insertDocument('orders', {
+        title: `${receivedQty} of 2`,
+        status: 'sent',
+        lines,
+      });
     }
 
     expect(await listTitles('orders', { deadline: 'awaited' })).toEqual(['1 of 2']);
@@ -176,7 +189,10 @@ describe('the PDF', () => {
   });
 
   test('shows each rounded amount, and a total that is rounded once', async () => {
-    const lines = [buildLine({ qty: 2.5, unitPrice: 4.05 }), buildLine({ qty: 0.5, unitPrice: 2.01 })];
+    const lines = [
+      buildLine({ qty: 2.5, unitPrice: 4.05 }),
+      buildLine({ qty: 0.5, unitPrice: 2.01 }),
+    ];
     const { id } = await device.insertDocument('quotes', { lines });
 
     const markup = renderPdf(await device.readDetails('quotes', id));

@@ -16,7 +16,11 @@ beforeEach(async () => {
 
 async function insertAcceptedQuote() {
   const lines = [buildLine({ qty: 2, unitPrice: 10.5 })];
-  const quote = await device.insertDocument('quotes', { status: 'accepted', title: 'Audit', lines });
+  const quote = await device.insertDocument('quotes', {
+    status: 'accepted',
+    title: 'Audit',
+    lines,
+  });
   return { ...quote, collection: 'quotes' as const };
 }
 
@@ -111,7 +115,11 @@ test('a contractor’s quote, order and invoice form a chain on one job', async 
     ...{ status: 'accepted', interventionId },
   });
 
-  const orderId = await convertDocument(workspace, { collection: 'quotes', id: quote.id }, 'orders');
+  const orderId = await convertDocument(
+    workspace,
+    { collection: 'quotes', id: quote.id },
+    'orders',
+  );
   await changeTradeStatus(workspace, 'orders', orderId, 'sent');
   const id = await convertDocument(workspace, { collection: 'orders', id: orderId }, 'invoices');
 
@@ -123,7 +131,10 @@ test('a contractor’s quote, order and invoice form a chain on one job', async 
 
 describe('finished work', () => {
   const insertDoneWork = () =>
-    insertIntervention(device.workspace, { status: 'done', completedAt: '2026-01-12T16:00:00.000Z' });
+    insertIntervention(device.workspace, {
+      status: 'done',
+      completedAt: '2026-01-12T16:00:00.000Z',
+    });
   const invoice = (id: string) => invoiceWork(device.workspace, id, device.customer.id, t);
 
   test('is invoiced by the hour at the sale rate, in one line per person', async () => {

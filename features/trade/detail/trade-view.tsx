@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
-import { IconButton } from '@/components/icon-button';
 import { Column, Row } from '@/components/layout';
 import { ListGroup, ListRow } from '@/components/list-row';
 import { MenuButton } from '@/components/menu';
@@ -26,7 +25,7 @@ import { LineTable } from './line-table';
 import { TradeHeading } from './trade-heading';
 import { useActionControls } from './use-action-controls';
 import { TradeRow } from '../list/trade-row';
-import { usePdfSharing } from '../pdf/use-pdf-sharing';
+import { SharePdfButton } from '../pdf/share-pdf-button';
 import { loadTradeDetails, type TradeDetails } from '../queries';
 
 function RelatedRecords({ details }: { details: TradeDetails }): ReactNode {
@@ -60,7 +59,6 @@ function RelatedRecords({ details }: { details: TradeDetails }): ReactNode {
 function LoadedView({ details }: { details: TradeDetails }): ReactNode {
   const { t } = useTranslation();
   const viewer = useViewer();
-  const sharePdf = usePdfSharing(details);
   const { describeAction, sheet } = useActionControls(details);
   const { id, collection, number, status, lines, notes } = details;
   const { pinned, menu } = getTradeActions(viewer, details);
@@ -75,7 +73,7 @@ function LoadedView({ details }: { details: TradeDetails }): ReactNode {
   );
   const actions = (
     <>
-      <IconButton icon="share" label={t('trade.sharePdf')} onPress={sharePdf} />
+      <SharePdfButton details={details} />
       <MenuButton items={menu.map(describeAction)} />
     </>
   );

@@ -67,6 +67,11 @@ export type LineValues = Omit<TradeLine, 'unitPrice' | 'receivedQty'> & {
   unitPrice: number | null;
 };
 
+/** Writes 62.5 as "62.50". */
+function formatPriceForInput(price: number, language: string): string {
+  return formatNumberForInput(price, language).replace(/[.,]\d$/, '$&0');
+}
+
 export function convertLineToInput(line: LineValues, language: string): LineInput {
   const { id, description, itemId, qty, unitPrice } = line;
   return {
@@ -74,7 +79,7 @@ export function convertLineToInput(line: LineValues, language: string): LineInpu
     description,
     itemId,
     qty: formatNumberForInput(qty, language),
-    unitPrice: unitPrice === null ? '' : formatNumberForInput(unitPrice, language),
+    unitPrice: unitPrice === null ? '' : formatPriceForInput(unitPrice, language),
   };
 }
 

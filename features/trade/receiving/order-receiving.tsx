@@ -24,19 +24,21 @@ import { TRADE_KINDS } from '../kinds';
 import { loadTradeDetails, type TradeDetails } from '../queries';
 import { getOutstandingQty } from '../rules';
 
-function DeliveryReceipt({
-  order,
-  delivery,
-}: {
+interface Receipt {
+  /** The order as it was before the delivery. */
   order: TradeDetails;
   delivery: Delivery;
-}): ReactNode {
+}
+
+function DeliveryReceipt({ order, delivery }: Receipt): ReactNode {
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
   const { formatQuantity } = useQuantityFormat();
   const { data: store } = useRecord('stores', delivery.storeId);
   const deliveredLines = order.lines.filter(({ id }) => delivery.quantities[id]);
-  const openLineCount = order.lines.filter((line) => getOutstandingQty(line) > 0).length;
+  const openLineCount = order.lines.filter(
+    (line) => getOutstandingQty(line) > (delivery.quantities[line.id] ?? 0),
+  ).length;
 
   return (
     <Screen
@@ -89,7 +91,7 @@ function DeliveryReceipt({
 export function OrderReceiving({ orderId }: { orderId: string }): ReactNode {
   const { t } = useTranslation();
   const viewer = useViewer();
-  const [delivery, setDelivery] = useState<Delivery | null>(null);
+  const [receipt, setReceipt] = useState<Receipt | null>(null);
   const query = useLocalQuery(['orderReceiving', orderId], async (orm) => {
     const order = await loadTradeDetails(orm, 'orders', orderId);
     if (!order) return null;
@@ -101,7 +103,6 @@ export function OrderReceiving({ orderId }: { orderId: string }): ReactNode {
   });
 
   function renderStep(order: TradeDetails, defaultStoreId: string | null): ReactNode {
-    if (delivery) return <DeliveryReceipt order={order} delivery={delivery} />;
     if (!canUseCommercial(viewer, 'orders', order)) {
       return (
         <Screen>
@@ -127,11 +128,12 @@ export function OrderReceiving({ orderId }: { orderId: string }): ReactNode {
         key={receivedKey}
         order={order}
         defaultStoreId={defaultStoreId}
-        onReceived={setDelivery}
+        onReceived={(delivery) => setReceipt({ order, delivery })}
       />
     );
   }
 
+  if (receipt) return <DeliveryReceipt {...receipt} />;
   return (
     <RecordScreen query={query}>
       {({ order, defaultStoreId }) => renderStep(order, defaultStoreId)}

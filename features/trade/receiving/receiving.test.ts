@@ -35,7 +35,10 @@ describe('a delivery', () => {
     await device.receive(4);
 
     expect(await device.readStockQty()).toBe(4);
-    expect(await device.readOrder()).toMatchObject({ isAwaited: true, lines: [{ receivedQty: 4 }] });
+    expect(await device.readOrder()).toMatchObject({
+      isAwaited: true,
+      lines: [{ receivedQty: 4 }],
+    });
   });
 
   test('in decimal parts completes the order exactly', async () => {
@@ -136,7 +139,12 @@ describe('an item that is 8 below its minimum', () => {
     const context = { today: '2026-03-01', language: 'en', createUuid: randomUUID };
 
     const initial = await read((orm) =>
-      loadInitialValues(orm, 'orders', { itemId: item.id }, { ...context, defaultPartyType: 'supplier' }),
+      loadInitialValues(
+        orm,
+        'orders',
+        { itemId: item.id },
+        { ...context, defaultPartyType: 'supplier' },
+      ),
     );
 
     expect(initial?.values).toMatchObject({
