@@ -13,6 +13,7 @@ import type { IconName } from '@/data/icons';
 import { usePalette, useToneColors } from '@/hooks/use-palette';
 
 import { Icon } from './icon';
+import { Row } from './layout';
 import { PressableSurface } from './pressable-surface';
 import { Text } from './text';
 
@@ -82,15 +83,19 @@ export function CardBand({ tone, icon, label, code, codeIcon }: CardBandProps): 
   const divider = tone === 'plain' && { borderBottomWidth: 1, borderColor: palette.divider };
   return (
     <View style={[styles.band, { backgroundColor: fill }, divider]}>
-      <Icon name={icon} size={18} color={text} />
-      <Text variant="label" color={text} isFlexible>
-        {label}
-      </Text>
-      {codeIcon && <Icon name={codeIcon} size={16} color={text} />}
-      {code !== undefined && (
-        <Text variant="code" color={text}>
-          {code}
+      <Row style={styles.bandLabel}>
+        <Icon name={icon} size={18} color={text} />
+        <Text variant="label" color={text}>
+          {label}
         </Text>
+      </Row>
+      {code !== undefined && (
+        <Row>
+          {codeIcon && <Icon name={codeIcon} size={16} color={text} />}
+          <Text variant="code" color={text}>
+            {code}
+          </Text>
+        </Row>
       )}
     </View>
   );
@@ -98,11 +103,13 @@ export function CardBand({ tone, icon, label, code, codeIcon }: CardBandProps): 
 
 const styles = StyleSheet.create({
   face: { borderWidth: OUTLINE_WIDTH, borderRadius: RADIUS.card, overflow: 'hidden' },
+  bandLabel: { flexGrow: 1, flexShrink: 1 },
   band: {
     minHeight: 32,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
+    flexWrap: 'wrap',
+    columnGap: SPACING.sm,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
   },

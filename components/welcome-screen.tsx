@@ -30,7 +30,7 @@ export function WelcomeScreen({ children }: { children: ReactNode }): ReactNode 
       contentContainerStyle={[styles.content, padding]}
     >
       <Row gap="md">
-        <Image source={logo} alt="" style={styles.logo} />
+        <Image source={logo} accessibilityLabel="" style={styles.logo} />
         <Text variant="title" maxFontSizeMultiplier={1.2}>
           {t('common.appName')}
         </Text>

@@ -20,12 +20,11 @@ function getScale(element: HTMLElement): number {
 }
 
 function scaleText(): void {
-  for (const element of document.querySelectorAll<HTMLElement>('#app-frame [style*=font-size]')) {
-    const { style } = element;
+  const selector = '#app-frame :is([dir=auto], [style*=font-size])';
+  for (const element of Array.from(document.querySelectorAll<HTMLElement>(selector))) {
     for (const property of ['fontSize', 'lineHeight'] as const) {
-      if (style[property].endsWith('px')) {
-        style[property] = `calc(${style[property]} * ${getScale(element)})`;
-      }
+      const size = element.style[property] || getComputedStyle(element)[property];
+      if (size.endsWith('px')) element.style[property] = `calc(${size} * ${getScale(element)})`;
     }
   }
 }

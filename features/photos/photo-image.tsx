@@ -29,7 +29,7 @@ export function PhotoImage({ photo, contentFit }: PhotoImageProps): ReactNode {
     return (
       <Image
         source={{ uri }}
-        alt={t('collections.photos')}
+        accessibilityLabel={t('collections.photos')}
         contentFit={contentFit}
         cachePolicy="memory"
         style={StyleSheet.absoluteFill}
