@@ -53,7 +53,14 @@ const nodeProject = {
 module.exports = {
   projects: [
     nodeProject,
-    buildPlatformProject('ios', ['app', 'components', 'features', 'hooks', 'lib/native']),
+    buildPlatformProject('ios', [
+      'app',
+      'bench/screens',
+      'components',
+      'features',
+      'hooks',
+      'lib/native',
+    ]),
     // Only these differ between the platforms.
     buildPlatformProject('android', ['components', 'lib/native']),
   ],

@@ -4,6 +4,8 @@ test.each([
   ['2026-10-19T22:30:00.000Z', 'Europe/Paris', '2026-10-20'],
   ['2026-11-01T06:59:00.000Z', 'America/Los_Angeles', '2026-10-31'],
   ['2026-12-31T18:30:00.000Z', 'Asia/Kolkata', '2027-01-01'],
+  ['2026-10-24T22:30:00.000Z', 'Europe/Paris', '2026-10-25'],
+  ['2026-10-25T22:30:00.000Z', 'Europe/Paris', '2026-10-25'],
 ])('%s in %s is on %s', (instant, timeZone, expected) => {
   expect(getDateInZone(instant, timeZone)).toBe(expected);
 });

@@ -1,6 +1,11 @@
 /** `YYYY-MM-DD` dates, and their instants in an organisation's time zone. */
 import { addMonths, formatISO, parseISO } from 'date-fns';
-import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+import {
+  millisecondsInDay,
+  millisecondsInHour,
+  millisecondsInMinute,
+  millisecondsInWeek,
+} from 'date-fns/constants';
 
 export function formatIsoDate(date: Date): string {
   return formatISO(date, { representation: 'date' });
@@ -30,12 +35,32 @@ function getClockFormat(timeZone: string): Intl.DateTimeFormat {
   return format;
 }
 
-/** Returns the date, hour and minute that `timeZone` shows at `timeMs`, as a UTC timestamp. */
-export function getLocalTimeMs(timeMs: number, timeZone: string): number {
+/** `timeMs` must be a whole minute. */
+function readOffsetMs(timeMs: number, timeZone: string): number {
   const fields = getClockFormat(timeZone).format(timeMs).match(/\d+/g) ?? [];
   const [month = NaN, day, year = NaN, hour = NaN, minute] = fields.map(Number);
   // Some engines write midnight as 24.
-  return Date.UTC(year, month - 1, day, hour % 24, minute);
+  return Date.UTC(year, month - 1, day, hour % 24, minute) - timeMs;
+}
+
+const weekOffsets = new Map<string, number | null>();
+
+/** Returns null if the offset changes during the week of `timeMs`. `Intl` is too slow per row. */
+function getWeekOffsetMs(timeMs: number, timeZone: string): number | null {
+  const weekStartMs = Math.floor(timeMs / millisecondsInWeek) * millisecondsInWeek;
+  const key = `${timeZone}/${weekStartMs}`;
+  if (!weekOffsets.has(key)) {
+    const offsetMs = readOffsetMs(weekStartMs, timeZone);
+    const isConstant = offsetMs === readOffsetMs(weekStartMs + millisecondsInWeek, timeZone);
+    weekOffsets.set(key, isConstant ? offsetMs : null);
+  }
+  return weekOffsets.get(key) ?? null;
+}
+
+/** Returns the date, hour and minute that `timeZone` shows at `timeMs`, as a UTC timestamp. */
+export function getLocalTimeMs(timeMs: number, timeZone: string): number {
+  const minuteMs = Math.floor(timeMs / millisecondsInMinute) * millisecondsInMinute;
+  return minuteMs + (getWeekOffsetMs(minuteMs, timeZone) ?? readOffsetMs(minuteMs, timeZone));
 }
 
 export function getDateInZone(instant: Date | string, timeZone: string): string {

@@ -1,10 +1,10 @@
-import { and, count, desc, eq, gt, inArray, isNotNull, ne, or, type SQL, sql } from 'drizzle-orm';
+import { and, count, desc, eq, gt, isNotNull, ne, or, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
 import { useViewer } from '@/contexts/workspace';
 import { type LocalQuery, useLocalQuery } from '@/hooks/use-local-query';
 import type { Orm } from '@/lib/database/database';
-import { findRow, hasMember, type Page } from '@/lib/database/queries';
+import { findRow, hasMember, matchPage, type Page } from '@/lib/database/queries';
 import { matchSearchText } from '@/lib/database/search';
 import {
   type ChatMessage,
@@ -131,21 +131,14 @@ export interface MessageDetails {
 
 /** Lists a thread's messages, newest first. */
 export function listMessages(orm: Orm, threadId: string, page: Page): Promise<MessageDetails[]> {
-  // Paging over the index alone keeps the joins off the rows that the offset skips.
-  const pageRowIds = orm
-    .select({ rowid: sql`rowid` })
-    .from(chatMessages)
-    .where(eq(chatMessages.threadId, threadId))
-    .orderBy(desc(chatMessages.position))
-    .limit(page.limit)
-    .offset(page.offset);
+  const newestFirst = desc(chatMessages.position);
   return orm
     .select({ message: chatMessages, photo: photos, fileState: localFiles.state })
     .from(chatMessages)
     .leftJoin(photos, eq(photos.id, chatMessages.photoId))
     .leftJoin(localFiles, eq(localFiles.fileKey, photos.fileKey))
-    .where(inArray(sql`${chatMessages}.rowid`, pageRowIds))
-    .orderBy(desc(chatMessages.position));
+    .where(matchPage(chatMessages, eq(chatMessages.threadId, threadId), [newestFirst], page))
+    .orderBy(newestFirst);
 }
 
 /** A message that the server rejected, which therefore exists only in the outbox. */

@@ -1,4 +1,4 @@
-import { eq, getTableColumns, type SQL } from 'drizzle-orm';
+import { eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 
 import { type LocalQuery, useLocalQuery } from '@/hooks/use-local-query';
 import type { Orm } from '@/lib/database/database';
@@ -46,14 +46,19 @@ export function useDocument(id: string): LocalQuery<DocumentWithState | null> {
   );
 }
 
+export async function listAttachedDocuments(
+  orm: Orm,
+  parent: DocumentParent,
+): Promise<DocumentWithState[]> {
+  if (parent.type === 'interventions') {
+    return selectDocuments(orm, hasMember(documents.interventionIds, parent.id));
+  }
+  const row = await findRow(orm, 'equipment', parent.id);
+  return selectDocuments(orm, isAnyOf(documents.id, row?.documentIds ?? []));
+}
+
 export function useAttachedDocuments(parent: DocumentParent): LocalQuery<DocumentWithState[]> {
-  return useLocalQuery(['attachedDocuments', parent], async (orm) => {
-    if (parent.type === 'interventions') {
-      return selectDocuments(orm, hasMember(documents.interventionIds, parent.id));
-    }
-    const row = await findRow(orm, 'equipment', parent.id);
-    return selectDocuments(orm, isAnyOf(documents.id, row?.documentIds ?? []));
-  });
+  return useLocalQuery(['attachedDocuments', parent], (orm) => listAttachedDocuments(orm, parent));
 }
 
 export interface DocumentParents {
@@ -61,16 +66,26 @@ export interface DocumentParents {
   interventions: Pick<Intervention, 'id' | 'title' | 'number'>[];
 }
 
-export function useDocumentParents({ id, interventionIds }: Document): LocalQuery<DocumentParents> {
-  return useLocalQuery(['documentParents', id, interventionIds], async (orm) => ({
+export async function loadDocumentParents(
+  orm: Orm,
+  { id, interventionIds }: Pick<Document, 'id' | 'interventionIds'>,
+): Promise<DocumentParents> {
+  return {
     equipment: await orm
       .select({ id: equipment.id, name: equipment.name, code: equipment.code })
       .from(equipment)
-      .where(hasMember(equipment.documentIds, id))
+      // The first term selects the index of equipment that has documents.
+      .where(sql`${equipment.documentIds} != '[]' and ${hasMember(equipment.documentIds, id)}`)
       .orderBy(ignoreCase(equipment.name)),
     interventions: await orm
       .select({ id: interventions.id, title: interventions.title, number: interventions.number })
       .from(interventions)
       .where(isAnyOf(interventions.id, interventionIds)),
-  }));
+  };
+}
+
+export function useDocumentParents({ id, interventionIds }: Document): LocalQuery<DocumentParents> {
+  return useLocalQuery(['documentParents', id, interventionIds], (orm) =>
+    loadDocumentParents(orm, { id, interventionIds }),
+  );
 }

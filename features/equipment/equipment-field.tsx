@@ -42,7 +42,7 @@ export function EquipmentField({
         <EquipmentPicker
           title={fieldProps.label}
           queryKey={['usableEquipment', viewer, excludedRootId]}
-          matchChoices={(orm) => matchEquipmentChoices(orm, viewer, excludedRootId)}
+          condition={matchEquipmentChoices(viewer, excludedRootId)}
           selectedId={value}
           onPick={(id) => {
             onChange(id);

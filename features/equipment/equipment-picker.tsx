@@ -13,10 +13,10 @@ import { listEquipment } from './queries';
 
 interface EquipmentPickerProps {
   title: string;
-  /** Must hold every variable that `matchChoices` uses. */
+  /** Must hold every variable that `condition` uses. */
   queryKey: readonly unknown[];
   /** Limits both the list and what a scan may pick. */
-  matchChoices: (orm: Orm) => Promise<SQL | undefined>;
+  condition: SQL | undefined;
   selectedId: string | null;
   onPick: (id: string) => void;
   onClose: () => void;
@@ -24,7 +24,7 @@ interface EquipmentPickerProps {
 }
 
 export function EquipmentPicker({
-  matchChoices,
+  condition,
   selectedId,
   onPick,
   ...sheetProps
@@ -32,7 +32,7 @@ export function EquipmentPicker({
   const { t } = useTranslation();
 
   async function isChoice(orm: Orm, id: string): Promise<boolean> {
-    return (await orm.$count(equipment, and(eq(equipment.id, id), await matchChoices(orm)))) > 0;
+    return (await orm.$count(equipment, and(eq(equipment.id, id), condition))) > 0;
   }
 
   return (
@@ -41,10 +41,9 @@ export function EquipmentPicker({
       searchLabel={t('equipment.search')}
       icon={MODULE_ICONS.equipment}
       emptyTitle={t('states.nothingToChoose')}
-      search={async (orm, searchText, page) => {
-        const condition = and(matchSearchText('equipment', searchText), await matchChoices(orm));
-        return listEquipment(orm, condition, page);
-      }}
+      search={(orm, searchText, page) =>
+        listEquipment(orm, and(matchSearchText('equipment', searchText), condition), page)
+      }
       describeItem={({ name, code, locationName }) => ({
         title: name,
         subtitle: locationName ?? undefined,

@@ -87,11 +87,7 @@ export function FilterBar({ filters, onChange }: FilterBarProps): ReactNode {
           value={filters.parentId}
           onChange={(parentId) => onChange({ parentId })}
           renderPicker={(props) => (
-            <EquipmentPicker
-              {...props}
-              queryKey={['parentEquipment']}
-              matchChoices={async () => hasChildren}
-            />
+            <EquipmentPicker {...props} queryKey={['parentEquipment']} condition={hasChildren} />
           )}
         />
       </ChipBar>

@@ -4,13 +4,7 @@ import { useViewer } from '@/contexts/workspace';
 import { loadLocationPath, matchUsableLocation } from '@/features/locations';
 import { type LocalQuery, useLocalQuery } from '@/hooks/use-local-query';
 import type { Orm } from '@/lib/database/database';
-import {
-  findRow,
-  hasMember,
-  ignoreCase,
-  type Page,
-  selectSubtreeIds,
-} from '@/lib/database/queries';
+import { findRow, hasMember, ignoreCase, type Page } from '@/lib/database/queries';
 import { type Equipment, equipment } from '@/lib/database/tables/equipment';
 import { interventions } from '@/lib/database/tables/interventions';
 import { type Location, locations } from '@/lib/database/tables/locations';
@@ -42,41 +36,36 @@ export function listEquipment(
 }
 
 /** Matches the equipment that the user may work on, as opposed to merely view. */
-async function matchUsableEquipment(orm: Orm, viewer: Viewer): Promise<SQL | undefined> {
+function matchUsableEquipment(viewer: Viewer): SQL | undefined {
   const isInLocations = matchUsableLocation(equipment.locationId, viewer);
   if (!isInLocations) return undefined;
-  const assignedWork = await orm
-    .selectDistinct({ equipmentId: interventions.equipmentId })
-    .from(interventions)
-    .where(hasMember(interventions.assigneeIds, viewer.user.id));
-  const rootIds = [
-    ...assignedWork.map((work) => work.equipmentId),
-    ...listGrantedIds(viewer, 'equipment', 'use'),
-  ];
-  return or(isInLocations, sql`${equipment.id} in ${selectSubtreeIds(equipment, rootIds)}`);
+  const grantedIds = JSON.stringify(listGrantedIds(viewer, 'equipment', 'use'));
+  const isAssigned = sql`exists (select 1 from ${interventions}
+    where ${interventions.equipmentId} = ancestor.id
+    and ${hasMember(interventions.assigneeIds, viewer.user.id)})`;
+  const hasUsableAncestor = sql`exists (
+    with recursive ancestor(id) as (
+      select ${equipment}.id
+      union select node."parentId" from ${equipment} node join ancestor on node.id = ancestor.id
+    ) select 1 from ancestor
+    where ancestor.id in (select value from json_each(${grantedIds})) or ${isAssigned})`;
+  return or(isInLocations, hasUsableAncestor);
 }
 
 export async function canUseEquipment(orm: Orm, viewer: Viewer, id: string): Promise<boolean> {
-  const countMatches = (condition: SQL | undefined): Promise<number> =>
-    orm.$count(equipment, and(eq(equipment.id, id), condition));
-  // The location alone usually decides, and is much cheaper to check.
-  if ((await countMatches(matchUsableLocation(equipment.locationId, viewer))) > 0) return true;
-  return (await countMatches(await matchUsableEquipment(orm, viewer))) > 0;
+  return (await orm.$count(equipment, and(eq(equipment.id, id), matchUsableEquipment(viewer)))) > 0;
 }
 
 /** Matches the usable equipment outside the subtree of `excludedRootId`. */
-export async function matchEquipmentChoices(
-  orm: Orm,
-  viewer: Viewer,
-  excludedRootId?: string,
-): Promise<SQL | undefined> {
+export function matchEquipmentChoices(viewer: Viewer, excludedRootId?: string): SQL | undefined {
   return and(
-    await matchUsableEquipment(orm, viewer),
+    matchUsableEquipment(viewer),
     excludedRootId ? not(matchSubtree(equipment.id, equipment, excludedRootId)) : undefined,
   );
 }
 
-export const hasChildren = sql`${equipment.id} in (select "parentId" from ${equipment})`;
+export const hasChildren = sql`coalesce((
+  select true from ${equipment} child where child."parentId" = ${equipment}.id), false)`;
 
 export type EquipmentNode = Equipment & { childCount: number };
 
@@ -115,18 +104,26 @@ export interface EquipmentDetails {
   canUse: boolean;
 }
 
+export async function loadEquipmentDetails(
+  orm: Orm,
+  viewer: Viewer,
+  id: string,
+): Promise<EquipmentDetails | null> {
+  const row = await findRow(orm, 'equipment', id);
+  return (
+    row && {
+      equipment: row,
+      parent: row.parentId ? await findRow(orm, 'equipment', row.parentId) : null,
+      locationPath: await loadLocationPath(orm, row.locationId),
+      duplicate: await findEquipmentSharingCode(orm, row.code, id),
+      canUse: await canUseEquipment(orm, viewer, id),
+    }
+  );
+}
+
 export function useEquipmentDetails(id: string): LocalQuery<EquipmentDetails | null> {
   const viewer = useViewer();
-  return useLocalQuery(['equipmentDetails', id, viewer], async (orm) => {
-    const row = await findRow(orm, 'equipment', id);
-    return (
-      row && {
-        equipment: row,
-        parent: row.parentId ? await findRow(orm, 'equipment', row.parentId) : null,
-        locationPath: await loadLocationPath(orm, row.locationId),
-        duplicate: await findEquipmentSharingCode(orm, row.code, id),
-        canUse: await canUseEquipment(orm, viewer, id),
-      }
-    );
-  });
+  return useLocalQuery(['equipmentDetails', id, viewer], (orm) =>
+    loadEquipmentDetails(orm, viewer, id),
+  );
 }

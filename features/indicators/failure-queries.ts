@@ -5,10 +5,12 @@ import type { Orm } from '@/lib/database/database';
 import { isAnyOf } from '@/lib/database/queries';
 import { equipment } from '@/lib/database/tables/equipment';
 import { type Intervention, interventions } from '@/lib/database/tables/interventions';
+import { locations } from '@/lib/database/tables/locations';
+import { matchSubtree } from '@/lib/database/trees';
 
 import { computeRatio, selectUncoveredHours } from './durations';
 import { countHours } from './periods';
-import { matchFailures, matchLocation, matchStoppages, type Scope } from './scope';
+import { matchFailures, matchStoppages, type Scope } from './scope';
 
 interface Downtime {
   failureCount: number;
@@ -72,7 +74,11 @@ function countMaintainedMachines(orm: Orm, scope: Scope, stoppedIds: string[]): 
     .from(interventions)
     .where(and(eq(equipmentId, equipment.id), lt(createdAt, scope.period.until)));
   const isMaintained = or(isAnyOf(equipment.id, stoppedIds), exists(earlierWork));
-  return orm.$count(equipment, and(matchLocation(equipment.id, scope), isMaintained));
+  const { locationId } = scope;
+  const isAtSite = locationId
+    ? matchSubtree(equipment.locationId, locations, locationId)
+    : undefined;
+  return orm.$count(equipment, and(isAtSite, isMaintained));
 }
 
 export interface OverallReliability extends Reliability {

@@ -46,9 +46,9 @@ export function matchRange(column: Column, { from, until }: DateRange): Conditio
 
 export function matchLocation(equipmentIdColumn: Column, { locationId }: Scope): Condition {
   if (locationId === null) return undefined;
-  // The unary plus keeps SQLite on the period's index, rather than the equipment's whole history.
-  return sql`+${equipmentIdColumn} in (select ${equipment.id} from ${equipment}
-    where ${equipment.locationId} in ${selectSubtreeIds(locations, [locationId])})`;
+  // A lookup per row keeps SQLite on the period's index, and off the site's whole equipment list.
+  return sql`(select located."locationId" from ${equipment} located
+    where located.id = ${equipmentIdColumn}) in ${selectSubtreeIds(locations, [locationId])}`;
 }
 
 function matchWork(scope: Scope, ...conditions: Condition[]): Condition {

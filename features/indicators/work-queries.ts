@@ -61,8 +61,10 @@ export interface Repairs {
 export async function loadRepairs(orm: Orm, scope: Scope): Promise<Repairs> {
   // A colleague's timer stays open on the device until the server ends it.
   const end = sql`coalesce(${timeEntries.end}, ${interventions.completedAt})`;
+  // The unary plus keeps SQLite from scanning every intervention in id order.
+  const hours = selectUncoveredHours(timeEntries.start, end, sql`+${interventions}.rowid`);
   const entries = orm
-    .select({ hours: selectUncoveredHours(timeEntries.start, end, interventions.id).as('hours') })
+    .select({ hours: hours.as('hours') })
     .from(interventions)
     .innerJoin(timeEntries, eq(timeEntries.interventionId, interventions.id))
     .where(matchRepairs(scope))

@@ -4,7 +4,7 @@ import { useViewer } from '@/contexts/workspace';
 import { canUseEquipment } from '@/features/equipment';
 import { type LocalQuery, useLocalQuery } from '@/hooks/use-local-query';
 import type { Orm } from '@/lib/database/database';
-import { findRow, isAnyOf, type Page } from '@/lib/database/queries';
+import { findRow, isAnyOf, matchPage, type Page } from '@/lib/database/queries';
 import { equipment } from '@/lib/database/tables/equipment';
 import {
   type Intervention,
@@ -13,7 +13,7 @@ import {
   type TimeEntry,
 } from '@/lib/database/tables/interventions';
 import { locations } from '@/lib/database/tables/locations';
-import { hasGrant } from '@/lib/viewer';
+import { hasGrant, type Viewer } from '@/lib/viewer';
 
 import { getInterventionRights, type InterventionRights } from './rights';
 import { isRunning } from './rules';
@@ -44,10 +44,9 @@ export async function listInterventions(
     .from(interventions)
     .leftJoin(equipment, eq(equipment.id, interventions.equipmentId))
     .leftJoin(locations, eq(locations.id, equipment.locationId))
-    .where(condition)
-    .orderBy(...order)
-    .limit(page.limit)
-    .offset(page.offset);
+    .where(matchPage(interventions, condition, order, page))
+    .orderBy(...order);
+
   const ids = rows.map((row) => row.intervention.id);
   const entries = await orm
     .select()
@@ -99,20 +98,28 @@ export interface InterventionDetails extends InterventionSummary {
   runningWork: Intervention | null;
 }
 
+export async function loadInterventionDetails(
+  orm: Orm,
+  viewer: Viewer,
+  id: string,
+): Promise<InterventionDetails | null> {
+  const summary = await findInterventionSummary(orm, id);
+  if (!summary) return null;
+  const canCreateWork =
+    viewer.isManager ||
+    hasGrant(viewer, 'interventions', 'use') ||
+    (await canUseEquipment(orm, viewer, summary.intervention.equipmentId));
+  const canUse = canCreateWork || hasGrant(viewer, id, 'use');
+  return {
+    ...summary,
+    rights: getInterventionRights({ ...summary, viewer, canUse, canCreateWork }),
+    runningWork: await findRunningWork(orm, viewer.user.id, id),
+  };
+}
+
 export function useInterventionDetails(id: string): LocalQuery<InterventionDetails | null> {
   const viewer = useViewer();
-  return useLocalQuery(['interventionDetails', id, viewer], async (orm) => {
-    const summary = await findInterventionSummary(orm, id);
-    if (!summary) return null;
-    const canCreateWork =
-      viewer.isManager ||
-      hasGrant(viewer, 'interventions', 'use') ||
-      (await canUseEquipment(orm, viewer, summary.intervention.equipmentId));
-    const canUse = canCreateWork || hasGrant(viewer, id, 'use');
-    return {
-      ...summary,
-      rights: getInterventionRights({ ...summary, viewer, canUse, canCreateWork }),
-      runningWork: await findRunningWork(orm, viewer.user.id, id),
-    };
-  });
+  return useLocalQuery(['interventionDetails', id, viewer], (orm) =>
+    loadInterventionDetails(orm, viewer, id),
+  );
 }

@@ -77,13 +77,21 @@ export interface LocationDetails {
   canAddEquipment: boolean;
 }
 
+export async function loadLocationDetails(
+  orm: Orm,
+  viewer: Viewer,
+  id: string,
+): Promise<LocationDetails | null> {
+  const parentPath = await loadLocationPath(orm, id);
+  const location = parentPath.pop();
+  if (!location) return null;
+  const isUsable = and(eq(locations.id, id), matchUsableLocation(locations.id, viewer));
+  return { location, parentPath, canAddEquipment: (await orm.$count(locations, isUsable)) > 0 };
+}
+
 export function useLocationDetails(id: string): LocalQuery<LocationDetails | null> {
   const viewer = useViewer();
-  return useLocalQuery(['locationDetails', id, viewer], async (orm) => {
-    const parentPath = await loadLocationPath(orm, id);
-    const location = parentPath.pop();
-    if (!location) return null;
-    const isUsable = and(eq(locations.id, id), matchUsableLocation(locations.id, viewer));
-    return { location, parentPath, canAddEquipment: (await orm.$count(locations, isUsable)) > 0 };
-  });
+  return useLocalQuery(['locationDetails', id, viewer], (orm) =>
+    loadLocationDetails(orm, viewer, id),
+  );
 }

@@ -22,12 +22,16 @@ export interface SyncCounts {
   lastSyncedAt: string | null;
 }
 
-export function useSyncCounts(): LocalQuery<SyncCounts> {
-  return useLocalQuery(['syncCounts'], async (orm) => ({
+export async function loadSyncCounts(orm: Orm): Promise<SyncCounts> {
+  return {
     pendingCount: await countPendingRecords(orm),
     attentionCount: await countAttentionItems(orm),
     lastSyncedAt: (await loadSyncState(orm)).lastSyncedAt,
-  }));
+  };
+}
+
+export function useSyncCounts(): LocalQuery<SyncCounts> {
+  return useLocalQuery(['syncCounts'], (orm) => loadSyncCounts(orm));
 }
 
 export function useConflictNotes(docId: string): LocalQuery<ConflictNote[]> {

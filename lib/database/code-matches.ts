@@ -56,7 +56,12 @@ export async function findCodeMatches(
   const candidates = listCodeCandidates(scannedText);
   const matches: CodeMatch[] = [];
   if (collections.includes('equipment')) {
-    const hasCode = inArray(ignoreCase(equipment.code), candidates);
+    // Inside an `or`, SQLite uses the case-insensitive index only through a subquery.
+    const idsWithCode = orm
+      .select({ id: equipment.id })
+      .from(equipment)
+      .where(inArray(ignoreCase(equipment.code), candidates));
+    const hasCode = inArray(equipment.id, idsWithCode);
     const hasId = inArray(equipment.id, candidates);
     matches.push(...(await listEquipmentMatches(orm, or(hasCode, hasId))));
   }

@@ -20,9 +20,23 @@ export function isAnyOf(column: Column, values: readonly string[]): SQL {
   return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
 }
 
-/** Matches rows whose JSON array `column` has the member `value`. */
-export function hasMember(column: Column, value: string): SQL {
-  return sql`exists (select 1 from json_each(${column}) where value = ${value})`;
+/** Matches rows whose JSON array `column` holds `id`. A text search is faster than parsing it. */
+export function hasMember(column: Column, id: string): SQL {
+  return sql`(instr(${column}, ${JSON.stringify(id)}) > 0)`;
+}
+
+/**
+ * Matches one page of the rows of `table`. Paging row ids alone keeps the enclosing query's joins
+ * and long texts off the rows that the page omits.
+ */
+export function matchPage(
+  table: RecordTable,
+  condition: SQL | undefined,
+  order: SQL[],
+  { limit, offset }: Page,
+): SQL {
+  return sql`${table}.rowid in (select rowid from ${table} where ${condition ?? sql`true`}
+    order by ${sql.join(order, sql`, `)} limit ${limit} offset ${offset})`;
 }
 
 export function ignoreCase(column: Column): SQL {

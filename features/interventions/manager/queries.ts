@@ -103,7 +103,8 @@ export async function listRunningTimers(orm: Orm): Promise<RunningTimer[]> {
     .select()
     .from(timeEntries)
     .where(isNull(timeEntries.end))
-    .orderBy(timeEntries.start);
+    // The unary plus keeps SQLite on the small index of open entries.
+    .orderBy(sql`+${timeEntries.start}`);
   const ids = openEntries.map((entry) => entry.interventionId);
   const summaries = await listInterventions(orm, isAnyOf(interventions.id, ids), {
     limit: ids.length,

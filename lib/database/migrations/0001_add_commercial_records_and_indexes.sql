@@ -154,8 +154,15 @@ CREATE TABLE `quotes` (
 CREATE INDEX `quotes_date` ON `quotes` (`date`);--> statement-breakpoint
 CREATE INDEX `quotes_partyId` ON `quotes` (`partyId`,`date`);--> statement-breakpoint
 CREATE INDEX `quotes_interventionId` ON `quotes` (`interventionId`);--> statement-breakpoint
-ALTER TABLE `localFiles` ADD `errorCode` text;--> statement-breakpoint
+DROP INDEX `interventions_createdAt`;--> statement-breakpoint
 ALTER TABLE `interventions` ADD `customerId` text;--> statement-breakpoint
+CREATE INDEX `interventions_createdAt` ON `interventions` (`createdAt`,`assigneeIds`);--> statement-breakpoint
+DROP INDEX `timeEntries_interventionId`;--> statement-breakpoint
+CREATE INDEX `timeEntries_interventionId` ON `timeEntries` (`interventionId`,`start`,`end`);--> statement-breakpoint
+ALTER TABLE `localFiles` ADD `errorCode` text;--> statement-breakpoint
 ALTER TABLE `stockMoves` ADD `orderId` text;--> statement-breakpoint
 ALTER TABLE `stockMoves` ADD `orderLineId` text;--> statement-breakpoint
-CREATE INDEX `stockMoves_orderId` ON `stockMoves` (`orderId`) WHERE "stockMoves"."orderId" is not null;
+CREATE INDEX `stockMoves_orderId` ON `stockMoves` (`orderId`) WHERE "stockMoves"."orderId" is not null;--> statement-breakpoint
+CREATE INDEX `equipment_documented` ON `equipment` ("name" collate nocase) WHERE "equipment"."documentIds" != '[]';--> statement-breakpoint
+CREATE INDEX `stocks_low` ON `stocks` (`itemId`) WHERE "stocks"."qty" < "stocks"."minQty";--> statement-breakpoint
+CREATE INDEX `stocks_needsRecount` ON `stocks` (`itemId`) WHERE "stocks"."needsRecount" = 1;

@@ -26,6 +26,9 @@ export const equipment = sqliteTable(
     index('equipment_tagId').on(sql`${table.tagId} collate nocase`),
     index('equipment_locationId').on(table.locationId),
     index('equipment_parentId').on(table.parentId),
+    index('equipment_documented')
+      .on(sql`${table.name} collate nocase`)
+      .where(sql`${table.documentIds} != '[]'`),
   ],
 );
 

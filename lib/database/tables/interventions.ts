@@ -47,7 +47,7 @@ export const interventions = sqliteTable(
     completedAt: text(),
   },
   (table) => [
-    index('interventions_createdAt').on(table.createdAt),
+    index('interventions_createdAt').on(table.createdAt, table.assigneeIds),
     index('interventions_preventivePlanId').on(table.preventivePlanId),
     index('interventions_followUpOfId').on(table.followUpOfId),
     index('interventions_plannedStart').on(table.plannedStart),
@@ -70,7 +70,7 @@ export const timeEntries = sqliteTable(
     end: text(),
   },
   (table) => [
-    index('timeEntries_interventionId').on(table.interventionId),
+    index('timeEntries_interventionId').on(table.interventionId, table.start, table.end),
     index('timeEntries_userId').on(table.userId, table.end),
     index('timeEntries_start').on(table.start),
     index('timeEntries_open').on(table.userId).where(isNull(table.end)),

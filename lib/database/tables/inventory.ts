@@ -66,6 +66,12 @@ export const stocks = sqliteTable(
   (table) => [
     index('stocks_itemId').on(table.itemId, table.storeId),
     index('stocks_storeId').on(table.storeId),
+    index('stocks_low')
+      .on(table.itemId)
+      .where(sql`${table.qty} < ${table.minQty}`),
+    index('stocks_needsRecount')
+      .on(table.itemId)
+      .where(sql`${table.needsRecount} = 1`),
   ],
 );
 
