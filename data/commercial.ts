@@ -10,6 +10,11 @@ export const PARTY_MODULES = {
   supplier: 'purchasing',
 } satisfies Record<PartyType, ModuleName>;
 
+export const PARTY_ROUTES = {
+  customer: { detail: 'CustomerDetail', form: 'CustomerForm' },
+  supplier: { detail: 'SupplierDetail', form: 'SupplierForm' },
+} as const;
+
 export const COMMERCIAL_ICONS = {
   customers: 'business',
   suppliers: 'local-shipping',
@@ -20,6 +25,15 @@ export const COMMERCIAL_ICONS = {
 } satisfies Record<string, IconName>;
 
 export type CommercialCollection = keyof typeof COMMERCIAL_ICONS;
+
+export const COMMERCIAL_LIST_ROUTES = {
+  customers: 'Customers',
+  suppliers: 'Suppliers',
+  quotes: 'Quotes',
+  invoices: 'Invoices',
+  orders: 'Orders',
+  contracts: 'Contracts',
+} as const;
 
 export const COMMERCIAL_COLLECTIONS = Object.keys(COMMERCIAL_ICONS) as CommercialCollection[];
 

@@ -61,6 +61,7 @@ export const SHORTCUTS: Shortcut[] = [
   { route: 'Access', icon: 'vpn-key', labelKey: 'shortcuts.access' },
   buildShortcut('Planning', 'planning'),
   buildShortcut('Indicators', 'indicators'),
+  { route: 'Commercial', commercial: 'any', icon: 'request-quote', labelKey: 'commercial.title' },
   { ...buildShortcut('Questionnaires', 'questionnaires'), labelKey: 'shortcuts.questionnaires' },
   { ...buildShortcut('ImportExport', 'importExport'), ...IMPORT_EXPORT_AUDIENCE },
   {

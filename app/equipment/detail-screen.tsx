@@ -7,6 +7,7 @@ import { Screen } from '@/components/screen';
 import { TabStrip } from '@/components/tab-strip';
 import { useViewer } from '@/contexts/workspace';
 import type { ModuleName } from '@/data/modules';
+import { EquipmentContracts } from '@/features/commercial';
 import { EquipmentDocuments } from '@/features/documents';
 import {
   Characteristics,
@@ -89,6 +90,7 @@ function EquipmentView({ details }: { details: EquipmentDetails }): ReactNode {
           <IfModuleEnabled module="preventives">
             <EquipmentPlans equipmentId={equipment.id} />
           </IfModuleEnabled>
+          <EquipmentContracts equipmentId={equipment.id} />
           <PhotoSection
             parent={{ type: 'equipment', id: equipment.id, label: equipment.name }}
             canEdit={canUse}

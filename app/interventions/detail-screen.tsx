@@ -6,6 +6,7 @@ import { RecordScreen } from '@/components/record-screen';
 import { Screen } from '@/components/screen';
 import { useViewer } from '@/contexts/workspace';
 import { ChatButton } from '@/features/chat';
+import { CustomerSection } from '@/features/commercial';
 import { InterventionDocuments } from '@/features/documents';
 import {
   ActivitySection,
@@ -79,6 +80,7 @@ function InterventionView({ details }: { details: InterventionDetails }): ReactN
       <TeamSection details={details} />
       <TimeSection details={details} />
       <WorkTradeSection intervention={intervention} />
+      <CustomerSection intervention={intervention} />
       <LinkedWork intervention={intervention} />
       <ActivitySection intervention={intervention} />
     </Screen>

@@ -10,6 +10,7 @@ import {
   RecentMoves,
   useItemDetails,
 } from '@/features/inventory';
+import { ItemPriceSection } from '@/features/prices';
 import { ConflictNotes } from '@/features/sync';
 import { ItemOrders } from '@/features/trade';
 
@@ -34,6 +35,7 @@ export function ItemDetail({ id }: { id: string }): ReactNode {
           ))}
           <ItemStock item={item} />
           <ItemOrders itemId={id} />
+          <ItemPriceSection item={item} />
           <RecentMoves itemId={id} />
         </Screen>
       )}

@@ -5,8 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { Portal, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Screen } from '@/components/screen';
-import { NoPermissionState } from '@/components/states';
 import { ToastHost } from '@/components/toast-host';
 import { NAVIGATION_THEMES } from '@/constants/theme';
 import { useViewer } from '@/contexts/workspace';
@@ -16,20 +14,13 @@ import { usePalette } from '@/hooks/use-palette';
 import { isInAudience } from '@/lib/viewer';
 
 import type { AppLinking } from './linking';
+import { NoPermissionScreen } from './no-permission-screen';
 import { STACK_SCREENS } from './routes';
 import { renderScreenLayout } from './screen-layout';
 import { SideRail } from './side-rail';
 import { TabNavigator } from './tab-navigator';
 
 const Stack = createNativeStackNavigator();
-
-function NoPermissionScreen(): ReactNode {
-  return (
-    <Screen>
-      <NoPermissionState />
-    </Screen>
-  );
-}
 
 export function RootNavigator({ linking }: { linking: AppLinking }): ReactNode {
   const viewer = useViewer();

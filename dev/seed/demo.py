@@ -7,6 +7,7 @@ from sqlalchemy import delete, select, update
 
 from dev.seed import (
     chat,
+    commercial,
     documents,
     equipment,
     interventions,
@@ -36,6 +37,7 @@ SEEDERS = [
     questionnaires.seed_questionnaires,
     planning.seed_planning,
     chat.seed_chat,
+    commercial.seed_commercial,
 ]
 
 

@@ -10,6 +10,7 @@ from rivetlog.documents.models import Document
 from rivetlog.equipment.models import Equipment
 from rivetlog.media.models import MediaFile
 from rivetlog.media.storage import get_file_path
+from rivetlog.sync.collection import RecordT
 
 ISOLATION_STEPS = [
     "Tell the operator, then stop the machine.",
@@ -89,15 +90,20 @@ def draw_wiring_diagram() -> list[str]:
     return operators
 
 
-def add_document(plant: Plant, name: str, codes: list[str], content: bytes) -> None:
+def add_pdf(plant: Plant, model: type[RecordT], content: bytes, **payload: object) -> RecordT:
     file_key, mime = uuid4(), "application/pdf"
-    document = plant.create(Document, name=name, mime=mime, file_key=file_key, size=len(content))
+    record = plant.create(model, mime=mime, file_key=file_key, size=len(content), **payload)
     # `store_upload` commits, which would end the seed's transaction.
     path = get_file_path(file_key)
     path.parent.mkdir(parents=True, exist_ok=True)
     path.write_bytes(content)
     media_file = db.session.get_one(MediaFile, file_key)
     media_file.mime, media_file.sha256 = mime, hashlib.sha256(content).hexdigest()
+    return record
+
+
+def add_document(plant: Plant, name: str, codes: list[str], content: bytes) -> None:
+    document = add_pdf(plant, Document, content, name=name)
     for code in codes:
         equipment = db.session.get_one(Equipment, plant.ids[code])
         plant.update(equipment, document_ids=[*equipment.document_ids, document.id])

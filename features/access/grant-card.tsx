@@ -11,6 +11,7 @@ import { ListGroup, ListRow } from '@/components/list-row';
 import { Text } from '@/components/text';
 import { SPACING } from '@/constants/tokens';
 import { useWorkspace } from '@/contexts/workspace';
+import { DETAIL_ROUTES } from '@/data/detail-routes';
 import { MODULE_ICONS, type ModuleName } from '@/data/modules';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useUserNames } from '@/hooks/use-user-names';
@@ -18,12 +19,6 @@ import { useUserNames } from '@/hooks/use-user-names';
 import { revokeGrant } from './mutations';
 import type { GrantSummary } from './queries';
 import { SHAREABLE_COLLECTIONS, type ShareableCollection } from './rules';
-
-const DETAIL_ROUTES: Record<ShareableCollection, keyof ReactNavigation.RootParamList> = {
-  equipment: 'EquipmentDetail',
-  interventions: 'InterventionDetail',
-  locations: 'LocationDetail',
-};
 
 export function GrantCard({ grant, section, recordName }: GrantSummary): ReactNode {
   const { t } = useTranslation();

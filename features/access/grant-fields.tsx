@@ -23,7 +23,7 @@ interface GrantFieldProps {
 }
 
 function getRecordCode(row: Row): string | undefined {
-  if ('number' in row) return row.number ?? undefined;
+  if ('number' in row && 'equipmentId' in row) return row.number ?? undefined;
   return 'code' in row ? row.code : undefined;
 }
 

@@ -54,7 +54,7 @@ export function GrantForm({ collection, id }: GrantFormProps): ReactNode {
   const { formatPattern } = useFormatter();
   const now = useNow();
 
-  const kinds = listScopeKinds(viewer);
+  const kinds = listScopeKinds(viewer, collection);
   const presetKind = kinds.find((kind) => kind === collection);
   const schema = buildGrantSchema(now);
   const draft = useDraftForm<GrantInput, GrantValues, null>({

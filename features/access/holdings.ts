@@ -1,6 +1,7 @@
 /** Works out whether someone holds a right, from the records that this device has. */
 import { and, eq } from 'drizzle-orm';
 
+import { canUseCommercial } from '@/features/commercial';
 import { canUseEquipment } from '@/features/equipment';
 import { matchUsableLocation } from '@/features/locations';
 import type { Orm } from '@/lib/database/database';
@@ -38,6 +39,14 @@ export async function holdsAccess(
       if (hasGrant(holder, 'interventions', 'use')) return true;
       const intervention = await findRow(orm, 'interventions', scope);
       return intervention !== null && canUseEquipment(orm, holder, intervention.equipmentId);
+    }
+    case 'customers':
+      return hasGrant(holder, 'sales', 'use');
+    case 'suppliers':
+      return hasGrant(holder, 'purchasing', 'use');
+    default: {
+      const row = await findRow(orm, kind, scope);
+      return row !== null && canUseCommercial(holder, kind, row);
     }
   }
 }

@@ -1,14 +1,12 @@
-import { and, eq, gt, or, sql } from 'drizzle-orm';
+import { and, eq, gt, or, type SQL, sql } from 'drizzle-orm';
 
+import { getCollectionOptions, getTable } from '@/lib/database/collections';
 import type { Orm } from '@/lib/database/database';
 import { isAnyOf, type Page } from '@/lib/database/queries';
-import { equipment } from '@/lib/database/tables/equipment';
-import { interventions } from '@/lib/database/tables/interventions';
-import { locations } from '@/lib/database/tables/locations';
 import { type AccessGrant, accessGrants } from '@/lib/database/tables/organisations';
-import { isModuleEnabled, type Viewer } from '@/lib/viewer';
+import type { Viewer } from '@/lib/viewer';
 
-import { SHAREABLE_COLLECTIONS } from './rules';
+import { listVisibleCollections, SHAREABLE_COLLECTIONS, type ShareableCollection } from './rules';
 
 export interface GrantSummary {
   id: string;
@@ -17,6 +15,14 @@ export interface GrantSummary {
   section: 'received' | 'given' | 'others';
   /** Null for a module, and until the record has arrived. */
   recordName: string | null;
+}
+
+function selectRecordName(): SQL<string | null> {
+  const names = (Object.keys(SHAREABLE_COLLECTIONS) as ShareableCollection[]).map((collection) => {
+    const label = sql.identifier(getCollectionOptions(collection).labelField ?? 'id');
+    return sql`(select ${label} from ${getTable(collection)} where id = ${accessGrants.scope})`;
+  });
+  return sql`nullif(coalesce(${sql.join(names, sql`, `)}), '')`;
 }
 
 /** Lists the grants in force at `now`, by section, the soonest to end first. */
@@ -28,12 +34,9 @@ export function listGrants(
 ): Promise<GrantSummary[]> {
   const isReceived = eq(accessGrants.toUserId, viewer.user.id);
   const isGiven = eq(accessGrants.fromUserId, viewer.user.id);
-  const enabledCollections = Object.entries(SHAREABLE_COLLECTIONS)
-    .filter(([, { module }]) => isModuleEnabled(viewer, module))
-    .map(([name]) => name);
   const isEnabled = or(
     isAnyOf(accessGrants.scope, viewer.organisation.enabledModules),
-    isAnyOf(accessGrants.scopeCollection, enabledCollections),
+    isAnyOf(accessGrants.scopeCollection, listVisibleCollections(viewer)),
   );
   return orm
     .select({
@@ -41,13 +44,9 @@ export function listGrants(
       grant: accessGrants,
       section: sql<GrantSummary['section']>`
         case when ${isReceived} then 'received' when ${isGiven} then 'given' else 'others' end`,
-      recordName: sql<string | null>`
-        coalesce(${equipment.name}, ${interventions.title}, ${locations.name})`,
+      recordName: selectRecordName(),
     })
     .from(accessGrants)
-    .leftJoin(equipment, eq(equipment.id, accessGrants.scope))
-    .leftJoin(interventions, eq(interventions.id, accessGrants.scope))
-    .leftJoin(locations, eq(locations.id, accessGrants.scope))
     .where(and(eq(accessGrants.isEnded, false), gt(accessGrants.until, now), isEnabled))
     .orderBy(sql`${isReceived} desc`, sql`${isGiven} desc`, accessGrants.until, accessGrants.id)
     .limit(page.limit)

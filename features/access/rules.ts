@@ -1,12 +1,12 @@
 import { endOfDay, parseISO } from 'date-fns';
 import { z } from 'zod';
 
+import { COMMERCIAL_ICONS, isCommercialCollection } from '@/data/commercial';
 import type { IconName } from '@/data/icons';
-import { MODULE_ICONS, type ModuleName } from '@/data/modules';
-import { SCREENLESS_MODULES } from '@/features/administration';
+import { type Audience, MODULE_ICONS, type ModuleName } from '@/data/modules';
 import type { AccessGrant } from '@/lib/database/tables/organisations';
 import { requiredChoice, withMessage } from '@/lib/validation';
-import { hasGrant, isModuleEnabled, type Viewer } from '@/lib/viewer';
+import { hasGrant, isInAudience, type Viewer } from '@/lib/viewer';
 
 export const RIGHTS = ['view', 'use'] as const;
 
@@ -14,7 +14,13 @@ export const SHAREABLE_COLLECTIONS = {
   equipment: { module: 'equipment', icon: MODULE_ICONS.equipment },
   interventions: { module: 'interventions', icon: MODULE_ICONS.interventions },
   locations: { module: 'equipment', icon: 'place' },
-} satisfies Record<string, { module: ModuleName; icon: IconName }>;
+  customers: { commercial: 'customers', icon: COMMERCIAL_ICONS.customers },
+  suppliers: { commercial: 'suppliers', icon: COMMERCIAL_ICONS.suppliers },
+  quotes: { commercial: 'quotes', icon: COMMERCIAL_ICONS.quotes },
+  invoices: { commercial: 'invoices', icon: COMMERCIAL_ICONS.invoices },
+  orders: { commercial: 'orders', icon: COMMERCIAL_ICONS.orders },
+  contracts: { commercial: 'contracts', icon: COMMERCIAL_ICONS.contracts },
+} satisfies Record<string, Audience & { icon: IconName }>;
 
 export type ShareableCollection = keyof typeof SHAREABLE_COLLECTIONS;
 export type ScopeKind = ShareableCollection | 'module';
@@ -34,13 +40,20 @@ export function holdsModule(viewer: Viewer, module: string, right: AccessGrant['
 
 export function listShareableModules(viewer: Viewer): ModuleName[] {
   return viewer.organisation.enabledModules.filter(
-    (module) => !SCREENLESS_MODULES.includes(module) && holdsModule(viewer, module, 'view'),
+    (module) => module !== 'importExport' && holdsModule(viewer, module, 'view'),
   );
 }
 
-export function listScopeKinds(viewer: Viewer): ScopeKind[] {
-  const collections = (Object.keys(SHAREABLE_COLLECTIONS) as ShareableCollection[]).filter((name) =>
-    isModuleEnabled(viewer, SHAREABLE_COLLECTIONS[name].module),
+export function listVisibleCollections(viewer: Viewer): ShareableCollection[] {
+  return (Object.keys(SHAREABLE_COLLECTIONS) as ShareableCollection[]).filter((name) =>
+    isInAudience(viewer, SHAREABLE_COLLECTIONS[name]),
+  );
+}
+
+/** A commercial record is shared from its own screen, which passes its collection as `preset`. */
+export function listScopeKinds(viewer: Viewer, preset?: ShareableCollection): ScopeKind[] {
+  const collections = listVisibleCollections(viewer).filter(
+    (name) => name === preset || !isCommercialCollection(name),
   );
   return listShareableModules(viewer).length > 0 ? [...collections, 'module'] : collections;
 }

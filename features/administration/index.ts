@@ -1,7 +1,6 @@
 export { ModuleSwitches } from './module-switches';
 export { OrganisationForm } from './organisation-form';
 export { AdministrationOverview } from './overview';
-export { SCREENLESS_MODULES } from './rules';
 export { UserDetail } from './user-detail';
 export { UserForm } from './user-form';
 export { InviteButton, UserList } from './user-list';

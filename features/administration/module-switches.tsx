@@ -12,7 +12,7 @@ import { MODULE_ICONS, type ModuleName } from '@/data/modules';
 import { useAction } from '@/hooks/use-action';
 
 import { switchModule, updateOrganisation } from './mutations';
-import { ALL_MODULES, listLinkedModules, REQUIRED_MODULES, SCREENLESS_MODULES } from './rules';
+import { ALL_MODULES, listLinkedModules, REQUIRED_MODULES } from './rules';
 
 function ModuleSwitch({ module }: { module: ModuleName }): ReactNode {
   const { t } = useTranslation();
@@ -70,16 +70,6 @@ function ModuleSwitch({ module }: { module: ModuleName }): ReactNode {
   );
 }
 
-function ModuleGroup({ modules }: { modules: ModuleName[] }): ReactNode {
-  return (
-    <ListGroup>
-      {modules.map((module) => (
-        <ModuleSwitch key={module} module={module} />
-      ))}
-    </ListGroup>
-  );
-}
-
 export function ModuleSwitches(): ReactNode {
   const { t } = useTranslation();
   const workspace = useWorkspace();
@@ -91,7 +81,7 @@ export function ModuleSwitches(): ReactNode {
   return (
     <>
       <Text variant="secondary">{t('administration.modulesHint')}</Text>
-      <ModuleGroup modules={ALL_MODULES.filter((name) => !SCREENLESS_MODULES.includes(name))} />
+      <ListGroup>{ALL_MODULES.map((module) => (<ModuleSwitch key={module} module={module} />))}</ListGroup>
       <Section title={t('administration.addOns')}>
         <ListGroup>
           <SwitchRow
@@ -104,10 +94,6 @@ export function ModuleSwitches(): ReactNode {
             <ErrorText message={saveNfc.errorMessage} />
           </SwitchRow>
         </ListGroup>
-      </Section>
-      <Section title={t('administration.officeModules')}>
-        <Text variant="secondary">{t('administration.officeModulesHint')}</Text>
-        <ModuleGroup modules={SCREENLESS_MODULES} />
       </Section>
     </>
   );

@@ -6,13 +6,6 @@ import { requiredText, withMessage } from '@/lib/validation';
 
 export const ALL_MODULES = Object.keys(MODULE_ICONS) as ModuleName[];
 
-export const SCREENLESS_MODULES: ModuleName[] = [
-  'purchasing',
-  'sales',
-  'contracts',
-  'importExport',
-];
-
 export const REQUIRED_MODULES: Partial<Record<ModuleName, ModuleName>> = {
   interventions: 'equipment',
   preventives: 'interventions',

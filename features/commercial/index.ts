@@ -1,6 +1,15 @@
 export { AttachmentSection } from './attachments/attachment-section';
 export { AttachmentView } from './attachments/attachment-view';
+export { ContractDetail } from './contracts/contract-detail';
+export { ContractForm, type ContractPreset } from './contracts/contract-form';
+export { ContractList } from './contracts/contract-list';
+export { EquipmentContracts, PartyContracts } from './contracts/contract-sections';
 export { formatMoney, useMoneyFormat } from './money';
+export { CommercialOverview } from './overview';
+export { CustomerSection } from './parties/customer-section';
+export { PartyDetail } from './parties/party-detail';
 export { PartyField } from './parties/party-field';
 export { buildPartyFormat } from './parties/spreadsheet';
+export { PartyForm } from './parties/party-form';
+export { PartyList } from './parties/party-list';
 export { canCreateCommercial, canUseCommercial, canViewCommercial, listPartyTypes } from './rights';

@@ -12,6 +12,8 @@ import { useAction } from '@/hooks/use-action';
 import { useFormatter } from '@/hooks/use-formatter';
 import { shareAsPdf } from '@/lib/print/document';
 
+import { CostSection } from './costs/cost-section';
+import { useCosts } from './costs/use-costs';
 import { FigureGrid } from './figure-grid';
 import { describeFigures } from './figures';
 import { FilterBar, type FilterBarProps } from './filter-bar';
@@ -23,6 +25,7 @@ import { useScope } from './scope';
 import { WorkChart } from './work-chart';
 
 const FIGURE_COUNT_ABOVE_CHART = 4;
+const COSTLIEST_MACHINE_COUNT = 5;
 
 function DashboardContent({ data, ...selection }: ListSelection & { data: Indicators }): ReactNode {
   const { t } = useTranslation();
@@ -53,8 +56,9 @@ export function Dashboard({
   const viewer = useViewer();
   const scope = useScope(filters);
   const query = useIndicators(scope);
+  const costQuery = useCosts(scope, COSTLIEST_MACHINE_COUNT);
   const share = useAction((data: Indicators) =>
-    shareAsPdf(services, buildReport(data, viewer, { t, formatter }, i18n.language)),
+    shareAsPdf(services, buildReport(data, viewer, { t, formatter }, i18n.language, costQuery.data)),
   );
 
   const { data } = query;
@@ -69,6 +73,11 @@ export function Dashboard({
       <QueryView query={query}>
         {(indicators) => <DashboardContent data={indicators} {...selection} />}
       </QueryView>
+      {viewer.isManager && data && (
+        <QueryView query={costQuery}>
+          {(costs) => <CostSection costs={costs} {...selection} />}
+        </QueryView>
+      )}
     </Screen>
   );
 }

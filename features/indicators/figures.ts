@@ -126,7 +126,7 @@ export function describeFigures(data: Indicators, viewer: Viewer, context: TextC
 
 /** "12 Dec 2026 – 10 Jan 2027 · North plant · Your own work" */
 export function describeScope(
-  { scope, locationName }: Indicators,
+  { scope, locationName }: Pick<Indicators, 'scope' | 'locationName'>,
   { t, formatter }: TextContext,
 ): string {
   const { startDate, endDate } = scope.period;

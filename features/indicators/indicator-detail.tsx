@@ -13,6 +13,8 @@ import { useViewer } from '@/contexts/workspace';
 import { MODULE_ICONS } from '@/data/modules';
 import { useFormatter } from '@/hooks/use-formatter';
 
+import { CostDetail } from './costs/cost-detail';
+import { parseCostSubject } from './costs/subjects';
 import { FigureValue } from './figure-grid';
 import { describeScope } from './figures';
 import { type Indicators, useIndicators } from './queries';
@@ -76,8 +78,7 @@ function SubjectView({
   );
 }
 
-/** One figure with its formula, above the records that it was computed from. */
-export function IndicatorDetail(props: IndicatorDetailProps): ReactNode {
+function WorkIndicatorDetail(props: IndicatorDetailProps): ReactNode {
   const { t } = useTranslation();
   const query = useIndicators(useScope(props.filters));
   return (
@@ -89,4 +90,11 @@ export function IndicatorDetail(props: IndicatorDetailProps): ReactNode {
       )}
     </RecordScreen>
   );
+}
+
+/** One figure with its formula, above the records that it was computed from. */
+export function IndicatorDetail(props: IndicatorDetailProps): ReactNode {
+  const costSubject = parseCostSubject(props.subjectId);
+  if (costSubject) return <CostDetail {...costSubject} filters={props.filters} />;
+  return <WorkIndicatorDetail {...props} />;
 }

@@ -1,9 +1,12 @@
 /** The indicators as a printable document. */
 import { INK, TONES } from '@/constants/tokens';
+import { formatMoney } from '@/features/commercial';
 import type { PrintDocument } from '@/lib/print/document';
 import { type Html, html } from '@/lib/print/html';
 import type { Viewer } from '@/lib/viewer';
 
+import type { Costs } from './costs/queries';
+import { COST_STYLES, renderCosts } from './costs/report';
 import {
   describeFigures,
   describeScope,
@@ -88,9 +91,12 @@ export function buildReport(
   viewer: Viewer,
   context: TextContext,
   language: string,
+  costs?: Costs | null,
 ): PrintDocument {
   const { t, formatter } = context;
   const figures = describeFigures(data, viewer, context);
+  const formatAmount = (amount: number): string =>
+    formatMoney(amount, viewer.organisation.currency, language);
   const body = html`<p class="secondary">${viewer.organisation.name}</p>
     <h1>${t('modules.indicators')}</h1>
     <p>${describeScope(data, context)}${data.scope.userId && ` (${viewer.user.displayName})`}</p>
@@ -99,8 +105,9 @@ export function buildReport(
     <div class="rankings">
       ${describeRankings(data, t).map((ranking) => renderRanking(ranking, context))}
     </div>
+    ${!!costs?.sites.length && renderCosts(costs, t, formatAmount)}
     <h2>${t('indicators.formula')}</h2>
     ${figures.map(({ label, formula }) => html`<p class="secondary"><b>${label}.</b> ${formula}</p>`)}`;
   const title = `${t('modules.indicators')} ${formatter.formatDate(data.scope.today)}`;
-  return { title, language, body, styles: STYLES };
+  return { title, language, body, styles: STYLES + COST_STYLES };
 }

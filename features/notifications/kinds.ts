@@ -1,4 +1,5 @@
 import type { Tone } from '@/constants/tokens';
+import { DETAIL_ROUTES, type DetailRoute } from '@/data/detail-routes';
 import type { IconName } from '@/data/icons';
 import type { Notification } from '@/lib/database/tables/notifications';
 
@@ -18,20 +19,5 @@ export const KIND_STYLES: Record<Notification['kind'], { icon: IconName; tone: T
   work_validated: { icon: 'verified', tone: 'darkGreen' },
 };
 
-type DetailRoute =
-  | 'EquipmentDetail'
-  | 'InterventionDetail'
-  | 'ItemDetail'
-  | 'LocationDetail'
-  | 'PreventiveDetail'
-  | 'QuestionnaireResponse';
-
-/** Each of these screens says so itself when its record is gone. */
-export const ROUTES_BY_COLLECTION: Partial<Record<string, DetailRoute>> = {
-  equipment: 'EquipmentDetail',
-  interventions: 'InterventionDetail',
-  items: 'ItemDetail',
-  locations: 'LocationDetail',
-  preventivePlans: 'PreventiveDetail',
-  questionnaireResponses: 'QuestionnaireResponse',
-};
+/** By `refType`, which a newer server can extend. */
+export const ROUTES_BY_COLLECTION: Partial<Record<string, DetailRoute>> = DETAIL_ROUTES;

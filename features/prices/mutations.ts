@@ -28,6 +28,15 @@ export async function writeItemPrice(
   await writer.update('itemPrices', { ...row, ...baseValues }, values, { label });
 }
 
+export function saveItemPrice(
+  workspace: Workspace,
+  itemId: string,
+  values: ItemPriceValues,
+  baseValues: ItemPriceValues,
+): Promise<void> {
+  return saveChanges(workspace, (writer) => writeItemPrice(writer, itemId, values, baseValues));
+}
+
 /** A null `userId` sets the organisation's default rate. */
 export function saveHourlyRate(
   workspace: Workspace,

@@ -1,7 +1,8 @@
 import { eq, isNull, or } from 'drizzle-orm';
 
 import type { Orm } from '@/lib/database/database';
-import { findRow } from '@/lib/database/queries';
+import { findRow, ignoreCase, type Page } from '@/lib/database/queries';
+import { users } from '@/lib/database/tables/organisations';
 import { hourlyRates, type ItemPrice } from '@/lib/database/tables/prices';
 
 import { derivePriceId, type Prices } from './rules';
@@ -22,4 +23,20 @@ export async function findHourlyRate(orm: Orm, userId: string): Promise<Prices> 
     cost: ownRate?.cost ?? defaultRate?.cost ?? null,
     salePrice: ownRate?.salePrice ?? defaultRate?.salePrice ?? null,
   };
+}
+
+/** Lists the active users, each with their own rate. */
+export function listUserRates(
+  orm: Orm,
+  page: Page,
+): Promise<(Prices & { id: string; name: string })[]> {
+  const { cost, salePrice } = hourlyRates;
+  return orm
+    .select({ id: users.id, name: users.displayName, cost, salePrice })
+    .from(users)
+    .leftJoin(hourlyRates, eq(hourlyRates.userId, users.id))
+    .where(eq(users.isActive, true))
+    .orderBy(ignoreCase(users.displayName), users.id)
+    .limit(page.limit)
+    .offset(page.offset);
 }

@@ -9,6 +9,8 @@ export interface Prices {
   salePrice: number | null;
 }
 
+export const PRICE_FIELDS = ['cost', 'salePrice'] as const;
+
 export type PriceInput = Record<keyof Prices, string>;
 
 /** Returns the id that every device gives the prices of an item, a user or an organisation. */

@@ -1,14 +1,17 @@
-import { desc, eq, type SQL } from 'drizzle-orm';
+import { desc, eq, type SQL, sql } from 'drizzle-orm';
 
 import type { Status } from '@/data/statuses';
 import type { Orm } from '@/lib/database/database';
 import { ignoreCase, type Page } from '@/lib/database/queries';
 import { matchSearchText } from '@/lib/database/search';
+import { contracts } from '@/lib/database/tables/contracts';
 import { documents } from '@/lib/database/tables/documents';
 import { equipment } from '@/lib/database/tables/equipment';
 import { interventions } from '@/lib/database/tables/interventions';
 import { items } from '@/lib/database/tables/inventory';
 import { locations } from '@/lib/database/tables/locations';
+import { customers, suppliers } from '@/lib/database/tables/parties';
+import { invoices, orders, quotes } from '@/lib/database/tables/trade';
 
 import type { SearchableCollection } from './sources';
 
@@ -29,6 +32,37 @@ export interface SearchResult extends ResultFields {
 }
 
 type Search = (orm: Orm, condition: SQL, page: Page) => Promise<ResultFields[]>;
+
+function buildPartySearch(table: typeof customers): Search {
+  return (orm, condition, { limit, offset }) =>
+    orm
+      .select({ id: table.id, title: table.name, subtitle: table.contact })
+      .from(table)
+      .where(condition)
+      .orderBy(ignoreCase(table.name))
+      .limit(limit)
+      .offset(offset);
+}
+
+function buildAgreementSearch(table: typeof quotes | typeof contracts): Search {
+  const partyName = sql<string>`coalesce(${customers.name}, ${suppliers.name}, '')`;
+  const isContract = 'end' in table;
+  return (orm, condition, { limit, offset }) =>
+    orm
+      .select({
+        id: table.id,
+        title: sql<string>`coalesce(nullif(${table.title}, ''), ${partyName})`,
+        subtitle: sql<string | null>`iif(${table.title} = '', null, ${partyName})`,
+        code: isContract ? table.reference : table.number,
+      })
+      .from(table)
+      .leftJoin(customers, eq(customers.id, table.partyId))
+      .leftJoin(suppliers, eq(suppliers.id, table.partyId))
+      .where(condition)
+      .orderBy(desc(isContract ? table.end : table.date), table.id)
+      .limit(limit)
+      .offset(offset);
+}
 
 const SEARCHES: Record<SearchableCollection, Search> = {
   equipment: (orm, condition, { limit, offset }) =>
@@ -79,6 +113,13 @@ const SEARCHES: Record<SearchableCollection, Search> = {
       .orderBy(ignoreCase(documents.name))
       .limit(limit)
       .offset(offset),
+
+  customers: buildPartySearch(customers),
+  suppliers: buildPartySearch(suppliers),
+  quotes: buildAgreementSearch(quotes),
+  orders: buildAgreementSearch(orders),
+  invoices: buildAgreementSearch(invoices),
+  contracts: buildAgreementSearch(contracts),
 };
 
 /** Blank `searchText` finds nothing. */

@@ -14,7 +14,7 @@ import { Text } from '@/components/text';
 import { SearchField } from '@/components/text-field';
 import { SPACING } from '@/constants/tokens';
 import { useViewer } from '@/contexts/workspace';
-import { MODULE_ICONS } from '@/data/modules';
+import { DETAIL_ROUTES } from '@/data/detail-routes';
 import { STATUS_STYLES } from '@/data/statuses';
 import { usePagedQuery } from '@/hooks/use-local-query';
 
@@ -25,14 +25,13 @@ function ResultCard({ result }: { result: SearchResult }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
-  const { module, route } = SOURCES[result.collection];
   return (
     <ListCard
-      icon={MODULE_ICONS[module]}
+      icon={SOURCES[result.collection].icon}
       title={result.title}
       subtitle={result.subtitle ?? undefined}
       code={result.status ? undefined : (result.code ?? undefined)}
-      onPress={() => navigation.navigate(route, { id: result.id })}
+      onPress={() => navigation.navigate(DETAIL_ROUTES[result.collection], { id: result.id })}
     >
       {result.status && (
         <Row wraps style={{ marginTop: SPACING.xs }}>
@@ -58,7 +57,7 @@ export function SearchResults(): ReactNode {
   );
 
   function getScopeLabel(collection: SearchableCollection | null): string {
-    return collection ? t(`modules.${SOURCES[collection].module}`) : t('search.all');
+    return t(collection ? SOURCES[collection].labelKey : 'search.all');
   }
 
   function renderResult(result: SearchResult): ReactNode {

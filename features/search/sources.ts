@@ -1,17 +1,42 @@
-import { isModuleEnabled, type Viewer } from '@/lib/viewer';
+import type { ParseKeys } from 'i18next';
+
+import { COMMERCIAL_ICONS, type CommercialCollection } from '@/data/commercial';
+import type { IconName } from '@/data/icons';
+import { type Audience, MODULE_ICONS, type ModuleName } from '@/data/modules';
+import { isInAudience, type Viewer } from '@/lib/viewer';
+
+interface Source extends Audience {
+  icon: IconName;
+  labelKey: ParseKeys;
+}
+
+function buildModuleSource(module: ModuleName): Source {
+  return { module, icon: MODULE_ICONS[module], labelKey: `modules.${module}` };
+}
+
+function buildCommercialSource(commercial: CommercialCollection): Source {
+  const labelKey = `commercial.lists.${commercial}` as const;
+  return { commercial, icon: COMMERCIAL_ICONS[commercial], labelKey };
+}
 
 /** The searchable collections, in the order in which their results are shown. */
 export const SOURCES = {
-  equipment: { module: 'equipment', route: 'EquipmentDetail' },
-  interventions: { module: 'interventions', route: 'InterventionDetail' },
-  items: { module: 'inventory', route: 'ItemDetail' },
-  documents: { module: 'documents', route: 'DocumentViewer' },
-} as const;
+  equipment: buildModuleSource('equipment'),
+  interventions: buildModuleSource('interventions'),
+  items: buildModuleSource('inventory'),
+  documents: buildModuleSource('documents'),
+  customers: buildCommercialSource('customers'),
+  suppliers: buildCommercialSource('suppliers'),
+  quotes: buildCommercialSource('quotes'),
+  orders: buildCommercialSource('orders'),
+  invoices: buildCommercialSource('invoices'),
+  contracts: buildCommercialSource('contracts'),
+};
 
 export type SearchableCollection = keyof typeof SOURCES;
 
 export function listSearchableCollections(viewer: Viewer): SearchableCollection[] {
   return (Object.keys(SOURCES) as SearchableCollection[]).filter((collection) =>
-    isModuleEnabled(viewer, SOURCES[collection].module),
+    isInAudience(viewer, SOURCES[collection]),
   );
 }

@@ -50,7 +50,7 @@ def notify_grantee(transaction: WriteTransaction, grant: AccessGrant) -> None:
     if collection := find_collection(grant.scope_collection or ""):
         record = db.session.get_one(collection.model, UUID(grant.scope))
         label = collection.get_label(record)
-        module = collection.module
+        module = collection.get_module(record)
     notify_users(transaction, [grant.to_user_id], "access_granted", grant, label, module=module)
 
 

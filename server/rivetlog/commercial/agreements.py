@@ -40,6 +40,9 @@ class Agreements(Collection[AgreementT]):
         """Return the module whose grant covers the rows of `party_type`."""
         return self.module or rights.MODULES_BY_PARTY_TYPE[party_type]
 
+    def get_module(self, record: AgreementT) -> Module:
+        return self.get_grant_module(record.party_type)
+
     def list_held_party_types(self, viewer: Viewer, right: Right) -> list[str]:
         return [
             party_type

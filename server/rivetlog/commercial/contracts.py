@@ -18,7 +18,7 @@ from rivetlog.notifications.sending import notify_users
 from rivetlog.organisations.models import Organisation
 from rivetlog.organisations.queries import list_manager_ids
 from rivetlog.sync.collection import Reference
-from rivetlog.sync.transaction import begin_write
+from rivetlog.sync.transaction import WriteTransaction, begin_write
 from rivetlog.sync.write import Write
 
 
@@ -70,16 +70,19 @@ def list_unannounced_contracts(organisation_id: UUID) -> Sequence[Contract]:
     return db.session.scalars(query).all()
 
 
-def notify_ending_contracts() -> None:
+def announce_contracts(transaction: WriteTransaction) -> None:
     """Notify managers once per end date, so a renewed contract is announced again."""
+    manager_ids = list_manager_ids(transaction.organisation_id)
+    for contract in list_unannounced_contracts(transaction.organisation_id):
+        label = get_contract_label(contract)
+        notify_users(transaction, manager_ids, "contract_ending", contract, label)
+        # Devices do not hold this column, so it raises no revision.
+        contract.notified_end = contract.end
+
+
+def notify_ending_contracts() -> None:
     query = select(Organisation.id).where(Organisation.enabled_modules.contains(["contracts"]))
     for organisation_id in db.session.scalars(query).all():
-        if not list_unannounced_contracts(organisation_id):
-            continue
-        with begin_write(organisation_id) as transaction:
-            manager_ids = list_manager_ids(organisation_id)
-            for contract in list_unannounced_contracts(organisation_id):
-                label = get_contract_label(contract)
-                notify_users(transaction, manager_ids, "contract_ending", contract, label)
-                # Devices do not hold this column, so it raises no revision.
-                contract.notified_end = contract.end
+        if list_unannounced_contracts(organisation_id):
+            with begin_write(organisation_id) as transaction:
+                announce_contracts(transaction)

@@ -87,9 +87,10 @@ def authorize_change(write: Write[Intervention]) -> None:
     viewer, intervention = write.viewer, write.record
     if "customer_id" in write.values:
         authorize_customer(viewer, write.values["customer_id"])
+        get_collection(Intervention).require_right(viewer, intervention.id, "view")
     if viewer.is_manager:
         return
-    fields = set(write.values)
+    fields = set(write.values) - {"customer_id"}
     if can_plan_work(viewer):
         fields -= SCHEDULE_FIELDS
     if "assignee_ids" in fields:

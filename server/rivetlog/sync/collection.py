@@ -86,6 +86,10 @@ class Collection(ABC, Generic[RecordT]):
         """Name a record of a grantable collection to its grantee."""
         return str(getattr(record, "name", ""))
 
+    def get_module(self, record: RecordT) -> Module | None:
+        """Return the module whose switch hides the notifications about `record`."""
+        return self.module
+
     def is_available(self, viewer: Viewer) -> bool:
         """Return whether `viewer` may know of this collection at all."""
         return self.module is None or viewer.is_module_enabled(self.module)

@@ -1,0 +1,163 @@
+/** What maintenance cost in a period. SQLite sums it in one statement, in whole cents. */
+import { type SQL, sql } from 'drizzle-orm';
+
+import type { Orm } from '@/lib/database/database';
+import { type Page, selectSubtreeIds } from '@/lib/database/queries';
+import { equipment } from '@/lib/database/tables/equipment';
+import { interventions, timeEntries } from '@/lib/database/tables/interventions';
+import { stockMoves } from '@/lib/database/tables/inventory';
+import { locations } from '@/lib/database/tables/locations';
+import { hourlyRates, itemPrices } from '@/lib/database/tables/prices';
+import { invoices, orders } from '@/lib/database/tables/trade';
+
+import { selectHours } from '../durations';
+import { matchRange, type Scope } from '../scope';
+
+export const COST_KINDS = ['labour', 'parts', 'contractors'] as const;
+
+export type Amounts = Record<(typeof COST_KINDS)[number] | 'total', number>;
+
+export interface CostRow extends Amounts {
+  /** Empty, like `name`, for the equipment that has no location. */
+  id: string;
+  name: string;
+  code: string;
+}
+
+export interface Costs extends Amounts {
+  /** True when some time or parts count for nothing because they have no cost. */
+  isIncomplete: boolean;
+  /** A site is a location without a parent. */
+  sites: CostRow[];
+  /** One page of the equipment or, for a scope with `equipmentId`, of its interventions. */
+  rows: CostRow[];
+}
+
+export type CostScope = Pick<Scope, 'period' | 'locationId'> & { equipmentId?: string };
+
+/** Each of the next three selects `workId, labour, parts, contractors, isUnpriced`. */
+function selectLabour({ period }: CostScope, now: string): SQL {
+  // A colleague's timer stays open on the device until the server ends it.
+  const end = sql`coalesce(${timeEntries.end}, (select ${interventions.completedAt}
+    from ${interventions} where ${interventions.id} = ${timeEntries.interventionId}), ${now})`;
+  const rate = sql`coalesce(${hourlyRates.cost},
+    (select cost from ${hourlyRates} where "userId" is null))`;
+  return sql`select ${timeEntries.interventionId}, ${selectHours(timeEntries.start, end)} * ${rate},
+      0, 0, ${rate} is null
+    from ${timeEntries} left join ${hourlyRates} on ${hourlyRates.userId} = ${timeEntries.userId}
+    where ${matchRange(timeEntries.start, period)}`;
+}
+
+/** Only issues and returns name an intervention. */
+function selectParts({ period }: CostScope): SQL {
+  return sql`select ${stockMoves.interventionId}, 0, -${stockMoves.qty} * ${itemPrices.cost},
+      0, ${itemPrices.cost} is null
+    from ${stockMoves} left join ${itemPrices} on ${itemPrices.itemId} = ${stockMoves.itemId}
+    where ${matchRange(stockMoves.at, period)} and +${stockMoves.interventionId} is not null`;
+}
+
+/** An order counts until an invoice replaces it. Lines of stock items count as parts, once issued. */
+function selectContractors({ period }: CostScope): SQL {
+  const isInPeriod = sql`date >= ${period.startDate} and date < ${period.endDate}`;
+  const isIssued = sql`"partyType" = 'supplier' and status in ('sent', 'paid')`;
+  return sql`select "workId", 0, 0, (
+      select total((value ->> 'qty') * (value ->> 'unitPrice')) from json_each(lines)
+      where value ->> 'itemId' is null), false
+    from (
+      select lines, coalesce("interventionId",
+        (select "interventionId" from ${orders} where id = invoice."orderId")) as "workId"
+      from ${invoices} invoice where ${isIssued} and ${isInPeriod}
+      union all
+      select lines, "interventionId" from ${orders} purchase
+      where "partyType" = 'supplier' and status in ('sent', 'accepted') and ${isInPeriod}
+        and id not in (select "orderId" from ${invoices} where ${isIssued} and "orderId" is not null)
+        and not exists (select 1 from ${invoices} where ${isIssued} and "orderId" is null
+          and "interventionId" = purchase."interventionId" and +"partyId" = purchase."partyId"))`;
+}
+
+function selectCosts(scope: CostScope, now: string, page: Page): SQL {
+  const { equipmentId, locationId } = scope;
+  const conditions = [
+    sql`true`,
+    ...(equipmentId ? [sql`machine.id = ${equipmentId}`] : []),
+    ...(locationId ? [sql`"locationId" in ${selectSubtreeIds(locations, [locationId])}`] : []),
+  ];
+  const rowLabels = equipmentId
+    ? sql`title as name, coalesce(number, '') as code from page join ${interventions} using (id)`
+    : sql`name, code from page join ${equipment} using (id)`;
+  const rowId = equipmentId ? sql`work.id` : sql`work."equipmentId"`;
+  return sql`with recursive
+    entries("workId", labour, parts, contractors, "isUnpriced") as (
+      ${selectLabour(scope, now)} union all ${selectParts(scope)} union all ${selectContractors(scope)}),
+    sums as (
+      select ${rowId} as id, work."equipmentId", round(total(labour) * 100) as labour,
+        round(total(parts) * 100) as parts, round(total(contractors) * 100) as contractors,
+        max("isUnpriced") as "isUnpriced"
+      from entries cross join ${interventions} work on work.id = "workId"
+      ${equipmentId ? sql`where +work."equipmentId" = ${equipmentId}` : sql``}
+      group by 1),
+    costs as materialized (
+      select sums.*, "locationId" from sums cross join ${equipment} machine
+        on machine.id = sums."equipmentId" where ${sql.join(conditions, sql` and `)}),
+    sites("locationId", id, name) as (
+      select id, id, name from ${locations} where "parentId" is null
+      union select child.id, sites.id, sites.name
+      from ${locations} child join sites on child."parentId" = sites."locationId"),
+    page as (
+      select * from costs where labour + parts + contractors != 0
+      order by labour + parts + contractors desc, id limit ${page.limit} offset ${page.offset})
+    select true, total(labour), total(parts), total(contractors), max("isUnpriced"),
+      coalesce(sites.id, ''), coalesce(sites.name, ''), ''
+    from costs left join sites using ("locationId") group by sites.id
+    union all
+    select false, labour, parts, contractors, false, id, ${rowLabels}`;
+}
+
+type Cents = [labour: number, parts: number, contractors: number];
+type ResultRow = [
+  isSite: number,
+  ...cents: Cents,
+  isUnpriced: number,
+  id: string,
+  name: string,
+  code: string,
+];
+
+function convertCents([labour, parts, contractors]: Cents): Amounts {
+  return {
+    labour: labour / 100,
+    parts: parts / 100,
+    contractors: contractors / 100,
+    total: (labour + parts + contractors) / 100,
+  };
+}
+
+function listCostRows(results: ResultRow[]): CostRow[] {
+  return results
+    .map(([, labour, parts, contractors, , id, name, code]) => ({
+      id,
+      name,
+      code,
+      ...convertCents([labour, parts, contractors]),
+    }))
+    .filter(({ total }) => total !== 0)
+    .sort((left, right) => right.total - left.total || left.id.localeCompare(right.id));
+}
+
+export async function loadCosts(
+  orm: Orm,
+  scope: CostScope,
+  now: string,
+  page: Page,
+): Promise<Costs> {
+  const results = await orm.values<ResultRow>(selectCosts(scope, now, page));
+  const siteResults = results.filter(([isSite]) => isSite);
+  const sumColumn = (index: 1 | 2 | 3): number =>
+    siteResults.reduce((sum, result) => sum + result[index], 0);
+  return {
+    ...convertCents([sumColumn(1), sumColumn(2), sumColumn(3)]),
+    isIncomplete: siteResults.some(([, , , , isUnpriced]) => isUnpriced),
+    sites: listCostRows(siteResults),
+    rows: listCostRows(results.filter(([isSite]) => !isSite)),
+  };
+}

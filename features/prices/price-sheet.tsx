@@ -1,0 +1,80 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/button';
+import { FormTextField } from '@/components/form';
+import { Column } from '@/components/layout';
+import { ErrorText } from '@/components/notice';
+import { Sheet } from '@/components/sheet';
+import { Text } from '@/components/text';
+import { useViewer } from '@/contexts/workspace';
+import { useAction } from '@/hooks/use-action';
+import { formatNumberForInput } from '@/lib/numbers';
+
+import { buildPriceSchema, PRICE_FIELDS, type PriceInput, type Prices } from './rules';
+
+interface PriceSheetProps {
+  kind: 'item' | 'rate';
+  /** The item or the person that the prices belong to. */
+  ownerName: string;
+  prices: Prices;
+  onSave: (prices: Prices) => Promise<void>;
+  onClose: () => void;
+  /** More fields. */
+  children?: ReactNode;
+}
+
+export function PriceSheet({
+  kind,
+  ownerName,
+  prices,
+  onSave,
+  onClose,
+  children,
+}: PriceSheetProps): ReactNode {
+  const { t, i18n } = useTranslation();
+  const { currency } = useViewer().organisation;
+  const formatInput = (price: number | null): string =>
+    price === null ? '' : formatNumberForInput(price, i18n.language);
+  const { control, handleSubmit } = useForm<PriceInput, unknown, Prices>({
+    resolver: zodResolver(buildPriceSchema(i18n.language)),
+    defaultValues: { cost: formatInput(prices.cost), salePrice: formatInput(prices.salePrice) },
+  });
+  const submit = useAction(() => handleSubmit((values) => onSave(values).then(onClose))());
+
+  const footer = (
+    <>
+      <ErrorText message={submit.errorMessage} />
+      <Button
+        variant="primary"
+        icon="check"
+        label={t('common.save')}
+        isBusy={submit.isPending}
+        onPress={() => void submit.run()}
+      />
+    </>
+  );
+  return (
+    <Sheet title={t(`prices.${kind}.title`)} onClose={onClose} footer={footer}>
+      <Text variant="cardTitle">{ownerName}</Text>
+      {PRICE_FIELDS.map((name) => (
+        <FormTextField
+          key={name}
+          control={control}
+          name={name}
+          variant="number"
+          label={t(`prices.${name}`)}
+          hint={t(`prices.${kind}.hints.${name}`)}
+          trailing={
+            <Column padding="md">
+              <Text variant="secondary">{currency}</Text>
+            </Column>
+          }
+        />
+      ))}
+      {children}
+    </Sheet>
+  );
+}
