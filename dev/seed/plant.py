@@ -45,7 +45,9 @@ class Plant:
         self.transaction.user_id = user.id
         self.transaction.now = self.transaction.edited_at = min(at, self.now)
 
-    def create(self, model: type[RecordT], record_id: UUID | None = None, /, **payload: object) -> RecordT:
+    def create(
+        self, model: type[RecordT], record_id: UUID | None = None, /, **payload: object
+    ) -> RecordT:
         record_id = record_id or uuid4()
         self._push(model, record_id, 0, payload)
         return db.session.get_one(model, record_id)

@@ -81,7 +81,11 @@ export function ModuleSwitches(): ReactNode {
   return (
     <>
       <Text variant="secondary">{t('administration.modulesHint')}</Text>
-      <ListGroup>{ALL_MODULES.map((module) => (<ModuleSwitch key={module} module={module} />))}</ListGroup>
+      <ListGroup>
+        {ALL_MODULES.map((module) => (
+          <ModuleSwitch key={module} module={module} />
+        ))}
+      </ListGroup>
       <Section title={t('administration.addOns')}>
         <ListGroup>
           <SwitchRow

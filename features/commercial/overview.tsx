@@ -8,7 +8,11 @@ import { ListGroup, ListRow } from '@/components/list-row';
 import { QueryView } from '@/components/states';
 import type { Tone } from '@/constants/tokens';
 import { useViewer } from '@/contexts/workspace';
-import { COMMERCIAL_ICONS, COMMERCIAL_LIST_ROUTES, type CommercialCollection } from '@/data/commercial';
+import {
+  COMMERCIAL_ICONS,
+  COMMERCIAL_LIST_ROUTES,
+  type CommercialCollection,
+} from '@/data/commercial';
 import { useLocalQuery } from '@/hooks/use-local-query';
 import { useOrganisationDay } from '@/hooks/use-organisation-day';
 import type { Orm } from '@/lib/database/database';

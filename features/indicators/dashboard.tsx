@@ -58,7 +58,10 @@ export function Dashboard({
   const query = useIndicators(scope);
   const costQuery = useCosts(scope, COSTLIEST_MACHINE_COUNT);
   const share = useAction((data: Indicators) =>
-    shareAsPdf(services, buildReport(data, viewer, { t, formatter }, i18n.language, costQuery.data)),
+    shareAsPdf(
+      services,
+      buildReport(data, viewer, { t, formatter }, i18n.language, costQuery.data),
+    ),
   );
 
   const { data } = query;

@@ -45,7 +45,9 @@ export function CostCard({ title, costs, children, ...cardProps }: CostCardProps
               </Row>
               <Column aria-hidden>
                 <ProgressBar
-                  fraction={costs.total > 0 ? Math.min(1, Math.max(0, costs[kind] / costs.total)) : 0}
+                  fraction={
+                    costs.total > 0 ? Math.min(1, Math.max(0, costs[kind] / costs.total)) : 0
+                  }
                   label={t(`indicators.costs.${kind}`)}
                   tone={KIND_TONES[kind]}
                 />

@@ -34,7 +34,10 @@ function CostBreakdown({ filters, siteId, equipmentId }: CostDetailProps): React
   const formatter = useFormatter();
   const describeCost = useDescribeCost();
   // A location filter lies within the only site that it leaves.
-  const scope = { ...useScope({ ...filters, locationId: filters.locationId ?? siteId }), equipmentId };
+  const scope = {
+    ...useScope({ ...filters, locationId: filters.locationId ?? siteId }),
+    equipmentId,
+  };
   const { data: location } = useRecord('locations', scope.locationId);
   const { data: machine } = useRecord('equipment', equipmentId);
   const totalQuery = useCosts(scope, 0);
@@ -70,14 +73,17 @@ function CostBreakdown({ filters, siteId, equipmentId }: CostDetailProps): React
             </Text>
           </Column>
         );
-        if (costs.sites.length === 0) return <Screen title={t('indicators.detail')}>{header}</Screen>;
+        if (costs.sites.length === 0)
+          return <Screen title={t('indicators.detail')}>{header}</Screen>;
         return (
           <Screen title={t('indicators.detail')} body="fill">
             <PagedList
               query={rowQuery}
               gap="sm"
               header={header}
-              renderItem={(row) => <ListCard {...describeCost(row)} onPress={() => openRow(row.id)} />}
+              renderItem={(row) => (
+                <ListCard {...describeCost(row)} onPress={() => openRow(row.id)} />
+              )}
               emptyState={null}
             />
           </Screen>

@@ -33,7 +33,10 @@ export function renderCosts(
         </table>
       </div>`;
 
-  const siteRows = [...costs.sites.map(renderCostRow), renderRow(t('indicators.costs.total'), costs)];
+  const siteRows = [
+    ...costs.sites.map(renderCostRow),
+    renderRow(t('indicators.costs.total'), costs),
+  ];
   return html`${renderTable(t('indicators.costs.perSite'), siteRows)}
     ${renderTable(t('indicators.costs.perEquipment'), costs.rows.map(renderCostRow))}
     <p class="secondary">
