@@ -6,6 +6,9 @@ import { expect, test } from '../support/fixtures';
 
 /** By module: its deep link, and the words that give it away on other screens. */
 const TRACES: Partial<Record<ModuleName, { path: string; words: RegExp }>> = {
+  contracts: { path: '/contracts', words: /Contracts|Zinc cover/ },
+  sales: { path: '/customers', words: /Customer|Zinc buyer|Zinc quote/ },
+  purchasing: { path: '/orders', words: /Commercial|Suppliers|Orders|Zinc seller|Zinc order/ },
   preventives: { path: '/preventives', words: /Preventives|Weekly greasing/ },
   procedures: { path: '/procedures', words: /Procedures|"Procedure:/ },
   documents: { path: '/documents', words: /Documents|Zinc manual/ },
@@ -40,10 +43,24 @@ async function createRecords(api: ApiUser) {
     status: 'published',
     questions: [{ id: 'noise', type: 'text', label: 'Noise?' } as never],
   });
+  const { id: customerId } = await api.create('customers', { name: 'Zinc buyer' });
+  const { id: supplierId } = await api.create('suppliers', { name: 'Zinc seller' });
+  const date = '2026-01-05';
+  await api.create('quotes', { partyId: customerId, title: 'Zinc quote', date });
+  await api.create('orders', { partyId: supplierId, title: 'Zinc order', date });
+  await api.create('contracts', {
+    partyType: 'supplier',
+    partyId: supplierId,
+    title: 'Zinc cover',
+    start: date,
+    end: '2099-01-01',
+    equipmentIds: [equipmentId],
+  });
   const work = await api.create('interventions', {
     title: 'Zinc repair',
     equipmentId,
     questionnaireId,
+    customerId,
     assigneeIds: [api.userId],
   });
   return [`/equipment/${equipmentId}`, `/work/${work.id}`, `/edit-work?id=${work.id}`];

@@ -101,7 +101,7 @@ test.each([
   expect(await isHeld(overrides)).toBe(expected);
 });
 
-test('a module without screens cannot be shared', async () => {
+test('import and export cannot be shared', async () => {
   const { workspace } = await createTestDevice({
     user: { role: 'manager' },
     organisation: { enabledModules: ['inventory', 'sales', 'importExport'] },
@@ -109,7 +109,7 @@ test('a module without screens cannot be shared', async () => {
 
   const viewer = await workspace.database.read((orm) => loadViewer(orm, workspace.account));
 
-  expect(listShareableModules(viewer!)).toEqual(['inventory']);
+  expect(listShareableModules(viewer!)).toEqual(['inventory', 'sales']);
 });
 
 test('received grants are listed before given ones', async () => {

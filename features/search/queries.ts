@@ -50,7 +50,7 @@ function buildAgreementSearch(table: typeof quotes | typeof contracts): Search {
   return (orm, condition, { limit, offset }) =>
     orm
       .select({
-        id: table.id,
+        id: sql<string>`${table.id}`,
         title: sql<string>`coalesce(nullif(${table.title}, ''), ${partyName})`,
         subtitle: sql<string | null>`iif(${table.title} = '', null, ${partyName})`,
         code: isContract ? table.reference : table.number,

@@ -110,7 +110,7 @@ function selectCosts(scope: CostScope, now: string, page: Page): SQL {
       coalesce(sites.id, ''), coalesce(sites.name, ''), ''
     from costs left join sites using ("locationId") group by sites.id
     union all
-    select false, labour, parts, contractors, false, id, ${rowLabels}`;
+    select false, labour, page.parts, contractors, false, id, ${rowLabels}`;
 }
 
 type Cents = [labour: number, parts: number, contractors: number];
