@@ -11,7 +11,7 @@ import { deleteRemovedRows, deleteSettledRows, upsertServerRecords } from './rec
 import { adoptGeneration, loadSyncState } from './state';
 
 /** The most rows that are written before a waiting screen or save gets the database. */
-export const SLICE_SIZE = 400;
+export const SLICE_SIZE = 1000;
 
 interface PageWriter {
   orm: Orm;
@@ -40,7 +40,7 @@ async function storeCollection(
   page: ParsedPage,
   name: CollectionName,
 ): Promise<void> {
-  const { jsonb, count = 0, deletedIds = [] } = page.changes[name] ?? {};
+  const { jsonb = '[]', count = 0, deletedIds = [] } = page.changes[name] ?? {};
   const goneIds = [...(page.removedIds[name] ?? []), ...deletedIds];
   for (let start = 0; start < goneIds.length; start += SLICE_SIZE) {
     const ids = goneIds.slice(start, start + SLICE_SIZE);
@@ -48,9 +48,9 @@ async function storeCollection(
     await deleteRemovedRows(orm, name, ids);
   }
   for (let start = 0; start < count; start += SLICE_SIZE) {
-    await reserveRows(Math.min(SLICE_SIZE, count - start));
-    const records = sql`jsonb_each(${jsonb}) where key >= ${start} and key < ${start + SLICE_SIZE}`;
-    await upsertServerRecords(orm, name, records, epoch);
+    const end = Math.min(start + SLICE_SIZE, count);
+    await reserveRows(end - start);
+    await upsertServerRecords(orm, name, { array: jsonb, start, end }, epoch);
   }
 }
 

@@ -1,11 +1,12 @@
 /** Maintains each row as the server's record plus the queued changes to it. */
-import { and, eq, getTableColumns, notExists, type SQL, sql } from 'drizzle-orm';
+import { and, eq, notExists, type SQL, sql } from 'drizzle-orm';
 
 import type { ApiRecord, CollectionName } from '@/lib/api/types';
 import { type RecordTable, getTable } from '@/lib/database/collections';
 import type { Orm } from '@/lib/database/database';
 import { findRow, isAnyOf } from '@/lib/database/queries';
 import { type FieldValues, outbox } from '@/lib/database/tables/device';
+import { fromLiveRecords, type RecordRange, upsertRows } from '@/lib/database/upsert-rows';
 
 import { type Change, isCreate, rebaseValues } from './entries';
 
@@ -56,39 +57,27 @@ export function deleteRemovedRows(
   return deleteSettledRows(orm, table, isAnyOf(table.id, ids));
 }
 
-async function reapplyQueuedChanges(orm: Orm, name: CollectionName, records: SQL): Promise<void> {
+async function reapplyQueuedChanges(orm: Orm, name: CollectionName, records: RecordRange): Promise<void> {
   const isQueued = sql`${eq(outbox.state, 'queued')} and ${outbox.collection} = ${name}`;
   // Listing the records' ids costs a pass over them, and the queue is usually empty.
   if ((await orm.$count(outbox, isQueued)) === 0) return;
   const queuedEntries = await orm
     .select()
     .from(outbox)
-    .where(sql`${isQueued} and ${outbox.docId} in (select value ->> '$.id' from ${records})`)
+    .where(sql`${isQueued} and ${outbox.docId} in (select value ->> '$.id' ${fromLiveRecords(records)})`)
     .orderBy(outbox.sequence);
   for (const entry of queuedEntries) await applyChange(orm, entry);
 }
 
-/**
- * Upserts those of `records` that are not deleted, then re-applies the queued changes on top.
- * `records` is a call of `jsonb_each` with a `where` clause. Fields that the table lacks are ignored.
- */
+/** Upserts those of `records` that are not deleted, then re-applies the queued changes on top. */
 export async function upsertServerRecords(
   orm: Orm,
   name: CollectionName,
-  records: SQL,
+  records: RecordRange,
   epoch: number,
 ): Promise<void> {
-  const table = getTable(name);
-  const liveRecords = sql`${records} and value ->> '$.deleted' is not true`;
-  const fields = Object.keys(getTableColumns(table)).filter((field) => field !== 'epoch');
-  const joinFields = (format: (field: string) => string): SQL =>
-    sql.raw(fields.map(format).join(', '));
-  await orm.run(sql`
-    insert into ${table} (epoch, ${joinFields((field) => `"${field}"`)})
-    select ${epoch}, ${joinFields((field) => `value ->> '$.${field}'`)} from ${liveRecords}
-    on conflict (id) do update
-    set epoch = excluded.epoch, ${joinFields((field) => `"${field}" = excluded."${field}"`)}`);
-  await reapplyQueuedChanges(orm, name, liveRecords);
+  await upsertRows(orm, getTable(name), records, epoch);
+  await reapplyQueuedChanges(orm, name, records);
 }
 
 /** Stores what the server says of a collection, then re-applies the queued changes on top. */
@@ -101,11 +90,9 @@ export async function storeServerRecords(
   const deletedIds = records.filter((record) => record.deleted).map((record) => record.id);
   const goneIds = [...removedIds, ...deletedIds];
   if (goneIds.length > 0) await deleteRemovedRows(orm, name, goneIds);
-  if (records.length === 0) return;
-  await upsertServerRecords(
-    orm,
-    name,
-    sql`jsonb_each(${JSON.stringify(records)}) where true`,
-    epoch,
-  );
+  // A push returns a record once for each of its entries.
+  const latestRecords = [...new Map(records.map((record) => [record.id, record])).values()];
+  if (latestRecords.length === 0) return;
+  const range = { array: JSON.stringify(latestRecords), start: 0, end: latestRecords.length };
+  await upsertServerRecords(orm, name, range, epoch);
 }
