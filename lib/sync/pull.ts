@@ -11,7 +11,7 @@ import { deleteRemovedRows, deleteSettledRows, upsertServerRecords } from './rec
 import { adoptGeneration, loadSyncState } from './state';
 
 /** The most rows that are written before a waiting screen or save gets the database. */
-export const SLICE_SIZE = 1000;
+export const SLICE_SIZE = 500;
 
 interface PageWriter {
   orm: Orm;
