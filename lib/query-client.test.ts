@@ -3,7 +3,12 @@ import { QueryObserver } from '@tanstack/react-query';
 import { addCleanup, createTestDevice } from '@/tests/support/device';
 
 import { locations } from './database/tables/locations';
-import { createQueryClient, DOWNLOAD_REFRESH_MS, invalidateOnWrites, readForQuery } from './query-client';
+import {
+  createQueryClient,
+  DOWNLOAD_REFRESH_MS,
+  invalidateOnWrites,
+  readForQuery,
+} from './query-client';
 
 beforeEach(() => {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });

@@ -55,9 +55,15 @@ export async function upsertRows(
       where ${condition}`);
   }
 
-  await runUpsert(fields.filter((field) => !indexedFields.includes(field)), isIndexUnchanged);
+  await runUpsert(
+    fields.filter((field) => !indexedFields.includes(field)),
+    isIndexUnchanged,
+  );
   const [writtenCount] = await orm.get<[number]>(sql`select changes()`);
   if (writtenCount < records.end - records.start) {
-    await runUpsert(fields.filter((field) => field !== 'id'), sql`not (${isIndexUnchanged})`);
+    await runUpsert(
+      fields.filter((field) => field !== 'id'),
+      sql`not (${isIndexUnchanged})`,
+    );
   }
 }

@@ -140,7 +140,10 @@ test('a page that was read before a push does not undo the pushed edit', async (
   server.sync.storeRecord('interventions', { id: workId, title: 'Theirs' });
   addServerLocations(device, 1);
   server.sync.pageSize = 1;
-  server.injectFault('/sync/pull', delayReply(() => device.editWork({ report: 'Mine' })));
+  server.injectFault(
+    '/sync/pull',
+    delayReply(() => device.editWork({ report: 'Mine' })),
+  );
   const reports: Promise<string>[] = [];
   workspace.database.subscribe(() => reports.push(device.readWork().then(({ report }) => report)));
 

@@ -57,14 +57,20 @@ export function deleteRemovedRows(
   return deleteSettledRows(orm, table, isAnyOf(table.id, ids));
 }
 
-async function reapplyQueuedChanges(orm: Orm, name: CollectionName, records: RecordRange): Promise<void> {
+async function reapplyQueuedChanges(
+  orm: Orm,
+  name: CollectionName,
+  records: RecordRange,
+): Promise<void> {
   const isQueued = sql`${eq(outbox.state, 'queued')} and ${outbox.collection} = ${name}`;
   // Listing the records' ids costs a pass over them, and the queue is usually empty.
   if ((await orm.$count(outbox, isQueued)) === 0) return;
   const queuedEntries = await orm
     .select()
     .from(outbox)
-    .where(sql`${isQueued} and ${outbox.docId} in (select value ->> '$.id' ${fromLiveRecords(records)})`)
+    .where(
+      sql`${isQueued} and ${outbox.docId} in (select value ->> '$.id' ${fromLiveRecords(records)})`,
+    )
     .orderBy(outbox.sequence);
   for (const entry of queuedEntries) await applyChange(orm, entry);
 }
