@@ -4,7 +4,7 @@ import { MAX_DECIMALS, MAX_INTEGER_DIGITS } from '@/lib/numbers';
 import type { Language } from '@/locales';
 
 import { FALSE_NAMES, TRUE_NAMES } from './booleans';
-import { normalizeLine, normalizeName, normalizeParagraph, unescapeText } from './text';
+import { FORMULA_ERROR, normalizeLine, normalizeName, normalizeParagraph, unescapeText } from './text';
 import type { CellValue, Column, Message, Names } from './types';
 
 export type CellResult = { value: CellValue } | Message;
@@ -14,7 +14,6 @@ type ColumnOfKind<Kind> = Column & { kind: Kind };
 
 /** What a spreadsheet leaves of a long barcode. */
 const ROUNDED_CODE = /^\d(?:[.,]\d+)?E\+\d+$/i;
-const FORMULA_ERROR = /^#(?:N\/A|REF!|DIV\/0!|VALUE!|VALEUR!|NAME\?|NOM\?|NUM!|NOMBRE!|NULL?!)$/;
 const REPLACEMENT_CHARACTER = '\uFFFD';
 
 export function parseText(

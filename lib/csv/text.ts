@@ -5,6 +5,8 @@ import type { CellValue, Column } from './types';
 const FORMULA = /^[=+\-@\t\r＝＋－＠]/;
 /** A spreadsheet drops the leading zeros of these, or rounds them. */
 const FRAGILE_DIGITS = /^(?:0\d+|\d{12,}|\d+(?:[.,]\d+)?e[+-]?\d+)$/i;
+/** What a spreadsheet writes for a formula that failed. */
+export const FORMULA_ERROR = /^#(?:N\/A|REF!|DIV\/0!|VALUE!|VALEUR!|NAME\?|NOM\?|NUM!|NOMBRE!|NULL?!)$/;
 const LEADING_APOSTROPHES = /^'+/;
 /** How other programs keep leading zeros. */
 const QUOTED_FORMULA = /^="([^"]*)"$/;
@@ -15,7 +17,7 @@ const PRINTABLE_ASCII = /^[ -~]*$/;
 
 function needsEscape(text: string): boolean {
   const bareText = text.replace(LEADING_APOSTROPHES, '');
-  return FORMULA.test(bareText) || FRAGILE_DIGITS.test(bareText);
+  return [FORMULA, FRAGILE_DIGITS, FORMULA_ERROR].some((pattern) => pattern.test(bareText));
 }
 
 /** Prefixes an apostrophe to text that a spreadsheet would run or alter. */
