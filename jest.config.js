@@ -13,6 +13,8 @@ const ESM_PACKAGE_PREFIXES = [
   'internmap',
   'its-fine',
   'uuid',
+  'fast-check',
+  'pure-rand',
 ];
 
 const transformIgnorePatterns = [

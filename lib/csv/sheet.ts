@@ -22,6 +22,7 @@ export interface CsvSheet extends Layout {
 function trimBlankRows(text: string): string {
   let end = text.length;
   while (end > 0 && ',;\t \r\n\x1a'.includes(text[end - 1]!)) end -= 1;
+  if (end === 0) return '';
   const restOfLine = /^[^\r\n\x1a]*/.exec(text.slice(end))?.[0] ?? '';
   return text.slice(0, end + restOfLine.length);
 }

@@ -1,4 +1,4 @@
-import { copyFile, downloadFile } from '@dr.pogodin/react-native-fs';
+import { copyFile, downloadFile, writeFile } from '@dr.pogodin/react-native-fs';
 import { shareAsync } from 'expo-sharing';
 
 import { describeError } from '@/lib/describe-error';
@@ -19,6 +19,7 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
   copyFile: jest.fn(async (_from: string, to: string) => mockPaths.add(to)),
   moveFile: async (from: string, to: string) => mockPaths.delete(from) && mockPaths.add(to),
   downloadFile: jest.fn(),
+  writeFile: jest.fn(),
 }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => 'unique' }));
 jest.mock('expo-print', () => ({}));
@@ -105,4 +106,13 @@ test("a shared file gets the user's name for it, made safe for a path", async ()
       mimeType: 'application/pdf',
     },
   );
+});
+
+test('shared text is written as UTF-8 to the file that the share sheet gets', async () => {
+  await nativeSharing.shareText({ text: 'Nom', fileName: 'Lieux.csv', mime: 'text/csv' });
+
+  expect(writeFile).toHaveBeenCalledWith('/My App/Caches/shared/unique/Lieux.csv', 'Nom', 'utf8');
+  expect(shareAsync).toHaveBeenLastCalledWith('file:///My%20App/Caches/shared/unique/Lieux.csv', {
+    mimeType: 'text/csv',
+  });
 });
