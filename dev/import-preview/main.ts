@@ -11,7 +11,7 @@ import {
 } from '@/lib/csv/preview';
 import { readFileBytes } from '@/lib/csv/refusals';
 import { type CsvSheet, readSheet } from '@/lib/csv/sheet';
-import type { ParsedRow } from '@/lib/csv/types';
+import type { Column, ParsedRow } from '@/lib/csv/types';
 import { RuleError } from '@/lib/errors';
 import { i18n } from '@/lib/i18n';
 import type { TFunction } from 'i18next';
@@ -33,17 +33,20 @@ function buildMapping(sheet: CsvSheet, { format, mappedKeys }: Arguments): Colum
   return mapping;
 }
 
-function formatRow({ values, extras }: ParsedRow): object {
+/** Keys follow the order of `columns`, so that the output of two files can be compared. */
+function formatRow(row: ParsedRow, columns: readonly Column[]): object {
+  const { extras } = row;
+  const values = Object.fromEntries(columns.map(({ key }) => [key, row.values[key]]));
   const characteristics = extras
     .filter(({ value }) => value !== '')
     .map(({ header, value }) => ({ key: header, value }));
   return extras.length > 0 ? { ...values, characteristics } : values;
 }
 
-function formatPreview({ rows, invalidRows }: ImportPreview, t: TFunction): object {
+function formatPreview({ rows, invalidRows }: ImportPreview, columns: readonly Column[], t: TFunction): object {
   const invalidLines = new Set(invalidRows.map(({ line }) => line));
   return {
-    rows: rows.filter(({ line }) => !invalidLines.has(line)).map(formatRow),
+    rows: rows.filter(({ line }) => !invalidLines.has(line)).map((row) => formatRow(row, columns)),
     errors: invalidRows.flatMap(({ line, problems }) =>
       problems.map((problem) => ({
         line,
@@ -76,7 +79,7 @@ async function printPreview(args: Arguments, t: TFunction): Promise<void> {
     throw new Error(`${problem} Line ${sheet.headerLine} has the headers ${headers}. See --map.`);
   }
   printOpenQuestions(preview, answers);
-  console.log(JSON.stringify(formatPreview(preview, t), null, 2));
+  console.log(JSON.stringify(formatPreview(preview, format.columns, t), null, 2));
 }
 
 async function runCommand(): Promise<number> {

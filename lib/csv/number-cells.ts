@@ -6,7 +6,7 @@ const CURRENCY = /^(?:[€$£]|eur|usd|gbp|chf|cad) *| *(?:[€$£]|eur|usd|gbp|
 const SIGNIFICANT_DIGIT_COUNT = 15;
 
 function buildPattern(decimalSeparator: string, groupSeparator: string): RegExp {
-  const groupedDigits = `[1-9]\\d{0,2}([${groupSeparator} '’])\\d{3}(?:\\3\\d{3})*`;
+  const groupedDigits = `[1-9]\\d{0,2}([${groupSeparator} '])\\d{3}(?:\\3\\d{3})*`;
   return new RegExp(
     `^([+-]?)(\\d*|${groupedDigits})(?:[${decimalSeparator}](\\d*))?(e[+-]?\\d+)?$`,
   );
@@ -25,6 +25,6 @@ function parseWithPattern(text: string, pattern: RegExp): number | null {
 
 /** Reads `cell` with a decimal point, and with a decimal comma. */
 export function readNumber(cell: string): Readings {
-  const text = foldText(cell).replace('−', '-').replace(CURRENCY, '');
+  const text = foldText(cell).replace(CURRENCY, '');
   return [parseWithPattern(text, POINT_PATTERN), parseWithPattern(text, COMMA_PATTERN)];
 }

@@ -53,12 +53,14 @@ export function normalizeLine(text: string): string {
     .trim();
 }
 
-/** Lower-cases `text`, removes its accents and replaces full-width characters. */
+/** Lower-cases `text`, removes its accents, and replaces full-width and typographic forms. */
 export function foldText(text: string): string {
   if (PRINTABLE_ASCII.test(text)) return text.toLowerCase();
   return text
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[‘’]/g, "'")
+    .replace(/[‐–—−]/g, '-')
     .toLowerCase();
 }
 
