@@ -43,7 +43,11 @@ function formatRow(row: ParsedRow, columns: readonly Column[]): object {
   return extras.length > 0 ? { ...values, characteristics } : values;
 }
 
-function formatPreview({ rows, invalidRows }: ImportPreview, columns: readonly Column[], t: TFunction): object {
+function formatPreview(
+  { rows, invalidRows }: ImportPreview,
+  columns: readonly Column[],
+  t: TFunction,
+): object {
   const invalidLines = new Set(invalidRows.map(({ line }) => line));
   return {
     rows: rows.filter(({ line }) => !invalidLines.has(line)).map((row) => formatRow(row, columns)),

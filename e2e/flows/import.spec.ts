@@ -59,7 +59,12 @@ test('a refused file is replaced, then a column is mapped and a question answere
   await pickCsv(office, 'Choose a CSV file', 'Stock.xlsx', 'PK\x03\x04');
   await expect(office.getText(/^This is a workbook/)).toBeVisible();
 
-  await pickCsv(office, 'Choose another file', 'Stock.csv', 'Thing;Store;Quantity\nSeal;Main;1,250');
+  await pickCsv(
+    office,
+    'Choose another file',
+    'Stock.csv',
+    'Thing;Store;Quantity\nSeal;Main;1,250',
+  );
   await expect(office.getText(/^The file has no Name column/)).toBeVisible();
   await office.getButton('Thing').click();
   await getRadio(office, /^Name/).click();

@@ -68,7 +68,9 @@ test('5,000 rows into an empty list', async ({ organisation, openDevice }) => {
   await captureScreen(device, 'import', 'preview');
 
   await device.tap(t('importExport.preview.confirm', { count: 5000 }));
-  const progressBar = device.app.getByRole('progressbar', { name: t('importExport.progress.title') });
+  const progressBar = device.app.getByRole('progressbar', {
+    name: t('importExport.progress.title'),
+  });
   await expect(progressBar).toHaveAttribute('aria-valuenow', /^[1-9]/);
   await device.app.screenshot({ path: buildScreenshotPath('import', 'progress') });
 });

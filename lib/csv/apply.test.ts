@@ -67,7 +67,9 @@ test('a failure partway saves nothing', async () => {
 test('progress follows the saved rows', async () => {
   const onProgress = jest.fn();
 
-  await (await startImport('Name\nA\nB\nC\nD\n', onProgress)).result;
+  await (
+    await startImport('Name\nA\nB\nC\nD\n', onProgress)
+  ).result;
 
   expect(onProgress.mock.calls).toEqual([[0.25], [0.5], [0.75], [1]]);
 });

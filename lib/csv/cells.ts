@@ -4,7 +4,13 @@ import { MAX_DECIMALS, MAX_INTEGER_DIGITS } from '@/lib/numbers';
 import type { Language } from '@/locales';
 
 import { FALSE_NAMES, TRUE_NAMES } from './booleans';
-import { FORMULA_ERROR, normalizeLine, normalizeName, normalizeParagraph, unescapeText } from './text';
+import {
+  FORMULA_ERROR,
+  normalizeLine,
+  normalizeName,
+  normalizeParagraph,
+  unescapeText,
+} from './text';
 import type { CellValue, Column, Message, Names } from './types';
 
 export type CellResult = { value: CellValue } | Message;

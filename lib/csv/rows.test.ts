@@ -44,13 +44,21 @@ describe('numbers', () => {
       values: [7],
       errorCodes: ['ambiguousNumber'],
       questions: [
-        { topic: 'decimalSeparator', line: 3, header: 'Quantity', cell: '1,234', readings: [1234, 1.234] },
+        {
+          topic: 'decimalSeparator',
+          line: 3,
+          header: 'Quantity',
+          cell: '1,234',
+          readings: [1234, 1.234],
+        },
       ],
     });
   });
 
   test('the answer decides how 1,234 is read', () => {
-    expect(readColumn('Quantity', ['1,234'], { decimalSeparator: 'comma' }).values).toEqual([1.234]);
+    expect(readColumn('Quantity', ['1,234'], { decimalSeparator: 'comma' }).values).toEqual([
+      1.234,
+    ]);
   });
 });
 
@@ -143,7 +151,12 @@ test('an unknown choice lists the known ones', () => {
 });
 
 test('yes and no match in either language', () => {
-  expect(readColumn('Spare', ['oui', 'TRUE', 'Non', '0']).values).toEqual([true, true, false, false]);
+  expect(readColumn('Spare', ['oui', 'TRUE', 'Non', '0']).values).toEqual([
+    true,
+    true,
+    false,
+    false,
+  ]);
 });
 
 test.each([

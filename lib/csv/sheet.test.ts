@@ -13,7 +13,13 @@ const LINES = [
 ];
 const CLEAN = `${LINES.join('\n')}\n`;
 const EXPECTED_VALUES = [
-  { name: 'Échangeur n°2', code: '0042', quantity: 1234.5, dueDate: '2027-03-25', notes: 'Joint, écrou' },
+  {
+    name: 'Échangeur n°2',
+    code: '0042',
+    quantity: 1234.5,
+    dueDate: '2027-03-25',
+    notes: 'Joint, écrou',
+  },
   { name: 'Cœur de vanne', code: 'PMP-7', quantity: 2, dueDate: '2027-04-03', notes: null },
 ];
 
@@ -66,7 +72,11 @@ test.each<[string, string | Uint8Array]>([
 ])('a file with %s gives the rows of the clean file', (_form, content) => {
   const { values, errors, questions } = readCsv(content);
 
-  expect({ values, errors, questions }).toEqual({ values: EXPECTED_VALUES, errors: [], questions: [] });
+  expect({ values, errors, questions }).toEqual({
+    values: EXPECTED_VALUES,
+    errors: [],
+    questions: [],
+  });
 });
 
 test.each([

@@ -6,7 +6,8 @@ const FORMULA = /^[=+\-@\t\r＝＋－＠]/;
 /** A spreadsheet drops the leading zeros of these, or rounds them. */
 const FRAGILE_DIGITS = /^(?:0\d+|\d{12,}|\d+(?:[.,]\d+)?e[+-]?\d+)$/i;
 /** What a spreadsheet writes for a formula that failed. */
-export const FORMULA_ERROR = /^#(?:N\/A|REF!|DIV\/0!|VALUE!|VALEUR!|NAME\?|NOM\?|NUM!|NOMBRE!|NULL?!)$/;
+export const FORMULA_ERROR =
+  /^#(?:N\/A|REF!|DIV\/0!|VALUE!|VALEUR!|NAME\?|NOM\?|NUM!|NOMBRE!|NULL?!)$/;
 const LEADING_APOSTROPHES = /^'+/;
 /** How other programs keep leading zeros. */
 const QUOTED_FORMULA = /^="([^"]*)"$/;

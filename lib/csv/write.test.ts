@@ -75,7 +75,10 @@ test('the second 02:30 of a clock change is written with its offset', () => {
 });
 
 test('export then import gives the same values, without a question', () => {
-  const text = fc.string({ unit: fc.constantFrom(...'aé0 1,;"\'=+-@#`\t\r\n\u00a0😀'), maxLength: 12 });
+  const text = fc.string({
+    unit: fc.constantFrom(...'aé0 1,;"\'=+-@#`\t\r\n\u00a0😀'),
+    maxLength: 12,
+  });
   const number = fc.integer({ min: 0, max: 99_999_999 }).map((value) => value / 10_000);
   const instant = fc
     .date({ min: new Date('1990-01-01'), max: new Date('2060-01-01'), noInvalidDate: true })

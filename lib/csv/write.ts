@@ -79,7 +79,8 @@ export function writeCsv(
   const text = Papa.unparse([headerCells.map(normalizeLine).map(escapeText), ...rowCells], {
     delimiter: LIST_SEPARATORS[language],
     // Some spreadsheets split on all of these at once. A number stays bare, or it could become text.
-    quotes: (cell: string, index: number) => columns[index]?.kind !== 'number' && /[,;\t]/.test(cell),
+    quotes: (cell: string, index: number) =>
+      columns[index]?.kind !== 'number' && /[,;\t]/.test(cell),
   });
   return `${BYTE_ORDER_MARK}${text}\r\n`;
 }
