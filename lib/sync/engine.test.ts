@@ -1,7 +1,7 @@
 import { failWithStatus, type Fault } from '@/dev/stand-ins/server';
 import { REQUEST_TIMEOUT_MS } from '@/lib/api/http';
 import { addCleanup, readOutbox } from '@/tests/support/device';
-import { createSyncedDevice } from '@/tests/support/sync';
+import { addTestPhoto, createSyncedDevice } from '@/tests/support/sync';
 
 import { getRetryDelayMs } from './backoff';
 import { startSyncEngine, SYNC_INTERVAL_MS, TEXT_EDIT_DELAY_MS, WRITE_DELAY_MS } from './engine';
@@ -103,6 +103,22 @@ test.each([
   await jest.advanceTimersByTimeAsync(WRITE_DELAY_MS + REQUEST_TIMEOUT_MS + FIRST_RETRY_MS + 1);
 
   expect(await countPending()).toBe(0);
+});
+
+test('a file is uploaded while the pull is still unanswered', async () => {
+  const device = await startEngine();
+  device.server.injectFault('/sync/pull', neverAnswer);
+  const upload = new Promise((resolve) => {
+    device.server.injectFault('/media', (respond, { method }) => {
+      resolve(method);
+      return respond();
+    });
+  });
+
+  await addTestPhoto(device, device.workId);
+  await jest.advanceTimersByTimeAsync(WRITE_DELAY_MS + 1);
+
+  expect(await upload).toBe('POST');
 });
 
 test('one sync runs at a time, and simultaneous requests share it', async () => {

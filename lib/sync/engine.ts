@@ -70,6 +70,8 @@ export function startSyncEngine(workspace: Workspace, listener: SyncListener): S
       if (!isOnline) return;
       await synchronizeRecords(workspace, {
         signal,
+        // A file waits for its record, but not for a long or failing pull.
+        onPushed: () => void uploadTask.run(),
         onProgress: (progress) => report({ progress }),
       });
       failureCount = 0;

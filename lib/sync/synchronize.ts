@@ -10,6 +10,8 @@ import { downloadPage, type PageRequest, requestPage, storePage } from './pull';
 import { pushOutbox } from './push';
 
 export interface SyncOptions {
+  /** Called before each page, once the outbox is empty. */
+  onPushed?: () => void;
   /** Called after each page but the last. */
   onProgress?: (fraction: number) => void;
   signal?: AbortSignal;
@@ -25,7 +27,7 @@ async function hasQueuedEntries({ database }: Workspace): Promise<boolean> {
  */
 export async function synchronizeRecords(
   workspace: Workspace,
-  { onProgress, signal }: SyncOptions = {},
+  { onPushed, onProgress, signal }: SyncOptions = {},
 ): Promise<void> {
   const provisionalIds = await workspace.database.read(listProvisionalIds);
   let nextRequest: PageRequest | undefined;
@@ -35,6 +37,7 @@ export async function synchronizeRecords(
       // A page that was read before the push would undo what the push brought back.
       nextRequest = undefined;
     }
+    onPushed?.();
     const page = await downloadPage(workspace, nextRequest);
     // The next page downloads while this one is stored.
     nextRequest = page.hasMore ? requestPage(workspace, page.cursor) : undefined;
