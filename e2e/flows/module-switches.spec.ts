@@ -6,6 +6,7 @@ import { expect, test } from '../support/fixtures';
 
 /** By module: its deep link, and the words that give it away on other screens. */
 const TRACES: Partial<Record<ModuleName, { path: string; words: RegExp }>> = {
+  importExport: { path: '/import', words: /Import and export|Export as CSV|Import a spreadsheet/ },
   contracts: { path: '/contracts', words: /Contracts|Zinc cover/ },
   sales: { path: '/customers', words: /Customer|Zinc buyer|Zinc quote/ },
   purchasing: { path: '/orders', words: /Commercial|Suppliers|Orders|Zinc seller|Zinc order/ },

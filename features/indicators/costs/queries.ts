@@ -59,7 +59,8 @@ function selectParts({ period }: CostScope): SQL {
 /** An order counts until an invoice replaces it. Lines of stock items count as parts, once issued. */
 function selectContractors({ period }: CostScope): SQL {
   const isInPeriod = sql`date >= ${period.startDate} and date < ${period.endDate}`;
-  const isIssued = sql`"partyType" = 'supplier' and status in ('sent', 'paid')`;
+  // Each unary plus keeps SQLite on the more selective index.
+  const isIssued = sql`"partyType" = 'supplier' and +status in ('sent', 'paid')`;
   return sql`select "workId", 0, 0, (
       select total((value ->> 'qty') * (value ->> 'unitPrice')) from json_each(lines)
       where value ->> 'itemId' is null), false
@@ -70,18 +71,16 @@ function selectContractors({ period }: CostScope): SQL {
       union all
       select lines, "interventionId" from ${orders} purchase
       where "partyType" = 'supplier' and status in ('sent', 'accepted') and ${isInPeriod}
-        and id not in (select "orderId" from ${invoices} where ${isIssued} and "orderId" is not null)
-        and not exists (select 1 from ${invoices} where ${isIssued} and "orderId" is null
+        and not exists (select 1 from ${invoices} where ${isIssued} and "orderId" = purchase.id)
+        and not exists (select 1 from ${invoices} where ${isIssued} and +"orderId" is null
           and "interventionId" = purchase."interventionId" and +"partyId" = purchase."partyId"))`;
 }
 
 function selectCosts(scope: CostScope, now: string, page: Page): SQL {
   const { equipmentId, locationId } = scope;
-  const conditions = [
-    sql`true`,
-    ...(equipmentId ? [sql`machine.id = ${equipmentId}`] : []),
-    ...(locationId ? [sql`"locationId" in ${selectSubtreeIds(locations, [locationId])}`] : []),
-  ];
+  const isInLocation = locationId
+    ? sql`+machine."locationId" in ${selectSubtreeIds(locations, [locationId])}`
+    : sql`true`;
   const rowLabels = equipmentId
     ? sql`title as name, coalesce(number, '') as code from page join ${interventions} using (id)`
     : sql`name, code from page join ${equipment} using (id)`;
@@ -90,25 +89,30 @@ function selectCosts(scope: CostScope, now: string, page: Page): SQL {
     entries("workId", labour, parts, contractors, "isUnpriced") as (
       ${selectLabour(scope, now)} union all ${selectParts(scope)} union all ${selectContractors(scope)}),
     sums as (
-      select ${rowId} as id, work."equipmentId", round(total(labour) * 100) as labour,
+      select ${rowId} as id, round(total(labour) * 100) as labour,
         round(total(parts) * 100) as parts, round(total(contractors) * 100) as contractors,
         max("isUnpriced") as "isUnpriced"
       from entries cross join ${interventions} work on work.id = "workId"
       ${equipmentId ? sql`where +work."equipmentId" = ${equipmentId}` : sql``}
       group by 1),
-    costs as materialized (
-      select sums.*, "locationId" from sums cross join ${equipment} machine
-        on machine.id = sums."equipmentId" where ${sql.join(conditions, sql` and `)}),
-    sites("locationId", id, name) as (
-      select id, id, name from ${locations} where "parentId" is null
-      union select child.id, sites.id, sites.name
+    sites("locationId", "siteRowid") as (
+      select id, rowid from ${locations} where "parentId" is null
+      union select child.id, "siteRowid"
       from ${locations} child join sites on child."parentId" = sites."locationId"),
+    costs as materialized (
+      select sums.*, "siteRowid" from sums
+      cross join ${equipment} machine on machine.id = ${equipmentId ?? sql`sums.id`}
+      left join sites using ("locationId") where ${isInLocation}),
     page as (
       select * from costs where labour + parts + contractors != 0
       order by labour + parts + contractors desc, id limit ${page.limit} offset ${page.offset})
-    select true, total(labour), total(parts), total(contractors), max("isUnpriced"),
-      coalesce(sites.id, ''), coalesce(sites.name, ''), ''
-    from costs left join sites using ("locationId") group by sites.id
+    select true, labour, parts, contractors, "isUnpriced",
+      coalesce(site.id, ''), coalesce(site.name, ''), ''
+    from (
+      select "siteRowid", total(labour) as labour, total(parts) as parts,
+        total(contractors) as contractors, max("isUnpriced") as "isUnpriced"
+      from costs group by "siteRowid")
+    left join ${locations} site on site.rowid = "siteRowid"
     union all
     select false, labour, page.parts, contractors, false, id, ${rowLabels}`;
 }

@@ -104,6 +104,9 @@ CREATE TABLE `invoices` (
 CREATE INDEX `invoices_date` ON `invoices` (`date`);--> statement-breakpoint
 CREATE INDEX `invoices_partyId` ON `invoices` (`partyId`,`date`);--> statement-breakpoint
 CREATE INDEX `invoices_interventionId` ON `invoices` (`interventionId`);--> statement-breakpoint
+CREATE INDEX `invoices_status` ON `invoices` (`status`,`date`);--> statement-breakpoint
+CREATE INDEX `invoices_quoteId` ON `invoices` (`quoteId`);--> statement-breakpoint
+CREATE INDEX `invoices_orderId` ON `invoices` (`orderId`);--> statement-breakpoint
 CREATE TABLE `orders` (
 	`id` text PRIMARY KEY NOT NULL,
 	`rev` integer NOT NULL,
@@ -129,6 +132,9 @@ CREATE TABLE `orders` (
 CREATE INDEX `orders_date` ON `orders` (`date`);--> statement-breakpoint
 CREATE INDEX `orders_partyId` ON `orders` (`partyId`,`date`);--> statement-breakpoint
 CREATE INDEX `orders_interventionId` ON `orders` (`interventionId`);--> statement-breakpoint
+CREATE INDEX `orders_status` ON `orders` (`status`,`date`);--> statement-breakpoint
+CREATE INDEX `orders_quoteId` ON `orders` (`quoteId`);--> statement-breakpoint
+CREATE INDEX `orders_orderId` ON `orders` (`orderId`);--> statement-breakpoint
 CREATE TABLE `quotes` (
 	`id` text PRIMARY KEY NOT NULL,
 	`rev` integer NOT NULL,
@@ -154,6 +160,9 @@ CREATE TABLE `quotes` (
 CREATE INDEX `quotes_date` ON `quotes` (`date`);--> statement-breakpoint
 CREATE INDEX `quotes_partyId` ON `quotes` (`partyId`,`date`);--> statement-breakpoint
 CREATE INDEX `quotes_interventionId` ON `quotes` (`interventionId`);--> statement-breakpoint
+CREATE INDEX `quotes_status` ON `quotes` (`status`,`date`);--> statement-breakpoint
+CREATE INDEX `quotes_quoteId` ON `quotes` (`quoteId`);--> statement-breakpoint
+CREATE INDEX `quotes_orderId` ON `quotes` (`orderId`);--> statement-breakpoint
 DROP INDEX `interventions_createdAt`;--> statement-breakpoint
 ALTER TABLE `interventions` ADD `customerId` text;--> statement-breakpoint
 CREATE INDEX `interventions_createdAt` ON `interventions` (`createdAt`,`assigneeIds`);--> statement-breakpoint

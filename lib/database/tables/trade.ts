@@ -35,6 +35,9 @@ function defineTradeTable(name: TradeCollection) {
       index(`${name}_date`).on(table.date),
       index(`${name}_partyId`).on(table.partyId, table.date),
       index(`${name}_interventionId`).on(table.interventionId),
+      index(`${name}_status`).on(table.status, table.date),
+      index(`${name}_quoteId`).on(table.quoteId),
+      index(`${name}_orderId`).on(table.orderId),
     ],
   );
 }
