@@ -1,12 +1,12 @@
 """What a change to an intervention does to timers, visibility and notifications."""
 
 from collections.abc import Iterable
-from dataclasses import replace
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Select, bindparam, select
 
-from rivetlog.access.viewer import load_viewer
+from rivetlog.access.statements import execute_for_viewer
+from rivetlog.access.viewer import Viewer, build_viewer
 from rivetlog.database import db
 from rivetlog.equipment.models import Equipment
 from rivetlog.interventions.models import Intervention, TimeEntry
@@ -18,7 +18,7 @@ from rivetlog.notifications.sending import notify_users
 from rivetlog.organisations.models import User
 from rivetlog.organisations.queries import list_manager_ids
 from rivetlog.sync.models import HistoryEntry
-from rivetlog.sync.queries import is_any_of, select_subtree_ids
+from rivetlog.sync.queries import select_subtree_ids
 from rivetlog.sync.registry import get_collection
 from rivetlog.sync.transaction import WriteTransaction
 from rivetlog.sync.write import Write
@@ -43,13 +43,18 @@ def stop_timers(write: Write[Intervention]) -> None:
         reconcile_status(transaction, intervention)
 
 
+def select_outside_locations(viewer: Viewer) -> Select[UUID]:
+    in_locations = build_location_scope_filter(Equipment.location_id, viewer, "view")
+    subtree_ids = select_subtree_ids(Equipment, Equipment.id == bindparam("equipment_id"))
+    query = select(Equipment.id).where(Equipment.id.in_(subtree_ids), in_locations.is_not(True))
+    return query.limit(1)
+
+
 def is_outside_locations(equipment_id: UUID, user: User) -> bool:
     """Return whether the equipment, or any of its descendants, is outside the user's locations."""
-    viewer = replace(load_viewer(user), grants=[])
-    in_locations = build_location_scope_filter(Equipment.location_id, viewer, "view")
-    subtree_ids = select_subtree_ids(Equipment, Equipment.id == equipment_id)
-    query = select(Equipment.id).where(Equipment.id.in_(subtree_ids), in_locations.is_not(True))
-    return db.session.scalar(query.limit(1)) is not None
+    viewer = build_viewer(user, enabled_modules=[], grants=[])
+    rows = execute_for_viewer(select_outside_locations, viewer, equipment_id=equipment_id)
+    return rows.first() is not None
 
 
 def renumber_equipment(transaction: WriteTransaction, equipment_id: UUID) -> None:
@@ -61,11 +66,10 @@ def publish_assignment(
     transaction: WriteTransaction, equipment_id: UUID, user_ids: Iterable[UUID]
 ) -> None:
     """Renumber the equipment's history if assigned work changes what one of `user_ids` sees."""
-    limited_users = db.session.scalars(
-        select(User).where(
-            is_any_of(User.id, user_ids), User.role != "manager", User.location_ids.is_not(None)
-        )
-    ).all()
+    users = filter(None, (transaction.records.find(User, user_id) for user_id in user_ids))
+    limited_users = [
+        user for user in users if user.role != "manager" and user.location_ids is not None
+    ]
     if any(is_outside_locations(equipment_id, user) for user in limited_users):
         renumber_equipment(transaction, equipment_id)
 

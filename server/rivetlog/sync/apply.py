@@ -20,7 +20,8 @@ from rivetlog.sync.references import (
     has_restricting_children,
 )
 from rivetlog.sync.registry import find_collection, list_collections
-from rivetlog.sync.transaction import WriteTransaction, read_values
+from rivetlog.sync.transaction import WriteTransaction
+from rivetlog.sync.values import read_values
 from rivetlog.sync.write import Write
 
 OK = Outcome(status="ok")

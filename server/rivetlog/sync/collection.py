@@ -19,7 +19,7 @@ from rivetlog.schemas import Schema
 from rivetlog.sync.fields import RecordSchema, get_field_types
 from rivetlog.sync.models import SyncedRecord
 from rivetlog.sync.protocol import Entry
-from rivetlog.sync.queries import is_any_of, matches_target
+from rivetlog.sync.queries import RECORD_IDS, is_any_of, matches_target
 
 if TYPE_CHECKING:
     from rivetlog.sync.transaction import WriteTransaction
@@ -41,6 +41,11 @@ class Reference:
     inherits_visibility: bool = False
     # For a polymorphic reference: the attribute that names the target's collection.
     type_attribute: str | None = None
+
+    @cached_property
+    def referring_ids_query(self) -> Select[UUID]:
+        """The ids of the records whose `column` is one of the `record_ids` parameter."""
+        return select(self.column.class_.id).where(is_any_of(self.column, RECORD_IDS))
 
 
 class Collection(ABC, Generic[RecordT]):
@@ -172,8 +177,8 @@ class Collection(ABC, Generic[RecordT]):
         dependant_ids: set[UUID] = set()
         for reference in self.references:
             if reference.target is model and reference.inherits_visibility:
-                query = select(self.model.id).where(is_any_of(reference.column, ids))
-                dependant_ids.update(db.session.scalars(query))
+                query = reference.referring_ids_query
+                dependant_ids.update(db.session.scalars(query, {"record_ids": list(ids)}))
         return dependant_ids
 
     def renumber_visible_set(self, transaction: "WriteTransaction", record: RecordT) -> None:

@@ -89,11 +89,10 @@ class Push:
     def apply_batch(self, entries: list[Entry]) -> list[Outcome]:
         """Apply `entries` in one savepoint. If one fails, apply each in a savepoint of its own."""
         try:
-            with self.transaction.begin_savepoint():
+            with self.transaction.begin_savepoint(defers_inserts=len(entries) > 1):
                 for collection, group in group_by_collection(entries).items():
                     if len(group) > 1:
-                        doc_ids = [entry.doc_id for entry in group]
-                        self.transaction.records.preload(collection.model, doc_ids)
+                        self.transaction.records.preload_entries(collection, group)
                 return [self.apply_one(entry) for entry in entries]
         except TRANSIENT_ERRORS:
             raise
@@ -105,8 +104,9 @@ class Push:
     def apply_one(self, entry: Entry) -> Outcome:
         self.transaction.edited_at = entry.edited_at or self.transaction.now
         outcome = apply_entry(self.transaction, self.get_viewer(), entry)
-        # PostgreSQL must check this entry's values before a later entry replaces them.
-        db.session.flush()
+        if not entry.is_create:
+            # PostgreSQL must check these values before a later entry replaces them.
+            db.session.flush()
         return outcome
 
     def reject(self, entry: Entry, error: Exception) -> Outcome:

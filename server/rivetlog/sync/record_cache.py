@@ -1,13 +1,27 @@
 """Spares a write transaction the repeated lookups of a batch."""
 
-from collections.abc import Collection
-from typing import cast
+from collections.abc import Sequence
+from contextlib import suppress
+from typing import Any, cast
 from uuid import UUID
 
 from rivetlog.database import db
-from rivetlog.sync.collection import RecordT
+from rivetlog.sync.collection import Collection, RecordT
+from rivetlog.sync.fields import get_wire_name
 from rivetlog.sync.models import SyncedRecord
+from rivetlog.sync.protocol import Entry
 from rivetlog.sync.queries import load_records
+
+
+def parse_ids(values: list[object]) -> set[UUID]:
+    """Return the valid ids among `values`, which are not validated yet and may be lists."""
+    ids = set()
+    for value in values:
+        for item in value if isinstance(value, list) else [value]:
+            if isinstance(item, str):
+                with suppress(ValueError):
+                    ids.add(UUID(item))
+    return ids
 
 
 class RecordCache:
@@ -21,7 +35,16 @@ class RecordCache:
             self._records[model, record_id] = db.session.get(model, record_id)
         return cast(RecordT | None, self._records[model, record_id])
 
-    def preload(self, model: type[SyncedRecord], record_ids: Collection[UUID]) -> None:
+    def preload_entries(self, collection: Collection[Any], entries: Sequence[Entry]) -> None:
+        """Load the records that `entries` change or refer to, with one query for each field."""
+        self.preload(collection.model, {entry.doc_id for entry in entries})
+        for reference in collection.references:
+            field = get_wire_name(reference.column.key)
+            values = [(entry.payload or {}).get(field) for entry in entries]
+            if target_ids := parse_ids(values):
+                self.preload(reference.target, target_ids)
+
+    def preload(self, model: type[SyncedRecord], record_ids: set[UUID]) -> None:
         self._records |= {(model, record_id): None for record_id in record_ids}
         for record in load_records(model, record_ids):
             self.add(record)

@@ -8,42 +8,35 @@ from typing import Literal
 from uuid import UUID, uuid4
 
 from flask import current_app
-from sqlalchemy import inspect
 
 from rivetlog.clock import get_current_time
 from rivetlog.database import db, end_read
-from rivetlog.schemas import MAX_LINE_LENGTH
-from rivetlog.sync.fields import RecordSchema, Values, serialize_fields
-from rivetlog.sync.models import ChangeCounter, SyncedRecord
+from rivetlog.sync.dependants import collect_dependant_ids
+from rivetlog.sync.fields import Values
+from rivetlog.sync.models import ChangeCounter, NumberSequence, SyncedRecord
 from rivetlog.sync.record_cache import RecordCache
-from rivetlog.sync.registry import get_collection, list_collections
+from rivetlog.sync.registry import get_collection
+from rivetlog.sync.values import (
+    apply_column_defaults,
+    omit_long_texts,
+    read_values,
+    serialize_values,
+)
 from rivetlog.sync.write_queries import (
     INSERT_HISTORY,
-    ISSUE_NUMBER,
     LOCK_COUNTER,
     build_renumbering,
 )
 
 HistoryAction = Literal["create", "update", "delete", "attach", "conflict"]
-BOOKKEEPING_ATTRIBUTES = {*RecordSchema.model_fields, "organisation_id", "change_number"}
 
 
-def read_values(record: SyncedRecord) -> Values:
-    """Return the column values of `record`, without those that sync maintains."""
-    names = inspect(type(record)).column_attrs.keys()
-    return {name: getattr(record, name) for name in names if name not in BOOKKEEPING_ATTRIBUTES}
-
-
-def serialize_values(record: SyncedRecord, values: Values) -> Values:
-    return serialize_fields(get_collection(type(record)).record_schema, values)
-
-
-def omit_long_texts(changes: Values) -> Values:
-    """Keep only the name of a long text: one that saves as it is typed changes many times."""
-    return {
-        name: None if isinstance(value, str) and len(value) > MAX_LINE_LENGTH else value
-        for name, value in changes.items()
-    }
+def load_sequence(organisation_id: UUID, prefix: str) -> NumberSequence:
+    sequence = db.session.get(NumberSequence, (organisation_id, prefix))
+    if sequence is None:
+        sequence = NumberSequence(organisation_id=organisation_id, prefix=prefix, value=1000)
+        db.session.add(sequence)
+    return sequence
 
 
 class WriteTransaction:
@@ -61,6 +54,9 @@ class WriteTransaction:
         self.written_ids: defaultdict[type[SyncedRecord], set[UUID]] = defaultdict(set)
         self.records = RecordCache()
         self._pending_history: list[Values] = []
+        self._sequences: dict[str, NumberSequence] = {}
+        self._defers_inserts = False
+        self._last_created_model: type[SyncedRecord] | None = None
 
     @property
     def effective_time(self) -> datetime:
@@ -72,12 +68,11 @@ class WriteTransaction:
         record.organisation_id = self.organisation_id
         record.rev = 0
         record.deleted = False
+        apply_column_defaults(record)
         self._stamp(record)
         self._add_history(record, "create", serialize_values(record, read_values(record)), {})
         self.records.add(record)
-        db.session.add(record)
-        # The session does not order inserts by foreign key, and the next record may name this one.
-        db.session.flush()
+        self._insert(record)
 
     def save(self, record: SyncedRecord, previous: Values, lost_values: Values) -> None:
         """Store what differs from `previous`, and the values that lost a conflict."""
@@ -114,8 +109,10 @@ class WriteTransaction:
 
     def issue_number(self, prefix: str) -> str:
         """Return the organisation's next human-readable number, such as `INT-1001`."""
-        parameters = {"organisation_id": self.organisation_id, "prefix": prefix}
-        return f"{prefix}-{db.session.scalar(ISSUE_NUMBER, parameters)}"
+        if prefix not in self._sequences:
+            self._sequences[prefix] = load_sequence(self.organisation_id, prefix)
+        self._sequences[prefix].value += 1
+        return f"{prefix}-{self._sequences[prefix].value}"
 
     def renumber(self, model: type[SyncedRecord], record_ids: Iterable[UUID]) -> None:
         """Give records new change numbers, so that each device's next pull re-evaluates them."""
@@ -128,39 +125,45 @@ class WriteTransaction:
         self, model: type[SyncedRecord], record_ids: Iterable[UUID]
     ) -> None:
         """Renumber records and, transitively, the records that inherit their visibility."""
-        visited: defaultdict[type[SyncedRecord], set[UUID]] = defaultdict(set)
-        pending = [(model, set(record_ids))]
-        while pending:
-            current_model, ids = pending.pop()
-            ids -= visited[current_model]
-            if not ids:
-                continue
-            visited[current_model] |= ids
-            pending += [
-                (collection.model, collection.list_dependant_ids(current_model, ids))
-                for collection in list_collections()
-            ]
-        for visited_model, ids in visited.items():
-            self.renumber(visited_model, ids)
+        for dependant_model, ids in collect_dependant_ids(model, set(record_ids)).items():
+            self.renumber(dependant_model, ids)
 
     @contextmanager
-    def begin_savepoint(self) -> Iterator[None]:
-        """Undo the block's writes, history included, if it raises."""
+    def begin_savepoint(self, defers_inserts: bool = False) -> Iterator[None]:
+        """Undo the block's writes, history included, if it raises.
+
+        With `defers_inserts`, consecutive creates in one table share a statement. A foreign key
+        error can then be spurious, so the caller must repeat a failed block without it.
+        """
         self.flush_history()
+        self._defers_inserts = defers_inserts
         try:
             with db.session.begin_nested():
                 yield
                 self.flush_history()
         except BaseException:
             self._pending_history.clear()
+            self._sequences.clear()
             self.records.clear()
             raise
+        finally:
+            self._defers_inserts = False
 
     def flush_history(self) -> None:
         """Insert the history entries so far. Until then, a query of `HistoryEntry` misses them."""
         if self._pending_history:
+            db.session.flush()
             db.session.execute(INSERT_HISTORY, self._pending_history)
             self._pending_history = []
+
+    def _insert(self, record: SyncedRecord) -> None:
+        # A flush keeps the order of one table's inserts, but does not order tables by foreign key.
+        if type(record) is not self._last_created_model:
+            db.session.flush()
+        self._last_created_model = type(record)
+        db.session.add(record)
+        if not self._defers_inserts:
+            db.session.flush()
 
     def _take_change_number(self) -> int:
         self.last_change_number += 1

@@ -2,23 +2,14 @@
 
 from functools import cache
 
-from sqlalchemy import BigInteger, Update, bindparam, func, update
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import BigInteger, Update, bindparam, func, insert, update
 
 from rivetlog.database import get_table
-from rivetlog.sync.models import HistoryEntry, NumberSequence, SyncedRecord
+from rivetlog.sync.models import HistoryEntry, SyncedRecord
 from rivetlog.sync.queries import RECORD_IDS, SELECT_COUNTER
 
 LOCK_COUNTER = SELECT_COUNTER.with_for_update()
 INSERT_HISTORY = insert(get_table(HistoryEntry))
-ISSUE_NUMBER = (
-    insert(get_table(NumberSequence))
-    .values(value=1001)
-    .on_conflict_do_update(
-        constraint="pk_number_sequences", set_={"value": NumberSequence.value + 1}
-    )
-    .returning(NumberSequence.value)
-)
 
 
 @cache
