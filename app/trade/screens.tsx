@@ -2,8 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Screen } from '@/components/screen';
-import { NoPermissionState } from '@/components/states';
 import { TwoPanes } from '@/components/two-panes';
 import { useViewer } from '@/contexts/workspace';
 import { canCreateCommercial } from '@/features/commercial';
@@ -18,6 +16,7 @@ import {
 } from '@/features/trade';
 import type { TradeCollection } from '@/lib/database/tables/trade';
 
+import { NoPermissionScreen } from '../navigation/no-permission-screen';
 import type { ScreenDefinition, ScreenProps } from '../navigation/types';
 
 interface CollectionScreens {
@@ -62,10 +61,6 @@ export function OrderReceivingScreen({ route }: ScreenProps<{ id: string }>): Re
 }
 
 export function ReorderScreen(): ReactNode {
-  if (canCreateCommercial(useViewer(), 'orders', 'supplier')) return <ReorderList />;
-  return (
-    <Screen>
-      <NoPermissionState />
-    </Screen>
-  );
+  const canOrder = canCreateCommercial(useViewer(), 'orders', 'supplier');
+  return canOrder ? <ReorderList /> : <NoPermissionScreen />;
 }

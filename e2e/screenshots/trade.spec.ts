@@ -1,3 +1,6 @@
+import { addDays } from 'date-fns';
+
+import { createPdf, pickFile } from '../support/documents';
 import { expect, test } from '../support/fixtures';
 import { openSharedDocument } from '../support/printing';
 import { buildScreenshotPath, captureScreen } from '../support/screenshots';
@@ -139,4 +142,47 @@ test('invoicing finished work', async ({ openDevice, organisation, managerApi })
   await device.tap(t('trade.actions.invoices'));
   await expect(device.getText('INV-1001')).toBeVisible();
   await captureScreen(device, 'invoice', 'from-work');
+});
+
+test('a contractor’s quote with a file, a conflict and a view grant', async ({
+  openDevice,
+  organisation,
+  managerApi,
+  technicianApi,
+}) => {
+  const { supplier } = await createTradeRecords(managerApi);
+  const quote = await managerApi.create('quotes', {
+    ...{ partyType: 'supplier', partyId: supplier.id, title: 'Seal repair', date: '2026-01-10' },
+    lines: [{ description: 'Lap the seal faces', qty: 1, unitPrice: 210 }],
+  });
+  const device = await openDevice(organisation.manager);
+  const { t } = device;
+  await device.goOffline();
+  await device.followLink(`/quotes/${quote.id}`);
+  const file = {
+    name: 'Offer.pdf',
+    mimeType: 'application/pdf',
+    buffer: await createPdf(device, 1),
+  };
+  await pickFile(device, () => device.tap(t('commercial.attachments.add')), file);
+  await expect(device.getText('Offer')).toBeVisible();
+  await device.tap(t('trade.actions.edit'));
+  await device.getField(t('trade.lines.unitPrice')).fill('195');
+  await device.tap(t('common.save'));
+  await expect(device.getButton(t('trade.actions.edit'))).toBeVisible();
+
+  await managerApi.update('quotes', quote, { lines: [{ ...quote.lines[0]!, qty: 2 }] });
+  await device.goOnline();
+  await expect(getTotal(device)).toContainText('420');
+  await captureScreen(device, 'quote', 'conflict');
+
+  await managerApi.create('accessGrants', {
+    ...{ toUserId: technicianApi.userId, scope: 'purchasing', right: 'view' },
+    until: addDays(new Date(), 1).toISOString(),
+  });
+  const viewerDevice = await openDevice(organisation.technician);
+  await viewerDevice.followLink(`/quotes/${quote.id}`);
+  await expect(viewerDevice.getText(t('states.viewOnly'))).toBeVisible();
+  await expect(viewerDevice.getText('Offer')).toBeVisible();
+  await captureScreen(viewerDevice, 'quote', 'view-only');
 });

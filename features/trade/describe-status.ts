@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { Tone } from '@/constants/tokens';
 import type { IconName } from '@/data/icons';
-import type { TradeStatus } from '@/lib/database/tables/trade';
+import type { TradeCollection, TradeStatus } from '@/lib/database/tables/trade';
 
 import type { TradeSummary } from './queries';
 import { isPlaced } from './rules';
@@ -21,16 +21,27 @@ export const TRADE_STATUS_STYLES: Record<TradeStatus, StatusStyle> = {
   cancelled: { tone: 'plain', icon: 'block' },
 };
 
+/** In French, a status agrees with its noun, and only the word for a quote is masculine. */
+export function getStatusName(
+  collection: TradeCollection,
+  status: TradeStatus,
+  t: TFunction,
+): string {
+  return t(
+    `${collection === 'quotes' ? 'commercial.statuses' : 'trade.feminineStatuses'}.${status}`,
+  );
+}
+
 /** Once its deliveries begin, an order shows their progress in place of its status. */
 export function describeStatus(
   summary: TradeSummary,
   t: TFunction,
 ): StatusStyle & { label: string } {
-  const { status, lines, isAwaited } = summary;
+  const { collection, status, lines, isAwaited } = summary;
   if (isPlaced(summary) && lines.some(({ receivedQty }) => receivedQty > 0)) {
     return isAwaited
       ? { tone: 'orange', icon: 'local-shipping', label: t('trade.partlyReceived') }
       : { tone: 'darkGreen', icon: 'done-all', label: t('trade.received') };
   }
-  return { ...TRADE_STATUS_STYLES[status], label: t(`commercial.statuses.${status}`) };
+  return { ...TRADE_STATUS_STYLES[status], label: getStatusName(collection, status, t) };
 }

@@ -76,7 +76,10 @@ export async function listWorkDocuments(orm: Orm, interventionId: string): Promi
 }
 
 /** Lists the other records of the chain from a quote to its orders and invoices. */
-async function listRelatedDocuments(orm: Orm, document: TradeSummary): Promise<TradeSummary[]> {
+export async function listRelatedDocuments(
+  orm: Orm,
+  document: Pick<TradeDocument, 'id' | 'quoteId' | 'orderId'>,
+): Promise<TradeSummary[]> {
   const ownIds = [document.id, document.quoteId, document.orderId].filter((id) => id !== null);
   const related: TradeSummary[] = [];
   for (const collection of TRADE_COLLECTIONS) {

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
@@ -7,7 +8,7 @@ import { Card, CardBand } from '@/components/card';
 import { Column, Row } from '@/components/layout';
 import { ListRow, ValueRow } from '@/components/list-row';
 import { Text } from '@/components/text';
-import { COMMERCIAL_ICONS } from '@/data/commercial';
+import { COMMERCIAL_ICONS, PARTY_ROUTES } from '@/data/commercial';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useOrganisationDay } from '@/hooks/use-organisation-day';
 import { PARTY_COLLECTIONS } from '@/lib/database/tables/parties';
@@ -19,6 +20,7 @@ import { isInForce } from '../rules';
 
 export function TradeHeading({ details }: { details: TradeDetails }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { formatDate } = useFormatter();
   const { today } = useOrganisationDay();
   const { collection, partyType, party, title, date, dueDate, reference } = details;
@@ -45,6 +47,11 @@ export function TradeHeading({ details }: { details: TradeDetails }): ReactNode 
             icon={COMMERCIAL_ICONS[PARTY_COLLECTIONS[partyType]]}
             title={party.name}
             subtitle={joinParts(t(`collections.${PARTY_COLLECTIONS[partyType]}`), party.contact)}
+            onPress={() =>
+              navigation.navigate(PARTY_ROUTES[partyType].detail, {
+                id: party.id,
+              })
+            }
           />
         </>
       )}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -58,6 +59,7 @@ function RelatedRecords({ details }: { details: TradeDetails }): ReactNode {
 
 function LoadedView({ details }: { details: TradeDetails }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const viewer = useViewer();
   const { describeAction, sheet } = useActionControls(details);
   const { id, collection, number, status, lines, notes } = details;
@@ -71,10 +73,15 @@ function LoadedView({ details }: { details: TradeDetails }): ReactNode {
       <Button {...describeAction(primaryAction)} variant="primary" grow={2} />
     </Row>
   );
+  const shareAccessItem = {
+    label: t('common.shareAccess'),
+    icon: 'vpn-key',
+    onPress: () => navigation.navigate('ShareAccess', { collection, id }),
+  } as const;
   const actions = (
     <>
       <SharePdfButton details={details} />
-      <MenuButton items={menu.map(describeAction)} />
+      <MenuButton items={[shareAccessItem, ...menu.map(describeAction)]} />
     </>
   );
   return (

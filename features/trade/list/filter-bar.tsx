@@ -11,7 +11,7 @@ import { PARTY_COLLECTIONS } from '@/lib/database/tables/parties';
 import type { TradeCollection } from '@/lib/database/tables/trade';
 
 import type { TradeFilters } from '../conditions';
-import { TRADE_STATUS_STYLES } from '../describe-status';
+import { getStatusName, TRADE_STATUS_STYLES } from '../describe-status';
 import { listStatuses } from '../rules';
 
 const DEADLINES = ['awaited', 'overdue'] as const;
@@ -41,7 +41,7 @@ export function FilterBar({ collection, filters, onChange }: FilterBarProps): Re
             { value: null, label: t('interventions.filters.anyStatus'), icon: 'list' },
             ...listStatuses(collection).map((value) => ({
               value,
-              label: t(`commercial.statuses.${value}`),
+              label: getStatusName(collection, value, t),
               icon: TRADE_STATUS_STYLES[value].icon,
             })),
           ]}

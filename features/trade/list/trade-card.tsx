@@ -55,7 +55,9 @@ export function TradeCard({ summary, ...cardProps }: TradeCardProps): ReactNode 
               )}
             </Text>
           </Row>
-          <Text variant="cardTitle">{formatMoney(total)}</Text>
+          <Text variant="cardTitle" align="right" style={{ flexGrow: 1 }}>
+            {formatMoney(total)}
+          </Text>
         </Row>
       </Column>
     </Card>

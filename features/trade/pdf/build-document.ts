@@ -6,6 +6,7 @@ import { type Formatter, joinParts } from '@/lib/format';
 import type { PrintDocument } from '@/lib/print/document';
 import { type Html, html } from '@/lib/print/html';
 
+import { getStatusName } from '../describe-status';
 import type { DetailedLine, TradeDetails } from '../queries';
 import { computeTotal, getRecipientType, hasRoundingDifference } from '../rules';
 
@@ -38,7 +39,7 @@ function renderHeading(details: TradeDetails, { t, formatter }: PdfOptions): Htm
   const { collection, number, title, status, date, dueDate, reference, intervention } = details;
   const kindName = t(`collections.${collection}`);
   // The recipient needs no telling that it was sent.
-  const statusName = status !== 'sent' && t(`commercial.statuses.${status}`);
+  const statusName = status !== 'sent' && getStatusName(collection, status, t);
   const facts = [
     { label: t('commercial.date'), value: formatter.formatDate(date) },
     { label: t(`trade.${collection}.dueDate`), value: dueDate && formatter.formatDate(dueDate) },

@@ -1,11 +1,11 @@
 /** What to order so that every store is back at its minimum. */
-import { and, eq, or } from 'drizzle-orm';
+import { and, eq, inArray, or } from 'drizzle-orm';
 
 import { filterItems, listItemsById, type StockedItem, sumQuantities } from '@/features/inventory';
-import { findItemPrice } from '@/features/prices';
 import type { Orm } from '@/lib/database/database';
-import { findRow } from '@/lib/database/queries';
-import type { Party } from '@/lib/database/tables/parties';
+import { isAnyOf } from '@/lib/database/queries';
+import { type Party, suppliers } from '@/lib/database/tables/parties';
+import { itemPrices } from '@/lib/database/tables/prices';
 import { orders } from '@/lib/database/tables/trade';
 
 import { matchAwaited } from '../conditions';
@@ -23,30 +23,45 @@ export interface ItemNeed {
   suggestedQty: number;
 }
 
+async function loadSuppliersByItemId(orm: Orm, itemIds: string[]): Promise<Map<string, Party>> {
+  const parties = new Map((await orm.select().from(suppliers)).map((party) => [party.id, party]));
+  const prices = await orm.select().from(itemPrices).where(isAnyOf(itemPrices.itemId, itemIds));
+  return new Map(
+    prices.flatMap(({ itemId, supplierId }) => {
+      const supplier = supplierId && parties.get(supplierId);
+      return supplier ? [[itemId, supplier]] : [];
+    }),
+  );
+}
+
 async function listNeeds(orm: Orm, items: readonly StockedItem[]): Promise<ItemNeed[]> {
   const isOpen = or(eq(orders.status, 'draft'), matchAwaited('orders'));
-  const condition = and(eq(orders.partyType, 'supplier'), isOpen);
+  // The status condition is implied by `isOpen`, but lets SQLite use its index.
+  const hasOpenStatus = inArray(orders.status, ['draft', 'sent', 'accepted']);
+  const condition = and(eq(orders.partyType, 'supplier'), hasOpenStatus, isOpen);
   const openLines = (await listTradeSummaries(orm, 'orders', condition)).flatMap((order) =>
     order.lines.map((line) => ({ order, itemId: line.itemId, qty: getOutstandingQty(line) })),
   );
 
-  const needs: ItemNeed[] = [];
-  for (const item of items) {
+  const suppliersByItemId = await loadSuppliersByItemId(
+    orm,
+    items.map(({ id }) => id),
+  );
+
+  return items.map((item) => {
     const lines = openLines.filter(({ itemId, qty }) => itemId === item.id && qty > 0);
     const onOrderQty = sumQuantities(lines.map(({ qty }) => qty));
     const shortages = item.levels.map(({ qty, minQty }) =>
       Math.max(0, sumQuantities([minQty, -qty])),
     );
-    const supplierId = (await findItemPrice(orm, item.id))?.supplierId;
-    needs.push({
+    return {
       item,
-      supplier: supplierId ? await findRow(orm, 'suppliers', supplierId) : null,
+      supplier: suppliersByItemId.get(item.id) ?? null,
       orders: [...new Set(lines.map(({ order }) => order))],
       onOrderQty,
       suggestedQty: Math.max(0, sumQuantities([...shortages, -onOrderQty])),
-    });
-  }
-  return needs;
+    };
+  });
 }
 
 export async function loadItemNeed(orm: Orm, itemId: string): Promise<ItemNeed | null> {
