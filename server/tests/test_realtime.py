@@ -191,6 +191,20 @@ def test_an_announcement_is_spread_more_in_a_larger_organisation(
     assert list_events(sockets[0]) == [{"maxDelayMs": expected_ms}]
 
 
+def test_a_pull_postpones_the_next_announcement(connect, sweep_after, plant, technician):
+    socket = connect(technician)
+    with time_machine.travel(get_current_time() + timedelta(seconds=20)):
+        technician.pull()
+    plant.add_equipment(plant.north_site)
+    event_counts = []
+
+    for seconds in (31, 51):
+        sweep_after(seconds=seconds)
+        event_counts.append(len(list_events(socket)))
+
+    assert event_counts == [0, 1]
+
+
 def test_nothing_is_announced_without_a_change(connect, sweep_after, technician):
     socket = connect(technician)
 

@@ -11,6 +11,8 @@ from rivetlog.errors import ApiError
 from rivetlog.organisations.models import User
 
 BEARER_SECURITY: list[dict[str, list[Any]]] = [{"bearer": []}]
+# Several hooks read the claims, so the request keeps them.
+CLAIMS_KEY = "rivetlog.access_claims"
 
 
 def get_bearer_token() -> str:
@@ -21,7 +23,10 @@ def get_bearer_token() -> str:
 
 def read_access_claims() -> dict[str, Any]:
     """Return the claims of a signed, unexpired bearer token, or none. It may have been revoked."""
-    return decode_token("access", get_bearer_token()) or {}
+    if CLAIMS_KEY not in request.environ:
+        request.environ[CLAIMS_KEY] = decode_token("access", get_bearer_token()) or {}
+    claims: dict[str, Any] = request.environ[CLAIMS_KEY]
+    return claims
 
 
 def build_unauthorized_error() -> ApiError:

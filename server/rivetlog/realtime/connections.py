@@ -40,6 +40,7 @@ class Connections:
         self.app = app
         self.socketio = socketio
         self.by_socket_id: dict[str, Connection] = {}
+        self.pull_times_by_session_id: dict[UUID, datetime] = {}
         self.is_sweeping = False
 
     def add(self, socket_id: str, access_token: str) -> bool:
@@ -65,6 +66,11 @@ class Connections:
 
     def remove(self, socket_id: str) -> None:
         self.by_socket_id.pop(socket_id, None)
+
+    def record_pull(self, session_id: UUID) -> None:
+        """A device that pulls by itself needs no announcement for a whole interval."""
+        if self.by_socket_id:
+            self.pull_times_by_session_id[session_id] = get_current_time()
 
     def includes_organisation(self, organisation_id: UUID) -> bool:
         return any(item.organisation_id == organisation_id for item in self.by_socket_id.values())
@@ -93,7 +99,9 @@ class Connections:
         )
         change_numbers = {counter.organisation_id: counter.value for counter in counters}
         now = get_current_time()
+        pull_times, self.pull_times_by_session_id = self.pull_times_by_session_id, {}
         for socket_id, connection in connections.items():
+            connection.announced_at = pull_times.get(connection.session_id, connection.announced_at)
             change_number = change_numbers[connection.organisation_id]
             is_due = now - connection.announced_at >= ANNOUNCEMENT_INTERVAL
             if is_due and change_number != connection.announced_change_number:

@@ -1,8 +1,12 @@
 """The Socket.IO server. It only speeds up what a pull would deliver anyway."""
 
-from flask import Flask, request
+from http import HTTPStatus
+from uuid import UUID
+
+from flask import Flask, Response, request
 from flask_socketio import SocketIO
 
+from rivetlog.auth.bearer import read_access_claims
 from rivetlog.realtime.connections import Connections
 from rivetlog.realtime.publishing import publish_changes
 from rivetlog.sync.transaction import add_commit_listener
@@ -30,6 +34,13 @@ def register_realtime(app: Flask) -> None:
     @socketio.on("disconnect")
     def forget_socket(reason: str) -> None:
         connections.remove(get_socket_id())
+
+    @app.after_request
+    def record_pull(response: Response) -> Response:
+        is_pull = (request.method, request.path) == ("GET", "/sync/pull")
+        if is_pull and response.status_code == HTTPStatus.OK:
+            connections.record_pull(UUID(read_access_claims()["sid"]))
+        return response
 
     add_commit_listener(publish_changes)
 

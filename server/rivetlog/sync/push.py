@@ -13,6 +13,7 @@ from rivetlog.access.viewer import VIEWER_MODELS, Viewer, load_viewer
 from rivetlog.database import db, get_table
 from rivetlog.errors import TRANSIENT_ERRORS, ApiError, ErrorBody, describe_validation_error
 from rivetlog.organisations.models import User
+from rivetlog.sync.admission import admit_push
 from rivetlog.sync.apply import apply_entry
 from rivetlog.sync.collection import Collection
 from rivetlog.sync.cursor import Cursor
@@ -33,7 +34,8 @@ def push_entries(
     user: User, headers: list[EntryHeader], cursor: Cursor | None, generation: UUID | None
 ) -> dict[str, Any]:
     """Return the body of a push response. `generation` is the last one that the device saw."""
-    with begin_write(user.organisation_id) as transaction:
+    organisation_id = user.organisation_id
+    with admit_push(organisation_id), begin_write(organisation_id) as transaction:
         is_restored = generation not in (None, transaction.generation) or (
             cursor is not None and cursor.generation != transaction.generation
         )

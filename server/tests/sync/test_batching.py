@@ -1,11 +1,14 @@
 """What sharing statements and applying entries in batches must save, and must not change."""
 
+from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
+from threading import Semaphore
 
 import pytest
 from sqlalchemy import event
 
 from rivetlog.database import db
+from rivetlog.sync.transaction import begin_write
 from tests.support import build_create, build_update
 
 
@@ -81,6 +84,26 @@ def test_a_batch_may_refer_to_and_edit_what_it_created(plant, manager):
 
     record = results[-1]["record"]
     assert (record["name"], record["locationId"], record["rev"]) == ("Die", site["docId"], 2)
+
+
+def test_pushes_that_wait_for_the_counter_leave_connections_for_pulls(app, plant, technician):
+    writers = [plant.add_device(role="manager") for _ in range(app.config["SETTINGS"].database_pool_size)]
+    authenticated = Semaphore(0)
+
+    def count_authentication(statement, **_):
+        if "device_sessions" in statement:
+            authenticated.release()
+
+    with ThreadPoolExecutor(len(writers)) as executor, app.app_context():
+        event.listen(db.engine, "after_cursor_execute", count_authentication, named=True)
+        with begin_write(plant.organisation_id), ThreadPoolExecutor(1) as reader:
+            pushes = [executor.submit(writer.create, "locations", name="Bay") for writer in writers]
+            assert all(authenticated.acquire(timeout=20) for _ in writers)
+            records = reader.submit(technician.pull).result()
+        event.remove(db.engine, "after_cursor_execute", count_authentication)
+
+    assert len(records["locations"]) == 2
+    assert [push.result()["name"] for push in pushes] == ["Bay"] * len(writers)
 
 
 def test_users_who_share_a_statement_get_their_own_records(plant, north_technician):
