@@ -13,8 +13,6 @@ from sqlalchemy.orm import DeclarativeBase
 
 ValueT = TypeVar("ValueT")
 
-SNAPSHOT_OPTIONS = {"isolation_level": "REPEATABLE READ"}
-
 
 class Base(DeclarativeBase):
     metadata = MetaData(
@@ -65,12 +63,8 @@ def get_table(model: type[Base]) -> Table:
 
 
 def begin_snapshot() -> None:
-    """Read from one snapshot from now on. This commits an open transaction that has none."""
-    if db.session().in_transaction():
-        if db.session.connection().get_execution_options().items() >= SNAPSHOT_OPTIONS.items():
-            return
-        db.session.commit()
-    db.session.connection(execution_options=SNAPSHOT_OPTIONS)
+    """Begin a transaction that reads from one snapshot. No transaction may be open."""
+    db.session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
 
 
 def end_read() -> None:

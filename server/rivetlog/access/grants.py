@@ -9,7 +9,7 @@ from sqlalchemy import bindparam, select
 from rivetlog.access.models import AccessGrant
 from rivetlog.access.viewer import Right, Viewer, load_viewer
 from rivetlog.clock import get_current_time
-from rivetlog.database import db, end_read
+from rivetlog.database import db
 from rivetlog.equipment.models import Equipment
 from rivetlog.equipment.scope import build_equipment_scope_filter
 from rivetlog.locations.models import Location
@@ -104,10 +104,7 @@ def end_invalid_grants(user: User) -> None:
     """End the grants to and from `user` that expired, or whose grantor lost the right."""
     if not list_invalid_grants(user.id):
         return
-    organisation_id = user.organisation_id
-    # A pull authenticates in a snapshot, which cannot lock a counter that has changed since.
-    end_read()
-    with begin_write(organisation_id) as transaction:
+    with begin_write(user.organisation_id) as transaction:
         for grant in list_invalid_grants(user.id):
             with transaction.edit(grant):
                 grant.is_ended = True

@@ -5,8 +5,10 @@ from typing import Any
 
 from flask import request
 
-from rivetlog.access.grants import end_invalid_grants
-from rivetlog.auth.tokens import decode_token, find_user_by_access_token
+from rivetlog.access.grants import end_invalid_grants, list_invalid_grants
+from rivetlog.auth.caller import Caller, find_caller
+from rivetlog.auth.tokens import decode_token
+from rivetlog.database import begin_snapshot, end_read
 from rivetlog.errors import ApiError
 from rivetlog.organisations.models import User
 
@@ -41,10 +43,30 @@ def require_access_token() -> None:
         raise build_unauthorized_error()
 
 
+def require_caller() -> Caller:
+    caller = find_caller(read_access_claims())
+    if caller is None:
+        raise build_unauthorized_error()
+    return caller
+
+
 def authenticate_request() -> User:
     """Return the bearer token's user, whose grants are then up to date."""
-    user = find_user_by_access_token(get_bearer_token())
-    if user is None:
-        raise build_unauthorized_error()
-    end_invalid_grants(user)
-    return user
+    caller = require_caller()
+    if caller.has_grants:
+        end_invalid_grants(caller.user)
+    return caller.user
+
+
+def authenticate_in_snapshot() -> Caller:
+    """Like `authenticate_request`. The caller is read from a snapshot, which stays open."""
+    begin_snapshot()
+    caller = require_caller()
+    if not (caller.has_grants and list_invalid_grants(caller.user.id)):
+        return caller
+    # The snapshot could not lock a counter that has changed since it began.
+    end_read()
+    end_invalid_grants(caller.user)
+    end_read()
+    begin_snapshot()
+    return require_caller()

@@ -7,7 +7,6 @@ from uuid import UUID
 
 import jwt
 from pydantic import BaseModel
-from sqlalchemy import bindparam, select
 
 from rivetlog.auth.models import DeviceSession
 from rivetlog.clock import get_current_time
@@ -18,11 +17,6 @@ from rivetlog.organisations.models import User
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 REFRESH_TOKEN_LIFETIME = timedelta(days=90)
 ALGORITHM = "HS256"
-SELECT_SESSION_USER = (
-    select(User)
-    .join(DeviceSession)
-    .where(DeviceSession.id == bindparam("session_id"), User.is_active)
-)
 
 TokenKind = Literal["access", "refresh"]
 
@@ -83,13 +77,6 @@ def issue_tokens(session: DeviceSession, user: User) -> dict[str, Any]:
 def find_active_user(user_id: UUID) -> User | None:
     user = db.session.get(User, user_id)
     return user if user and user.is_active else None
-
-
-def find_user_by_access_token(access_token: str) -> User | None:
-    claims = decode_token("access", access_token)
-    if claims is None:
-        return None
-    return db.session.scalar(SELECT_SESSION_USER, {"session_id": UUID(claims["sid"])})
 
 
 def rotate_session(refresh_token: str) -> DeviceSession | None:

@@ -9,8 +9,9 @@ from flask import Flask, current_app
 from flask_socketio import SocketIO, disconnect, join_room
 from sqlalchemy import select
 
+from rivetlog.auth.caller import find_caller
 from rivetlog.auth.models import DeviceSession
-from rivetlog.auth.tokens import decode_token, find_user_by_access_token
+from rivetlog.auth.tokens import decode_token
 from rivetlog.clock import get_current_time
 from rivetlog.database import db, end_read
 from rivetlog.organisations.models import User
@@ -46,16 +47,15 @@ class Connections:
     def add(self, socket_id: str, access_token: str) -> bool:
         """Return False if `access_token` is refused."""
         claims = decode_token("access", access_token)
-        user = find_user_by_access_token(access_token)
-        if claims is None or user is None:
+        caller = find_caller(claims)
+        if claims is None or caller is None:
             return False
-        counter = db.session.get_one(ChangeCounter, user.organisation_id)
         join_room(claims["sid"])
         self.by_socket_id[socket_id] = Connection(
             session_id=UUID(claims["sid"]),
-            organisation_id=user.organisation_id,
+            organisation_id=caller.user.organisation_id,
             token_expires_at=datetime.fromtimestamp(claims["exp"], UTC),
-            announced_change_number=counter.value,
+            announced_change_number=caller.counter.value,
             announced_at=get_current_time(),
         )
         end_read()

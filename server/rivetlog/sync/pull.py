@@ -7,14 +7,13 @@ from typing import Any
 from sqlalchemy import Row
 
 from rivetlog.access.statements import execute_for_viewer
-from rivetlog.access.viewer import load_viewer
-from rivetlog.database import begin_snapshot, db, end_read
+from rivetlog.auth.caller import Caller
+from rivetlog.database import db
 from rivetlog.organisations.models import User
 from rivetlog.sync.cursor import Cursor
 from rivetlog.sync.models import ChangeCounter
 from rivetlog.sync.page_queries import PLANNER_SETTINGS, select_page, select_priority_rows
 from rivetlog.sync.protocol import PullStatus
-from rivetlog.sync.queries import SELECT_COUNTER
 
 PAGE_SIZE = 2000
 
@@ -22,16 +21,9 @@ PAGE_SIZE = 2000
 Groups = Sequence[Row[*tuple[Any, ...]]]
 
 
-def pull_page(user: User, cursor: Cursor | None) -> str:
-    """Return the JSON text of a pull response. Rights, counter and records share one snapshot."""
-    begin_snapshot()
-    page = read_page(user, cursor)
-    end_read()
-    return page
-
-
-def read_page(user: User, cursor: Cursor | None) -> str:
-    counter = db.session.scalars(SELECT_COUNTER, {"organisation_id": user.organisation_id}).one()
+def read_page(caller: Caller, cursor: Cursor | None) -> str:
+    """Return the JSON text of a pull response, from the snapshot that `caller` was read in."""
+    user, counter = caller.user, caller.counter
     if cursor and not is_cursor_current(cursor, user, counter):
         status = PullStatus(
             requires_reset=True,
@@ -44,7 +36,7 @@ def read_page(user: User, cursor: Cursor | None) -> str:
     if cursor and is_at_end(cursor, counter):
         return render_page(build_status(cursor, counter), [])
 
-    viewer = load_viewer(user)
+    viewer = caller.load_viewer()
     start = cursor or Cursor(0, counter.value, user.scope_version, counter.generation)
     db.session.execute(PLANNER_SETTINGS)
     groups = execute_for_viewer(

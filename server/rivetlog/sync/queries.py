@@ -25,10 +25,9 @@ from sqlalchemy.orm import Mapped, aliased
 
 from rivetlog.database import db, get_table
 from rivetlog.errors import ApiError
-from rivetlog.sync.models import ChangeCounter, SyncedRecord
+from rivetlog.sync.models import SyncedRecord
 
 RECORD_IDS = bindparam("record_ids", type_=ARRAY(Uuid))
-SELECT_COUNTER = select(ChangeCounter).filter_by(organisation_id=bindparam("organisation_id"))
 
 
 class TreeRecord(SyncedRecord):

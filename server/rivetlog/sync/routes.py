@@ -6,8 +6,8 @@ from flask import Response, request
 from flask_openapi3.blueprint import APIBlueprint
 from isal import igzip
 
-from rivetlog.auth.bearer import BEARER_SECURITY, authenticate_request
-from rivetlog.database import begin_snapshot
+from rivetlog.auth.bearer import BEARER_SECURITY, authenticate_in_snapshot, authenticate_request
+from rivetlog.database import end_read
 from rivetlog.errors import ERROR_RESPONSES
 from rivetlog.sync.api_schemas import (
     build_pull_response_schema,
@@ -16,7 +16,7 @@ from rivetlog.sync.api_schemas import (
 )
 from rivetlog.sync.cursor import Cursor
 from rivetlog.sync.protocol import PullQuery
-from rivetlog.sync.pull import pull_page
+from rivetlog.sync.pull import read_page
 from rivetlog.sync.push import push_entries
 
 
@@ -48,8 +48,8 @@ def create_blueprint() -> APIBlueprint:
     @blueprint.get("/pull", responses={200: build_pull_response_schema()})
     def pull_changes(query: PullQuery) -> Response:
         """Read the next page of changes."""
-        # Authenticating in the page's snapshot saves a transaction.
-        begin_snapshot()
-        return build_page_response(pull_page(authenticate_request(), Cursor.decode(query.since)))
+        page = read_page(authenticate_in_snapshot(), Cursor.decode(query.since))
+        end_read()
+        return build_page_response(page)
 
     return blueprint

@@ -2,13 +2,15 @@
 
 from functools import cache
 
-from sqlalchemy import BigInteger, Update, bindparam, func, insert, update
+from sqlalchemy import BigInteger, Update, bindparam, func, insert, select, update
 
 from rivetlog.database import get_table
-from rivetlog.sync.models import HistoryEntry, SyncedRecord
-from rivetlog.sync.queries import RECORD_IDS, SELECT_COUNTER
+from rivetlog.sync.models import ChangeCounter, HistoryEntry, SyncedRecord
+from rivetlog.sync.queries import RECORD_IDS
 
-LOCK_COUNTER = SELECT_COUNTER.with_for_update()
+LOCK_COUNTER = (
+    select(ChangeCounter).filter_by(organisation_id=bindparam("organisation_id")).with_for_update()
+)
 INSERT_HISTORY = insert(get_table(HistoryEntry))
 
 

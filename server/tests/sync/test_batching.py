@@ -32,17 +32,19 @@ def record_statements(app):
 
 
 @pytest.mark.parametrize("role", ["manager", "north_technician"])
-def test_a_pull_with_nothing_new_runs_three_queries(request, record_statements, role):
+def test_a_pull_with_nothing_new_runs_one_query(request, record_statements, role):
     device = request.getfixturevalue(role)
     device.pull()
 
     with record_statements() as statements:
         device.pull_page()
 
-    assert len(statements) == 3
+    assert len(statements) == 1
 
 
-def test_a_pull_of_several_collections_runs_six_queries(plant, north_technician, record_statements):
+def test_a_pull_of_several_collections_runs_three_queries(
+    plant, north_technician, record_statements
+):
     north_technician.pull()
     plant.add_intervention(north_technician, equipment=plant.south_fan)
 
@@ -50,7 +52,7 @@ def test_a_pull_of_several_collections_runs_six_queries(plant, north_technician,
         page = north_technician.pull_page()
 
     assert {"equipment", "interventions", "notifications"} <= page["changes"].keys()
-    assert len(statements) == 6
+    assert len(statements) == 3
 
 
 @pytest.mark.parametrize(
@@ -87,7 +89,9 @@ def test_a_batch_may_refer_to_and_edit_what_it_created(plant, manager):
 
 
 def test_pushes_that_wait_for_the_counter_leave_connections_for_pulls(app, plant, technician):
-    writers = [plant.add_device(role="manager") for _ in range(app.config["SETTINGS"].database_pool_size)]
+    writers = [
+        plant.add_device(role="manager") for _ in range(app.config["SETTINGS"].database_pool_size)
+    ]
     authenticated = Semaphore(0)
 
     def count_authentication(statement, **_):
