@@ -2,7 +2,7 @@ import { desc, eq, type SQL, sql } from 'drizzle-orm';
 
 import type { Status } from '@/data/statuses';
 import type { Orm } from '@/lib/database/database';
-import { ignoreCase, type Page } from '@/lib/database/queries';
+import { ignoreCase, matchPage, type Page } from '@/lib/database/queries';
 import { matchSearchText } from '@/lib/database/search';
 import { contracts } from '@/lib/database/tables/contracts';
 import { documents } from '@/lib/database/tables/documents';
@@ -80,7 +80,7 @@ const SEARCHES: Record<SearchableCollection, Search> = {
       .limit(limit)
       .offset(offset),
 
-  interventions: (orm, condition, { limit, offset }) =>
+  interventions: (orm, condition, page) =>
     orm
       .select({
         id: interventions.id,
@@ -91,10 +91,8 @@ const SEARCHES: Record<SearchableCollection, Search> = {
       })
       .from(interventions)
       .leftJoin(equipment, eq(equipment.id, interventions.equipmentId))
-      .where(condition)
-      .orderBy(desc(interventions.createdAt))
-      .limit(limit)
-      .offset(offset),
+      .where(matchPage(interventions, condition, [desc(interventions.createdAt)], page))
+      .orderBy(desc(interventions.createdAt)),
 
   items: (orm, condition, { limit, offset }) =>
     orm

@@ -11,10 +11,9 @@ import { RecordScreen } from '@/components/record-screen';
 import { Screen } from '@/components/screen';
 import { NoPermissionState } from '@/components/states';
 import { Text } from '@/components/text';
-import { useViewer, useWorkspace } from '@/contexts/workspace';
+import { useViewer } from '@/contexts/workspace';
 import { useFormatter } from '@/hooks/use-formatter';
 import { usePagedQuery, useRecord } from '@/hooks/use-local-query';
-import { getCurrentInstant } from '@/lib/workspace';
 
 import { CostCard, useDescribeCost } from './cost-card';
 import { loadCosts } from './queries';
@@ -30,7 +29,6 @@ interface CostDetailProps extends CostSubject {
 function CostBreakdown({ filters, siteId, equipmentId }: CostDetailProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const workspace = useWorkspace();
   const formatter = useFormatter();
   const describeCost = useDescribeCost();
   // A location filter lies within the only site that it leaves.
@@ -43,7 +41,7 @@ function CostBreakdown({ filters, siteId, equipmentId }: CostDetailProps): React
   const totalQuery = useCosts(scope, 0);
   const rowQuery = usePagedQuery(
     ['costRows', scope],
-    async (orm, page) => (await loadCosts(orm, scope, getCurrentInstant(workspace), page)).rows,
+    async (orm, page) => (await loadCosts(orm, scope, page)).rows,
   );
 
   function openRow(id: string): void {

@@ -6,7 +6,6 @@ import { createTestDevice, insertIntervention, insertRow, USER_ID } from '@/test
 import { type CostScope, loadCosts } from './queries';
 import { resolvePeriod } from '../periods';
 
-const NOW = '2026-10-20T10:00:00.000Z';
 const PERIOD = resolvePeriod('2026-09', { today: '2026-10-20', timeZone: 'Europe/Paris' });
 
 let workspace: Workspace;
@@ -19,7 +18,7 @@ beforeEach(async () => {
 
 function readCosts(scope: Partial<CostScope> = {}, limit = 10) {
   return workspace.database.read((orm) =>
-    loadCosts(orm, { period: PERIOD, locationId: null, ...scope }, NOW, { limit, offset: 0 }),
+    loadCosts(orm, { period: PERIOD, locationId: null, ...scope }, { limit, offset: 0 }),
   );
 }
 
@@ -65,6 +64,15 @@ test('labour uses each person’s rate, or else the default', async () => {
   await insertTime(20, { userId: 'colleague' });
 
   expect(await readCosts()).toMatchObject({ labour: 77.5, total: 77.5, isIncomplete: false });
+});
+
+test('a timer counts once it stops or its job is done', async () => {
+  await insertRow(workspace, 'hourlyRates', { cost: 30 });
+  const doneWork = await insertIntervention(workspace, { completedAt: '2026-09-10T10:00:00.000Z' });
+  await insertTime(0, { end: null });
+  await insertTime(0, { end: null, interventionId: doneWork.id });
+
+  expect((await readCosts()).labour).toBe(60);
 });
 
 test('time without a rate is reported as left out', async () => {

@@ -36,10 +36,11 @@ export interface Costs extends Amounts {
 export type CostScope = Pick<Scope, 'period' | 'locationId'> & { equipmentId?: string };
 
 /** Each of the next three selects `workId, labour, parts, contractors, isUnpriced`. */
-function selectLabour({ period }: CostScope, now: string): SQL {
+function selectLabour({ period }: CostScope): SQL {
   // A colleague's timer stays open on the device until the server ends it.
+  // A timer that is still running has no end, and so no cost yet.
   const end = sql`coalesce(${timeEntries.end}, (select ${interventions.completedAt}
-    from ${interventions} where ${interventions.id} = ${timeEntries.interventionId}), ${now})`;
+    from ${interventions} where ${interventions.id} = ${timeEntries.interventionId}))`;
   const rate = sql`coalesce(${hourlyRates.cost},
     (select cost from ${hourlyRates} where "userId" is null))`;
   return sql`select ${timeEntries.interventionId}, ${selectHours(timeEntries.start, end)} * ${rate},
@@ -76,7 +77,7 @@ function selectContractors({ period }: CostScope): SQL {
           and "interventionId" = purchase."interventionId" and +"partyId" = purchase."partyId"))`;
 }
 
-function selectCosts(scope: CostScope, now: string, page: Page): SQL {
+function selectCosts(scope: CostScope, page: Page): SQL {
   const { equipmentId, locationId } = scope;
   const isInLocation = locationId
     ? sql`+machine."locationId" in ${selectSubtreeIds(locations, [locationId])}`
@@ -87,7 +88,7 @@ function selectCosts(scope: CostScope, now: string, page: Page): SQL {
   const rowId = equipmentId ? sql`work.id` : sql`work."equipmentId"`;
   return sql`with recursive
     entries("workId", labour, parts, contractors, "isUnpriced") as (
-      ${selectLabour(scope, now)} union all ${selectParts(scope)} union all ${selectContractors(scope)}),
+      ${selectLabour(scope)} union all ${selectParts(scope)} union all ${selectContractors(scope)}),
     sums as (
       select ${rowId} as id, round(total(labour) * 100) as labour,
         round(total(parts) * 100) as parts, round(total(contractors) * 100) as contractors,
@@ -148,13 +149,8 @@ function listCostRows(results: ResultRow[]): CostRow[] {
     .sort((left, right) => right.total - left.total || left.id.localeCompare(right.id));
 }
 
-export async function loadCosts(
-  orm: Orm,
-  scope: CostScope,
-  now: string,
-  page: Page,
-): Promise<Costs> {
-  const results = await orm.values<ResultRow>(selectCosts(scope, now, page));
+export async function loadCosts(orm: Orm, scope: CostScope, page: Page): Promise<Costs> {
+  const results = await orm.values<ResultRow>(selectCosts(scope, page));
   const siteResults = results.filter(([isSite]) => isSite);
   const sumColumn = (index: 1 | 2 | 3): number =>
     siteResults.reduce((sum, result) => sum + result[index], 0);
