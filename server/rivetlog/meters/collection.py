@@ -89,7 +89,7 @@ class MeterReadings(Collection[MeterReading]):
 
     def apply_effects(self, write: Write[MeterReading]) -> None:
         meter = db.session.get_one(Meter, write.record.meter_id)
-        latest_reading = find_latest_reading(MeterReading.meter_id == meter.id)
+        latest_reading = find_latest_reading(meter.id)
         with write.transaction.edit(meter):
             meter.last_value = latest_reading.value if latest_reading else None
 

@@ -1,26 +1,27 @@
 """Keeps a meter's readings in non-decreasing order by `taken_at`."""
 
 from datetime import datetime, timedelta
+from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from rivetlog.database import db
 from rivetlog.errors import ApiError
 from rivetlog.meters.models import MeterReading
-from rivetlog.sync.collection import Filter
 
 # Readings of the same instant sort in the only order that `require_order` accepts.
 SORT_COLUMNS = (MeterReading.taken_at, MeterReading.replaced, MeterReading.value)
+SELECT_ONE = select(MeterReading).filter_by(meter_id=bindparam("meter_id"), deleted=False).limit(1)
+SELECT_LATEST = SELECT_ONE.order_by(*(column.desc() for column in SORT_COLUMNS))
+IS_OTHER = MeterReading.id != bindparam("id")
+SELECT_PREVIOUS = SELECT_LATEST.where(IS_OTHER, MeterReading.taken_at <= bindparam("taken_at"))
+SELECT_NEXT = SELECT_ONE.order_by(*SORT_COLUMNS).where(
+    IS_OTHER, MeterReading.taken_at > bindparam("taken_at")
+)
 
 
-def find_latest_reading(*filters: Filter) -> MeterReading | None:
-    query = select(MeterReading).where(~MeterReading.deleted, *filters)
-    return db.session.scalar(query.order_by(*(column.desc() for column in SORT_COLUMNS)).limit(1))
-
-
-def find_earliest_reading(*filters: Filter) -> MeterReading | None:
-    query = select(MeterReading).where(~MeterReading.deleted, *filters)
-    return db.session.scalar(query.order_by(*SORT_COLUMNS).limit(1))
+def find_latest_reading(meter_id: UUID) -> MeterReading | None:
+    return db.session.scalar(SELECT_LATEST, {"meter_id": meter_id})
 
 
 def clamp_future_time(reading: MeterReading, now: datetime) -> None:
@@ -29,16 +30,15 @@ def clamp_future_time(reading: MeterReading, now: datetime) -> None:
     Left in the future, it would put an upper limit on every reading until then.
     """
     if reading.taken_at > now:
-        latest = find_latest_reading(MeterReading.meter_id == reading.meter_id)
+        latest = find_latest_reading(reading.meter_id)
         reading.taken_at = max(now, latest.taken_at + timedelta(milliseconds=1)) if latest else now
 
 
 def find_neighbours(reading: MeterReading) -> tuple[MeterReading | None, MeterReading | None]:
     """Return the readings of the same meter just before and just after `reading`."""
-    is_sibling = (MeterReading.meter_id == reading.meter_id) & (MeterReading.id != reading.id)
-    return (
-        find_latest_reading(is_sibling, MeterReading.taken_at <= reading.taken_at),
-        find_earliest_reading(is_sibling, MeterReading.taken_at > reading.taken_at),
+    parameters = {"meter_id": reading.meter_id, "id": reading.id, "taken_at": reading.taken_at}
+    return db.session.scalar(SELECT_PREVIOUS, parameters), db.session.scalar(
+        SELECT_NEXT, parameters
     )
 
 

@@ -3,7 +3,7 @@
 from datetime import timedelta
 from itertools import takewhile
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, exists, select
 
 from rivetlog.database import db
 from rivetlog.interventions.models import Intervention
@@ -14,6 +14,16 @@ from rivetlog.preventives.calendar import iterate_calendar_dates
 from rivetlog.preventives.context import find_last_value, load_context
 from rivetlog.preventives.models import PreventivePlan
 from rivetlog.sync.transaction import WriteTransaction
+
+SELECT_PLANS_DONE_SINCE = select(PreventivePlan).where(
+    PreventivePlan.meter_id == bindparam("meter_id"),
+    PreventivePlan.last_done_at >= bindparam("taken_at"),
+    ~PreventivePlan.deleted,
+    exists().where(
+        Intervention.preventive_plan_id == PreventivePlan.id,
+        Intervention.completed_at == PreventivePlan.last_done_at,
+    ),
+)
 
 
 def advance_occurrence_id(plan: PreventivePlan) -> None:
@@ -56,17 +66,8 @@ def close_occurrence(
 
 def correct_last_done_values(transaction: WriteTransaction, reading: MeterReading) -> None:
     """Apply `reading` to the completions that it precedes, but that reached the server first."""
-    completion = select(Intervention.id).where(
-        Intervention.preventive_plan_id == PreventivePlan.id,
-        Intervention.completed_at == PreventivePlan.last_done_at,
-    )
-    query = select(PreventivePlan).where(
-        PreventivePlan.meter_id == reading.meter_id,
-        PreventivePlan.last_done_at >= reading.taken_at,
-        ~PreventivePlan.deleted,
-        completion.exists(),
-    )
-    for plan in db.session.scalars(query).all():
+    parameters = {"meter_id": reading.meter_id, "taken_at": reading.taken_at}
+    for plan in db.session.scalars(SELECT_PLANS_DONE_SINCE, parameters).all():
         with transaction.edit(plan):
             is_earlier = MeterReading.taken_at <= plan.last_done_at
             plan.last_done_value = find_last_value(reading.meter_id, is_earlier)
