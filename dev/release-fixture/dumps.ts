@@ -4,7 +4,7 @@ import { DatabaseSync } from 'node:sqlite';
 
 function buildEmptyTableError(tableName: string): Error {
   return new Error(
-    `Table ${tableName} is empty. Add rows to it in dev/release-fixture/records.ts.`,
+    `Table ${tableName} is empty. Add rows to it in dev/release-fixture/.`,
   );
 }
 

@@ -8,6 +8,7 @@ import { saveRecordWithFile } from '@/lib/media/files';
 import { type ChangeWriter, saveChanges } from '@/lib/sync/save-changes';
 import { v5 as deriveUuid } from 'uuid';
 
+import { addCommercialRecords } from './commercial';
 import type { Device } from './devices';
 
 const CHAT_NAMESPACE = '6d0f6c1e-3b0a-4f5e-9a57-0c8e2f41b7d3';
@@ -149,7 +150,12 @@ async function addPlant(writer: ChangeWriter, label: string): Promise<RecordIds>
   return { ...stockIds, equipmentId, interventionId: await addWork(writer, label, equipmentId) };
 }
 
-async function addFiles(device: Device, label: string, interventionId: string): Promise<void> {
+async function addFiles(
+  device: Device,
+  label: string,
+  interventionId: string,
+  contractId: string,
+): Promise<void> {
   // The server goes by content, and a PDF keeps the fixture in plain text.
   const filePath = path.join(device.directory, 'picked');
   writeFileSync(filePath, `%PDF-1.4\n% ${label}\n%%EOF\n`);
@@ -174,11 +180,26 @@ async function addFiles(device: Device, label: string, interventionId: string): 
         { localValues: { userId: writer.userId } },
       ),
   );
+  await saveRecordWithFile(
+    device.workspace,
+    { uri, extension: 'pdf', collection: 'attachments' },
+    (writer, file) =>
+      writer.create('attachments', {
+        ...file,
+        parentType: 'contracts',
+        parentId: contractId,
+        name: `Terms ${label}`,
+        mime: 'application/pdf',
+      }),
+  );
 }
 
 /** `label` is one lower-case word, which ends each record's name. */
 export async function addRecords(device: Device, label: string): Promise<RecordIds> {
   const ids = await saveChanges(device.workspace, (writer) => addPlant(writer, label));
-  await addFiles(device, label, ids.interventionId);
+  const contractId = await saveChanges(device.workspace, (writer) =>
+    addCommercialRecords(writer, label, ids.itemId),
+  );
+  await addFiles(device, label, ids.interventionId, contractId);
   return ids;
 }

@@ -11,6 +11,7 @@ import { pushOutbox } from '@/lib/sync/push';
 import { saveChanges } from '@/lib/sync/save-changes';
 import { synchronizeRecords } from '@/lib/sync/synchronize';
 
+import { addHourlyRate } from './commercial';
 import type { Device } from './devices';
 import { addRecords, type RecordIds } from './records';
 
@@ -63,6 +64,7 @@ function addUnsentEdits(device: Device, ids: RecordIds): Promise<void> {
 
 export async function runScenario(phone: Device, colleague: Device): Promise<void> {
   await syncDevice(phone);
+  await saveChanges(phone.workspace, addHourlyRate);
   const ids = await addRecords(phone, 'synced');
   await syncDevice(phone);
   await syncDevice(colleague);

@@ -91,3 +91,33 @@ def build_change_strategy(collection, choose_ids):
         | st.lists(typed_fields, min_size=1, max_size=1).map(dict)
         | st.lists(hostile_fields, min_size=1, max_size=1).map(dict)
     )
+
+
+def list_edge_values(schema):
+    """List the edge values of `schema`. The first is an ordinary one, and ids are left out."""
+    schema = resolve_schema(schema)
+    match schema:
+        case {"anyOf": options}:
+            return [value for option in options for value in list_edge_values(option)]
+        case {"enum": values}:
+            return values
+        case {"format": text_format}:
+            return EDGE_TEXTS_BY_FORMAT.get(text_format, [])
+        case {"type": "string"}:
+            return ["a", "a\x00", "\ud83d"]
+        case {"type": "integer"}:
+            return [2, schema.get("maximum", 2**53 - 1), 2**63]
+        case {"type": "number"}:
+            return [2, 0.0001, *EDGE_NUMBERS[-2:]]
+        case {"type": "array", "items": items}:
+            return [[value] for value in list_edge_values(items)]
+        case {"properties": properties}:
+            edges = {name: list_edge_values(field) for name, field in properties.items()}
+            ordinary = {name: edges[name][0] for name in schema.get("required", []) if edges[name]}
+            return [ordinary | {name: value} for name in edges for value in edges[name]]
+    return []
+
+
+def list_edge_changes(collection):
+    """List payloads of one field each, for every edge value of every field."""
+    return list_edge_values({"$ref": f"{collection.model.__name__}Payload"})

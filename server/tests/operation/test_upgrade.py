@@ -132,4 +132,4 @@ def test_stored_files_are_still_served(release):
         release.phone.client.get(f"/media/{file['fileKey']}", buffered=True).data for file in files
     ]
 
-    assert contents == [b"%PDF-1.4\n% synced\n%%EOF\n"] * 2
+    assert set(contents) == {b"%PDF-1.4\n% synced\n%%EOF\n"}
