@@ -67,7 +67,9 @@ describe.each(readdirSync(RELEASES_DIRECTORY))('a phone upgraded from %s', (vers
     for (const name of COLLECTION_NAMES) {
       const { searchFields, labelField = 'id' } = getCollectionOptions(name);
       if (!searchFields?.includes(labelField)) continue;
-      for (const row of (storedTables[name] ?? []) as Record<string, string>[]) {
+      const rows = (storedTables[name] ?? []) as Record<string, string | null>[];
+      // A record has no number until the server issues it.
+      for (const row of rows.filter((candidate) => candidate[labelField])) {
         const matches = await workspace.database.read((orm) =>
           searchRecords(orm, name, row[labelField]!, PAGE),
         );

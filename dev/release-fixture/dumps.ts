@@ -3,9 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { DatabaseSync } from 'node:sqlite';
 
 function buildEmptyTableError(tableName: string): Error {
-  return new Error(
-    `Table ${tableName} is empty. Add rows to it in dev/release-fixture/.`,
-  );
+  return new Error(`Table ${tableName} is empty. Add rows to it in dev/release-fixture/.`);
 }
 
 function dumpTable(database: DatabaseSync, tableName: string): string {

@@ -1,6 +1,7 @@
 import { addDays, addHours } from 'date-fns';
 
 import { failWithStatus, type Fault } from '@/dev/stand-ins/server';
+import { listRejectedGroups, retryRejectedGroup } from '@/lib/sync/rejected';
 import { saveChanges } from '@/lib/sync/save-changes';
 import { addTestPhoto, createSyncedDevice, rejectEntries } from '@/tests/support/sync';
 
@@ -156,4 +157,18 @@ test('attempts that the rate limit refuses do not count', async () => {
   await attemptUploads(MAX_UPLOAD_ATTEMPTS + 1);
 
   expect(await readFiles()).toMatchObject([{ state: 'uploaded' }]);
+});
+
+test('retrying a photo that was rejected months ago uploads its file again', async () => {
+  const device = await createDeviceWithPhoto();
+  rejectEntries(device);
+  await device.sync();
+  await device.attemptUploads(1);
+  device.services.clock.now = () => addDays(new Date(), 100);
+  await device.sync();
+  const [group] = await device.workspace.database.read(listRejectedGroups);
+
+  await retryRejectedGroup(device.workspace, group!);
+
+  expect(await device.readFiles()).toMatchObject([{ state: 'pending' }]);
 });

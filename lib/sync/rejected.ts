@@ -56,6 +56,15 @@ function extractChange(entry: OutboxEntry): Change {
   return change;
 }
 
+/** The server deletes an uploaded file whose record does not arrive within 90 days. */
+async function requeueExpiredFiles(orm: Orm, payload: FieldValues): Promise<void> {
+  const texts = Object.values(payload).filter((value) => typeof value === 'string');
+  await orm
+    .update(localFiles)
+    .set({ state: 'pending', attempts: 0 })
+    .where(and(isAnyOf(localFiles.fileKey, texts), eq(localFiles.state, 'downloaded')));
+}
+
 /** Queues a group again under new entry ids. `editedValues` amend its first entry's payload. */
 export function retryRejectedGroup(
   workspace: Workspace,
@@ -67,6 +76,7 @@ export function retryRejectedGroup(
       const change = extractChange(entry);
       if (entry.id === firstEntry.id) change.payload = { ...entry.payload, ...editedValues };
       await queueChange(orm, workspace.services.crypto.createUuid(), change);
+      await requeueExpiredFiles(orm, change.payload);
     }
   });
 }

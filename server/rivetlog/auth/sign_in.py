@@ -19,6 +19,7 @@ from rivetlog.organisations.accounts import find_organisation, find_user
 from rivetlog.organisations.models import Organisation, User
 from rivetlog.pages import render_message, render_page
 from rivetlog.request_bodies import parse_form
+from rivetlog.threads import run_in_thread
 
 blueprint = Blueprint("sign_in", __name__)
 blueprint.before_request(parse_form)
@@ -32,7 +33,10 @@ def is_failed_attempt(response: Response) -> bool:
 def find_user_by_credentials(organisation: Organisation) -> User | None:
     user = find_user(organisation.id, request.form.get("email", ""))
     password_hash = user.password_hash if user and user.is_active else None
-    return user if verify_password(password_hash, request.form.get("password", "")) else None
+    password = request.form.get("password", "")
+    # Free the database connection, or a crew that signs in at once would exhaust the pool.
+    db.session.rollback()
+    return user if run_in_thread(lambda: verify_password(password_hash, password)) else None
 
 
 @blueprint.route("/auth/<organisation_code>/sign-in", methods=["GET", "POST"])

@@ -8,6 +8,7 @@ from PIL import Image
 
 from rivetlog.config import MAX_IMAGE_EDGE, MAX_IMAGE_PIXEL_COUNT
 from rivetlog.errors import ApiError
+from rivetlog.threads import run_in_thread
 
 ALLOWED_MIME_TYPES = ("image/jpeg", "image/png", "image/webp", "application/pdf")
 
@@ -15,21 +16,25 @@ ALLOWED_MIME_TYPES = ("image/jpeg", "image/png", "image/webp", "application/pdf"
 Image.MAX_IMAGE_PIXELS = None
 
 
-def read_image_size(path: Path) -> tuple[int, int]:
+def read_image_size(path: Path) -> tuple[int, int] | None:
     try:
         with Image.open(path, formats=("JPEG", "PNG", "WEBP")) as image:
             return image.size
-    except (OSError, ValueError) as error:
-        raise ApiError(
-            "unsupported_file_type",
-            "The image's header is unreadable.",
-            HTTPStatus.UNSUPPORTED_MEDIA_TYPE,
-        ) from error
+    except (OSError, ValueError):
+        return None
 
 
 def check_image_size(path: Path) -> None:
     """Refuse a small file that would exhaust the memory of the phones that display it."""
-    width, height = read_image_size(path)
+    # Pillow searches a damaged JPEG byte by byte.
+    size = run_in_thread(lambda: read_image_size(path))
+    if size is None:
+        raise ApiError(
+            "unsupported_file_type",
+            "The image's header is unreadable.",
+            HTTPStatus.UNSUPPORTED_MEDIA_TYPE,
+        )
+    width, height = size
     if max(width, height) > MAX_IMAGE_EDGE or width * height > MAX_IMAGE_PIXEL_COUNT:
         raise ApiError(
             "image_too_large",

@@ -6,8 +6,10 @@ from typing import Any
 from uuid import UUID
 
 from flask import current_app
+from psycopg.errors import NumericValueOutOfRange
 from pydantic import ValidationError
 from sqlalchemy import bindparam, insert, select
+from sqlalchemy.exc import DataError
 
 from rivetlog.access.viewer import VIEWER_MODELS, Viewer, load_viewer
 from rivetlog.database import db, get_table
@@ -137,6 +139,8 @@ def build_rejection(error: Exception) -> Outcome:
         body = error.body
     elif isinstance(error, ValidationError):
         body = ErrorBody(code="invalid_payload", message=describe_validation_error(error))
+    elif isinstance(error, DataError) and isinstance(error.orig, NumericValueOutOfRange):
+        body = ErrorBody(code="invalid_payload", message="A resulting number is out of range.")
     else:
         current_app.logger.error("Unexpected error in a push entry", exc_info=error)
         body = ErrorBody(code="internal_error", message="The entry raised an unexpected error.")

@@ -5,9 +5,11 @@ from io import BytesIO
 from uuid import uuid4
 
 import pytest
+from argon2 import PasswordHasher
 
 from rivetlog.auth.rate_limits import limiter
 from rivetlog.config import MAX_BODY_BYTES, MAX_JSON_DEPTH, MAX_PUSH_BYTES
+from rivetlog.database import db
 from rivetlog.schemas import MAX_LINE_LENGTH, MAX_PARAGRAPH_LENGTH
 from rivetlog.sync.protocol import MAX_PUSH_ENTRY_COUNT
 from tests.auth.support import SignInFlow
@@ -108,6 +110,37 @@ def test_json_may_nest_as_deep_as_its_limit(manager, depth, expected_status):
     response = post_text(manager.client, "/sync/push", build_nested_push(depth))
 
     assert response.status_code == expected_status
+
+
+def test_a_sum_that_is_too_large_rejects_only_its_entry(manager):
+    receipt = {
+        "itemId": manager.create("items", name="Belt")["id"],
+        "storeId": manager.create("stores", name="Main")["id"],
+        "kind": "receipt",
+        "qty": 99_999_999_999,
+        "at": "2026-01-05T08:00:00Z",
+    }
+
+    accepted, rejected = manager.push(*(build_create("stockMoves", **receipt) for _ in range(2)))
+
+    assert (accepted["status"], rejected["error"]["code"]) == ("ok", "invalid_payload")
+
+
+def test_checking_a_password_holds_no_database_connection(app, plant, technician, monkeypatch):
+    with app.app_context():
+        pool = db.engine.pool
+    connection_counts = []
+    verify = PasswordHasher.verify
+
+    def count_and_verify(*arguments):
+        connection_counts.append(pool.checkedout())
+        return verify(*arguments)
+
+    monkeypatch.setattr(PasswordHasher, "verify", count_and_verify)
+
+    SignInFlow(app, plant.code).sign_in(technician.email)
+
+    assert connection_counts == [0]
 
 
 def test_nested_json_inside_a_string_is_refused(manager):
