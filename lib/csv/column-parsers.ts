@@ -54,6 +54,8 @@ const MESSAGE_KEYS = {
   },
 } as const;
 
+/** A spreadsheet's day count, whose origin is 1900 or 1904 depending on the workbook. */
+const DATE_SERIAL = /^\d{5}(?:[.,]\d+)?$/;
 /** No date or number is longer. */
 const MAX_SCANNED_LENGTH = 64;
 
@@ -106,6 +108,9 @@ function createScannedParser(
 ): CellParser {
   return (cell) => {
     const value = selectReading(topic, readings.get(cell) ?? NO_READINGS, convention);
+    if (value === null && topic === 'dateOrder' && DATE_SERIAL.test(cell)) {
+      return { messageKey: 'importExport.errors.dateSerial' };
+    }
     if (value === null) return { messageKey: MESSAGE_KEYS[topic].invalid };
     if (value === undefined) return { messageKey: MESSAGE_KEYS[topic].ambiguous };
     return column.kind === 'number' ? checkNumber(Number(value), column) : { value };

@@ -87,7 +87,7 @@ describe('dates', () => {
     expect(readColumn('Due date', [cell]).values).toEqual([date]);
   });
 
-  test.each(['2027-02-29', '31/04/2027', '13/13/2027', '0027-03-04', '03/04', '46450', 'soon'])(
+  test.each(['2027-02-29', '31/04/2027', '13/13/2027', '0027-03-04', '03/04', 'soon'])(
     '%s is invalid',
     (cell) => {
       expect(readColumn('Due date', [cell]).errorCodes).toEqual(['date']);
@@ -109,6 +109,10 @@ describe('dates', () => {
     ['monthFirst', '2027-03-04'],
   ] as const)('the answer %s makes 03/04 %s', (dateOrder, date) => {
     expect(readColumn('Due date', ['03/04/2027'], { dateOrder }).values).toEqual([date]);
+  });
+
+  test("a spreadsheet's day count is invalid, with its own reason", () => {
+    expect(readColumn('Due date', ['46450']).errorCodes).toEqual(['dateSerial']);
   });
 
   test('a column that proves no order follows the other columns', () => {

@@ -14,7 +14,7 @@ const QUOTED_FORMULA = /^="([^"]*)"$/;
 /** Control characters but tab and line endings, the zero-width space, and a stray byte order mark. */
 const INVISIBLE_CHARACTERS = /[\0-\x08\x0b\x0c\x0e-\x1f\x7f\u200b\ufeff]/g;
 /** Such text skips `normalize`, which is a call into the platform on Hermes. */
-const PRINTABLE_ASCII = /^[ -~]*$/;
+const COMPOSED_LATIN = /^[ -~\u00a1-\u017f’]*$/;
 
 function needsEscape(text: string): boolean {
   const bareText = text.replace(LEADING_APOSTROPHES, '');
@@ -42,27 +42,35 @@ function normalizeCharacters(text: string): string {
 
 /** Trims `text`, and gives it LF line endings. */
 export function normalizeParagraph(text: string): string {
-  if (PRINTABLE_ASCII.test(text)) return text.trim();
+  if (COMPOSED_LATIN.test(text)) return text.trim();
   return normalizeCharacters(text).replace(/\r\n?/g, '\n').trim();
 }
 
 /** Trims `text`, and joins its lines with spaces. */
 export function normalizeLine(text: string): string {
-  if (PRINTABLE_ASCII.test(text)) return text.trim();
+  if (COMPOSED_LATIN.test(text)) return text.trim();
   return normalizeCharacters(text)
     .replace(/[\r\n]+/g, ' ')
     .trim();
 }
 
+const foldedCharacters = new Map<string, string>();
+
+function foldCharacter(character: string): string {
+  const folded =
+    foldedCharacters.get(character) ??
+    character
+      .normalize('NFKD')
+      .replace(/[\u0300-\u036f]/g, '')
+      .replace(/[‘’]/, "'")
+      .replace(/[‐–—−]/, '-');
+  foldedCharacters.set(character, folded);
+  return folded;
+}
+
 /** Lower-cases `text`, removes its accents, and replaces full-width and typographic forms. */
 export function foldText(text: string): string {
-  if (PRINTABLE_ASCII.test(text)) return text.toLowerCase();
-  return text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[‘’]/g, "'")
-    .replace(/[‐–—−]/g, '-')
-    .toLowerCase();
+  return text.replace(/[^ -~]/g, foldCharacter).toLowerCase();
 }
 
 /** The form in which headers and choices are compared. */
