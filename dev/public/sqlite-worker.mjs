@@ -22,10 +22,7 @@ const operations = {
 self.onmessage = async ({ data: [operation, ...parameters], ports: [port] }) => {
   try {
     const pool = await poolPromise;
-    const start = performance.now();
-    const result = operations[operation](pool, ...parameters);
-    // The benchmarks read the duration.
-    port.postMessage({ result, durationMs: performance.now() - start });
+    port.postMessage({ result: operations[operation](pool, ...parameters) });
   } catch (error) {
     port.postMessage({ errorMessage: error.message });
   }

@@ -133,6 +133,48 @@ test('the next page is requested before the current one is stored', async () => 
   expect(requestCounts).toEqual([2, 2]);
 });
 
+/** Answers pulls without a turn of the event loop, so each page arrives while the last is stored. */
+function answerPullsAtOnce({ server, services }: SyncedDevice, beforePull = () => {}) {
+  server.sync.pageSize = 1;
+  services.fetch = async (url) => {
+    beforePull();
+    const cursor = new URL(url).searchParams.get('since');
+    const body = new TextEncoder().encode(JSON.stringify(server.sync.pull(cursor)));
+    return { ok: true, status: 200, arrayBuffer: async () => body.buffer } as Response;
+  };
+}
+
+test('pages that have already arrived share a commit, except the first and the last', async () => {
+  const device = await createSyncedDevice();
+  addServerLocations(device, 5);
+  answerPullsAtOnce(device);
+  let commitCount = 0;
+  device.workspace.database.subscribe((changedTables) => {
+    if (changedTables.has('locations')) commitCount += 1;
+  });
+
+  await device.sync();
+
+  expect(commitCount).toBe(3);
+  expect(await readRows(device.workspace, 'locations')).toHaveLength(5);
+});
+
+test('a reset that arrives during a shared commit is applied', async () => {
+  const device = await createSyncedDevice();
+  const [hiddenId = ''] = addServerLocations(device, 5);
+  let pullCount = 0;
+  answerPullsAtOnce(device, () => {
+    pullCount += 1;
+    if (pullCount !== 4) return;
+    device.server.sync.hideRecord(hiddenId);
+    device.server.sync.changeScope();
+  });
+
+  await device.sync();
+
+  expect(await readRows(device.workspace, 'locations')).toHaveLength(4);
+});
+
 test('a page that was read before a push does not undo the pushed edit', async () => {
   const device = await createSyncedDevice();
   const { server, workspace, workId } = device;

@@ -12,6 +12,7 @@ import { adoptGeneration, loadSyncState } from './state';
 
 /** The most rows that are written before a waiting screen or save gets the database. */
 export const SLICE_SIZE = 500;
+const MAX_PAGES_PER_COMMIT = 5;
 
 interface PageWriter {
   orm: Orm;
@@ -102,32 +103,54 @@ export interface PullProgress {
   progress: number;
 }
 
-export async function storePage({ database }: Workspace, page: ParsedPage): Promise<PullProgress> {
+/**
+ * Pages for which `takeNextPage` resolves join the transaction, so that the index pages which they
+ * share are written once. It must not resolve to a download's last page.
+ */
+export async function storePage(
+  { database }: Workspace,
+  page: ParsedPage,
+  takeNextPage?: (orm: Orm) => Promise<ParsedPage | undefined>,
+): Promise<PullProgress> {
   const mustRestart = await database.write(async (orm) => {
     const isRestored = await adoptGeneration(orm, page.generation);
     if (page.requiresReset) await orm.update(syncState).set({ cursor: null });
     return isRestored || page.requiresReset;
   });
   if (mustRestart) return { hasMore: true, progress: 0 };
-  await database.writeDownloaded(
-    (orm, yieldLock) => storeRecords(orm, page, yieldLock),
-    page.hasMore,
-  );
-  return { hasMore: page.hasMore, progress: page.progress };
+
+  let { progress } = page;
+  await database.writeDownloaded(async (orm, yieldLock) => {
+    await storeRecords(orm, page, yieldLock);
+    for (let pageCount = 1; page.hasMore && pageCount < MAX_PAGES_PER_COMMIT; pageCount += 1) {
+      await yieldLock();
+      const nextPage = await takeNextPage?.(orm);
+      if (!nextPage) return;
+      await yieldLock();
+      await storeRecords(orm, nextPage, yieldLock);
+      progress = nextPage.progress;
+    }
+  }, page.hasMore);
+  return { hasMore: page.hasMore, progress };
 }
 
 /** A request that was started before its page was needed. */
 export interface PageRequest {
   cursor: string | null;
   body: Promise<Uint8Array>;
+  /** Set once `body` has resolved. */
+  arrivedBody?: Uint8Array;
 }
 
 export function requestPage(workspace: Workspace, cursor: string | null): PageRequest {
-  const body = workspace.api.pull(cursor);
-  body.catch(() => {
-    // The error is thrown where `body` is awaited, which a discarded request never is.
-  });
-  return { cursor, body };
+  const request: PageRequest = { cursor, body: workspace.api.pull(cursor) };
+  request.body.then(
+    (body) => (request.arrivedBody = body),
+    () => {
+      // The error is thrown where `body` is awaited, which a discarded request never is.
+    },
+  );
+  return request;
 }
 
 /** Downloads the page that follows the stored cursor, unless `request` is already for that page. */

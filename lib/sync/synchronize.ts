@@ -1,10 +1,12 @@
 import { eq } from 'drizzle-orm';
 
+import type { Orm } from '@/lib/database/database';
 import { outbox, syncState } from '@/lib/database/tables/device';
 import { deleteOrphanedFiles } from '@/lib/media/files';
 import type { Workspace } from '@/lib/workspace';
 
 import { expireAcknowledgedWork } from './outbox';
+import { type ParsedPage, parsePage } from './page';
 import { deleteUnconfirmedRows, listProvisionalIds } from './provisional';
 import { downloadPage, type PageRequest, requestPage, storePage } from './pull';
 import { pushOutbox } from './push';
@@ -12,13 +14,13 @@ import { pushOutbox } from './push';
 export interface SyncOptions {
   /** Called before each page, once the outbox is empty. */
   onPushed?: () => void;
-  /** Called after each page but the last. */
+  /** Called after each commit but the last. */
   onProgress?: (fraction: number) => void;
   signal?: AbortSignal;
 }
 
-async function hasQueuedEntries({ database }: Workspace): Promise<boolean> {
-  return (await database.read((orm) => orm.$count(outbox, eq(outbox.state, 'queued')))) > 0;
+async function hasQueuedEntries(orm: Orm): Promise<boolean> {
+  return (await orm.$count(outbox, eq(outbox.state, 'queued'))) > 0;
 }
 
 /**
@@ -31,8 +33,19 @@ export async function synchronizeRecords(
 ): Promise<void> {
   const provisionalIds = await workspace.database.read(listProvisionalIds);
   let nextRequest: PageRequest | undefined;
-  for (;;) {
-    if (await hasQueuedEntries(workspace)) {
+
+  /** Resolves to the next page if it has arrived, and needs no more than storing. */
+  async function takeArrivedPage(orm: Orm, generation: string): Promise<ParsedPage | undefined> {
+    const body = nextRequest?.arrivedBody;
+    if (!body || signal?.aborted || (await hasQueuedEntries(orm))) return undefined;
+    const page = await parsePage(orm, body);
+    if (!page.hasMore || page.requiresReset || page.generation !== generation) return undefined;
+    nextRequest = requestPage(workspace, page.cursor);
+    return page;
+  }
+
+  for (let isFirstPage = true; ; isFirstPage = false) {
+    if (await workspace.database.read(hasQueuedEntries)) {
       await pushOutbox(workspace);
       // A page that was read before the push would undo what the push brought back.
       nextRequest = undefined;
@@ -41,7 +54,12 @@ export async function synchronizeRecords(
     const page = await downloadPage(workspace, nextRequest);
     // The next page downloads while this one is stored.
     nextRequest = page.hasMore ? requestPage(workspace, page.cursor) : undefined;
-    const { hasMore, progress } = await storePage(workspace, page);
+    // The first page is committed alone, because Today waits for it.
+    const { hasMore, progress } = await storePage(
+      workspace,
+      page,
+      isFirstPage ? undefined : (orm) => takeArrivedPage(orm, page.generation),
+    );
     if (signal?.aborted) return;
     if (!hasMore) break;
     onProgress?.(progress);
