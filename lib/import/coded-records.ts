@@ -34,17 +34,17 @@ export class CodedRecordIndex<Member extends CodedRecord> {
   }
 
   /**
-   * Lists the records that a row may describe: those with its code or, failing that, those with its
-   * name that pass `isPlausible` and that no other code identifies.
+   * Lists the records that a row may describe: those with its code or, failing that, those of
+   * `namesakes` that no other code identifies.
    */
   listCandidates(
     { name, code }: { name: string; code?: OptionalText },
-    isPlausible: (record: Member) => boolean = () => true,
+    namesakes: readonly Member[] = this.byName.find(name),
   ): readonly Member[] {
     const codeMatches = this.byCode.find(code);
     if (codeMatches.length > 0) return codeMatches;
     const isFree = (record: Member): boolean =>
       record.code === '' || (!code && !this.fileCodes.has(buildKey(record.code)));
-    return this.byName.find(name).filter((record) => isPlausible(record) && isFree(record));
+    return namesakes.filter(isFree);
   }
 }

@@ -7,7 +7,7 @@ import { type Equipment, equipment } from '@/lib/database/tables/equipment';
 import { joinParts } from '@/lib/format';
 import { CodedRecordIndex } from '@/lib/import/coded-records';
 import { CellError } from '@/lib/import/errors';
-import { buildKey, type OptionalText, pickRecord } from '@/lib/import/lookup';
+import { buildKey, type OptionalText, pickRecord, TextIndex } from '@/lib/import/lookup';
 import { preferCandidates, RowMatcher } from '@/lib/import/matcher';
 import { ImportPlanner } from '@/lib/import/planner';
 import { refusePlannedCycle, TreeRows } from '@/lib/import/trees';
@@ -47,6 +47,7 @@ export async function planImport(
   const parentIdsById = await loadParentIds(orm, records);
   const fileCodes = rows.map(({ values }) => values.code);
   const index = new CodedRecordIndex(records, fileCodes);
+  const byLocationAndName = new TextIndex(records, ({ locationId, name }) => (locationId ?? '') + name);
   const tree = new TreeRows(rows, context, getParentText);
   const matcher = new RowMatcher();
 
@@ -75,13 +76,13 @@ export async function planImport(
       location ? locationIds.includes(locationId ?? '') : locationId === null;
     const isUnderParent = ({ parentId }: Equipment): boolean =>
       parentIds.length > 0 ? parentIds.includes(parentId ?? '') : parentId === null;
-    const candidates = index.listCandidates(
-      values,
-      (record) =>
-        (!location || !record.locationId || isInLocation(record)) &&
-        (parentIds.length === 0 || !record.parentId || isUnderParent(record)) &&
-        !parentIds.includes(record.id),
-    );
+    const namesakes = location
+      ? [...locationIds, ''].flatMap((locationId) => byLocationAndName.find(locationId + name))
+      : index.byName.find(name);
+    const isPlausible = (record: Equipment): boolean =>
+      (parentIds.length === 0 || !record.parentId || isUnderParent(record)) &&
+      !(parentIds.length === 1 && parentIds[0] === record.id);
+    const candidates = index.listCandidates(values, namesakes.filter(isPlausible));
     const locatedCandidates = preferCandidates(candidates, isUnderParent);
     return matcher.match({
       line,

@@ -1,5 +1,6 @@
 import { or } from 'drizzle-orm';
 
+import { FINISHED_STATUSES } from '@/data/statuses';
 import type { Machine } from '@/features/equipment';
 import type { Orm } from '@/lib/database/database';
 import { isAnyOf } from '@/lib/database/queries';
@@ -9,7 +10,12 @@ import { buildKey, loadByText, TextIndex } from '@/lib/import/lookup';
 import { RowMatcher } from '@/lib/import/matcher';
 
 import type { WorkRow } from './columns';
-import { buildDateTest } from './history';
+import { buildDateTest, getFileStatus } from './history';
+
+const DATE_FIELDS = ['createdAt', 'plannedStart', 'plannedEnd', 'completedAt'] as const;
+const MINUTE_PREFIX_LENGTH = 'YYYY-MM-DDTHH:mm'.length;
+
+type DateField = (typeof DATE_FIELDS)[number];
 
 export type WorkMatcher = (
   row: WorkRow,
@@ -29,11 +35,23 @@ export async function loadWorkMatcher(
   const isRelevant = or(isAnyOf(equipmentId, equipmentIds), isAnyOf(number, numbers));
   const records = await loadByText(orm, 'interventions', [title, number], texts, isRelevant);
   const byNumber = new TextIndex(records, (work) => work.number);
-  const byTitle = new TextIndex(records, (work) => work.equipmentId + work.title);
+  const indexes = new Map<DateField | undefined, TextIndex<Intervention>>();
   const matcher = new RowMatcher();
 
+  /** One machine can have thousands of jobs of one title, so a date narrows them first. */
+  function listNamesakes({ id }: Machine, values: WorkRow['values']): readonly Intervention[] {
+    const isFinished = FINISHED_STATUSES.includes(getFileStatus(values) ?? 'planned');
+    const field = DATE_FIELDS.find((name) => values[name] && (isFinished || name !== 'completedAt'));
+    const getText = (machineId: string, work: Intervention | typeof values): string =>
+      [machineId, field && work[field]?.slice(0, MINUTE_PREFIX_LENGTH), work.title].join();
+    const index =
+      indexes.get(field) ?? new TextIndex(records, (work) => getText(work.equipmentId, work));
+    indexes.set(field, index);
+    return index.find(getText(id, values));
+  }
+
   return ({ line, values }, machines, isUnchanged) => {
-    const namesakes = machines.flatMap(({ id }) => byTitle.find(id + values.title));
+    const namesakes = machines.flatMap((machine) => listNamesakes(machine, values));
     const matches = namesakes.filter(buildDateTest(values));
     // A file from elsewhere may use the same number for other work.
     const numbered = byNumber
@@ -41,11 +59,10 @@ export async function loadWorkMatcher(
       .find((work) =>
         values.createdAt
           ? work.createdAt.startsWith(getInstantPrefix(values.createdAt))
-          : namesakes.includes(work),
+          : buildKey(work.title) === buildKey(values.title) && machines.some(({ id }) => id === work.equipmentId),
       );
     const isNumberTrusted = numbered && (matches.length === 0 || matches.includes(numbered));
-    const { createdAt, plannedStart, plannedEnd, completedAt } = values;
-    const dates = [createdAt, plannedStart, plannedEnd, completedAt];
+    const dates = DATE_FIELDS.map((field) => values[field]);
     return matcher.match({
       line,
       key: buildKey(values.number, values.title, ...dates, ...machines.map(({ id }) => id)),

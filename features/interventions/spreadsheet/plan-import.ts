@@ -65,6 +65,9 @@ export async function planImport(
       values.assigneeIds ?? [],
       context.now,
     );
+    if (row.values.completedAt && !importedHistory.completedAt) {
+      planner.addNote('formats.notes.completionIgnored', values.title, String(row.line));
+    }
     const payload = { ...values, equipmentId, status, importedHistory };
     const localValues = { ...importedHistory, createdById: context.userId };
     return planner.save('interventions', null, payload, { localValues });

@@ -15,6 +15,7 @@ import { MeterDirectory } from './directory';
 import { ReadingHistories } from './histories';
 import type { ReadingValues } from '../rules';
 
+type ReadingRow = ParsedRow<typeof READING_COLUMNS>;
 type Cells = Partial<RowValues<typeof READING_COLUMNS>> | RowValues<typeof METER_COLUMNS>;
 
 async function loadRecords(orm: Orm, planner: ImportPlanner, rows: { values: Cells }[]) {
@@ -78,21 +79,32 @@ export async function planMeters(
   });
 }
 
-/** Plans the oldest reading first, as the server checks each against those that it already has. */
+/**
+ * The server checks each reading against those that it already has. Replacements therefore go
+ * first, with any last reading of the old meter at the same instant, and then the oldest.
+ */
+function sortReadings(rows: ReadingRow[]): ReadingRow[] {
+  const replacementInstants = new Set(
+    rows.flatMap(({ values }) => (values.replaced ? values.takenAt : [])),
+  );
+  const isLeading = ({ values }: ReadingRow): number => Number(replacementInstants.has(values.takenAt));
+  return [...rows].sort(
+    (first, second) =>
+      isLeading(second) - isLeading(first) ||
+      Date.parse(first.values.takenAt) - Date.parse(second.values.takenAt) ||
+      Number(!!first.values.replaced) - Number(!!second.values.replaced),
+  );
+}
+
 export async function planReadings(
   orm: Orm,
-  rows: ParsedRow<typeof READING_COLUMNS>[],
+  rows: ReadingRow[],
   context: FormatContext,
 ): Promise<ImportPlan> {
   const planner = new ImportPlanner(READING_COLUMNS, context);
   const { machines, meters, histories } = await loadRecords(orm, planner, rows);
-  const sortedRows = [...rows].sort(
-    ({ values: first }, { values: second }) =>
-      Date.parse(first.takenAt) - Date.parse(second.takenAt) ||
-      Number(!!first.replaced) - Number(!!second.replaced),
-  );
 
-  return planner.planRows(sortedRows, ({ values }) => {
+  return planner.planRows(sortReadings(rows), ({ values }) => {
     const { name, unit, value, takenAt } = values;
     const candidateMachines = machines.listCandidates(values);
     const candidates = meters.find(candidateMachines, name);

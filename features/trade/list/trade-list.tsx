@@ -13,6 +13,7 @@ import { listPartyTypes } from '@/features/commercial';
 import { usePagedQuery } from '@/hooks/use-local-query';
 import { useOrganisationDay } from '@/hooks/use-organisation-day';
 import type { TradeCollection } from '@/lib/database/tables/trade';
+import { ExportButton } from '@/components/export-button';
 
 import { FilterBar } from './filter-bar';
 import { TradeCard } from './trade-card';
@@ -20,6 +21,7 @@ import { matchTradeFilters, NO_TRADE_FILTERS } from '../conditions';
 import { TRADE_KINDS } from '../kinds';
 import { listTradeSummaries } from '../queries';
 import { ReorderNotice } from '../reorder/entry-points';
+import { exportTradeDocuments } from './spreadsheet';
 
 interface TradeListProps extends ListSelection {
   collection: TradeCollection;
@@ -46,8 +48,12 @@ export function TradeList({ collection, selectedId, onOpen }: TradeListProps): R
       onPress={() => navigation.navigate(formRoute, {})}
     />
   );
+  const title = t(`trade.${collection}.plural`);
+  const exportButton = (
+    <ExportButton title={title} load={(orm, context) => exportTradeDocuments(orm, context, collection, matchTradeFilters(collection, filters, today))} />
+  );
   return (
-    <Screen title={t(`trade.${collection}.plural`)} body="fill" footer={!isEmpty && createButton}>
+    <Screen title={title} actions={!!query.data?.length && exportButton} body="fill" footer={!isEmpty && createButton}>
       {!isEmpty && (
         <FilterBar
           collection={collection}

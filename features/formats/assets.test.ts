@@ -1,0 +1,264 @@
+import { exportItems } from '@/features/inventory/spreadsheet/format';
+import { createImporter, type Importer, NOW, readFixture } from '@/tests/support/import';
+
+let importer: Importer;
+
+beforeEach(async () => {
+  importer = await createImporter();
+});
+
+describe('locations', () => {
+  test('parents come in any order, by name or abbreviation, or are created', async () => {
+    const { notes } = await importer.importCsv('locations', readFixture('locations'));
+
+    expect(await importer.exportRows('locations', 'name', 'parent')).toEqual([
+      ['North site', ''],
+      ['Energy Centre (EC)', 'North site'],
+      ['Boiler room', 'North site › Energy Centre (EC)'],
+      ['Workshop', 'North site'],
+      ['South site', ''],
+      ['=SUM(A1)', 'South site'],
+      ['Workshop', 'South site'],
+    ]);
+    expect(notes).toEqual([
+      'Read as abbreviations: EC = Energy Centre (EC)',
+      'Also creates the location South site.',
+    ]);
+  });
+
+  test('a site that an equipment file created moves under its parent', async () => {
+    await importer.importCsv('equipment', 'Name,Location', 'Pump,Hall');
+    await importer.importCsv('locations', 'Name,Parent', 'Hall,Plant');
+
+    expect(await importer.exportRows('equipment', 'location')).toEqual([['Plant › Hall']]);
+  });
+
+  test.each([
+    ['a cycle', ['A,B,,', 'B,A,,'], ['2 cycle', '3 invalidParent']],
+    ['its own parent', ['A,A,,'], ['2 cycle']],
+    ['an invalid parent', ['A,,91,0', 'B,A,,'], ['2 aboveMaximum', '3 invalidParent']],
+    ['half a position', ['A,New site,45,'], ['2 incompleteCoordinates']],
+  ])('%s is an error, and creates nothing', async (_case, rows, errors) => {
+    const result = await importer.importCsv('locations', 'Name,Parent,Lat,Lng', ...rows);
+
+    expect(result.errors).toEqual(errors);
+    expect(await importer.list('locations')).toEqual([]);
+  });
+
+  test('a site cannot move into its own room', async () => {
+    await importer.importCsv('locations', 'Name,Parent', 'Hall,Plant');
+
+    const { errors } = await importer.importCsv('locations', 'Name,Parent', 'Plant,Hall');
+
+    expect(errors).toEqual(['2 cycle']);
+  });
+});
+
+describe('equipment', () => {
+  test('a file from another system needs no mapping', async () => {
+    await importer.importCsv('equipment', readFixture('equipment'));
+
+    const keys = ['name', 'code', 'location', 'parent', 'criticality'];
+    expect(await importer.exportRows('equipment', ...keys)).toEqual([
+      ['=SUM(A1)', '', 'Yard', null, 'normal'],
+      ['Bench drill', '', 'North site › Workshop', null, 'low'],
+      ['Bench drill', '', 'South site › Workshop', null, 'low'],
+      ['Boiler', 'BLR-1', 'Boiler room', null, 'high'],
+      ['Feed pump', 'PMP-1', 'Boiler room', 'Boiler', 'high'],
+      ['Impeller', '0042', 'Boiler room', 'Feed pump', 'normal'],
+    ]);
+  });
+
+  test('unknown columns join the characteristics, and other fields stay', async () => {
+    const characteristics = [
+      { key: 'Power', value: '5 kW' },
+      { key: 'Make', value: 'KSB' },
+    ];
+    await importer.insert('equipment', { name: 'Pump', code: 'P-1', criticality: 'high', characteristics });
+
+    const { updates } = await importer.importCsv(
+      'equipment',
+      'Code,Name,POWER,Make,Year',
+      'P-1,Feed pump,7 kW,,2019',
+    );
+
+    expect(updates).toMatchObject([{ line: 2, changedColumns: ['name', 'POWER', 'Year'] }]);
+    expect(await importer.list('equipment')).toMatchObject([
+      {
+        name: 'Feed pump',
+        criticality: 'high',
+        characteristics: [
+          { key: 'Power', value: '7 kW' },
+          { key: 'Make', value: 'KSB' },
+          { key: 'Year', value: '2019' },
+        ],
+      },
+    ]);
+  });
+
+  test('a machine without a code is found by name, whatever its accents', async () => {
+    const { id } = await importer.insert('equipment', { name: 'Échangeur' });
+
+    await importer.importCsv('equipment', 'Name,Code', 'echangeur,EX-1');
+
+    expect(await importer.list('equipment')).toMatchObject([{ id, code: 'EX-1' }]);
+  });
+
+  test('a row without a code leaves a namesake to the row that has its code', async () => {
+    await importer.insert('equipment', { name: 'Pump', code: 'P-1' });
+
+    await importer.importCsv('equipment', 'Name,Code', 'Pump,', 'Pump,P-1');
+
+    expect((await importer.list('equipment')).map(({ code }) => code)).toEqual(['P-1', '']);
+  });
+
+  test('a chain of 5,000 parents imports from its last child up', async () => {
+    const rows = Array.from({ length: 4999 }, (_, index) => `M${index},M${index + 1}`);
+
+    const { creates } = await importer.importCsv('equipment', 'Name,Parent', ...rows, 'M4999,');
+
+    expect(creates).toHaveLength(5000);
+  });
+
+  test.each([
+    ['a repeated code', ['A,X,,,', 'B,x,,,'], '3 duplicateRow'],
+    ['a repeated name without a code', ['A,,,,', 'a,,,,'], '3 duplicateRow'],
+    ['an unknown parent', ['A,,Nothing,,'], '2 parent'],
+    ['an ambiguous parent', ['A,1,,,', 'A,2,,,', 'B,,A,,'], '4 ambiguousName'],
+    ['an ambiguous location', ['A,,,N > Hall,', 'B,,,S > Hall,', 'C,,,Hall,'], '4 ambiguousName'],
+    ['a long characteristic', [`A,,,,${'x'.repeat(201)}`], '2 tooLong'],
+    ['a long location', [`A,,,${'x'.repeat(201)},`], '2 tooLong'],
+  ])('%s is an error', async (_case, rows, error) => {
+    const result = await importer.importCsv('equipment', 'Name,Code,Parent,Location,Note', ...rows);
+
+    expect(result.errors).toEqual([error]);
+  });
+
+  test('a machine cannot move under a descendant that the file does not list', async () => {
+    await importer.importCsv('equipment', 'Name,Parent', 'A,', 'B,A', 'C,B');
+
+    expect((await importer.importCsv('equipment', 'Name,Parent', 'A,C')).errors).toEqual(['2 cycle']);
+  });
+
+  test('a row that could update either of two machines is an error', async () => {
+    await importer.importCsv('equipment', 'Name,Location', 'Fan,North', 'Fan,South');
+
+    const { errors } = await importer.importCsv('equipment', 'Name,Power', 'Fan,2 kW');
+
+    expect(errors).toEqual(['2 ambiguousRow']);
+  });
+});
+
+describe('items', () => {
+  test('each row is the stock of one item in one store', async () => {
+    await importer.importCsv('items', readFixture('items'));
+
+    const keys = ['name', 'code', 'store', 'bin', 'qty', 'minQty'];
+    expect(await importer.exportRows('items', ...keys)).toEqual([
+      ['=SUM(A1)', '', null, null, null, null],
+      ['Grease', '007', 'Main store', '', 0.125, 0],
+      ['Shaft seal', 'SEAL-1', 'Boiler room', 'Shelf 1, Bin B', 20, 5],
+      ['Shaft seal', 'SEAL-1', 'Van', '', 2, 0],
+    ]);
+  });
+
+  test('costs are imported, but never exported', async () => {
+    await importer.importCsv('items', 'Name,Cost', 'Seal,12.75');
+
+    expect(await importer.list('itemPrices')).toMatchObject([{ cost: 12.75 }]);
+    expect(await importer.exportCsv('items')).not.toMatch(/12\.75|Cost/);
+  });
+
+  test('a different quantity is saved as a count, after any later move', async () => {
+    const { id: itemId } = await importer.insert('items', { name: 'Seal' });
+    const { id: storeId } = await importer.insert('stores', { name: 'Van' });
+    await importer.insert('stocks', { itemId, storeId, qty: 5, lastMoveNumber: 1 });
+    const at = '2027-01-10T11:00:00.000Z';
+    const move = { itemId, storeId, at, userId: '', creationNumber: 1 };
+    await importer.insert('stockMoves', { ...move, kind: 'receipt', qty: 5 });
+
+    await importer.importCsv('items', 'Name,Quantity', 'Seal,3');
+
+    expect(await importer.listEntries()).toMatchObject([
+      { collection: 'stockMoves', payload: { itemId, storeId, kind: 'count', qty: 3, at } },
+    ]);
+    expect(await importer.exportRows('items', 'qty')).toEqual([[3]]);
+  });
+
+  test.each([
+    ['a repeated item and store', ['Seal,S,Van,1', 'Seal,S,van,2'], '3 duplicateRow'],
+    ['the default store named twice', ['Seal,S,,1', 'Seal,S,Main store,2'], '3 duplicateRow'],
+    ['one code for two names', ['Seal,S,Van,1', 'Belt,S,Hall,2'], '3 differentItem'],
+    ['a negative quantity', ['Seal,S,Van,-1'], '2 belowMinimum'],
+  ])('%s is an error', async (_case, rows, error) => {
+    const { errors } = await importer.importCsv('items', 'Name,Code,Store,Qty', ...rows);
+
+    expect(errors).toEqual([error]);
+  });
+
+  test('a quantity needs a store when the item is kept in several', async () => {
+    await importer.importCsv('items', readFixture('items'));
+
+    const { errors } = await importer.importCsv('items', 'Name,Qty', 'Shaft seal,9');
+
+    expect(errors).toEqual(['2 storeRequired']);
+  });
+
+  test('a list filtered by store exports that store only', async () => {
+    await importer.importCsv('items', readFixture('items'));
+    const van = (await importer.list('stores')).find(({ name }) => name === 'Van')!;
+
+    const { rows } = await importer.workspace.database.read((orm) =>
+      exportItems(orm, { searchText: '', storeId: van.id, status: null }),
+    );
+
+    expect(rows).toMatchObject([{ values: { name: 'Shaft seal', store: 'Van', qty: 2 } }]);
+  });
+});
+
+describe('meters and readings', () => {
+  const HEADER = 'Equipment,Meter,Unit,Value,Date';
+
+  test('readings are queued oldest first, and create their meter and machine', async () => {
+    const rows = ['Pump,Hours,h,20,2026-02-01', 'Pump,Hours,h,10,2026-01-01'];
+
+    await importer.importCsv('meterReadings', HEADER, ...rows);
+
+    expect((await importer.listEntries()).map(({ payload }) => payload)).toMatchObject([
+      { name: 'Pump' },
+      { name: 'Hours', unit: 'h' },
+      { value: 10, takenAt: '2025-12-31T23:00:00.000Z' },
+      { value: 20 },
+    ]);
+  });
+
+  test('a meter may be read and replaced on the same day', async () => {
+    const rows = ['Pump,Hours,0,2026-02-01,yes', 'Pump,Hours,900,2026-02-01,no'];
+
+    await importer.importCsv('meterReadings', 'Equipment,Meter,Value,Date,Replaced', ...rows);
+
+    expect(await importer.list('meterReadings')).toMatchObject([{ value: 900 }, { value: 0 }]);
+  });
+
+  test('a value without a date is read now, once', async () => {
+    await importer.importCsv('meters', HEADER, 'Pump,Hours,h,10,');
+    await importer.importCsv('meters', HEADER, 'Pump,Hours,h,10,');
+
+    expect(await importer.list('meterReadings')).toMatchObject([{ value: 10, takenAt: NOW }]);
+  });
+
+  test.each([
+    ['below the previous one', 'Pump,Hours,h,99,2026-02-01', '2 valueTooLow'],
+    ['above the next one', 'Pump,Hours,h,201,2026-02-01', '2 valueTooHigh'],
+    ['at the time of another', 'Pump,Hours,h,150,2026-01-01', '2 differentReading'],
+    ['in the future', 'Pump,Hours,h,300,2027-01-11', '2 future'],
+    ['in another unit', 'Pump,Hours,km,150,2026-02-01', '2 differentUnit'],
+    ['of no meter', 'Fan,,h,150,2026-02-01', '2 meterRequired'],
+    ['of no equipment', ',Hours,h,150,2026-02-01', '2 equipmentRequired'],
+  ])('a reading %s is an error', async (_case, row, error) => {
+    const history = ['Pump,Hours,h,100,2026-01-01', 'Pump,Hours,h,200,2026-03-01'];
+    await importer.importCsv('meterReadings', HEADER, ...history);
+
+    expect((await importer.importCsv('meterReadings', HEADER, row)).errors).toEqual([error]);
+  });
+});
