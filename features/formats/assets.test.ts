@@ -74,7 +74,12 @@ describe('equipment', () => {
       { key: 'Power', value: '5 kW' },
       { key: 'Make', value: 'KSB' },
     ];
-    await importer.insert('equipment', { name: 'Pump', code: 'P-1', criticality: 'high', characteristics });
+    await importer.insert('equipment', {
+      name: 'Pump',
+      code: 'P-1',
+      criticality: 'high',
+      characteristics,
+    });
 
     const { updates } = await importer.importCsv(
       'equipment',
@@ -137,7 +142,9 @@ describe('equipment', () => {
   test('a machine cannot move under a descendant that the file does not list', async () => {
     await importer.importCsv('equipment', 'Name,Parent', 'A,', 'B,A', 'C,B');
 
-    expect((await importer.importCsv('equipment', 'Name,Parent', 'A,C')).errors).toEqual(['2 cycle']);
+    expect((await importer.importCsv('equipment', 'Name,Parent', 'A,C')).errors).toEqual([
+      '2 cycle',
+    ]);
   });
 
   test('a row that could update either of two machines is an error', async () => {

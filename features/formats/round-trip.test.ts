@@ -26,7 +26,11 @@ async function insertAwkwardRecords({ insert }: Importer) {
       { key: 'Barcode', value: '0012' },
       { key: 'Location', value: '' },
     ];
-    const parent = await insert('equipment', { name: 'Twin', locationId: room.id, characteristics });
+    const parent = await insert('equipment', {
+      name: 'Twin',
+      locationId: room.id,
+      characteristics,
+    });
     const { id: equipmentId } = await insert('equipment', { name: 'Twin', parentId: parent.id });
     const { id: itemId } = await insert('items', { name: 'Twin' });
     const { id: storeId } = await insert('stores', { name: 'Twin' });
@@ -95,7 +99,10 @@ describe.each(['en', 'fr'] as const)('in %s', (language) => {
   });
 
   test('exports imported into an empty organisation export the same again', async () => {
-    const [source, target] = [await createImporter({ language }), await createImporter({ language })];
+    const [source, target] = [
+      await createImporter({ language }),
+      await createImporter({ language }),
+    ];
     await importFixtures(source);
     const exportAll = async (importer: Importer) => {
       const texts = await Promise.all(FORMAT_NAMES.map(importer.exportCsv));

@@ -15,11 +15,25 @@ describe('interventions', () => {
     const keys = ['title', 'equipment', 'status', 'priority', 'plannedEnd', 'completedAt'];
     expect(await importer.exportRows('interventions', ...keys)).toEqual([
       ['=SUM(A1)', 'Boiler', 'planned', 3, null, null],
-      ['Replace seal', 'Feed pump', 'validated', 4, '2025-09-21T15:00:00.000Z', '2025-09-20T14:00:00.000Z'],
+      [
+        'Replace seal',
+        'Feed pump',
+        'validated',
+        4,
+        '2025-09-21T15:00:00.000Z',
+        '2025-09-20T14:00:00.000Z',
+      ],
       ['Repaint', 'Boiler', 'cancelled', 4, null, null],
       ['Sharpen bits', 'Bench drill', 'in_progress', 2, null, null],
       ['Test the generator', 'Generator', 'paused', 1, '2025-09-30T15:00:00.000Z', null],
-      ['Replace seal', 'Feed pump', 'done', 3, '2025-08-08T15:00:00.000Z', '2025-08-01T03:00:00.000Z'],
+      [
+        'Replace seal',
+        'Feed pump',
+        'done',
+        3,
+        '2025-08-08T15:00:00.000Z',
+        '2025-08-01T03:00:00.000Z',
+      ],
     ]);
   });
 
@@ -97,7 +111,9 @@ describe('interventions', () => {
       await insertWork('validated');
       const row = 'INT-1001,Big leak,Pump,2026-01-20 09:00,';
 
-      expect((await importer.importCsv('interventions', HEADER, row)).errors).toEqual(['2 closedWork']);
+      expect((await importer.importCsv('interventions', HEADER, row)).errors).toEqual([
+        '2 closedWork',
+      ]);
     });
   });
 
@@ -132,7 +148,10 @@ describe('procedures', () => {
 
     await importer.importCsv('procedures', 'Procedure,Step', 'Service,Isolate', 'Service,Clean');
 
-    expect((await importer.list('procedures'))[0]?.steps).toMatchObject([{ text: 'Isolate' }, step]);
+    expect((await importer.list('procedures'))[0]?.steps).toMatchObject([
+      { text: 'Isolate' },
+      step,
+    ]);
   });
 
   test('one invalid step refuses the whole procedure', async () => {

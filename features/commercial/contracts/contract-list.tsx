@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button';
 import { ChipBar } from '@/components/choice-group';
+import { ExportButton } from '@/components/export-button';
 import { FilterChip } from '@/components/filter-chip';
 import { ListHeader, PagedList } from '@/components/paged-list';
 import { Screen } from '@/components/screen';
@@ -24,6 +25,7 @@ import {
   NO_CONTRACT_FILTERS,
 } from './queries';
 import { CONTRACT_STATES } from './rules';
+import { exportContracts } from './spreadsheet';
 import { listPartyTypes } from '../rights';
 
 interface FilterBarProps {
@@ -93,8 +95,17 @@ export function ContractList({ selectedId, onOpen }: ListSelection): ReactNode {
       onPress={() => navigation.navigate('ContractForm', {})}
     />
   );
+  const title = t('commercial.lists.contracts');
+  const exportButton = (
+    <ExportButton title={title} load={(orm) => exportContracts(orm, condition, today)} />
+  );
   return (
-    <Screen title={t('commercial.lists.contracts')} body="fill" footer={!isEmpty && newButton}>
+    <Screen
+      title={title}
+      actions={!!query.data?.length && exportButton}
+      body="fill"
+      footer={!isEmpty && newButton}
+    >
       {!isEmpty && <FilterBar filters={filters} onChange={setFilters} />}
       <PagedList
         query={query}

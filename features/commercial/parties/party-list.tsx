@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button';
+import { ExportButton } from '@/components/export-button';
 import { ImportButton } from '@/components/import-button';
 import { ListCard } from '@/components/list-row';
 import { SearchListScreen } from '@/components/search-list-screen';
@@ -15,6 +16,7 @@ import { PARTY_COLLECTIONS } from '@/lib/database/tables/parties';
 import { joinParts } from '@/lib/format';
 
 import { listParties } from './queries';
+import { exportParties } from './spreadsheet';
 import { canCreateCommercial } from '../rights';
 
 export function PartyList({
@@ -41,9 +43,13 @@ export function PartyList({
       onPress={() => navigation.navigate(PARTY_ROUTES[partyType].form, {})}
     />
   );
+  const title = t(`commercial.lists.${collection}`);
   return (
     <SearchListScreen
-      title={t(`commercial.lists.${collection}`)}
+      title={title}
+      actions={
+        <ExportButton title={title} load={(orm) => exportParties(orm, partyType, searchText)} />
+      }
       searchLabel={t(`commercial.${partyType}.search`)}
       searchText={searchText}
       onChangeSearchText={setSearchText}

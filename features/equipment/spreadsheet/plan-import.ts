@@ -47,7 +47,10 @@ export async function planImport(
   const parentIdsById = await loadParentIds(orm, records);
   const fileCodes = rows.map(({ values }) => values.code);
   const index = new CodedRecordIndex(records, fileCodes);
-  const byLocationAndName = new TextIndex(records, ({ locationId, name }) => (locationId ?? '') + name);
+  const byLocationAndName = new TextIndex(
+    records,
+    ({ locationId, name }) => (locationId ?? '') + name,
+  );
   const tree = new TreeRows(rows, context, getParentText);
   const matcher = new RowMatcher();
 

@@ -41,7 +41,9 @@ export async function loadWorkMatcher(
   /** One machine can have thousands of jobs of one title, so a date narrows them first. */
   function listNamesakes({ id }: Machine, values: WorkRow['values']): readonly Intervention[] {
     const isFinished = FINISHED_STATUSES.includes(getFileStatus(values) ?? 'planned');
-    const field = DATE_FIELDS.find((name) => values[name] && (isFinished || name !== 'completedAt'));
+    const field = DATE_FIELDS.find(
+      (name) => values[name] && (isFinished || name !== 'completedAt'),
+    );
     const getText = (machineId: string, work: Intervention | typeof values): string =>
       [machineId, field && work[field]?.slice(0, MINUTE_PREFIX_LENGTH), work.title].join();
     const index =
@@ -59,7 +61,8 @@ export async function loadWorkMatcher(
       .find((work) =>
         values.createdAt
           ? work.createdAt.startsWith(getInstantPrefix(values.createdAt))
-          : buildKey(work.title) === buildKey(values.title) && machines.some(({ id }) => id === work.equipmentId),
+          : buildKey(work.title) === buildKey(values.title) &&
+            machines.some(({ id }) => id === work.equipmentId),
       );
     const isNumberTrusted = numbered && (matches.length === 0 || matches.includes(numbered));
     const dates = DATE_FIELDS.map((field) => values[field]);

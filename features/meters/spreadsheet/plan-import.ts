@@ -87,7 +87,8 @@ function sortReadings(rows: ReadingRow[]): ReadingRow[] {
   const replacementInstants = new Set(
     rows.flatMap(({ values }) => (values.replaced ? values.takenAt : [])),
   );
-  const isLeading = ({ values }: ReadingRow): number => Number(replacementInstants.has(values.takenAt));
+  const isLeading = ({ values }: ReadingRow): number =>
+    Number(replacementInstants.has(values.takenAt));
   return [...rows].sort(
     (first, second) =>
       isLeading(second) - isLeading(first) ||

@@ -31,7 +31,12 @@ export async function exportTradeDocuments(
       defineExportColumn('number', 'code', 'formats.columns.number'),
       defineExportColumn('date', 'date', 'commercial.date'),
       defineExportColumn('partyName', 'text', 'commercial.party'),
-      defineExportChoiceColumn('partyType', 'interventions.type', 'formats.partyTypes', PARTY_TYPES),
+      defineExportChoiceColumn(
+        'partyType',
+        'interventions.type',
+        'formats.partyTypes',
+        PARTY_TYPES,
+      ),
       defineExportColumn('title', 'text', 'commercial.subject'),
       defineExportColumn('reference', 'code', 'commercial.reference'),
       defineExportColumn('status', 'text', 'commercial.status'),

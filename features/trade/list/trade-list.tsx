@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button';
+import { ExportButton } from '@/components/export-button';
 import { IfModuleEnabled } from '@/components/if-module-enabled';
 import { PagedList } from '@/components/paged-list';
 import { Screen } from '@/components/screen';
@@ -13,15 +14,14 @@ import { listPartyTypes } from '@/features/commercial';
 import { usePagedQuery } from '@/hooks/use-local-query';
 import { useOrganisationDay } from '@/hooks/use-organisation-day';
 import type { TradeCollection } from '@/lib/database/tables/trade';
-import { ExportButton } from '@/components/export-button';
 
 import { FilterBar } from './filter-bar';
 import { TradeCard } from './trade-card';
 import { matchTradeFilters, NO_TRADE_FILTERS } from '../conditions';
 import { TRADE_KINDS } from '../kinds';
 import { listTradeSummaries } from '../queries';
-import { ReorderNotice } from '../reorder/entry-points';
 import { exportTradeDocuments } from './spreadsheet';
+import { ReorderNotice } from '../reorder/entry-points';
 
 interface TradeListProps extends ListSelection {
   collection: TradeCollection;
@@ -50,10 +50,25 @@ export function TradeList({ collection, selectedId, onOpen }: TradeListProps): R
   );
   const title = t(`trade.${collection}.plural`);
   const exportButton = (
-    <ExportButton title={title} load={(orm, context) => exportTradeDocuments(orm, context, collection, matchTradeFilters(collection, filters, today))} />
+    <ExportButton
+      title={title}
+      load={(orm, context) =>
+        exportTradeDocuments(
+          orm,
+          context,
+          collection,
+          matchTradeFilters(collection, filters, today),
+        )
+      }
+    />
   );
   return (
-    <Screen title={title} actions={!!query.data?.length && exportButton} body="fill" footer={!isEmpty && createButton}>
+    <Screen
+      title={title}
+      actions={!!query.data?.length && exportButton}
+      body="fill"
+      footer={!isEmpty && createButton}
+    >
       {!isEmpty && (
         <FilterBar
           collection={collection}
