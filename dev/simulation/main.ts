@@ -68,7 +68,8 @@ async function runSeeds(): Promise<void> {
   );
   if (failedSeeds.length > 0) throw new Error(`Failed seeds: ${failedSeeds.join(', ')}`);
   const idleCollections = WRITABLE_COLLECTIONS.filter(
-    (name) => tally.getCount('Edits on the server', name) === 0,
+    // A refused issue needs a race that few seeds have.
+    (name) => name !== 'refusedIssues' && tally.getCount('Edits on the server', name) === 0,
   );
   if (runCount >= DEFAULT_SEED_COUNT && idleCollections.length > 0) {
     throw new Error(`No edit reached the server in: ${idleCollections.join(', ')}`);

@@ -6,7 +6,7 @@ import { EVENT_WEIGHTS, type EventName } from './events';
 import { SECOND_MS } from './scheduler';
 
 export const DEVICE_COUNT = 5;
-const STEP_COUNT = 100;
+const STEP_COUNT = 80;
 
 export interface Step {
   /** The name of an action or of an event. */

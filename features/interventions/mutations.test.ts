@@ -16,7 +16,7 @@ import {
 } from '@/tests/support/device';
 
 import { loadMyWork } from './list/today-queries';
-import { countQueues, listQueue, listRunningTimers } from './manager/queries';
+import { canValidateInBulk, countQueues, listQueue, listRunningTimers } from './manager/queries';
 import {
   assignWork,
   deleteIntervention,
@@ -385,5 +385,18 @@ describe('a manager', () => {
     );
 
     expect(items).toMatchObject([{ id, hasLostVersion: true }]);
+  });
+
+  test('work with a part that awaits a recount is not validated in bulk', async () => {
+    const { workspace } = await createTestDevice();
+    const { id, createdAt: at } = await insertIntervention(workspace, { status: 'done' });
+    const ids = { moveId: 'move', itemId: 'item', storeId: 'store', userId: USER_ID };
+    await insertRow(workspace, 'refusedIssues', { ...ids, interventionId: id, qty: 1, at });
+
+    const items = await workspace.database.read((orm) =>
+      listQueue(orm, 'toValidate', new Date(), { limit: 10, offset: 0 }),
+    );
+
+    expect(items.map(canValidateInBulk)).toEqual([false]);
   });
 });

@@ -250,6 +250,19 @@ describe('an issue that the server refuses', () => {
     expect(part).toMatchObject({ qty: 1, refusedIssue: { isRecounted: false } });
   });
 
+  test('shows on the job from another device too, and once on its own', async () => {
+    const { workspace, ids, work, part, read } = await createRefusedIssue();
+    const refusal = { ...ids, interventionId: work.id, at: part.refusedIssue!.at, userId: USER_ID };
+    const ownMoveId = part.refusedIssue!.entry.docId;
+    await insertRow(workspace, 'refusedIssues', { ...refusal, moveId: ownMoveId, qty: 1 });
+    await insertRow(workspace, 'refusedIssues', { ...refusal, moveId: 'another move', qty: 3 });
+
+    expect(await read((orm) => listUsedParts(orm, work.id))).toMatchObject([
+      { qty: 1, refusedIssue: {} },
+      { qty: 3, reportedIssue: { moveId: 'another move' } },
+    ]);
+  });
+
   test('is queued again after a recount, which it leaves unchanged', async () => {
     const { workspace, part, read, readQty } = await createRefusedIssue();
 
@@ -277,6 +290,28 @@ describe('the count of a store', () => {
     await finishCount(workspace, ids.storeId);
 
     expect(await readQty()).toBe(4);
+  });
+
+  test('names an issue that the device made after an item was counted', async () => {
+    const { workspace, ids, issue } = await createInventory(5);
+    await saveCountLine(workspace, { ...ids, qty: 10 });
+    const issueId = await issue(2);
+
+    const { moveIds } = await finishCount(workspace, ids.storeId);
+
+    expect(await readRow(workspace, 'stockMoves', moveIds[0]!)).toMatchObject({ nextMoveId: issueId });
+  });
+
+  test('keeps that issue when the clock is set back in between', async () => {
+    const { workspace, ids, issue, readQty } = await createInventory(5);
+    workspace.services.clock.now = () => new Date('2999-01-01T10:00:00Z');
+    await saveCountLine(workspace, { ...ids, qty: 10 });
+    workspace.services.clock.now = () => new Date();
+    await issue(2);
+
+    await finishCount(workspace, ids.storeId);
+
+    expect(await readQty()).toBe(8);
   });
 
   test('keeps an issue made between an item’s count and the finish', async () => {

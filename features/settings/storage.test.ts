@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
+import { deletePhoto } from '@/features/photos/mutations';
 import { localFiles } from '@/lib/database/tables/device';
 import { createTestDevice } from '@/tests/support/device';
+import { addTestPhoto, createSyncedDevice, rejectEntries } from '@/tests/support/sync';
 
 import { deleteDownloads } from './mutations';
 import { measureStorage } from './queries';
@@ -43,4 +45,17 @@ test('freeing storage removes downloads only', async () => {
     sentFiles: 5,
     downloads: 0,
   });
+});
+
+test('freeing storage keeps the only copy of a photo whose delete may be refused', async () => {
+  const device = await createSyncedDevice();
+  const photo = await addTestPhoto(device, device.workId);
+  await device.sync();
+  await deletePhoto(device.workspace, photo, '');
+
+  await deleteDownloads(device.workspace);
+  rejectEntries(device);
+  await device.sync();
+
+  expect(await device.readFiles()).toMatchObject([{ state: 'pending' }]);
 });

@@ -29,6 +29,7 @@ import {
   stockOptions,
   stockMoves,
   stockMoveOptions,
+  refusedIssues,
 } from './tables/inventory';
 import { locationOptions, locations } from './tables/locations';
 import { meters, meterOptions, meterReadings, meterReadingOptions } from './tables/meters';
@@ -70,6 +71,7 @@ const COLLECTIONS = {
   stores: { table: stores, options: storeOptions },
   stocks: { table: stocks, options: stockOptions },
   stockMoves: { table: stockMoves, options: stockMoveOptions },
+  refusedIssues: { table: refusedIssues, options: { fields: {} } },
   meters: { table: meters, options: meterOptions },
   meterReadings: { table: meterReadings, options: meterReadingOptions },
   documents: { table: documents, options: documentOptions },

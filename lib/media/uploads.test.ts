@@ -3,6 +3,7 @@ import { addDays, addHours } from 'date-fns';
 import { failWithStatus, type Fault } from '@/dev/stand-ins/server';
 import { listRejectedGroups, retryRejectedGroup } from '@/lib/sync/rejected';
 import { saveChanges } from '@/lib/sync/save-changes';
+import { adoptGeneration } from '@/lib/sync/state';
 import { addTestPhoto, createSyncedDevice, rejectEntries } from '@/tests/support/sync';
 
 import { abandonFile } from './files';
@@ -171,4 +172,16 @@ test('retrying a photo that was rejected months ago uploads its file again', asy
   await retryRejectedGroup(device.workspace, group!);
 
   expect(await device.readFiles()).toMatchObject([{ state: 'pending' }]);
+});
+
+test('a file whose upload was answered from before a restore is sent again', async () => {
+  const { workspace, server, readFiles, attemptUploads } = await createDeviceWithPhoto();
+  server.injectFault('/media', async (respond) => {
+    await workspace.database.write((orm) => adoptGeneration(orm, 'restored'));
+    return respond();
+  });
+
+  await attemptUploads(1);
+
+  expect(await readFiles()).toMatchObject([{ state: 'pending' }]);
 });

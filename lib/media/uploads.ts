@@ -2,8 +2,10 @@ import { and, eq } from 'drizzle-orm';
 
 import { HttpError, SessionExpiredError } from '@/lib/api/errors';
 import type { ErrorCode } from '@/lib/api/types';
+import type { Orm } from '@/lib/database/database';
 import { type LocalFile, localFiles } from '@/lib/database/tables/device';
 import { getRetryDelayMs } from '@/lib/sync/backoff';
+import { loadSyncState } from '@/lib/sync/state';
 import { getCurrentInstant, type Workspace } from '@/lib/workspace';
 
 export const MAX_UPLOAD_ATTEMPTS = 5;
@@ -23,21 +25,27 @@ function findRefusalCode(error: unknown): ErrorCode | null {
 
 async function recordAttempt(
   workspace: Workspace,
+  orm: Orm,
   file: LocalFile,
   state: LocalFile['state'],
   errorCode: ErrorCode | null = null,
 ): Promise<void> {
-  await workspace.database.write((orm) =>
-    orm
-      .update(localFiles)
-      .set({
-        state,
-        errorCode,
-        attempts: file.attempts + 1,
-        transferredAt: getCurrentInstant(workspace),
-      })
-      .where(and(eq(localFiles.fileKey, file.fileKey), eq(localFiles.state, 'pending'))),
-  );
+  const transferredAt = getCurrentInstant(workspace);
+  await orm
+    .update(localFiles)
+    .set({ state, errorCode, attempts: file.attempts + 1, transferredAt })
+    .where(and(eq(localFiles.fileKey, file.fileKey), eq(localFiles.state, 'pending')));
+}
+
+/** Resolves to false if the server was restored meanwhile, and so may lack the file again. */
+async function uploadFile(workspace: Workspace, file: LocalFile): Promise<boolean> {
+  const { generation } = await workspace.database.read(loadSyncState);
+  await workspace.api.uploadFile(file.fileKey, file.path);
+  return workspace.database.write(async (orm) => {
+    if ((await loadSyncState(orm)).generation !== generation) return false;
+    await recordAttempt(workspace, orm, file, 'uploaded');
+    return true;
+  });
 }
 
 /** Returns how long `file` must still wait after its last failed attempt. */
@@ -61,8 +69,7 @@ export async function uploadPendingFiles(workspace: Workspace): Promise<number |
       continue;
     }
     try {
-      await workspace.api.uploadFile(file.fileKey, file.path);
-      await recordAttempt(workspace, file, 'uploaded');
+      if (!(await uploadFile(workspace, file))) delaysMs.push(0);
     } catch (error) {
       if (error instanceof SessionExpiredError) throw error;
       // An attempt made offline does not count. Reconnecting starts the next one.
@@ -71,7 +78,8 @@ export async function uploadPendingFiles(workspace: Workspace): Promise<number |
       if (error instanceof HttpError && error.status === 429) return RATE_LIMIT_DELAY_MS;
       const refusalCode = findRefusalCode(error);
       const hasAttemptsLeft = !refusalCode && file.attempts + 1 < MAX_UPLOAD_ATTEMPTS;
-      await recordAttempt(workspace, file, hasAttemptsLeft ? 'pending' : 'failed', refusalCode);
+      const state = hasAttemptsLeft ? 'pending' : 'failed';
+      await workspace.database.write((orm) => recordAttempt(workspace, orm, file, state, refusalCode));
       if (hasAttemptsLeft) delaysMs.push(getRetryDelayMs(file.attempts + 1));
     }
   }

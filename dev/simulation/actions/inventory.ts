@@ -7,7 +7,7 @@ import {
   returnStock,
   transferStock,
 } from '@/features/inventory/moves/mutations';
-import { recountAndResend } from '@/features/inventory/parts/mutations';
+import { recountAndResend, removeReportedIssue } from '@/features/inventory/parts/mutations';
 import { listUsedParts } from '@/features/inventory/parts/queries';
 import { getStockQty } from '@/features/inventory/stock-levels';
 import { deleteStore, saveStore } from '@/features/inventory/stores/mutations';
@@ -123,4 +123,10 @@ export const stockMoves: Actions = {
       await transferStock(actor.workspace, values);
     },
   }),
+};
+
+export const refusedIssues: Actions = {
+  async delete(actor) {
+    await removeReportedIssue(actor.workspace, await actor.pickRow('refusedIssues'), '');
+  },
 };

@@ -28,6 +28,8 @@ function listHeldValues(
 function findMissingValues(rows: ServerRows, edit: Edit, arrivalTimeMs: number): FieldValues {
   const row = findServerRow(rows, edit.collection, edit.docId);
   if (edit.op === 'delete') return !row || row.deleted ? {} : { deleted: true };
+  // The server purges old notifications together with their history.
+  if (edit.collection === 'notifications' && row?.deleted) return {};
   const entries = Object.entries(edit.payload).filter(([field]) => {
     const heldValues = listHeldValues(rows, edit.docId, field, arrivalTimeMs);
     return (

@@ -139,6 +139,7 @@ function buildRules(rows: ServerRows, userId: string, canSee: Holdings['canSee']
     items: ['inventory', isPublic],
     stores: ['inventory', isPublic],
     stocks: ['inventory', isPublic],
+    refusedIssues: ['inventory', isPublic],
     stockMoves: ['inventory', isPublic],
     questionnaires: [
       'questionnaires',

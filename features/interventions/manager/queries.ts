@@ -6,6 +6,7 @@ import type { IconName } from '@/data/icons';
 import type { Orm } from '@/lib/database/database';
 import { isAnyOf, type Page } from '@/lib/database/queries';
 import { activities, interventions, timeEntries } from '@/lib/database/tables/interventions';
+import { refusedIssues } from '@/lib/database/tables/inventory';
 import { users } from '@/lib/database/tables/organisations';
 
 import { matchOverdue } from '../list/filters';
@@ -62,6 +63,13 @@ export async function countQueues(
 export interface QueueItem extends InterventionSummary {
   /** True when Activity holds a report or steps that lost a conflict. */
   hasLostVersion: boolean;
+  /** True when a part of the work awaits a recount. */
+  hasRefusedPart: boolean;
+}
+
+/** Other work is validated on its own screen, which shows what is in doubt. */
+export function canValidateInBulk(item: QueueItem): boolean {
+  return !item.hasLostVersion && !item.hasRefusedPart;
 }
 
 export async function listQueue(
@@ -85,10 +93,12 @@ export async function listQueue(
         sql`coalesce(${lostValues} -> 'report', ${lostValues} -> 'stepsDone') is not null`,
       ),
     );
+  const refusals = await orm.select().from(refusedIssues).where(isAnyOf(refusedIssues.interventionId, ids));
   const conflictedIds = new Set(conflicts.map((conflict) => conflict.recordId));
   return summaries.map((summary) => ({
     ...summary,
     hasLostVersion: conflictedIds.has(summary.id),
+    hasRefusedPart: refusals.some(({ interventionId }) => interventionId === summary.id),
   }));
 }
 

@@ -13,7 +13,7 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { useUserNames } from '@/hooks/use-user-names';
 import { joinParts } from '@/lib/format';
 
-import type { QueueItem } from './queries';
+import { canValidateInBulk, type QueueItem } from './queries';
 import { useWorkedTime } from '../worked-time';
 
 interface ValidationCardProps {
@@ -49,7 +49,7 @@ export function ValidationCard({
         title={title}
         subtitle={item.equipmentName ?? undefined}
         isChecked={isChecked}
-        disabled={item.hasLostVersion}
+        disabled={!canValidateInBulk(item)}
         onChange={onCheck}
       />
       <Divider bold />
@@ -67,6 +67,11 @@ export function ValidationCard({
           {item.hasLostVersion && (
             <Row>
               <Badge tone="purple" icon="call-split" label={t('interventions.compareFirst')} />
+            </Row>
+          )}
+          {item.hasRefusedPart && (
+            <Row>
+              <Badge tone="yellow" label={t('interventions.partAwaitingRecount')} />
             </Row>
           )}
         </Column>

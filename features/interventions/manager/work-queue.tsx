@@ -18,6 +18,7 @@ import { RuleError } from '@/lib/errors';
 import { showToast } from '@/stores/toast';
 
 import {
+  canValidateInBulk,
   listQueue,
   matchQueue,
   QUEUE_NAMES,
@@ -99,8 +100,7 @@ function ValidationQueue({ queue, selectedId, onOpen }: WorkQueueProps): ReactNo
   const query = useQueue(queue);
   const [chosenIds, setChosenIds] = useState<string[]>([]);
 
-  // Work that has two versions is validated on its own screen, where both show.
-  const eligibleIds = (query.data ?? []).filter((item) => !item.hasLostVersion).map(({ id }) => id);
+  const eligibleIds = (query.data ?? []).filter(canValidateInBulk).map(({ id }) => id);
   const checkedIds = eligibleIds.filter((id) => chosenIds.includes(id));
   const validate = useAction(async () => {
     if (checkedIds.length === 0) throw new RuleError('interventions.chooseWorkFirst');

@@ -1,4 +1,7 @@
 /** A store's count is a draft until it is finished, so it survives the app being killed. */
+import { min, subMilliseconds } from 'date-fns';
+
+import type { Orm } from '@/lib/database/database';
 import { deleteDraft, saveDraft } from '@/lib/database/drafts';
 import { findRow } from '@/lib/database/queries';
 import { RuleError } from '@/lib/errors';
@@ -39,6 +42,12 @@ export interface FinishedCount {
   finishedAt: string;
 }
 
+/** A wrong clock must not date a line after the move that followed it. The server checks too. */
+async function getLineTime(orm: Orm, { at, nextMoveId }: CountLine): Promise<string> {
+  const nextMove = nextMoveId && (await findRow(orm, 'stockMoves', nextMoveId));
+  return nextMove ? min([at, subMilliseconds(nextMove.at, 1)]).toISOString() : at;
+}
+
 /** Each move keeps the time of its line, so what was issued since then still counts. */
 export function finishCount(workspace: Workspace, storeId: string): Promise<FinishedCount> {
   return saveChanges(workspace, async (writer) => {
@@ -47,10 +56,11 @@ export function finishCount(workspace: Workspace, storeId: string): Promise<Fini
     const lines: CountLine[] = [];
     const moveIds: string[] = [];
     for (const line of await loadCountLines(orm, storeId)) {
-      const { itemId, qty, at } = line;
+      const { itemId, qty, nextMoveId } = line;
       if (!(await findRow(orm, 'items', itemId))) continue;
       lines.push(line);
-      moveIds.push(await createMove(writer, { kind: 'count', storeId, itemId, qty, at }));
+      const at = await getLineTime(orm, line);
+      moveIds.push(await createMove(writer, { kind: 'count', storeId, itemId, qty, at, nextMoveId }));
     }
     if (lines.length === 0) throw new RuleError('inventory.count.nothingCounted');
     await deleteDraft(orm, buildCountKey(storeId));

@@ -20,6 +20,8 @@ export interface CountLine {
   /** The stock that the device showed at the time `at`. */
   expectedQty: number;
   at: string;
+  /** The first move of the same stock that this device has recorded since. */
+  nextMoveId?: string;
 }
 
 export function buildCountKey(storeId: string): string {

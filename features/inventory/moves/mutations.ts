@@ -1,17 +1,20 @@
+import { addMilliseconds } from 'date-fns';
 import { and, eq, max } from 'drizzle-orm';
 
 import type { Orm } from '@/lib/database/database';
+import { saveDraft } from '@/lib/database/drafts';
 import { requireRow } from '@/lib/database/queries';
 import { type StockMove, stockMoves } from '@/lib/database/tables/inventory';
 import { RuleError } from '@/lib/errors';
 import { type ChangeWriter, saveChanges } from '@/lib/sync/save-changes';
 import type { Workspace } from '@/lib/workspace';
 
+import { buildCountKey, loadCountLines } from '../count/queries';
 import { sumQuantities } from '../rules';
 import { getStockQty } from '../stock-levels';
 
 type NewMove = Pick<StockMove, 'itemId' | 'storeId' | 'kind' | 'qty'> &
-  Partial<Pick<StockMove, 'toStoreId' | 'interventionId' | 'orderId' | 'orderLineId' | 'at'>>;
+  Partial<Pick<StockMove, 'toStoreId' | 'interventionId' | 'orderId' | 'orderLineId' | 'at' | 'nextMoveId'>>;
 
 /** `qty` is always positive here, or 0 for a count. */
 interface MoveValues {
@@ -30,7 +33,18 @@ export async function getMoveTime(orm: Orm, itemId: string, now: string): Promis
     .from(stockMoves)
     .where(eq(stockMoves.itemId, itemId))
     .get();
-  return latest?.at && latest.at > now ? latest.at : now;
+  return latest?.at && latest.at >= now ? addMilliseconds(latest.at, 1).toISOString() : now;
+}
+
+/** Tells the unfinished counts that have counted the item that this move came afterwards. */
+async function linkCountLines(orm: Orm, moveId: string, move: NewMove): Promise<void> {
+  for (const storeId of move.toStoreId ? [move.storeId, move.toStoreId] : [move.storeId]) {
+    const lines = await loadCountLines(orm, storeId);
+    const line = lines.find(({ itemId }) => itemId === move.itemId);
+    if (!line || line.nextMoveId) continue;
+    line.nextMoveId = moveId;
+    await saveDraft(orm, buildCountKey(storeId), lines);
+  }
 }
 
 /** `id` is for derived ids, such as that of an order's delivery. */
@@ -43,7 +57,9 @@ export async function createMove(
   await requireRow(writer.orm, 'stores', move.storeId);
   const at = move.at ?? (await getMoveTime(writer.orm, move.itemId, writer.now));
   const options = { id, label: item.name, localValues: { userId: writer.userId } };
-  return writer.create('stockMoves', { ...move, at }, options);
+  const moveId = await writer.create('stockMoves', { ...move, at }, options);
+  if (!move.at) await linkCountLines(writer.orm, moveId, move);
+  return moveId;
 }
 
 async function createOutgoingMove(writer: ChangeWriter, move: NewMove): Promise<string> {

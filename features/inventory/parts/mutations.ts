@@ -1,6 +1,7 @@
 import { addMilliseconds, max } from 'date-fns';
 
 import { requireRow } from '@/lib/database/queries';
+import type { ReportedIssue } from '@/lib/database/tables/inventory';
 import { RuleError } from '@/lib/errors';
 import { retryRejectedGroup } from '@/lib/sync/rejected';
 import { saveChanges } from '@/lib/sync/save-changes';
@@ -45,4 +46,12 @@ export async function recountAndResend(
     await createMove(writer, { kind: 'count', itemId: item.id, storeId, qty: remainingQty, at });
   });
   await resendIssue(workspace, issue);
+}
+
+export function removeReportedIssue(
+  workspace: Workspace,
+  issue: ReportedIssue,
+  label: string,
+): Promise<void> {
+  return saveChanges(workspace, (writer) => writer.delete('refusedIssues', issue, { label }));
 }

@@ -8,6 +8,7 @@ import { useLocalQuery, useRecord } from '@/hooks/use-local-query';
 import type { Intervention } from '@/lib/database/tables/interventions';
 
 import { listUsedParts, type UsedPart } from './queries';
+import { ReportedPartRow } from './reported-part-row';
 import { RefusedPartRow, UsedPartRow } from './used-part-row';
 import { ItemPicker, PickedItem } from '../items/item-picker';
 import { IssueSheet } from '../moves/issue-sheet';
@@ -27,6 +28,9 @@ export function PartsUsedSection({ intervention, canEdit }: PartsUsedSectionProp
   );
 
   function renderPart(part: UsedPart): ReactNode {
+    if (part.reportedIssue) {
+      return <ReportedPartRow key={part.key} part={part} issue={part.reportedIssue} />;
+    }
     return part.refusedIssue ? (
       <RefusedPartRow key={part.key} part={part} issue={part.refusedIssue} />
     ) : (

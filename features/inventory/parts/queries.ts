@@ -1,8 +1,8 @@
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, notExists } from 'drizzle-orm';
 
 import type { Orm } from '@/lib/database/database';
 import { outbox, type OutboxEntry } from '@/lib/database/tables/device';
-import { type StockMove, stockMoves } from '@/lib/database/tables/inventory';
+import { refusedIssues, type ReportedIssue, type StockMove, stockMoves } from '@/lib/database/tables/inventory';
 
 import { listItemsById, type StockedItem } from '../items/queries';
 import { sumQuantities } from '../rules';
@@ -24,6 +24,8 @@ export interface UsedPart {
   storeId: string;
   qty: number;
   refusedIssue?: RefusedIssue;
+  /** A refused issue that another device holds, or that this one has discarded. */
+  reportedIssue?: ReportedIssue;
 }
 
 type PartLine = Omit<UsedPart, 'item'> & { itemId: string };
@@ -68,10 +70,30 @@ async function listRefusedLines(orm: Orm, interventionId: string): Promise<PartL
   return lines;
 }
 
+async function listReportedLines(orm: Orm, interventionId: string): Promise<PartLine[]> {
+  const { moveId } = refusedIssues;
+  const isRefusedHere = and(eq(outbox.docId, moveId), eq(outbox.state, 'rejected'), eq(outbox.errorCode, 'insufficient_stock'));
+  const issues = await orm
+    .select()
+    .from(refusedIssues)
+    .where(
+      and(
+        eq(refusedIssues.interventionId, interventionId),
+        notExists(orm.select().from(outbox).where(isRefusedHere)),
+        notExists(orm.select().from(stockMoves).where(eq(stockMoves.id, moveId))),
+      ),
+    );
+  return issues.map((issue) => {
+    const { id, itemId, storeId, qty } = issue;
+    return { key: id, itemId, storeId, qty, reportedIssue: issue };
+  });
+}
+
 export async function listUsedParts(orm: Orm, interventionId: string): Promise<UsedPart[]> {
   const lines = [
     ...(await listAcceptedLines(orm, interventionId)),
     ...(await listRefusedLines(orm, interventionId)),
+    ...(await listReportedLines(orm, interventionId)),
   ];
   const itemIds = lines.map(({ itemId }) => itemId);
   const items = await listItemsById(orm, itemIds);

@@ -29,6 +29,20 @@ CREATE TABLE `contracts` (
 );
 --> statement-breakpoint
 CREATE INDEX `contracts_partyId` ON `contracts` (`partyId`);--> statement-breakpoint
+CREATE TABLE `refusedIssues` (
+	`id` text PRIMARY KEY NOT NULL,
+	`rev` integer NOT NULL,
+	`updatedAt` text NOT NULL,
+	`epoch` integer DEFAULT 0 NOT NULL,
+	`moveId` text NOT NULL,
+	`interventionId` text NOT NULL,
+	`itemId` text NOT NULL,
+	`storeId` text NOT NULL,
+	`qty` real NOT NULL,
+	`at` text NOT NULL,
+	`userId` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `customers` (
 	`id` text PRIMARY KEY NOT NULL,
 	`rev` integer NOT NULL,
@@ -171,6 +185,7 @@ CREATE INDEX `timeEntries_interventionId` ON `timeEntries` (`interventionId`,`st
 ALTER TABLE `localFiles` ADD `errorCode` text;--> statement-breakpoint
 ALTER TABLE `stockMoves` ADD `orderId` text;--> statement-breakpoint
 ALTER TABLE `stockMoves` ADD `orderLineId` text;--> statement-breakpoint
+ALTER TABLE `stockMoves` ADD `nextMoveId` text;--> statement-breakpoint
 CREATE INDEX `stockMoves_orderId` ON `stockMoves` (`orderId`) WHERE "stockMoves"."orderId" is not null;--> statement-breakpoint
 CREATE INDEX `equipment_documented` ON `equipment` ("name" collate nocase) WHERE "equipment"."documentIds" != '[]';--> statement-breakpoint
 CREATE INDEX `stocks_low` ON `stocks` (`itemId`) WHERE "stocks"."qty" < "stocks"."minQty";--> statement-breakpoint

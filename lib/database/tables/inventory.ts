@@ -103,6 +103,8 @@ export const stockMoves = sqliteTable(
     orderLineId: text(),
     at: text().notNull(),
     userId: text().notNull(),
+    /** For a line of a store count: the first move that the device recorded after it. */
+    nextMoveId: text(),
     /** Null until the server has accepted the move. */
     creationNumber: integer(),
   },
@@ -131,5 +133,21 @@ export const stockMoveOptions: OptionsOf<'stockMoves', StockMove> = {
     orderId: { kind: 'reference', collection: 'orders', labelKey: 'collections.orders' },
     orderLineId: null,
     at: { kind: 'instant', labelKey: 'inventory.time' },
+    nextMoveId: null,
   },
 };
+
+/** The issues to a job that the server refused for lack of stock, whichever device made them. */
+export const refusedIssues = sqliteTable('refusedIssues', {
+  ...recordColumns,
+  moveId: text().notNull(),
+  interventionId: text().notNull(),
+  itemId: text().notNull(),
+  storeId: text().notNull(),
+  /** Positive. */
+  qty: real().notNull(),
+  at: text().notNull(),
+  userId: text().notNull(),
+});
+
+export type ReportedIssue = typeof refusedIssues.$inferSelect;

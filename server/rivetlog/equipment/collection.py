@@ -109,6 +109,8 @@ class EquipmentCollection(Collection[Equipment]):
             parent = equipment.parent_id and db.session.get_one(Equipment, equipment.parent_id)
             if parent and parent.location_id != equipment.location_id:
                 renumber_location_paths(write.transaction, Location.id == equipment.location_id)
+        elif equipment.deleted:
+            renumber_location_paths(write.transaction, Location.id == equipment.location_id)
         elif write.has_changed("location_id", "parent_id"):
             self.renumber_visible_set(write.transaction, equipment)
             renumber_location_paths(write.transaction, Location.id == write.previous["location_id"])

@@ -10,8 +10,8 @@ from rivetlog.commercial.models import Order
 from rivetlog.errors import ApiError, ErrorBody
 from rivetlog.interventions.models import Intervention
 from rivetlog.interventions.scope import build_open_work_child_filter
-from rivetlog.inventory import rules, schemas, stock
-from rivetlog.inventory.models import Item, Stock, StockMove, Store
+from rivetlog.inventory import refusals, rules, schemas, stock, timing
+from rivetlog.inventory.models import Item, RefusedIssue, Stock, StockMove, Store
 from rivetlog.locations.models import Location
 from rivetlog.sync.collection import Collection, Filter, RecordT, Reference
 from rivetlog.sync.protocol import Entry
@@ -120,11 +120,11 @@ class StockMoves(InventoryCollection[StockMove]):
         rules.validate_move(move)
         move.user_id = write.viewer.user_id
         move.creation_number = transaction.last_change_number + 1
-        # A count dated in the future would absorb every move made until then.
-        move.at = min(move.at, transaction.now)
+        move.at = timing.correct_time(transaction, move)
 
     def apply_effects(self, write: Write[StockMove]) -> None:
         stock.apply_move(write.transaction, write.record)
+        refusals.clear_refusal(write.transaction, write.record)
 
     def observe_rejection(
         self, transaction: WriteTransaction, entry: Entry, error: ErrorBody
@@ -133,6 +133,26 @@ class StockMoves(InventoryCollection[StockMove]):
             move = schemas.StockMoveFields.model_validate(entry.payload)
             short_stock = stock.ensure_stock(transaction, move.item_id, move.store_id)
             stock.request_recount(transaction, short_stock)
+            refusals.record_refusal(transaction, entry.doc_id, move)
 
 
-COLLECTIONS: list[Collection[Any]] = [Items(), Stores(), Stocks(), StockMoves()]
+class RefusedIssues(InventoryCollection[RefusedIssue]):
+    name = "refusedIssues"
+    model = RefusedIssue
+    fields_schema = schemas.RefusedIssueFields
+    record_schema = schemas.RefusedIssueRecord
+    references = (
+        Reference(RefusedIssue.intervention_id, Intervention, on_delete="cascade"),
+        Reference(RefusedIssue.item_id, Item, on_delete="cascade"),
+        Reference(RefusedIssue.store_id, Store, on_delete="cascade"),
+    )
+
+    def authorize_create(self, write: Write[RefusedIssue]) -> None:
+        raise ApiError("forbidden", "Only the server creates refusedIssues.")
+
+    def authorize_delete(self, write: Write[RefusedIssue]) -> None:
+        if write.record.user_id != write.viewer.user_id:
+            rules.require_inventory_manager(write.viewer, "remove another user's refused issue")
+
+
+COLLECTIONS: list[Collection[Any]] = [Items(), Stores(), Stocks(), StockMoves(), RefusedIssues()]

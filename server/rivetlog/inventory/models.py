@@ -57,5 +57,22 @@ class StockMove(SyncedRecord):
     order_line_id: Mapped[UUID | None]
     at: Mapped[datetime]
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    # Not a foreign key: that move may have been rejected.
+    next_move_id: Mapped[UUID | None]
     # Orders moves by their arrival at the server.
     creation_number: Mapped[int] = mapped_column(BigInteger)
+
+
+class RefusedIssue(SyncedRecord):
+    """A part that an intervention used, and whose issue was refused for lack of stock."""
+
+    __tablename__ = "refused_issues"
+
+    # The id that the move keeps when its device sends it again.
+    move_id: Mapped[UUID] = mapped_column(index=True)
+    intervention_id: Mapped[UUID] = mapped_column(ForeignKey("interventions.id"), index=True)
+    item_id: Mapped[UUID] = mapped_column(ForeignKey("items.id"))
+    store_id: Mapped[UUID] = mapped_column(ForeignKey("stores.id"))
+    qty: Mapped[Decimal]
+    at: Mapped[datetime]
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))

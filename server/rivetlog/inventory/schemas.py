@@ -57,8 +57,27 @@ class StockMoveFields(Schema):
         default=None, description="The line that a receipt delivers."
     )
     at: Instant
+    next_move_id: UUID | None = Field(
+        default=None,
+        description="For a count that was sent later than it was made: the first move of the "
+        "stock that the same device recorded in between.",
+    )
 
 
 class StockMoveRecord(StockMoveFields, RecordSchema):
     user_id: UUID
     creation_number: int
+
+
+class RefusedIssueFields(Schema):
+    """A device can only delete the record."""
+
+
+class RefusedIssueRecord(RefusedIssueFields, RecordSchema):
+    move_id: UUID
+    intervention_id: UUID
+    item_id: UUID
+    store_id: UUID
+    qty: Quantity
+    at: Instant
+    user_id: UUID

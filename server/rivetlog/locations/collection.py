@@ -47,8 +47,8 @@ class Locations(Collection[Location]):
             return in_scope
         if has_unlimited_scope(viewer):
             return true()
-        exposed_ids = select(Equipment.location_id).where(build_exposed_equipment_filter(viewer))
-        leaves = in_scope | Location.id.in_(exposed_ids.correlate(None))
+        exposed_ids = select(Equipment.location_id).where(build_exposed_equipment_filter(viewer), ~Equipment.deleted)
+        leaves = (in_scope & ~Location.deleted) | Location.id.in_(exposed_ids.correlate(None))
         return Location.id.in_(select_ancestor_ids(Location, leaves))
 
     def build_priority_filter(self, viewer: Viewer) -> Filter:
@@ -68,7 +68,7 @@ class Locations(Collection[Location]):
             refuse_cycle(write.record)
 
     def apply_effects(self, write: Write[Location]) -> None:
-        if not write.is_create and write.has_changed("parent_id"):
+        if not write.is_create and (write.record.deleted or write.has_changed("parent_id")):
             self.renumber_visible_set(write.transaction, write.record)
 
     def renumber_visible_set(self, transaction: WriteTransaction, record: Location) -> None:

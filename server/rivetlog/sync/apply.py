@@ -42,7 +42,9 @@ def apply_entry(transaction: WriteTransaction, viewer: Viewer, entry: Entry) -> 
         fields = dict(collection.fields_schema.model_validate(entry.payload or {}))
         record = collection.model(id=entry.doc_id, **fields)
         return apply_create(collection, Write(transaction, viewer, record, fields))
-    if record is None and entry.op == "delete":
+    # A record with a revision can only be missing after a restore. Its author will send it again,
+    # so accepting the delete now would lose it.
+    if record is None and entry.op == "delete" and entry.base_rev == 0:
         return OK
     if record is None or record.organisation_id != viewer.organisation_id:
         raise ApiError("record_missing", f"{collection.name} {entry.doc_id} does not exist.")

@@ -135,3 +135,10 @@ def test_deleting_twice_is_ok(plant, manager):
     manager.push(build_delete("equipment", plant.north_pump))
 
     assert manager.push_one(build_delete("equipment", plant.north_pump))["status"] == "ok"
+
+
+@pytest.mark.parametrize(("rev", "expected_status"), [(0, "ok"), (1, "rejected")])
+def test_a_delete_of_a_record_that_a_restore_dropped_is_not_lost(manager, rev, expected_status):
+    delete = build_delete("equipment", {"id": str(uuid4()), "rev": rev})
+
+    assert manager.push_one(delete)["status"] == expected_status

@@ -162,3 +162,24 @@ def test_a_disabled_module_keeps_its_data(manager, south_work):
     manager.update("organisations", organisation, enabledModules=["equipment", "interventions"])
 
     assert manager.pull_list("interventions") == [south_work]
+
+
+def test_deleted_equipment_no_longer_shows_its_location(plant, manager, north_technician):
+    yard = manager.create("locations", name="Yard")
+    motor = plant.add_equipment(yard, parentId=plant.south_fan["id"])
+    plant.add_intervention(north_technician, equipment=plant.south_fan)
+    assert yard["id"] in north_technician.pull()["locations"]
+
+    manager.push_accepted(build_delete("equipment", motor))
+
+    assert yard["id"] not in north_technician.pull()["locations"]
+
+
+def test_a_deleted_location_no_longer_shows_its_path(plant, manager):
+    yard = manager.create("locations", name="Yard", parentId=plant.south_site["id"])
+    technician = plant.add_device(location_ids=[yard["id"]])
+    assert plant.south_site["id"] in technician.pull()["locations"]
+
+    manager.push_accepted(build_delete("locations", yard))
+
+    assert technician.pull_list("locations") == []

@@ -284,6 +284,51 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_quotes_party_id"), "quotes", ["party_id"], unique=False)
     op.create_index(op.f("ix_quotes_quote_id"), "quotes", ["quote_id"], unique=False)
+    op.create_table(
+        "refused_issues",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("move_id", sa.Uuid(), nullable=False),
+        sa.Column("intervention_id", sa.Uuid(), nullable=False),
+        sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("qty", sa.Numeric(precision=15, scale=4), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("organisation_id", sa.Uuid(), nullable=False),
+        sa.Column("rev", sa.Integer(), nullable=False),
+        sa.Column("change_number", sa.BigInteger(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["intervention_id"],
+            ["interventions.id"],
+            name=op.f("fk_refused_issues_intervention_id"),
+        ),
+        sa.ForeignKeyConstraint(["item_id"], ["items.id"], name=op.f("fk_refused_issues_item_id")),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"],
+            ["organisations.id"],
+            name=op.f("fk_refused_issues_organisation_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["store_id"], ["stores.id"], name=op.f("fk_refused_issues_store_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_refused_issues_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_refused_issues")),
+    )
+    op.create_index(
+        op.f("ix_refused_issues_intervention_id"),
+        "refused_issues",
+        ["intervention_id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_refused_issues_move_id"), "refused_issues", ["move_id"], unique=False)
+    op.create_index(
+        op.f("ix_refused_issues_organisation_id_change_number"),
+        "refused_issues",
+        ["organisation_id", "change_number"],
+        unique=False,
+    )
     op.create_index(
         "ix_history_entries_activities",
         "history_entries",
@@ -307,6 +352,7 @@ def upgrade() -> None:
     )
     op.add_column("stock_moves", sa.Column("order_id", sa.Uuid(), nullable=True))
     op.add_column("stock_moves", sa.Column("order_line_id", sa.Uuid(), nullable=True))
+    op.add_column("stock_moves", sa.Column("next_move_id", sa.Uuid(), nullable=True))
     op.create_index(op.f("ix_stock_moves_order_id"), "stock_moves", ["order_id"], unique=False)
     op.create_foreign_key(
         op.f("fk_stock_moves_order_id"), "stock_moves", "orders", ["order_id"], ["id"]
@@ -316,6 +362,7 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_constraint(op.f("fk_stock_moves_order_id"), "stock_moves", type_="foreignkey")
     op.drop_index(op.f("ix_stock_moves_order_id"), table_name="stock_moves")
+    op.drop_column("stock_moves", "next_move_id")
     op.drop_column("stock_moves", "order_line_id")
     op.drop_column("stock_moves", "order_id")
     op.drop_index(op.f("ix_notifications_user_id_change_number"), table_name="notifications")
@@ -328,6 +375,12 @@ def downgrade() -> None:
         table_name="history_entries",
         postgresql_where=sa.text("collection = 'interventions' AND action != 'create'"),
     )
+    op.drop_index(
+        op.f("ix_refused_issues_organisation_id_change_number"), table_name="refused_issues"
+    )
+    op.drop_index(op.f("ix_refused_issues_move_id"), table_name="refused_issues")
+    op.drop_index(op.f("ix_refused_issues_intervention_id"), table_name="refused_issues")
+    op.drop_table("refused_issues")
     op.drop_index(op.f("ix_quotes_quote_id"), table_name="quotes")
     op.drop_index(op.f("ix_quotes_party_id"), table_name="quotes")
     op.drop_index(op.f("ix_quotes_organisation_id_change_number"), table_name="quotes")
