@@ -299,7 +299,9 @@ describe('the count of a store', () => {
 
     const { moveIds } = await finishCount(workspace, ids.storeId);
 
-    expect(await readRow(workspace, 'stockMoves', moveIds[0]!)).toMatchObject({ nextMoveId: issueId });
+    expect(await readRow(workspace, 'stockMoves', moveIds[0]!)).toMatchObject({
+      nextMoveId: issueId,
+    });
   });
 
   test('keeps that issue when the clock is set back in between', async () => {

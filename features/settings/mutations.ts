@@ -21,7 +21,10 @@ export async function deleteDownloads({ database, services }: Workspace): Promis
       .from(outbox)
       .where(and(eq(outbox.docId, localFiles.docId), eq(outbox.state, 'queued')));
     const isReplaceable = or(isNotNull(localFiles.transferredAt), not(exists(queuedEntry)));
-    return orm.select().from(localFiles).where(and(eq(localFiles.state, 'downloaded'), isReplaceable));
+    return orm
+      .select()
+      .from(localFiles)
+      .where(and(eq(localFiles.state, 'downloaded'), isReplaceable));
   });
   for (const { path } of downloads) await services.files.delete(path);
   const fileKeys = downloads.map(({ fileKey }) => fileKey);

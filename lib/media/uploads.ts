@@ -79,7 +79,9 @@ export async function uploadPendingFiles(workspace: Workspace): Promise<number |
       const refusalCode = findRefusalCode(error);
       const hasAttemptsLeft = !refusalCode && file.attempts + 1 < MAX_UPLOAD_ATTEMPTS;
       const state = hasAttemptsLeft ? 'pending' : 'failed';
-      await workspace.database.write((orm) => recordAttempt(workspace, orm, file, state, refusalCode));
+      await workspace.database.write((orm) =>
+        recordAttempt(workspace, orm, file, state, refusalCode),
+      );
       if (hasAttemptsLeft) delaysMs.push(getRetryDelayMs(file.attempts + 1));
     }
   }

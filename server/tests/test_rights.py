@@ -57,7 +57,14 @@ RIGHTS = {
     "hourlyRates":            "RCU  RCU  -    -    -    -    -    -    -",
 }  # fmt: skip
 # Nobody writes these freely, and they are tested with their own modules.
-OTHER_COLLECTIONS = {"accessGrants", "activities", "notifications", "chatThreads", "chatReadMarks", "refusedIssues"}
+OTHER_COLLECTIONS = {
+    "accessGrants",
+    "activities",
+    "notifications",
+    "chatThreads",
+    "chatReadMarks",
+    "refusedIssues",
+}
 
 CELLS = [
     pytest.param(collection, user, cell, id=f"{collection}-{user}")

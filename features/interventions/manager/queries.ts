@@ -93,7 +93,10 @@ export async function listQueue(
         sql`coalesce(${lostValues} -> 'report', ${lostValues} -> 'stepsDone') is not null`,
       ),
     );
-  const refusals = await orm.select().from(refusedIssues).where(isAnyOf(refusedIssues.interventionId, ids));
+  const refusals = await orm
+    .select()
+    .from(refusedIssues)
+    .where(isAnyOf(refusedIssues.interventionId, ids));
   const conflictedIds = new Set(conflicts.map((conflict) => conflict.recordId));
   return summaries.map((summary) => ({
     ...summary,

@@ -60,7 +60,9 @@ export function finishCount(workspace: Workspace, storeId: string): Promise<Fini
       if (!(await findRow(orm, 'items', itemId))) continue;
       lines.push(line);
       const at = await getLineTime(orm, line);
-      moveIds.push(await createMove(writer, { kind: 'count', storeId, itemId, qty, at, nextMoveId }));
+      moveIds.push(
+        await createMove(writer, { kind: 'count', storeId, itemId, qty, at, nextMoveId }),
+      );
     }
     if (lines.length === 0) throw new RuleError('inventory.count.nothingCounted');
     await deleteDraft(orm, buildCountKey(storeId));

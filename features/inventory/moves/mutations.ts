@@ -14,7 +14,12 @@ import { sumQuantities } from '../rules';
 import { getStockQty } from '../stock-levels';
 
 type NewMove = Pick<StockMove, 'itemId' | 'storeId' | 'kind' | 'qty'> &
-  Partial<Pick<StockMove, 'toStoreId' | 'interventionId' | 'orderId' | 'orderLineId' | 'at' | 'nextMoveId'>>;
+  Partial<
+    Pick<
+      StockMove,
+      'toStoreId' | 'interventionId' | 'orderId' | 'orderLineId' | 'at' | 'nextMoveId'
+    >
+  >;
 
 /** `qty` is always positive here, or 0 for a count. */
 interface MoveValues {

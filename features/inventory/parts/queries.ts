@@ -2,7 +2,12 @@ import { and, eq, gt, notExists } from 'drizzle-orm';
 
 import type { Orm } from '@/lib/database/database';
 import { outbox, type OutboxEntry } from '@/lib/database/tables/device';
-import { refusedIssues, type ReportedIssue, type StockMove, stockMoves } from '@/lib/database/tables/inventory';
+import {
+  refusedIssues,
+  type ReportedIssue,
+  type StockMove,
+  stockMoves,
+} from '@/lib/database/tables/inventory';
 
 import { listItemsById, type StockedItem } from '../items/queries';
 import { sumQuantities } from '../rules';
@@ -72,7 +77,11 @@ async function listRefusedLines(orm: Orm, interventionId: string): Promise<PartL
 
 async function listReportedLines(orm: Orm, interventionId: string): Promise<PartLine[]> {
   const { moveId } = refusedIssues;
-  const isRefusedHere = and(eq(outbox.docId, moveId), eq(outbox.state, 'rejected'), eq(outbox.errorCode, 'insufficient_stock'));
+  const isRefusedHere = and(
+    eq(outbox.docId, moveId),
+    eq(outbox.state, 'rejected'),
+    eq(outbox.errorCode, 'insufficient_stock'),
+  );
   const issues = await orm
     .select()
     .from(refusedIssues)

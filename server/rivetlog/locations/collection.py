@@ -47,7 +47,9 @@ class Locations(Collection[Location]):
             return in_scope
         if has_unlimited_scope(viewer):
             return true()
-        exposed_ids = select(Equipment.location_id).where(build_exposed_equipment_filter(viewer), ~Equipment.deleted)
+        exposed_ids = select(Equipment.location_id).where(
+            build_exposed_equipment_filter(viewer), ~Equipment.deleted
+        )
         leaves = (in_scope & ~Location.deleted) | Location.id.in_(exposed_ids.correlate(None))
         return Location.id.in_(select_ancestor_ids(Location, leaves))
 
