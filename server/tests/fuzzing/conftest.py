@@ -6,8 +6,22 @@ import pytest
 from rivetlog.auth.rate_limits import limiter
 from tests.chat_support import build_read_mark
 from tests.fuzzing.support import FAR_FUTURE
-from tests.support import Plant
+from tests.support import Plant, build_create
 from tests.test_rights import add_records
+
+
+def add_refused_issue(manager, records):
+    issue = build_create(
+        "stockMoves",
+        kind="issue",
+        qty=-1_000_000,
+        at=FAR_FUTURE,
+        itemId=records["items"]["id"],
+        storeId=records["stores"]["id"],
+        interventionId=records["interventions"]["id"],
+    )
+    manager.push(issue)
+    return manager.pull_list("refusedIssues")[0]
 
 
 def build_organisation(app):
@@ -21,6 +35,7 @@ def build_organisation(app):
     read_mark = build_read_mark(records["chatThreads"], technician)
     records["chatReadMarks"] = technician.push_accepted(read_mark)
     records["notifications"] = technician.pull_list("notifications")[0]
+    records["refusedIssues"] = add_refused_issue(plant.manager, records)
     return SimpleNamespace(
         manager=plant.manager, technician=technician, records=records, code=plant.code
     )
