@@ -1,8 +1,11 @@
 /** Real HTTP. `fetch` is no use here, because its timers would run on the virtual clock. */
-import { request as sendHttpRequest } from 'node:http';
+import { Agent, request as sendHttpRequest } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 
 const TIMEOUT_MS = 60_000;
+
+// The timeout also closes an idle connection, before the server would.
+const agent = new Agent({ keepAlive: true, timeout: TIMEOUT_MS });
 
 export class TimeoutError extends Error {}
 
@@ -38,7 +41,7 @@ export function buildJsonRequest(path: string, body: object): RawRequest {
 export function sendRawRequest(origin: string, request: RawRequest): Promise<RawResponse> {
   const { method, headers } = request;
   return new Promise((resolve, reject) => {
-    const options = { method, headers, agent: false, timeout: TIMEOUT_MS };
+    const options = { method, headers, agent, timeout: TIMEOUT_MS };
     sendHttpRequest(origin + request.path, options, (response) => {
       buffer(response).then((body) => resolve({ status: response.statusCode ?? 0, body }), reject);
     })

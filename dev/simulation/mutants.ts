@@ -37,8 +37,8 @@ const MUTANTS: Mutant[] = [
   {
     name: 'no counter lock',
     file: 'server/rivetlog/sync/write_queries.py',
-    original: 'SELECT_COUNTER.with_for_update()',
-    replacement: 'SELECT_COUNTER',
+    original: '.with_for_update()',
+    replacement: '',
     violationPattern: /Divergence|Change number \d+ is used twice/,
   },
   {

@@ -9,7 +9,6 @@ from sqlalchemy import delete, text
 from dev.simulation.server import instrumentation
 from rivetlog.auth.models import DeviceSession
 from rivetlog.auth.oauth import start_session
-from rivetlog.auth.rate_limits import limiter
 from rivetlog.database import db
 from rivetlog.jobs import PERIODIC_JOBS
 from rivetlog.mail.sending import send_queued_mail
@@ -32,7 +31,6 @@ def clear_database() -> dict[str, Any]:
     )
     db.session.execute(text(f"with {deletes} select 1"))
     db.session.commit()
-    limiter.reset()
     return {}
 
 

@@ -19,8 +19,11 @@ from sqlalchemy.orm import configure_mappers
 
 from dev.simulation.server import control
 from rivetlog.app import create_app
+from rivetlog.auth.rate_limits import limiter
 
 app = create_app()
+# Its counters would carry over from one seed to the next, where time starts again.
+limiter.enabled = False
 app.register_blueprint(control.blueprint)
 instrumentation.instrument_app(app)
 # Done before the fork, so that the worker that replaces a killed one need not repeat it.
