@@ -7,7 +7,7 @@ import { TOUCH_TARGET } from '@/constants/tokens';
 import type { Device } from './device';
 
 /** Colours and roles do not depend on the size or the language, and axe is slow. */
-const AXE_PROJECTS = ['screenshots-phone-dark', 'screenshots-tablet'];
+const AXE_PROJECTS = ['screenshots-phone', 'screenshots-tablet-portrait-dark-french'];
 
 async function listAxeViolations({ page }: Device) {
   if (!AXE_PROJECTS.includes(test.info().project.name)) return [];
