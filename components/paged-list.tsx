@@ -16,7 +16,7 @@ export function ListHeader({ children }: { children: ReactNode }): ReactNode {
   return <Column style={styles.header}>{children}</Column>;
 }
 
-interface PagedListProps<Item> {
+export interface PagedListProps<Item> {
   query: PagedQuery<Item>;
   renderItem: (item: Item, index: number) => ReactNode;
   /** Shown when there are no items and no filter. */

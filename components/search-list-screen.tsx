@@ -1,54 +1,35 @@
 import type { ReactNode } from 'react';
 
-import type { PagedQuery } from '@/hooks/use-local-query';
-
-import { ListHeader, PagedList } from './paged-list';
-import { Screen } from './screen';
+import { ListScreen, type ListScreenProps } from './list-screen';
+import { ListHeader } from './paged-list';
 import { SearchField } from './text-field';
 
-interface SearchListScreenProps<Item> {
-  title: string;
+interface SearchListScreenProps<Item> extends Omit<
+  ListScreenProps<Item>,
+  'filterBar' | 'gap' | 'onClearFilters'
+> {
   searchLabel: string;
   searchText: string;
   onChangeSearchText: (searchText: string) => void;
-  query: PagedQuery<Item>;
-  renderItem: (item: Item) => ReactNode;
-  /** Replaces the search field and the footer while there are no records at all. */
-  emptyState: ReactNode;
-  footer: ReactNode;
-  /** Shown in the header while the list has rows. */
-  actions?: ReactNode;
 }
 
-/** A screen that is one searchable list. */
+/** A list screen whose only filter is a search field. */
 export function SearchListScreen<Item extends { id: string }>({
-  title,
   searchLabel,
   searchText,
   onChangeSearchText,
-  footer,
-  actions,
-  ...listProps
+  ...screenProps
 }: SearchListScreenProps<Item>): ReactNode {
-  const { data, isPlaceholderData } = listProps.query;
-  const isEmpty = data?.length === 0 && !searchText && !isPlaceholderData;
   return (
-    <Screen
-      title={title}
-      body="fill"
-      actions={!!data?.length && actions}
-      footer={!isEmpty && footer}
-    >
-      {!isEmpty && (
+    <ListScreen
+      {...screenProps}
+      gap="sm"
+      filterBar={
         <ListHeader>
           <SearchField label={searchLabel} value={searchText} onChangeText={onChangeSearchText} />
         </ListHeader>
-      )}
-      <PagedList
-        {...listProps}
-        gap="sm"
-        onClearFilters={searchText ? () => onChangeSearchText('') : undefined}
-      />
-    </Screen>
+      }
+      onClearFilters={searchText ? () => onChangeSearchText('') : undefined}
+    />
   );
 }

@@ -7,8 +7,8 @@ import { Button } from '@/components/button';
 import { ExportButton } from '@/components/export-button';
 import { ImportButton } from '@/components/import-button';
 import { ListCard } from '@/components/list-row';
-import { ListHeader, PagedList } from '@/components/paged-list';
-import { Screen } from '@/components/screen';
+import { ListScreen } from '@/components/list-screen';
+import { ListHeader } from '@/components/paged-list';
 import { EmptyState } from '@/components/states';
 import { SearchField } from '@/components/text-field';
 import type { ListSelection } from '@/components/two-panes';
@@ -34,7 +34,6 @@ export function EquipmentList({ selectedId, onOpen }: ListSelection): ReactNode 
   }
 
   const isFiltered = !isEqual(filters, NO_FILTERS);
-  const isEmpty = query.data?.length === 0 && !isFiltered && !query.isPlaceholderData;
   const addButton = (
     <Button
       variant="primary"
@@ -53,13 +52,11 @@ export function EquipmentList({ selectedId, onOpen }: ListSelection): ReactNode 
     </>
   );
   return (
-    <Screen
+    <ListScreen
       title={t('tabs.Equipment')}
-      body="fill"
-      actions={!!query.data?.length && actions}
-      footer={!isEmpty && addButton}
-    >
-      {!isEmpty && (
+      actions={actions}
+      footer={addButton}
+      filterBar={
         <ListHeader>
           <SearchField
             label={t('equipment.search')}
@@ -68,33 +65,31 @@ export function EquipmentList({ selectedId, onOpen }: ListSelection): ReactNode 
           />
           <FilterBar filters={filters} onChange={updateFilters} />
         </ListHeader>
+      }
+      query={query}
+      gap="sm"
+      renderItem={(item) => (
+        <ListCard
+          icon={MODULE_ICONS.equipment}
+          title={item.name}
+          subtitle={item.locationName ?? undefined}
+          code={item.code}
+          isSelected={item.id === selectedId}
+          onPress={() => onOpen(item.id)}
+        />
       )}
-      <PagedList
-        query={query}
-        gap="sm"
-        renderItem={(item) => (
-          <ListCard
-            icon={MODULE_ICONS.equipment}
-            title={item.name}
-            subtitle={item.locationName ?? undefined}
-            code={item.code}
-            isSelected={item.id === selectedId}
-            onPress={() => onOpen(item.id)}
-          />
-        )}
-        emptyState={
-          <EmptyState
-            icon={MODULE_ICONS.equipment}
-            tagIcon="qr-code-2"
-            title={t('equipment.empty')}
-            hint={t('equipment.emptyHint')}
-          >
-            {addButton}
-            <ImportButton collection="equipment" />
-          </EmptyState>
-        }
-        onClearFilters={isFiltered ? () => setFilters(NO_FILTERS) : undefined}
-      />
-    </Screen>
+      emptyState={
+        <EmptyState
+          icon={MODULE_ICONS.equipment}
+          tagIcon="qr-code-2"
+          title={t('equipment.empty')}
+          hint={t('equipment.emptyHint')}
+        >
+          {addButton}
+          <ImportButton collection="equipment" />
+        </EmptyState>
+      }
+      onClearFilters={isFiltered ? () => setFilters(NO_FILTERS) : undefined}
+    />
   );
 }

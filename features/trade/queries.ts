@@ -1,7 +1,7 @@
 import { desc, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 
 import type { Orm } from '@/lib/database/database';
-import { findRow, isAnyOf, type Page } from '@/lib/database/queries';
+import { ALL_ROWS, findRow, isAnyOf, type Page } from '@/lib/database/queries';
 import type { Intervention } from '@/lib/database/tables/interventions';
 import { type Item, items } from '@/lib/database/tables/inventory';
 import { customers, type Party, PARTY_COLLECTIONS, suppliers } from '@/lib/database/tables/parties';
@@ -15,8 +15,6 @@ import { RuleError } from '@/lib/errors';
 
 import { matchAwaited, selectReceivedQuantities } from './conditions';
 import { TRADE_COLLECTIONS } from './kinds';
-
-export const ALL_ROWS: Page = { limit: Number.MAX_SAFE_INTEGER, offset: 0 };
 
 /** The `receivedQty` of its lines includes this device's unsent receipts. */
 export interface TradeSummary extends TradeDocument {

@@ -6,8 +6,8 @@ import { Button } from '@/components/button';
 import { ChipBar } from '@/components/choice-group';
 import { ExportButton } from '@/components/export-button';
 import { FilterChip } from '@/components/filter-chip';
-import { ListHeader, PagedList } from '@/components/paged-list';
-import { Screen } from '@/components/screen';
+import { ListScreen } from '@/components/list-screen';
+import { ListHeader } from '@/components/paged-list';
 import { EmptyState } from '@/components/states';
 import { SearchField } from '@/components/text-field';
 import type { ListSelection } from '@/components/two-panes';
@@ -85,7 +85,6 @@ export function ContractList({ selectedId, onOpen }: ListSelection): ReactNode {
     listContracts(orm, condition, today, page),
   );
 
-  const isEmpty = query.data?.length === 0 && !condition && !query.isPlaceholderData;
   const canCreate = listPartyTypes(viewer, 'contracts', 'use').length > 0;
   const newButton = canCreate && (
     <Button
@@ -100,34 +99,30 @@ export function ContractList({ selectedId, onOpen }: ListSelection): ReactNode {
     <ExportButton title={title} load={(orm) => exportContracts(orm, condition, today)} />
   );
   return (
-    <Screen
+    <ListScreen
       title={title}
-      actions={!!query.data?.length && exportButton}
-      body="fill"
-      footer={!isEmpty && newButton}
-    >
-      {!isEmpty && <FilterBar filters={filters} onChange={setFilters} />}
-      <PagedList
-        query={query}
-        renderItem={(contract) => (
-          <ContractCard
-            contract={contract}
-            isSelected={contract.id === selectedId}
-            onPress={() => onOpen(contract.id)}
-          />
-        )}
-        emptyState={
-          <EmptyState
-            icon={COMMERCIAL_ICONS.contracts}
-            tagIcon="add"
-            title={t('contracts.empty')}
-            hint={t(canCreate ? 'contracts.emptyHint' : 'commercial.readerHint')}
-          >
-            {newButton}
-          </EmptyState>
-        }
-        onClearFilters={condition && (() => setFilters(NO_CONTRACT_FILTERS))}
-      />
-    </Screen>
+      actions={exportButton}
+      footer={newButton}
+      filterBar={<FilterBar filters={filters} onChange={setFilters} />}
+      query={query}
+      renderItem={(contract) => (
+        <ContractCard
+          contract={contract}
+          isSelected={contract.id === selectedId}
+          onPress={() => onOpen(contract.id)}
+        />
+      )}
+      emptyState={
+        <EmptyState
+          icon={COMMERCIAL_ICONS.contracts}
+          tagIcon="add"
+          title={t('contracts.empty')}
+          hint={t(canCreate ? 'contracts.emptyHint' : 'commercial.readerHint')}
+        >
+          {newButton}
+        </EmptyState>
+      }
+      onClearFilters={condition && (() => setFilters(NO_CONTRACT_FILTERS))}
+    />
   );
 }

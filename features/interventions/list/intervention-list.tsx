@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ExportButton } from '@/components/export-button';
 import { ImportButton } from '@/components/import-button';
-import { ListHeader, PagedList } from '@/components/paged-list';
-import { Screen } from '@/components/screen';
+import { ListScreen } from '@/components/list-screen';
+import { ListHeader } from '@/components/paged-list';
 import { EmptyState } from '@/components/states';
 import { SearchField } from '@/components/text-field';
 import type { ListSelection } from '@/components/two-panes';
@@ -34,7 +34,6 @@ export function InterventionList({ selectedId, onOpen }: ListSelection): ReactNo
   }
 
   const isFiltered = !isEqual(filters, NO_FILTERS);
-  const isEmpty = query.data?.length === 0 && !isFiltered && !query.isPlaceholderData;
   const exportButton = (
     <ExportButton
       title={t('modules.interventions')}
@@ -42,13 +41,11 @@ export function InterventionList({ selectedId, onOpen }: ListSelection): ReactNo
     />
   );
   return (
-    <Screen
+    <ListScreen
       title={t('tabs.Work')}
-      actions={!!query.data?.length && exportButton}
-      body="fill"
-      footer={!isEmpty && <NewInterventionButton />}
-    >
-      {!isEmpty && (
+      actions={exportButton}
+      footer={<NewInterventionButton />}
+      filterBar={
         <ListHeader>
           <SearchField
             label={t('interventions.search')}
@@ -57,30 +54,28 @@ export function InterventionList({ selectedId, onOpen }: ListSelection): ReactNo
           />
           <FilterBar filters={filters} onChange={updateFilters} />
         </ListHeader>
+      }
+      query={query}
+      gap="lg"
+      renderItem={(summary) => (
+        <InterventionCard
+          summary={summary}
+          isSelected={summary.id === selectedId}
+          onPress={() => onOpen(summary.id)}
+        />
       )}
-      <PagedList
-        query={query}
-        gap="lg"
-        renderItem={(summary) => (
-          <InterventionCard
-            summary={summary}
-            isSelected={summary.id === selectedId}
-            onPress={() => onOpen(summary.id)}
-          />
-        )}
-        emptyState={
-          <EmptyState
-            icon={MODULE_ICONS.interventions}
-            tagIcon="build"
-            title={t('interventions.empty')}
-            hint={t('interventions.emptyHint')}
-          >
-            <NewInterventionButton />
-            <ImportButton collection="interventions" />
-          </EmptyState>
-        }
-        onClearFilters={isFiltered ? () => setFilters(NO_FILTERS) : undefined}
-      />
-    </Screen>
+      emptyState={
+        <EmptyState
+          icon={MODULE_ICONS.interventions}
+          tagIcon="build"
+          title={t('interventions.empty')}
+          hint={t('interventions.emptyHint')}
+        >
+          <NewInterventionButton />
+          <ImportButton collection="interventions" />
+        </EmptyState>
+      }
+      onClearFilters={isFiltered ? () => setFilters(NO_FILTERS) : undefined}
+    />
   );
 }

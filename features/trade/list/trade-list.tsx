@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { ExportButton } from '@/components/export-button';
 import { IfModuleEnabled } from '@/components/if-module-enabled';
-import { PagedList } from '@/components/paged-list';
-import { Screen } from '@/components/screen';
+import { ListScreen } from '@/components/list-screen';
 import { EmptyState } from '@/components/states';
 import type { ListSelection } from '@/components/two-panes';
 import { useViewer } from '@/contexts/workspace';
@@ -37,7 +36,6 @@ export function TradeList({ collection, selectedId, onOpen }: TradeListProps): R
     listTradeSummaries(orm, collection, matchTradeFilters(collection, filters, today), page),
   );
   const isFiltered = Object.values(filters).some(Boolean);
-  const isEmpty = query.data?.length === 0 && !isFiltered && !query.isPlaceholderData;
   const { icon, formRoute } = TRADE_KINDS[collection];
 
   const createButton = canCreate && (
@@ -63,45 +61,43 @@ export function TradeList({ collection, selectedId, onOpen }: TradeListProps): R
     />
   );
   return (
-    <Screen
+    <ListScreen
       title={title}
-      actions={!!query.data?.length && exportButton}
-      body="fill"
-      footer={!isEmpty && createButton}
-    >
-      {!isEmpty && (
+      actions={exportButton}
+      footer={createButton}
+      filterBar={
         <FilterBar
           collection={collection}
           filters={filters}
           onChange={(changes) => setFilters({ ...filters, ...changes })}
         />
+      }
+      notice={
+        collection === 'orders' && (
+          <IfModuleEnabled module="inventory">
+            <ReorderNotice />
+          </IfModuleEnabled>
+        )
+      }
+      query={query}
+      gap="lg"
+      renderItem={(summary) => (
+        <TradeCard
+          summary={summary}
+          isSelected={summary.id === selectedId}
+          onPress={() => onOpen(summary.id)}
+        />
       )}
-      {collection === 'orders' && (
-        <IfModuleEnabled module="inventory">
-          <ReorderNotice />
-        </IfModuleEnabled>
-      )}
-      <PagedList
-        query={query}
-        gap="lg"
-        renderItem={(summary) => (
-          <TradeCard
-            summary={summary}
-            isSelected={summary.id === selectedId}
-            onPress={() => onOpen(summary.id)}
-          />
-        )}
-        emptyState={
-          <EmptyState
-            icon={icon}
-            title={t(`trade.${collection}.empty`)}
-            hint={t(canCreate ? `trade.${collection}.emptyHint` : 'trade.emptyViewerHint')}
-          >
-            {createButton}
-          </EmptyState>
-        }
-        onClearFilters={isFiltered ? () => setFilters(NO_TRADE_FILTERS) : undefined}
-      />
-    </Screen>
+      emptyState={
+        <EmptyState
+          icon={icon}
+          title={t(`trade.${collection}.empty`)}
+          hint={t(canCreate ? `trade.${collection}.emptyHint` : 'trade.emptyViewerHint')}
+        >
+          {createButton}
+        </EmptyState>
+      }
+      onClearFilters={isFiltered ? () => setFilters(NO_TRADE_FILTERS) : undefined}
+    />
   );
 }

@@ -3,13 +3,13 @@ import { and, eq, inArray, or } from 'drizzle-orm';
 
 import { filterItems, listItemsById, type StockedItem, sumQuantities } from '@/features/inventory';
 import type { Orm } from '@/lib/database/database';
-import { isAnyOf } from '@/lib/database/queries';
+import { ALL_ROWS, isAnyOf } from '@/lib/database/queries';
 import { type Party, suppliers } from '@/lib/database/tables/parties';
 import { itemPrices } from '@/lib/database/tables/prices';
 import { orders } from '@/lib/database/tables/trade';
 
 import { matchAwaited } from '../conditions';
-import { ALL_ROWS, listTradeSummaries, type TradeSummary } from '../queries';
+import { listTradeSummaries, type TradeSummary } from '../queries';
 import { getOutstandingQty } from '../rules';
 
 export interface ItemNeed {
