@@ -8,33 +8,36 @@ import { useServices } from '@/contexts/services';
 import { useWorkspace } from '@/contexts/workspace';
 import { type ImageSource, PhotoSourceSheet } from '@/features/photos';
 import { useAction } from '@/hooks/use-action';
-import { deleteDraft, loadDraft, saveDraft } from '@/lib/database/drafts';
 
+import { loadDraftText, saveMessageDraft } from './drafts';
 import { sendPhoto, sendText } from './mutations';
 import type { Conversation } from './rules';
 
 const MAX_PHOTOS_AT_ONCE = 10;
 
 /** Text that is stored as it is typed, so leaving the conversation loses nothing. */
-function useDraftText(threadId: string): [string, (update: (current: string) => string) => void] {
+function useDraftText({
+  threadId,
+  intervention,
+}: Conversation): [string, (update: (current: string) => string) => void] {
   const { database } = useWorkspace();
   const [text, setText] = useState<string | null>(null);
-  const draftKey = `chat/${threadId}`;
+  const interventionId = intervention?.id;
 
   useEffect(() => {
     void database
-      .read((orm) => loadDraft<string>(orm, draftKey))
+      .read((orm) => loadDraftText(orm, threadId))
       .then((draft) => setText((current) => current ?? draft));
-  }, [database, draftKey]);
+  }, [database, threadId]);
 
   useEffect(() => {
     if (text === null) return;
     database
-      .write((orm) => (text ? saveDraft(orm, draftKey, text) : deleteDraft(orm, draftKey)))
+      .write((orm) => saveMessageDraft(orm, threadId, { text, interventionId }))
       .catch(() => {
         // The text is still in the field, and sending it reports the storage error.
       });
-  }, [database, draftKey, text]);
+  }, [database, threadId, interventionId, text]);
 
   return [text ?? '', (update) => setText((current) => update(current ?? ''))];
 }
@@ -48,7 +51,7 @@ export function Composer({ conversation, onSent }: ComposerProps): ReactNode {
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const { images } = useServices();
-  const [text, updateText] = useDraftText(conversation.threadId);
+  const [text, updateText] = useDraftText(conversation);
   const [isChoosingPhoto, setIsChoosingPhoto] = useState(false);
 
   const submitText = useAction(async () => {

@@ -20,7 +20,7 @@ import { listRejectedGroups, type RejectedGroup } from '@/lib/sync/rejected';
 
 import { type Conversation, deriveThreadId } from './rules';
 
-async function findWorkConversation(orm: Orm, id: string): Promise<Conversation | null> {
+export async function findWorkConversation(orm: Orm, id: string): Promise<Conversation | null> {
   const intervention = await findRow(orm, 'interventions', id);
   return intervention && { threadId: deriveThreadId(id), intervention };
 }
@@ -31,12 +31,14 @@ export function useWorkConversation(interventionId: string): LocalQuery<Conversa
   );
 }
 
+export async function findConversation(orm: Orm, threadId: string): Promise<Conversation | null> {
+  const thread = await findRow(orm, 'chatThreads', threadId);
+  if (thread?.interventionId) return findWorkConversation(orm, thread.interventionId);
+  return thread && { threadId, group: thread };
+}
+
 export function useConversation(threadId: string): LocalQuery<Conversation | null> {
-  return useLocalQuery(['conversation', threadId], async (orm) => {
-    const thread = await findRow(orm, 'chatThreads', threadId);
-    if (thread?.interventionId) return findWorkConversation(orm, thread.interventionId);
-    return thread && { threadId, group: thread };
-  });
+  return useLocalQuery(['conversation', threadId], (orm) => findConversation(orm, threadId));
 }
 
 /** A group that the user has left stays on the device until the next sync. */

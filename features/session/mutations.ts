@@ -3,13 +3,13 @@ import type { Account } from '@/lib/api/tokens';
 import type { CoreServices, DeviceServices } from '@/lib/device/types';
 import { RuleError } from '@/lib/errors';
 import type { SyncEngine } from '@/lib/sync/engine';
-import { countUnsentWork } from '@/lib/sync/pending';
 import { deleteWorkspace, openWorkspace, type Workspace } from '@/lib/workspace';
 import { updatePreferences, usePreferences } from '@/stores/preferences';
 import { deleteProfile, findProfile, updateProfile } from '@/stores/profiles';
 import { updateSession, useSession } from '@/stores/session';
 
 import { lifecycleMutex } from './lifecycle';
+import { countWorkAtRisk } from './queries';
 
 /** The password also resets the user's PIN, which may be forgotten or blocked. */
 export async function signIn(
@@ -61,8 +61,9 @@ export function removeExpiredUser(services: CoreServices, account: Account): Pro
   return lifecycleMutex.runExclusive(async () => {
     const workspace = await openWorkspace(services, account);
     try {
-      const counts = Object.values(await workspace.database.read(countUnsentWork));
-      if (counts.some((count) => count > 0)) throw new RuleError('switchUser.hasUnsentWork');
+      const work = await workspace.database.read((orm) => countWorkAtRisk(orm, account));
+      if (Object.values(work).some((count) => count > 0))
+        throw new RuleError('switchUser.hasUnsentWork');
       await eraseAccount(workspace);
       await deleteProfile(services.secureStorage, account.userId);
     } finally {

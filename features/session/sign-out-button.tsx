@@ -8,9 +8,10 @@ import { ErrorText } from '@/components/notice';
 import { useSyncEngine, useWorkspace } from '@/contexts/workspace';
 import { useLocalQuery } from '@/hooks/use-local-query';
 import { describeError } from '@/lib/describe-error';
-import { countUnsentWork, type UnsentWork } from '@/lib/sync/pending';
+import type { UnsentWork } from '@/lib/sync/pending';
 
 import { signOut } from './mutations';
+import { countWorkAtRisk } from './queries';
 
 const LOSS_KINDS = [
   { name: 'pendingCount', icon: 'cloud-upload' },
@@ -52,7 +53,10 @@ function SignOutSheet({ work, onClose }: { work: UnsentWork; onClose: () => void
 
 export function SignOutButton(): ReactNode {
   const { t } = useTranslation();
-  const { data: work, error } = useLocalQuery(['unsentWork'], countUnsentWork);
+  const { account } = useWorkspace();
+  const { data: work, error } = useLocalQuery(['unsentWork'], (orm) =>
+    countWorkAtRisk(orm, account),
+  );
   const [isOpen, setIsOpen] = useState(false);
 
   return (
