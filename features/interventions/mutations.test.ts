@@ -5,7 +5,6 @@ import { subHours } from 'date-fns';
 import type { Intervention } from '@/lib/database/tables/interventions';
 import type { Workspace } from '@/lib/workspace';
 import {
-  buildUserFields,
   createTestDevice,
   insertIntervention,
   insertRow,
@@ -16,7 +15,7 @@ import {
 } from '@/tests/support/device';
 
 import { loadMyWork } from './list/today-queries';
-import { canValidateInBulk, countQueues, listQueue, listRunningTimers } from './manager/queries';
+import { canValidateInBulk, listQueue, listRunningTimers } from './manager/queries';
 import {
   assignWork,
   deleteIntervention,
@@ -25,7 +24,6 @@ import {
   validateSeveral,
   validateWork,
 } from './mutations';
-import { addTimeEntry, correctTimeEntry, deleteTimeEntry } from './time/mutations';
 import {
   cancelWork,
   completeCorrectiveWork,
@@ -43,10 +41,6 @@ const NOW = new Date();
 let workspace: Workspace;
 
 const formatHoursAgo = (hours: number) => subHours(NOW, hours).toISOString();
-const buildSpan = (startHoursAgo: number, endHoursAgo: number) => ({
-  start: formatHoursAgo(startHoursAgo),
-  end: formatHoursAgo(endHoursAgo),
-});
 const readWork = async (id: string) => (await readRow(workspace, 'interventions', id))!;
 
 async function listOpenEntries() {
@@ -207,71 +201,6 @@ describe('a technician', () => {
 
     expect(page.summaries).toHaveLength(expectedCount);
   });
-
-  describe('editing time', () => {
-    async function insertWorkWithTime(values: Partial<Intervention> = {}) {
-      const { id } = await insertIntervention(workspace, values);
-      return insertRow(workspace, 'timeEntries', {
-        interventionId: id,
-        userId: USER_ID,
-        ...buildSpan(4, 2),
-      });
-    }
-
-    test('adds an entry right after another', async () => {
-      const { interventionId } = await insertWorkWithTime();
-
-      const id = await addTimeEntry(workspace, interventionId, buildSpan(2, 1));
-
-      expect(await readRow(workspace, 'timeEntries', id)).toMatchObject({
-        userId: USER_ID,
-        ...buildSpan(2, 1),
-      });
-    });
-
-    test('is told on which job an added entry overlaps their time', async () => {
-      await insertWorkWithTime({ title: 'Grease bearings' });
-      const { id } = await insertIntervention(workspace);
-
-      await expect(addTimeEntry(workspace, id, buildSpan(3, 1))).rejects.toMatchObject({
-        values: { title: 'Grease bearings' },
-      });
-    });
-
-    test("adds an entry that overlaps a colleague's", async () => {
-      const { id } = await insertIntervention(workspace);
-      await insertRow(workspace, 'timeEntries', {
-        interventionId: id,
-        userId: COLLEAGUE_ID,
-        ...buildSpan(4, 2),
-      });
-
-      await addTimeEntry(workspace, id, buildSpan(3, 1));
-
-      expect(await readRows(workspace, 'timeEntries')).toHaveLength(2);
-    });
-
-    test('sends only the end that they corrected', async () => {
-      await correctTimeEntry(workspace, await insertWorkWithTime(), buildSpan(4, 3));
-
-      const payloads = (await readOutbox(workspace)).map((entry) => entry.payload);
-      expect(payloads).toEqual([{ end: formatHoursAgo(3) }]);
-    });
-
-    test('deletes an entry', async () => {
-      await deleteTimeEntry(workspace, await insertWorkWithTime());
-
-      expect(await readRows(workspace, 'timeEntries')).toEqual([]);
-    });
-
-    test('cannot change validated work', async () => {
-      const entry = await insertWorkWithTime({ status: 'validated' });
-
-      await expect(deleteTimeEntry(workspace, entry)).rejects.toMatchObject({
-        messageKey: 'errors.work_locked',
-      });
-    });
-  });
 });
 
 describe('a manager', () => {
@@ -345,46 +274,6 @@ describe('a manager', () => {
     await expect(deleteIntervention(workspace, work)).rejects.toMatchObject({
       messageKey: 'interventions.hasDependants',
     });
-  });
-
-  test.each<[string, Partial<Intervention>, string[]]>([
-    [
-      "a technician's unassigned work",
-      { status: 'planned', createdById: COLLEAGUE_ID },
-      ['requests'],
-    ],
-    ["a manager's unassigned work", { status: 'planned', createdById: USER_ID }, ['unassigned']],
-    ['generated work', { status: 'planned', preventivePlanId: randomUUID() }, ['unassigned']],
-    ['late work', { plannedEnd: formatHoursAgo(1) }, ['overdue']],
-    ['work done late', { status: 'done', plannedEnd: formatHoursAgo(1) }, ['toValidate']],
-    ['assigned work', { createdById: COLLEAGUE_ID }, []],
-  ])('finds %s in its queue', async (_name, values, expectedQueues) => {
-    await insertRow(workspace, 'users', { id: COLLEAGUE_ID, ...buildUserFields() });
-    await insertIntervention(workspace, values);
-
-    const counts = await workspace.database.read((orm) => countQueues(orm, NOW));
-
-    expect(counts.filter(({ workCount }) => workCount > 0).map(({ queue }) => queue)).toEqual(
-      expectedQueues,
-    );
-  });
-
-  test('is warned of done work whose report has another version', async () => {
-    const { id } = await insertIntervention(workspace, { status: 'done' });
-    await insertRow(workspace, 'activities', {
-      recordId: id,
-      recordRev: 2,
-      action: 'conflict',
-      editedAt: formatHoursAgo(1),
-      changes: {},
-      lostValues: { report: 'Another version.' },
-    });
-
-    const items = await workspace.database.read((orm) =>
-      listQueue(orm, 'toValidate', NOW, { limit: 10, offset: 0 }),
-    );
-
-    expect(items).toMatchObject([{ id, hasLostVersion: true }]);
   });
 
   test('work with a part that awaits a recount is not validated in bulk', async () => {

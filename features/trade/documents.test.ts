@@ -7,7 +7,8 @@ import { i18n } from '@/lib/i18n';
 import { renderDocument } from '@/lib/print/document';
 import { loadViewer, type Viewer } from '@/lib/viewer';
 import { insertRow, readOutbox, readRow } from '@/tests/support/device';
-import { buildLine, createTradeDevice, expectRuleError } from '@/tests/support/trade';
+import { expectRuleError } from '@/tests/support/rule-errors';
+import { buildLine, createTradeDevice } from '@/tests/support/trade';
 
 import { matchTradeFilters, NO_TRADE_FILTERS, type TradeFilters } from './conditions';
 import { getTradeActions } from './detail/actions';

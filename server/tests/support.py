@@ -58,6 +58,10 @@ def build_delete(collection, record):
     return build_entry(collection, record["id"], {}, base_rev=record["rev"], op="delete")
 
 
+def get_error_code(result):
+    return result["error"] and result["error"]["code"]
+
+
 class Device:
     """A signed-in user, and the records that their pulls have delivered."""
 

@@ -16,7 +16,7 @@ def list_texts(device):
     return [message["text"] for message in messages]
 
 
-def get_error_code(device, entry):
+def push_for_error_code(device, entry):
     return device.push_one(entry)["error"]["code"]
 
 
@@ -61,13 +61,13 @@ def test_two_devices_that_start_the_same_conversation_share_one_thread(
 def test_an_interventions_thread_needs_the_derived_id(manager, work):
     entry = build_create("chatThreads", interventionId=work["id"])
 
-    assert get_error_code(manager, entry) == "invalid_payload"
+    assert push_for_error_code(manager, entry) == "invalid_payload"
 
 
 def test_a_group_cannot_take_an_interventions_thread_id(technician, work):
     entry = build_thread(work) | {"payload": {"name": "Ours", "memberIds": [technician.user_id]}}
 
-    assert get_error_code(technician, entry) == "invalid_payload"
+    assert push_for_error_code(technician, entry) == "invalid_payload"
 
 
 def test_assignees_and_every_manager_read_an_interventions_thread(plant, technician, work_thread):
@@ -87,7 +87,7 @@ def test_a_technician_who_only_sees_the_work_cannot_read_its_thread(north_techni
 
 
 def test_a_technician_who_only_sees_the_work_cannot_post(north_technician, work_thread):
-    assert get_error_code(north_technician, build_message(work_thread)) == "forbidden"
+    assert push_for_error_code(north_technician, build_message(work_thread)) == "forbidden"
 
 
 def test_a_reassignment_moves_the_thread_to_the_new_assignee(
@@ -159,7 +159,7 @@ def test_an_outsider_cannot_join_a_group(manager, technician):
     group = create_group(manager)
     entry = build_update("chatThreads", group, memberIds=[manager.user_id, technician.user_id])
 
-    assert get_error_code(technician, entry) == "forbidden"
+    assert push_for_error_code(technician, entry) == "forbidden"
 
 
 def test_a_member_may_leave_a_group(manager, technician):
@@ -174,7 +174,7 @@ def test_a_technician_cannot_remove_a_member_from_a_colleagues_group(manager, te
     group = create_group(manager, technician)
     entry = build_update("chatThreads", group, memberIds=[technician.user_id])
 
-    assert get_error_code(technician, entry) == "forbidden"
+    assert push_for_error_code(technician, entry) == "forbidden"
 
 
 def test_messages_keep_their_order_of_arrival_whatever_the_clocks_say(manager, technician):
@@ -189,7 +189,7 @@ def test_messages_keep_their_order_of_arrival_whatever_the_clocks_say(manager, t
 def test_a_blank_message_is_rejected(manager):
     entry = build_message(create_group(manager), text=" \n")
 
-    assert get_error_code(manager, entry) == "invalid_payload"
+    assert push_for_error_code(manager, entry) == "invalid_payload"
 
 
 def test_only_its_author_attaches_a_photo_to_a_message(manager, technician):
@@ -198,7 +198,7 @@ def test_only_its_author_attaches_a_photo_to_a_message(manager, technician):
         "photos", parentType="chatMessages", parentId=message["id"], fileKey=str(uuid4())
     )
 
-    assert get_error_code(manager, entry) == "forbidden"
+    assert push_for_error_code(manager, entry) == "forbidden"
 
 
 def test_a_read_mark_never_moves_back(technician, work_thread):

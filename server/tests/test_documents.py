@@ -5,7 +5,7 @@ from uuid import uuid4
 import pytest
 
 from rivetlog.clock import get_current_time
-from tests.support import build_create, build_delete, build_update
+from tests.support import build_create, build_delete, build_update, get_error_code
 
 CONTENT = b"%PDF-1.4\n%%EOF\n"
 
@@ -21,10 +21,6 @@ def attach_document(device, equipment, document):
 
 def list_document_ids(device):
     return list(device.pull()["documents"])
-
-
-def get_error_code(result):
-    return result["error"] and result["error"]["code"]
 
 
 def grant_access(manager, device, scope, right="view"):

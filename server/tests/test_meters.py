@@ -5,7 +5,7 @@ from pathlib import Path
 import pytest
 
 from rivetlog.clock import get_current_time
-from tests.support import build_create, build_delete, build_update
+from tests.support import build_create, build_delete, build_update, get_error_code
 
 CASES = json.loads((Path(__file__).parents[2] / "tests/cases/meter-readings.json").read_bytes())
 
@@ -23,10 +23,6 @@ def build_reading(meter, value, hour=9, **payload):
 
 def get_last_value(device, meter):
     return device.pull()["meters"][meter["id"]]["lastValue"]
-
-
-def get_error_code(result):
-    return result["error"] and result["error"]["code"]
 
 
 def grant_meters_module(manager, device, right):

@@ -10,7 +10,7 @@ import pytest
 from rivetlog.clock import get_current_time
 from rivetlog.questionnaires.answers import find_answer_error
 from rivetlog.questionnaires.schemas import Question
-from tests.support import build_create, build_delete, build_update
+from tests.support import build_create, build_delete, build_update, get_error_code
 
 RESPONSES = "questionnaireResponses"
 ANSWER_CASES = json.loads((Path(__file__).parents[2] / "tests/cases/answers.json").read_bytes())
@@ -62,10 +62,6 @@ def grant_questionnaires(manager, device):
     manager.create(
         "accessGrants", toUserId=device.user_id, scope="questionnaires", right="use", until=until
     )
-
-
-def get_error_code(result):
-    return result["error"] and result["error"]["code"]
 
 
 @pytest.mark.parametrize("case", ANSWER_CASES, ids=lambda case: case["name"])

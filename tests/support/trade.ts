@@ -12,10 +12,6 @@ export function buildLine(values: Partial<TradeLine> = {}): TradeLine {
   return { id: randomUUID(), ...line, ...values };
 }
 
-export function expectRuleError(promise: Promise<unknown>, messageKey: string) {
-  return expect(promise).rejects.toMatchObject({ messageKey });
-}
-
 /** A manager's device with a customer, a supplier, a store, and an item that both have a price for. */
 export async function createTradeDevice() {
   const device = await createTestDevice({ user: { role: 'manager' } });

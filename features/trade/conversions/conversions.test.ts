@@ -1,7 +1,8 @@
 import { deleteIntervention } from '@/features/interventions/mutations';
 import { i18n } from '@/lib/i18n';
 import { insertIntervention, insertRow, readRow, USER_ID } from '@/tests/support/device';
-import { buildLine, createTradeDevice, expectRuleError } from '@/tests/support/trade';
+import { expectRuleError } from '@/tests/support/rule-errors';
+import { buildLine, createTradeDevice } from '@/tests/support/trade';
 
 import { convertDocument, convertQuoteToWork, invoiceWork } from './mutations';
 import { changeTradeStatus } from '../mutations';

@@ -3,7 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { listStockLevels } from '@/features/inventory';
 import type { TradeDocument } from '@/lib/database/tables/trade';
 import { insertRow, readOutbox, readRows } from '@/tests/support/device';
-import { buildLine, createTradeDevice, expectRuleError } from '@/tests/support/trade';
+import { expectRuleError } from '@/tests/support/rule-errors';
+import { buildLine, createTradeDevice } from '@/tests/support/trade';
 
 import { receiveOrder } from './mutations';
 import { buildDeliverySchema } from './schema';

@@ -6,14 +6,12 @@ import pytest
 
 from rivetlog.clock import get_current_time
 from tests.support import build_delete, build_entry
-from tests.test_inventory import Inventory
 
 CLOCK_ERROR_MINUTES = 120
 
 
 @pytest.fixture
-def inventory(manager):
-    inventory = Inventory(manager)
+def inventory(inventory):
     inventory.record("receipt", 5)
     return inventory
 

@@ -1,41 +1,18 @@
 import { parseISO } from 'date-fns';
 
-import { FAKE_ACCOUNT } from '@/dev/stand-ins/auth';
 import type { Absence } from '@/lib/database/tables/planning';
-import { loadViewer } from '@/lib/viewer';
-import type { Workspace } from '@/lib/workspace';
-import {
-  buildUserFields,
-  createTestDevice,
-  insertIntervention,
-  insertRow,
-  readOutbox,
-  readRow,
-  USER_ID,
-} from '@/tests/support/device';
+import { buildDates, buildInstant, MONDAY } from '@/tests/support/planning';
 
 import { buildHoursSchema } from './availability/schemas';
 import { HOUR_MS, type Job, listWeekDays } from './bookings';
 import { createDragController } from './drag/controller';
-import { getSchedule, planMove } from './moves';
-import { rescheduleJob } from './mutations';
-import { listTrayJobs, loadWeek } from './queries';
+import { planMove } from './moves';
 import { buildStaffRows, findClash } from './week';
 
-const MONDAY = '2027-01-11';
 const DAYS = listWeekDays(MONDAY);
 const WEEK_BEFORE = parseISO('2027-01-04');
 const ANA = { id: 'ana', displayName: 'Ana', weeklyHours: 35, isActive: true };
 const BEN = { ...ANA, id: 'ben', displayName: 'Ben' };
-
-/** `dayAndTime` is a local time in January 2027, such as `11T08:00`. */
-function buildInstant(dayAndTime: string) {
-  return parseISO(`2027-01-${dayAndTime}`).toISOString();
-}
-
-function buildDates(start: string, end: string) {
-  return { plannedStart: buildInstant(start), plannedEnd: buildInstant(end) };
-}
 
 function buildJob(start: string, end: string, fields: Partial<Job> = {}): Job {
   const job = { id: start, title: 'Job', status: 'assigned', priority: 3 } as const;
@@ -207,106 +184,5 @@ describe('moves', () => {
 
     expect(controller.findDrop({ x: 10, y: 10 })).toBeNull();
     expect(controller.findDrop({ x: 10, y: 60 })).not.toBeNull();
-  });
-});
-
-describe('rescheduling', () => {
-  const to = { assigneeIds: ['ben'], ...buildDates('13T09:00', '13T11:00') };
-
-  test('undo returns the job to the tray, as planned work', async () => {
-    const { workspace } = await createTestDevice();
-    const work = await insertIntervention(workspace, { status: 'planned', assigneeIds: [] });
-    const from = getSchedule(work);
-    await rescheduleJob(workspace, work.id, { from, to });
-
-    await rescheduleJob(workspace, work.id, { from: to, to: from });
-
-    expect(await readRow(workspace, 'interventions', work.id)).toEqual(work);
-  });
-
-  test('the base values are the dates that the planner saw', async () => {
-    const { workspace } = await createTestDevice();
-    const seenDates = buildDates('11T09:00', '11T11:00');
-    const work = await insertIntervention(workspace, buildDates('12T09:00', '12T11:00'));
-
-    await rescheduleJob(workspace, work.id, { from: { ...getSchedule(work), ...seenDates }, to });
-
-    expect((await readOutbox(workspace))[0]!.baseValues).toEqual(seenDates);
-  });
-
-  test('finished work cannot be moved', async () => {
-    const { workspace } = await createTestDevice();
-    const work = await insertIntervention(workspace, { status: 'done' });
-
-    await expect(
-      rescheduleJob(workspace, work.id, { from: getSchedule(work), to }),
-    ).rejects.toMatchObject({
-      messageKey: 'errors.work_locked',
-    });
-  });
-});
-
-describe('queries', () => {
-  function readWeek(workspace: Workspace) {
-    return workspace.database.read(async (orm) =>
-      loadWeek(orm, (await loadViewer(orm, FAKE_ACCOUNT))!, MONDAY),
-    );
-  }
-
-  test('a technician’s week has only their own row', async () => {
-    const { workspace } = await createTestDevice();
-    await insertRow(workspace, 'users', buildUserFields());
-
-    expect((await readWeek(workspace)).rows.map((row) => row.person.id)).toEqual([USER_ID]);
-  });
-
-  test('a view grant shows the team', async () => {
-    const { workspace } = await createTestDevice();
-    const colleague = await insertRow(workspace, 'users', buildUserFields());
-    await insertRow(workspace, 'accessGrants', {
-      fromUserId: colleague.id,
-      toUserId: USER_ID,
-      scope: 'planning',
-      right: 'view',
-      until: '2999-01-01T00:00:00.000Z',
-    });
-
-    expect((await readWeek(workspace)).rows).toHaveLength(2);
-  });
-
-  test('the week includes work begun earlier, and leaves out cancelled work', async () => {
-    const { workspace } = await createTestDevice();
-    await insertIntervention(workspace, {
-      title: 'Overhaul',
-      ...buildDates('07T08:00', '11T12:00'),
-    });
-    await insertIntervention(workspace, {
-      status: 'cancelled',
-      ...buildDates('11T08:00', '11T09:00'),
-    });
-
-    const { bookings } = (await readWeek(workspace)).rows[0]!.cells[0]!;
-
-    expect(bookings.map(({ job }) => job.title)).toEqual(['Overhaul']);
-  });
-
-  test('the tray holds open work that lacks a person or a date, most urgent first', async () => {
-    const { workspace } = await createTestDevice({ user: { role: 'manager' } });
-    const dates = buildDates('11T08:00', '11T09:00');
-    await insertIntervention(workspace, {
-      title: 'Nobody',
-      status: 'planned',
-      assigneeIds: [],
-      ...dates,
-    });
-    await insertIntervention(workspace, { title: 'No date', priority: 1 });
-    await insertIntervention(workspace, { title: 'Placed', ...dates });
-    await insertIntervention(workspace, { title: 'Finished', status: 'done' });
-
-    const jobs = await workspace.database.read(async (orm) =>
-      listTrayJobs(orm, (await loadViewer(orm, FAKE_ACCOUNT))!, '', { limit: 10, offset: 0 }),
-    );
-
-    expect(jobs.map((job) => job.title)).toEqual(['No date', 'Nobody']);
   });
 });

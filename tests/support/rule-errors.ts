@@ -1,0 +1,3 @@
+export function expectRuleError(promise: Promise<unknown>, messageKey: string) {
+  return expect(promise).rejects.toMatchObject({ messageKey });
+}
