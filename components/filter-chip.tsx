@@ -1,9 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import { Chip, type Option } from './choice-group';
-import { Icon } from './icon';
-import { ListGroup, ListRow } from './list-row';
-import { Sheet } from './sheet';
+import { ChoiceSheet } from './choice-sheet';
 
 interface FilterChipProps<Value> {
   label: string;
@@ -32,24 +30,13 @@ export function FilterChip<Value>({
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Sheet title={label} onClose={() => setIsOpen(false)}>
-          <ListGroup>
-            {options.map((option) => (
-              <ListRow
-                key={option.label}
-                role="radio"
-                aria-checked={option.value === value}
-                title={option.label}
-                icon={option.icon}
-                trailing={option.value === value ? <Icon name="check" color="link" /> : null}
-                onPress={() => {
-                  onChange(option.value);
-                  setIsOpen(false);
-                }}
-              />
-            ))}
-          </ListGroup>
-        </Sheet>
+        <ChoiceSheet
+          title={label}
+          options={options}
+          value={value}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </>
   );

@@ -41,7 +41,7 @@ export function EmptyState({ title, hint, children, ...illustration }: EmptyStat
   );
 }
 
-export function Skeleton(): ReactNode {
+function Skeleton(): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   return (
@@ -70,7 +70,7 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
   );
 }
 
-export function RecordGoneState(): ReactNode {
+function RecordGoneState(): ReactNode {
   const { t } = useTranslation();
   return (
     <EmptyState

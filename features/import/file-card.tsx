@@ -1,12 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ChoiceSheet } from '@/components/choice-sheet';
 import { ListGroup, ListRow } from '@/components/list-row';
 import { type Encoding, ENCODING_NAMES, ENCODINGS } from '@/lib/csv/encoding';
 import type { CsvSheet } from '@/lib/csv/sheet';
 import { joinParts } from '@/lib/format';
-
-import { ChoiceSheet } from './choice-sheet';
 
 const ENCODING_OPTIONS = ENCODINGS.map((value) => ({ value, label: ENCODING_NAMES[value] }));
 

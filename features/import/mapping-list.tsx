@@ -2,6 +2,7 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { ChoiceSheet } from '@/components/choice-sheet';
 import { Icon } from '@/components/icon';
 import { Row } from '@/components/layout';
 import { ListGroup, ListRow } from '@/components/list-row';
@@ -10,8 +11,6 @@ import { useCsvLanguage } from '@/hooks/use-format-context';
 import { assignTarget, type ColumnMapping, type ColumnTarget } from '@/lib/csv/mapping';
 import type { ImportRequest } from '@/lib/csv/preview';
 import { findSampleValue } from '@/lib/csv/sheet';
-
-import { ChoiceSheet } from './choice-sheet';
 
 interface MappingListProps {
   request: ImportRequest;

@@ -3,14 +3,11 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/button';
 import { FormTextField } from '@/components/form';
 import { Column } from '@/components/layout';
-import { ErrorText } from '@/components/notice';
-import { Sheet } from '@/components/sheet';
+import { SubmitSheet } from '@/components/submit-sheet';
 import { Text } from '@/components/text';
 import { useViewer } from '@/contexts/workspace';
-import { useAction } from '@/hooks/use-action';
 import { formatNumberForInput } from '@/lib/numbers';
 
 import { buildPriceSchema, PRICE_FIELDS, type PriceInput, type Prices } from './rules';
@@ -42,22 +39,14 @@ export function PriceSheet({
     resolver: zodResolver(buildPriceSchema(i18n.language)),
     defaultValues: { cost: formatInput(prices.cost), salePrice: formatInput(prices.salePrice) },
   });
-  const submit = useAction(() => handleSubmit((values) => onSave(values).then(onClose))());
 
-  const footer = (
-    <>
-      <ErrorText message={submit.errorMessage} />
-      <Button
-        variant="primary"
-        icon="check"
-        label={t('common.save')}
-        isBusy={submit.isPending}
-        onPress={() => void submit.run()}
-      />
-    </>
-  );
   return (
-    <Sheet title={t(`prices.${kind}.title`)} onClose={onClose} footer={footer}>
+    <SubmitSheet
+      title={t(`prices.${kind}.title`)}
+      onClose={onClose}
+      submitLabel={t('common.save')}
+      onSubmit={handleSubmit((values) => onSave(values).then(onClose))}
+    >
       <Text variant="cardTitle">{ownerName}</Text>
       {PRICE_FIELDS.map((name) => (
         <FormTextField
@@ -75,6 +64,6 @@ export function PriceSheet({
         />
       ))}
       {children}
-    </Sheet>
+    </SubmitSheet>
   );
 }

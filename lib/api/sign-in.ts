@@ -13,7 +13,7 @@ export class UnsupportedVersionError extends Error {
   }
 }
 
-export function isVersionSupported(serverVersion: string): boolean {
+function isVersionSupported(serverVersion: string): boolean {
   const actualParts = serverVersion.split('.').map((part) => parseInt(part, 10));
   const firstDifference = MINIMUM_SERVER_VERSION.split('.')
     .map((part, index) => (actualParts[index] ?? 0) - Number(part))

@@ -5,7 +5,7 @@ import type { FileContent } from '@/lib/device/document';
 import { RuleError } from '@/lib/errors';
 
 export const MAX_ROW_COUNT = 5000;
-export const MAX_MEGABYTE_COUNT = 10;
+const MAX_MEGABYTE_COUNT = 10;
 
 const MAX_BYTE_COUNT = MAX_MEGABYTE_COUNT * 1024 * 1024;
 const SIGNATURE_BYTE_COUNT = 64;

@@ -10,7 +10,7 @@ import { createZoneConverter, type ZoneConverter } from './time-zone';
 import type { CellValue, Column, CsvLocale, ExportTable } from './types';
 
 /** Excel splits a file on the list separator of its language. */
-export const LIST_SEPARATORS: Record<Language, string> = { en: ',', fr: ';' };
+const LIST_SEPARATORS: Record<Language, string> = { en: ',', fr: ';' };
 
 /** Without it, Excel decodes the file as Windows-1252. */
 const BYTE_ORDER_MARK = '\uFEFF';

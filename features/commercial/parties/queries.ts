@@ -6,7 +6,7 @@ import { ignoreCase, type Page } from '@/lib/database/queries';
 import { matchSearchText } from '@/lib/database/search';
 import { type Party, PARTY_COLLECTIONS, PARTY_TABLES } from '@/lib/database/tables/parties';
 
-export function matchParties(partyType: PartyType, searchText: string): SQL | undefined {
+function matchParties(partyType: PartyType, searchText: string): SQL | undefined {
   return matchSearchText(PARTY_COLLECTIONS[partyType], searchText);
 }
 

@@ -4,14 +4,11 @@ import { type ReactNode, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/button';
 import { ChoiceGroup } from '@/components/choice-group';
 import { DateField } from '@/components/date-field';
 import { FormField } from '@/components/form';
-import { ErrorText } from '@/components/notice';
-import { Sheet } from '@/components/sheet';
+import { SubmitSheet } from '@/components/submit-sheet';
 import { useServices } from '@/contexts/services';
-import { useAction } from '@/hooks/use-action';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { Intervention } from '@/lib/database/tables/interventions';
 
@@ -57,26 +54,16 @@ export function FailureSheet({
     defaultValues: buildDefaultValues(summary, clock.now()),
   });
   const [hasStopped, start, end] = useWatch({ control, name: ['hasStopped', 'start', 'end'] });
-  const submit = useAction(() =>
-    handleSubmit((failure) => onSubmit(base, failure).then(onClose))(),
-  );
 
   const title = t('interventions.stopQuestion');
   const duration = formatDuration(getSpanMs({ start, end }));
-  const footer = (
-    <>
-      <ErrorText message={submit.errorMessage} />
-      <Button
-        variant="primary"
-        icon="check"
-        label={submitLabel}
-        isBusy={submit.isPending}
-        onPress={() => void submit.run()}
-      />
-    </>
-  );
   return (
-    <Sheet title={title} onClose={onClose} footer={footer}>
+    <SubmitSheet
+      title={title}
+      onClose={onClose}
+      submitLabel={submitLabel}
+      onSubmit={handleSubmit((failure) => onSubmit(base, failure).then(onClose))}
+    >
       <FormField
         control={control}
         name="hasStopped"
@@ -132,6 +119,6 @@ export function FailureSheet({
           />
         )}
       />
-    </Sheet>
+    </SubmitSheet>
   );
 }

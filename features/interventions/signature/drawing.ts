@@ -5,7 +5,7 @@ import { INK, WHITE } from '@/constants/tokens';
 import type { PickedImage } from '@/lib/device/types';
 
 export const STROKE_WIDTH = 3;
-export const SIGNATURE_SIZE = { width: 900, height: 400 };
+const SIGNATURE_SIZE = { width: 900, height: 400 };
 const MARGIN = 30;
 const MAX_SCALE = 3;
 

@@ -8,7 +8,7 @@ import { saveCountLine } from './mutations';
 import type { StockedItem } from '../items/queries';
 import { QuantityField, useQuantityInput } from '../quantity-field';
 import { findLevel } from '../stock-levels';
-import { SubmitSheet } from '../submit-sheet';
+import { ItemSheet } from '../item-sheet';
 
 interface CountLineSheetProps {
   storeId: string;
@@ -42,7 +42,7 @@ export function CountLineSheet({
   const bin = findLevel(item.levels, storeId)?.bin;
   const subtitle = joinParts(item.code, bin && t('inventory.binName', { bin }));
   return (
-    <SubmitSheet
+    <ItemSheet
       title={t('inventory.count.howMany')}
       subject={{ title: item.name, subtitle }}
       submitLabel={submitLabel}
@@ -56,6 +56,6 @@ export function CountLineSheet({
         input={quantity}
         autoFocus
       />
-    </SubmitSheet>
+    </ItemSheet>
   );
 }

@@ -9,7 +9,7 @@ import { saveStockSettings } from './mutations';
 import type { StockedItem } from './queries';
 import { QuantityField, useQuantityInput } from '../quantity-field';
 import { findLevel } from '../stock-levels';
-import { SubmitSheet } from '../submit-sheet';
+import { ItemSheet } from '../item-sheet';
 
 interface StockSettingsSheetProps {
   item: StockedItem;
@@ -35,7 +35,7 @@ export function StockSettingsSheet({ item, storeId, onClose }: StockSettingsShee
   }
 
   return (
-    <SubmitSheet
+    <ItemSheet
       title={t('inventory.settings')}
       subject={{ title: item.name, subtitle: store?.name }}
       submitLabel={t('common.save')}
@@ -49,6 +49,6 @@ export function StockSettingsSheet({ item, storeId, onClose }: StockSettingsShee
         unit={item.unit}
         input={minimum}
       />
-    </SubmitSheet>
+    </ItemSheet>
   );
 }

@@ -12,7 +12,7 @@ import { useRunningWorkId, WorkField } from './work-field';
 import { QuantityField, useQuantityInput } from '../quantity-field';
 import { findLevel } from '../stock-levels';
 import { StoreField } from '../stores/store-field';
-import { SubmitSheet } from '../submit-sheet';
+import { ItemSheet } from '../item-sheet';
 import { useQuantityFormat } from '../use-quantity-format';
 
 interface IssueSheetProps extends MoveSheetProps {
@@ -57,7 +57,7 @@ export function IssueSheet({
   }
 
   return (
-    <SubmitSheet
+    <ItemSheet
       title={t('inventory.titles.issue')}
       subject={{ title: item.name, subtitle: item.code }}
       submitLabel={t(isBlocked ? 'inventory.countAndIssue' : 'inventory.actions.issue')}
@@ -89,6 +89,6 @@ export function IssueSheet({
           <WorkField value={workId} onChange={setPickedWorkId} />
         </IfModuleEnabled>
       )}
-    </SubmitSheet>
+    </ItemSheet>
   );
 }

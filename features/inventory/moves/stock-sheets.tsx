@@ -10,7 +10,7 @@ import { countStock, receiveStock, transferStock } from './mutations';
 import type { StockedItem } from '../items/queries';
 import { QuantityField, useQuantityInput } from '../quantity-field';
 import { StoreField } from '../stores/store-field';
-import { SubmitSheet } from '../submit-sheet';
+import { ItemSheet } from '../item-sheet';
 
 export interface MoveSheetProps {
   item: StockedItem;
@@ -52,7 +52,7 @@ function StockSheet({
   }
 
   return (
-    <SubmitSheet
+    <ItemSheet
       title={t(`inventory.titles.${action}`)}
       subject={{ title: item.name, subtitle: item.code }}
       submitLabel={t(isCount ? 'inventory.saveCount' : `inventory.actions.${action}`)}
@@ -71,7 +71,7 @@ function StockSheet({
         unit={item.unit}
         input={quantity}
       />
-    </SubmitSheet>
+    </ItemSheet>
   );
 }
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { Item } from '@/lib/database/tables/inventory';
 
 import { QuantityField, useQuantityInput } from '../quantity-field';
-import { SubmitSheet } from '../submit-sheet';
+import { ItemSheet } from '../item-sheet';
 
 interface QuantitySheetProps {
   title: string;
@@ -37,12 +37,12 @@ export function QuantitySheet({
   }
 
   return (
-    <SubmitSheet
+    <ItemSheet
       {...sheetProps}
       subject={{ title: item.name, subtitle: item.code }}
       onSubmit={handleSubmit}
     >
       <QuantityField label={label} hint={hint} unit={item.unit} input={quantity} />
-    </SubmitSheet>
+    </ItemSheet>
   );
 }

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { IfModuleEnabled } from '@/components/if-module-enabled';
 import { RecordField } from '@/components/record-field';
+import { SubmitSheet } from '@/components/submit-sheet';
 import { TextField } from '@/components/text-field';
 import { useWorkspace } from '@/contexts/workspace';
 import type { Store } from '@/lib/database/tables/inventory';
 
 import { saveStore } from './mutations';
-import { SubmitSheet } from '../submit-sheet';
 
 interface StoreSheetProps {
   /** Null creates a store. */

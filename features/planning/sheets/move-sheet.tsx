@@ -2,13 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, LinkButton } from '@/components/button';
+import { LinkButton } from '@/components/button';
 import { DateField } from '@/components/date-field';
-import { ErrorText } from '@/components/notice';
 import { SelectField } from '@/components/select-field';
-import { Sheet } from '@/components/sheet';
+import { SubmitSheet } from '@/components/submit-sheet';
 import { TeamPicker } from '@/features/users';
-import { useAction } from '@/hooks/use-action';
 
 import { useBoard } from '../board-context';
 import { type Day, getDayBounds, getDurationMs, type Job } from '../bookings';
@@ -30,7 +28,6 @@ export function MoveSheet({ job, initialDay, onClose }: MoveSheetProps): ReactNo
   const { reschedule } = useRescheduler();
   const [schedule, setSchedule] = useState(getSchedule(job));
   const [isPickingTeam, setIsPickingTeam] = useState(false);
-  const save = useAction(() => reschedule(job, schedule).then(onClose));
 
   function changeStart(plannedStart: string): void {
     const plannedEnd = new Date(Date.parse(plannedStart) + getDurationMs(schedule)).toISOString();
@@ -43,20 +40,13 @@ export function MoveSheet({ job, initialDay, onClose }: MoveSheetProps): ReactNo
   }
 
   const initialValue = new Date(getDayBounds(initialDay).openingMs);
-  const footer = (
-    <>
-      <ErrorText message={save.errorMessage} />
-      <Button
-        variant="primary"
-        icon="check"
-        label={t('common.save')}
-        isBusy={save.isPending}
-        onPress={() => void save.run()}
-      />
-    </>
-  );
   return (
-    <Sheet title={job.title} onClose={onClose} footer={footer}>
+    <SubmitSheet
+      title={job.title}
+      onClose={onClose}
+      submitLabel={t('common.save')}
+      onSubmit={() => reschedule(job, schedule).then(onClose)}
+    >
       <SelectField
         label={t('interventions.assignees')}
         icon="person"
@@ -87,6 +77,6 @@ export function MoveSheet({ job, initialDay, onClose }: MoveSheetProps): ReactNo
           onClose={() => setIsPickingTeam(false)}
         />
       )}
-    </Sheet>
+    </SubmitSheet>
   );
 }

@@ -5,14 +5,11 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Button } from '@/components/button';
 import { FormField, FormTextField } from '@/components/form';
-import { ErrorText } from '@/components/notice';
-import { Sheet } from '@/components/sheet';
+import { SubmitSheet } from '@/components/submit-sheet';
 import { Text } from '@/components/text';
 import { useWorkspace } from '@/contexts/workspace';
 import { EquipmentField } from '@/features/equipment';
-import { useAction } from '@/hooks/use-action';
 import { useFormatter } from '@/hooks/use-formatter';
 import { requiredChoice, requiredText } from '@/lib/validation';
 
@@ -36,29 +33,15 @@ export function QuoteWorkSheet({ quote, onClose }: QuoteWorkSheetProps): ReactNo
     resolver: zodResolver(workSchema),
     defaultValues: { title: quote.title, equipmentId: null },
   });
-  const submit = useAction(() =>
-    handleSubmit(async (values) => {
-      const id = await convertQuoteToWork(workspace, quote.id, values, formatNumber);
-      onClose();
-      navigation.navigate('InterventionDetail', { id });
-    })(),
-  );
+  const submit = handleSubmit(async (values) => {
+    const id = await convertQuoteToWork(workspace, quote.id, values, formatNumber);
+    onClose();
+    navigation.navigate('InterventionDetail', { id });
+  });
 
   const label = t('trade.actions.interventions');
-  const footer = (
-    <>
-      <ErrorText message={submit.errorMessage} />
-      <Button
-        variant="primary"
-        icon="check"
-        label={label}
-        isBusy={submit.isPending}
-        onPress={() => void submit.run()}
-      />
-    </>
-  );
   return (
-    <Sheet title={label} footer={footer} onClose={onClose}>
+    <SubmitSheet title={label} submitLabel={label} onSubmit={submit} onClose={onClose}>
       <Text>{t('trade.work.fromQuoteHint')}</Text>
       <FormTextField control={control} name="title" label={t('interventions.title')} />
       <FormField
@@ -66,6 +49,6 @@ export function QuoteWorkSheet({ quote, onClose }: QuoteWorkSheetProps): ReactNo
         name="equipmentId"
         render={(field) => <EquipmentField label={t('collections.equipment')} {...field} />}
       />
-    </Sheet>
+    </SubmitSheet>
   );
 }

@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
 
-import { Icon } from '@/components/icon';
-import { ListGroup, ListRow } from '@/components/list-row';
-import { Sheet } from '@/components/sheet';
-import { Text } from '@/components/text';
+import type { Option } from './choice-group';
+import { Icon } from './icon';
+import { ListGroup, ListRow } from './list-row';
+import { Sheet } from './sheet';
+import { Text } from './text';
 
 interface ChoiceSheetProps<Value> {
   title: string;
   hint?: string;
-  options: { value: Value; label: string; note?: string }[];
+  options: readonly (Option<Value> & { note?: string })[];
   value: Value;
   onChange: (value: Value) => void;
   onClose: () => void;
@@ -36,6 +37,7 @@ export function ChoiceSheet<Value>({
             role="radio"
             aria-checked={option.value === value}
             title={option.label}
+            icon={option.icon}
             subtitle={option.note}
             trailing={option.value === value ? <Icon name="check" color="link" /> : null}
             onPress={() => {

@@ -1,16 +1,13 @@
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/button';
-import { ListCard, type ListRowProps } from '@/components/list-row';
-import { ErrorText } from '@/components/notice';
-import { Sheet } from '@/components/sheet';
-import { MODULE_ICONS } from '@/data/modules';
 import { useAction } from '@/hooks/use-action';
 
-interface SubmitSheetProps {
+import { Button } from './button';
+import { ErrorText } from './notice';
+import { Sheet } from './sheet';
+
+export interface SubmitSheetProps {
   title: string;
-  /** The item that the form is about. */
-  subject?: Pick<ListRowProps, 'title' | 'subtitle'>;
   submitLabel: string;
   /** Closes the sheet itself. If it throws, the sheet shows why. */
   onSubmit: () => Promise<void>;
@@ -21,7 +18,6 @@ interface SubmitSheetProps {
 /** A short form in a sheet, with its pinned button. */
 export function SubmitSheet({
   title,
-  subject,
   submitLabel,
   onSubmit,
   onClose,
@@ -43,7 +39,6 @@ export function SubmitSheet({
   );
   return (
     <Sheet title={title} onClose={onClose} footer={footer}>
-      {subject && <ListCard icon={MODULE_ICONS.inventory} isSelected {...subject} />}
       {children}
     </Sheet>
   );
