@@ -3,6 +3,8 @@ import { writeFileSync } from 'node:fs';
 
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 
-const migrationsFolder = 'lib/database/migrations';
-const migrations = readMigrationFiles({ migrationsFolder }).map(({ sql }) => sql.join(''));
-writeFileSync(`${migrationsFolder}/bundle.json`, `${JSON.stringify(migrations, null, 2)}\n`);
+const MIGRATIONS_DIRECTORY = 'lib/database/migrations';
+const migrations = readMigrationFiles({ migrationsFolder: MIGRATIONS_DIRECTORY }).map(({ sql }) =>
+  sql.join(''),
+);
+writeFileSync(`${MIGRATIONS_DIRECTORY}/bundle.json`, `${JSON.stringify(migrations, null, 2)}\n`);

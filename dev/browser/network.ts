@@ -14,7 +14,7 @@ export const browserNetwork: NetworkService = {
 };
 
 /** Gives each edit a base that matches nothing, so the real server finds a conflict. */
-function spoilBaseValues(body: string): string {
+function invalidateBaseValues(body: string): string {
   const request = JSON.parse(body) as Schemas['PushRequest'];
   const entries = request.entries.map((entry) =>
     entry.baseRev > 0 ? { ...entry, baseRev: 0, baseValues: { isForcedConflict: true } } : entry,
@@ -28,7 +28,7 @@ export async function fetchWithFaults(url: string, init: RequestInit): Promise<R
   if (controls.forcesDelays) await new Promise((resolve) => setTimeout(resolve, FORCED_DELAY_MS));
   if (controls.forcesServerErrors) return new Response('Service Unavailable', { status: 503 });
   if (controls.forcesConflicts && url.endsWith('/sync/push')) {
-    return fetch(url, { ...init, body: spoilBaseValues(init.body as string) });
+    return fetch(url, { ...init, body: invalidateBaseValues(init.body as string) });
   }
   return fetch(url, init);
 }

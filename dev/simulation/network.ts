@@ -53,7 +53,7 @@ export class Network {
       trace(source, () => `${fault}: ${request.path}`);
     }
 
-    function travel(isDelayed: boolean): Promise<void> {
+    function simulateLatency(isDelayed: boolean): Promise<void> {
       return scheduler.sleep(random.getInteger(20, isDelayed ? MAX_DELAY_MS : 400));
     }
 
@@ -68,15 +68,17 @@ export class Network {
       return new Response('<h1>Error</h1>', { status: random.pickOne([500, 502, 503, 504]) });
     }
 
-    await travel(fault === 'delayed request');
+    await simulateLatency(fault === 'delayed request');
     if (fault === 'lost request') return loseConnection();
     if (fault === '5xx instead of the request') return buildGatewayError();
     if (fault === 'duplicated request') {
-      const duplicate = travel(random.getBoolean()).then(() => this.deliver(source, request));
+      const duplicate = simulateLatency(random.getBoolean()).then(() =>
+        this.deliver(source, request),
+      );
       scheduler.runInBackground(duplicate);
     }
     const response = await this.deliver(source, request);
-    await travel(fault === 'delayed reply');
+    await simulateLatency(fault === 'delayed reply');
     if (!response || fault === 'lost reply') return loseConnection();
     if (fault === '5xx instead of the reply') return buildGatewayError();
     return new Response(new Uint8Array(response.body), { status: response.status });
