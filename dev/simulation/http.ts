@@ -2,10 +2,12 @@
 import { Agent, request as sendHttpRequest } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 
-const TIMEOUT_MS = 60_000;
+/** A paused request lasts for as long as the steps that run meanwhile. */
+const TIMEOUT_MS = 180_000;
+/** Shorter than the server's, so that it never closes a connection that is about to be used. */
+const IDLE_TIMEOUT_MS = 60_000;
 
-// The timeout also closes an idle connection, before the server would.
-const agent = new Agent({ keepAlive: true, timeout: TIMEOUT_MS });
+const agent = new Agent({ keepAlive: true, timeout: IDLE_TIMEOUT_MS });
 
 export class TimeoutError extends Error {}
 

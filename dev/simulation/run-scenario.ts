@@ -116,8 +116,7 @@ export async function runScenario(
   try {
     await scheduler.runUntil(playScenario(world, scenario, random.fork()));
   } finally {
-    await world.stop();
-    scheduler.uninstall();
+    await world.stop().finally(() => scheduler.uninstall());
     rmSync(context.directory, { recursive: true });
   }
 }

@@ -83,7 +83,8 @@ export class SimulatedServer {
 
   /** Leaves the server empty for the next run. It works without the scheduler. */
   async clear(): Promise<void> {
-    await this.finishWaitingRequests();
+    await this.controlAtOnce('resume');
+    await Promise.allSettled(this.waitingRequests.splice(0).map(({ outcome }) => outcome));
     await this.controlAtOnce('clear');
     await this.stack.clearMedia();
   }

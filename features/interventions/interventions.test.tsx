@@ -143,6 +143,29 @@ test('the PDF lists the parts used', async () => {
   expect(await shareReport(device, id)).toMatch(/Gear oil.*1\.5 L/s);
 });
 
+test('a manager sees a colleague’s part that awaits a recount, and can remove it', async () => {
+  const device = await createTestDevice({ user: { role: 'manager' } });
+  const { workspace } = device;
+  const { id, createdAt: at } = await insertIntervention(workspace, { status: 'done' });
+  const item = await insertRow(workspace, 'items', { name: 'Gear oil' });
+  const ids = { moveId: randomUUID(), storeId: randomUUID(), userId: randomUUID() };
+  await insertRow(workspace, 'refusedIssues', {
+    ...ids,
+    interventionId: id,
+    itemId: item.id,
+    qty: 2,
+    at,
+  });
+  await renderApp(device, { path: `work/${id}` });
+
+  await fireEvent.press(await screen.findByText('Awaiting a recount'));
+  await fireEvent.press(await screen.findByText('Remove from this job'));
+  await screen.findByText(/Remove it only if the part was not used/);
+  await pressButton('Remove from this job');
+
+  await waitFor(() => expect(screen.queryByText('Awaiting a recount')).toBeNull());
+});
+
 test('the PDF says how many photos an offline device lacks', async () => {
   const device = await createTestDevice();
   const { id } = await insertIntervention(device.workspace, { assigneeIds: [] });

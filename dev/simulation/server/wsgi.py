@@ -20,8 +20,16 @@ from sqlalchemy.orm import configure_mappers
 from dev.simulation.server import control
 from rivetlog.app import create_app
 from rivetlog.auth.rate_limits import limiter
+from rivetlog.config import load_settings
+from rivetlog.sync import admission
 
-app = create_app()
+# Every concurrent push must wait in PostgreSQL, where the simulation can see it.
+MAX_CONCURRENT_REQUEST_COUNT = 30
+admission.MAX_ADMITTED_PUSH_COUNT = MAX_CONCURRENT_REQUEST_COUNT
+
+settings = load_settings()
+settings.database_pool_size = MAX_CONCURRENT_REQUEST_COUNT
+app = create_app(settings)
 # Its counters would carry over from one seed to the next, where time starts again.
 limiter.enabled = False
 app.register_blueprint(control.blueprint)
