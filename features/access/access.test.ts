@@ -81,6 +81,16 @@ test.each([
   await expect(share(overrides)).rejects.toMatchObject({ messageKey });
 });
 
+test('the sales module alone cannot pass on a customer, which includes its contracts', async () => {
+  const { workspace, addGrant, share } = await createSharing();
+  const customer = await insertRow(workspace, 'customers', { name: 'Dairy' });
+  await addGrant({ scope: 'sales', scopeCollection: null });
+
+  await expect(share({ kind: 'customers', scope: customer.id })).rejects.toMatchObject({
+    messageKey: 'access.exceedsOwnRight',
+  });
+});
+
 test('a colleague already holds the equipment of their locations', async () => {
   const { site, addColleague, isHeld } = await createSharing();
 

@@ -80,6 +80,7 @@ export function ModuleField({ value, onChange, error }: GrantFieldProps): ReactN
   const [isOpen, setIsOpen] = useState(false);
 
   const module = value as ModuleName | null;
+  const includesPrices = module === 'sales' || module === 'purchasing';
   return (
     <>
       <SelectField
@@ -87,7 +88,7 @@ export function ModuleField({ value, onChange, error }: GrantFieldProps): ReactN
         isLabelHidden
         icon={module ? MODULE_ICONS[module] : 'apps'}
         text={module ? t(`modules.${module}`) : ''}
-        hint={t('access.includes.module')}
+        hint={t(includesPrices ? 'access.includes.pricedModule' : 'access.includes.module')}
         error={error}
         onPress={() => setIsOpen(true)}
       />

@@ -41,9 +41,11 @@ export async function holdsAccess(
       return intervention !== null && canUseEquipment(orm, holder, intervention.equipmentId);
     }
     case 'customers':
-      return hasGrant(holder, 'sales', 'use');
-    case 'suppliers':
-      return hasGrant(holder, 'purchasing', 'use');
+    case 'suppliers': {
+      // A grant on a party also opens its contracts.
+      const modules = [kind === 'customers' ? 'sales' : 'purchasing', 'contracts'];
+      return modules.every((module) => hasGrant(holder, module, 'use'));
+    }
     default: {
       const row = await findRow(orm, kind, scope);
       return row !== null && canUseCommercial(holder, kind, row);

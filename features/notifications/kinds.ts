@@ -7,6 +7,7 @@ export const KIND_STYLES: Record<Notification['kind'], { icon: IconName; tone: T
   access_granted: { icon: 'vpn-key', tone: 'purple' },
   assignment: { icon: 'person', tone: 'blue' },
   contract_ending: { icon: 'handshake', tone: 'orange' },
+  duplicate_receipt: { icon: 'call-split', tone: 'purple' },
   low_stock: { icon: 'inventory', tone: 'yellow' },
   preventive_due: { icon: 'event-repeat', tone: 'orange' },
   questionnaire_rejected: { icon: 'fact-check', tone: 'red' },

@@ -57,6 +57,7 @@ export function NotificationCard({
       onPress={handlePress}
     >
       <Text>{isModuleGrant ? t(`modules.${grant.scope as ModuleName}`) : notification.label}</Text>
+      {kind === 'duplicate_receipt' && <Text>{t('notifications.duplicateReceiptHint')}</Text>}
       <Text variant="secondary">
         {joinParts(actorName, formatTimestamp(notification.createdAt))}
       </Text>

@@ -37,6 +37,7 @@ ErrorCode = Literal[
     "quote_not_accepted",
     "rate_limited",
     "reading_out_of_order",
+    "receipt_requires_store",
     "record_locked",
     "record_missing",
     "report_required",

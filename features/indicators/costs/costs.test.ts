@@ -13,7 +13,7 @@ let work: Row<'interventions'>;
 
 beforeEach(async () => {
   ({ workspace } = await createTestDevice({ user: { role: 'manager' } }));
-  work = await insertIntervention(workspace);
+  work = await insertIntervention(workspace, { status: 'done' });
 });
 
 function readCosts(scope: Partial<CostScope> = {}, limit = 10) {
@@ -104,6 +104,23 @@ describe('contractors', () => {
     await insertTrade('invoices', 450, { orderId: order.id, interventionId: null });
 
     expect((await readCosts()).contractors).toBe(520);
+  });
+
+  test.each([
+    [150, 500],
+    [620, 620],
+  ])('on an open job, an invoice of %d on an order of 500 costs %d', async (amount, expected) => {
+    const { id: interventionId } = await insertIntervention(workspace, { status: 'in_progress' });
+    const order = await insertTrade('orders', 500, { interventionId });
+    await insertTrade('invoices', amount, { interventionId, orderId: order.id });
+
+    expect((await readCosts()).contractors).toBe(expected);
+  });
+
+  test('half a cent rounds up, as on the invoice', async () => {
+    await insertTrade('invoices', 0, { lines: [{ ...buildLine(2.01), qty: 0.5 }] });
+
+    expect((await readCosts()).contractors).toBe(1.01);
   });
 
   test('an invoice without an order replaces the same supplier’s orders for the job', async () => {

@@ -1,6 +1,7 @@
 /** What maintenance cost in a period. SQLite sums it in one statement, in whole cents. */
-import { type SQL, sql } from 'drizzle-orm';
+import { inArray, type SQL, sql } from 'drizzle-orm';
 
+import { OPEN_STATUSES } from '@/data/statuses';
 import type { Orm } from '@/lib/database/database';
 import { type Page, selectSubtreeIds } from '@/lib/database/queries';
 import { equipment } from '@/lib/database/tables/equipment';
@@ -35,7 +36,7 @@ export interface Costs extends Amounts {
 
 export type CostScope = Pick<Scope, 'period' | 'locationId'> & { equipmentId?: string };
 
-/** Each of the next three selects `workId, labour, parts, contractors, isUnpriced`. */
+/** Labour, parts and contractors each select `workId, labour, parts, contractors, isUnpriced`. */
 function selectLabour({ period }: CostScope): SQL {
   // A colleague's timer stays open on the device until the server ends it.
   // A timer that is still running has no end, and so no cost yet.
@@ -57,24 +58,41 @@ function selectParts({ period }: CostScope): SQL {
     where ${matchRange(stockMoves.at, period)} and +${stockMoves.interventionId} is not null`;
 }
 
-/** An order counts until an invoice replaces it. Lines of stock items count as parts, once issued. */
+/** Lines of stock items are left out: they count as parts, once issued. */
+function sumServiceLines(lines: SQL): SQL {
+  return sql`(select total((value ->> 'qty') * (value ->> 'unitPrice')) from json_each(${lines})
+    where value ->> 'itemId' is null)`;
+}
+
+/**
+ * An order counts until an invoice replaces it. While the job is open, an invoice made from the
+ * order can be a deposit, so the rest of the order still counts.
+ */
 function selectContractors({ period }: CostScope): SQL {
   const isInPeriod = sql`date >= ${period.startDate} and date < ${period.endDate}`;
   // Each unary plus keeps SQLite on the more selective index.
   const isIssued = sql`"partyType" = 'supplier' and +status in ('sent', 'paid')`;
-  return sql`select "workId", 0, 0, (
-      select total((value ->> 'qty') * (value ->> 'unitPrice')) from json_each(lines)
-      where value ->> 'itemId' is null), false
-    from (
-      select lines, coalesce("interventionId",
-        (select "interventionId" from ${orders} where id = invoice."orderId")) as "workId"
-      from ${invoices} invoice where ${isIssued} and ${isInPeriod}
-      union all
-      select lines, "interventionId" from ${orders} purchase
-      where "partyType" = 'supplier' and status in ('sent', 'accepted') and ${isInPeriod}
-        and not exists (select 1 from ${invoices} where ${isIssued} and "orderId" = purchase.id)
-        and not exists (select 1 from ${invoices} where ${isIssued} and +"orderId" is null
-          and "interventionId" = purchase."interventionId" and +"partyId" = purchase."partyId"))`;
+  const ownInvoices = sql`${invoices} invoice where ${isIssued} and "orderId" = purchase.id`;
+  const invoiceAmount = sumServiceLines(sql`invoice.lines`);
+  const isWorkOpen = sql`exists (select 1 from ${interventions}
+    where id = purchase."interventionId" and ${inArray(interventions.status, OPEN_STATUSES)})`;
+  return sql`select coalesce("interventionId",
+      (select "interventionId" from ${orders} where id = invoice."orderId")),
+      0, 0, ${invoiceAmount}, false
+    from ${invoices} invoice where ${isIssued} and ${isInPeriod}
+    union all
+    select "interventionId", 0, 0, max(0, ${sumServiceLines(sql`purchase.lines`)}
+      - (select total(${invoiceAmount}) from ${ownInvoices})), false
+    from ${orders} purchase
+    where "partyType" = 'supplier' and status in ('sent', 'accepted') and ${isInPeriod}
+      and (not exists (select 1 from ${ownInvoices}) or ${isWorkOpen})
+      and not exists (select 1 from ${invoices} where ${isIssued} and +"orderId" is null
+        and "interventionId" = purchase."interventionId" and +"partyId" = purchase."partyId")`;
+}
+
+/** The inner rounding removes the binary error that would put half a cent just below the half. */
+function sumCents(amount: SQL): SQL {
+  return sql`round(round(total(${amount}) * 100, 6))`;
 }
 
 function selectCosts(scope: CostScope, page: Page): SQL {
@@ -90,8 +108,8 @@ function selectCosts(scope: CostScope, page: Page): SQL {
     entries("workId", labour, parts, contractors, "isUnpriced") as (
       ${selectLabour(scope)} union all ${selectParts(scope)} union all ${selectContractors(scope)}),
     sums as (
-      select ${rowId} as id, round(total(labour) * 100) as labour,
-        round(total(parts) * 100) as parts, round(total(contractors) * 100) as contractors,
+      select ${rowId} as id, ${sumCents(sql`labour`)} as labour,
+        ${sumCents(sql`parts`)} as parts, ${sumCents(sql`contractors`)} as contractors,
         max("isUnpriced") as "isUnpriced"
       from entries cross join ${interventions} work on work.id = "workId"
       ${equipmentId ? sql`where +work."equipmentId" = ${equipmentId}` : sql``}

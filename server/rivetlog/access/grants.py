@@ -46,7 +46,7 @@ def holds_record(viewer: Viewer, model: type[SyncedRecord], record_id: UUID, rig
             Equipment.id.in_(subtree_ids), ~Equipment.deleted, in_scope.is_not(True)
         )
     else:
-        return get_collection(model).has_right(viewer, record_id, right)
+        return get_collection(model).can_grant(viewer, record_id, right)
     return db.session.scalar(uncovered.limit(1)) is None
 
 

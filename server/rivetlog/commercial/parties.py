@@ -1,6 +1,7 @@
 """The `customers` and `suppliers` collections."""
 
 from typing import TypeVar
+from uuid import UUID
 
 from sqlalchemy import or_, select, true
 
@@ -48,6 +49,13 @@ class Parties(Collection[PartyT]):
             if (ids := viewer.list_granted_ids(get_collection(model).name, "view"))
         ]
         return or_(is_granted, *of_granted_agreements)
+
+    def can_grant(self, viewer: Viewer, record_id: UUID, right: Right) -> bool:
+        """A party is visible through any one of its agreements, but its grant opens them all."""
+        holds_all_agreements = self.holds_module(viewer, right) and (
+            viewer.is_manager or viewer.has_module_grant("contracts", right)
+        )
+        return holds_all_agreements or record_id in viewer.list_granted_ids(self.name, right)
 
     def authorize_create(self, write: Write[PartyT]) -> None:
         if not self.holds_module(write.viewer, "use"):

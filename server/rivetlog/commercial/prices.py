@@ -66,7 +66,8 @@ class HourlyRates(Prices[HourlyRate]):
     fields_schema = schemas.HourlyRateFields
     record_schema = schemas.HourlyRateRecord
     module = "interventions"
-    reader_modules = ("sales",)
+    # An hourly cost discloses a colleague's pay, so no grant opens it.
+    reader_modules = ()
     references = (Reference(HourlyRate.user_id, User),)
 
     def apply_rules(self, write: Write[HourlyRate]) -> None:

@@ -22,6 +22,7 @@ from rivetlog.sync.write import Write
 
 TradeT = TypeVar("TradeT", bound=TradeDocument)
 DRAFT_FIELDS = ("party_id", "title", "reference", "notes", "date", "due_date", "lines")
+BINDING_FIELDS = ("party_id", "lines")
 
 
 def build_references(model: type[TradeDocument]) -> tuple[Reference, ...]:
@@ -51,10 +52,15 @@ def check_sources(write: Write[Any]) -> None:
 
 def check_received_line_ids(write: Write[Any]) -> None:
     document: TradeDocument = write.record
-    if set(document.received_line_ids) != set(write.previous.get("received_line_ids", [])):
-        receiving.require_receivable(document)
-        if set(document.received_line_ids) - {line.id for line in document.lines}:
-            raise ApiError("invalid_payload", "receivedLineIds must name lines of the order.")
+    line_ids = set(document.received_line_ids)
+    previous_line_ids = set(write.previous.get("received_line_ids", []))
+    if line_ids == previous_line_ids:
+        return
+    receiving.require_receivable(document)
+    if line_ids - {line.id for line in document.lines}:
+        raise ApiError("invalid_payload", "receivedLineIds must name lines of the order.")
+    if write.viewer.is_module_enabled("inventory"):
+        receiving.refuse_stock_lines(document, line_ids - previous_line_ids)
 
 
 class TradeDocuments(Agreements[TradeT]):
@@ -76,6 +82,9 @@ class TradeDocuments(Agreements[TradeT]):
     def prepare_merge(self, write: Write[TradeT]) -> None:
         if write.record.status != "draft":
             write.mark_conflict(*DRAFT_FIELDS)
+        elif write.values.get("status") == "sent" and write.was_changed_by_others(*BINDING_FIELDS):
+            # Sending would freeze values that the sender has not seen.
+            write.mark_conflict("status")
 
     def apply_rules(self, write: Write[TradeT]) -> None:
         document = write.record

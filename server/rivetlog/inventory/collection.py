@@ -7,6 +7,7 @@ from sqlalchemy import Select, select, true
 
 from rivetlog.access.viewer import Right, Viewer
 from rivetlog.commercial.models import Order
+from rivetlog.commercial.receiving import report_duplicate_receipt
 from rivetlog.errors import ApiError, ErrorBody
 from rivetlog.interventions.models import Intervention
 from rivetlog.interventions.scope import build_open_work_child_filter
@@ -125,6 +126,12 @@ class StockMoves(InventoryCollection[StockMove]):
     def apply_effects(self, write: Write[StockMove]) -> None:
         stock.apply_move(write.transaction, write.record)
         refusals.clear_refusal(write.transaction, write.record)
+
+    def observe_duplicate(
+        self, transaction: WriteTransaction, viewer: Viewer, record: StockMove
+    ) -> None:
+        if record.order_id:
+            report_duplicate_receipt(transaction, viewer, record.order_id)
 
     def observe_rejection(
         self, transaction: WriteTransaction, entry: Entry, error: ErrorBody

@@ -13,6 +13,7 @@ NotificationKind = Literal[
     "access_granted",
     "assignment",
     "contract_ending",
+    "duplicate_receipt",
     "low_stock",
     "preventive_due",
     "questionnaire_rejected",

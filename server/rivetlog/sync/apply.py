@@ -50,11 +50,12 @@ def apply_entry(transaction: WriteTransaction, viewer: Viewer, entry: Entry) -> 
         raise ApiError("record_missing", f"{collection.name} {entry.doc_id} does not exist.")
     if entry.is_create:
         # Several devices may derive the same id, as for a preventive occurrence.
+        collection.observe_duplicate(transaction, viewer, record)
         return OK
 
-    write = Write(transaction, viewer, record, previous=read_values(record))
+    write = Write(transaction, viewer, record, previous=read_values(record), base_rev=entry.base_rev)
     if entry.op == "delete":
-        return apply_delete(collection, write, entry.base_rev)
+        return apply_delete(collection, write)
     parse_update(collection, write, entry)
     return apply_update(collection, write)
 
@@ -116,22 +117,12 @@ def apply_update(collection: Collection[Any], write: Write[Any]) -> Outcome:
     return Outcome(status="conflict", conflict_fields=sorted(map(to_camel, lost_values)))
 
 
-def was_changed_by_others(record: SyncedRecord, viewer: Viewer, base_rev: int) -> bool:
-    query = select(HistoryEntry.id).where(
-        HistoryEntry.record_id == record.id,
-        HistoryEntry.record_rev > base_rev,
-        HistoryEntry.action != "conflict",
-        HistoryEntry.user_id.is_distinct_from(viewer.user_id),
-    )
-    return db.session.scalar(query.limit(1)) is not None
-
-
-def apply_delete(collection: Collection[Any], write: Write[Any], base_rev: int) -> Outcome:
+def apply_delete(collection: Collection[Any], write: Write[Any]) -> Outcome:
     collection.authorize_delete(write)
     record = write.record
     if record.deleted:
         return OK
-    if was_changed_by_others(record, write.viewer, base_rev) or has_restricting_children(record):
+    if write.was_changed_by_others() or has_restricting_children(record):
         write.transaction.save(record, write.previous, {"deleted": True})
         return Outcome(status="conflict", conflict_fields=["deleted"])
     delete_with_children(write.transaction, record)

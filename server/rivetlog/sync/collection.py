@@ -140,6 +140,10 @@ class Collection(ABC, Generic[RecordT]):
         if not self.has_right(viewer, record_id, right):
             raise ApiError("forbidden", f"No '{right}' right on {self.name} {record_id}.")
 
+    def can_grant(self, viewer: Viewer, record_id: UUID, right: Right) -> bool:
+        """Return whether `viewer` holds `right` on all that a grant on `record_id` opens."""
+        return self.has_right(viewer, record_id, right)
+
     def authorize_create(self, write: "Write[RecordT]") -> None:
         """Raise ApiError to refuse. `write.record` holds the payload and is not stored yet."""
         raise ApiError("forbidden", f"Records of {self.name} cannot be created.")
@@ -166,6 +170,11 @@ class Collection(ABC, Generic[RecordT]):
 
     def observe_write(self, write: "Write[Any]") -> None:
         """React to a stored write to one of `observed_models`, after that write's own effects."""
+
+    def observe_duplicate(
+        self, transaction: "WriteTransaction", viewer: Viewer, record: RecordT
+    ) -> None:
+        """React to an ignored create of the existing `record`, which `viewer` may not see."""
 
     def observe_rejection(
         self, transaction: "WriteTransaction", entry: Entry, error: ErrorBody

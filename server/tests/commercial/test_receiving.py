@@ -2,7 +2,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.commercial.support import add_grant, add_trade, build_line, get_error_code
+from tests.commercial.support import add_grant, add_trade, build_line, disable_module, get_error_code
 from tests.support import build_create, build_update
 
 
@@ -56,6 +56,52 @@ def test_two_devices_that_derive_one_id_add_stock_once(manager, colleague, build
     colleague.push_accepted(entry | {"id": str(uuid4())})
 
     assert read_quantities(manager) == (4, 4)
+
+
+def list_duplicate_labels(device):
+    notifications = device.pull_list("notifications")
+    return [row["label"] for row in notifications if row["kind"] == "duplicate_receipt"]
+
+
+def test_whoever_repeats_a_delivery_is_told_once(manager, colleague, build_receipt):
+    entries = [build_receipt(4), build_receipt(2)]
+    manager.push(*entries)
+
+    colleague.push(*(entry | {"id": str(uuid4())} for entry in entries))
+
+    assert (list_duplicate_labels(manager), list_duplicate_labels(colleague)) == ([], ["PO-1001"])
+
+
+def test_a_replay_is_not_reported_as_a_repeated_delivery(manager, build_receipt):
+    entry = build_receipt(4)
+    manager.push_accepted(entry)
+
+    manager.push_accepted(entry)
+
+    assert list_duplicate_labels(manager) == []
+
+
+def test_a_repeated_delivery_does_not_name_a_hidden_order(manager, technician, build_receipt):
+    entry = build_receipt(4)
+    manager.push_accepted(entry)
+
+    technician.push_one(entry | {"id": str(uuid4())})
+
+    assert list_duplicate_labels(technician) == []
+
+
+def test_an_item_is_not_received_without_a_stock_move(manager, order):
+    entry = build_update("orders", order, receivedLineIds=[order["lines"][0]["id"]])
+
+    assert get_error_code(manager.push_one(entry)) == "receipt_requires_store"
+
+
+def test_an_item_is_received_like_a_service_while_inventory_is_off(manager, order):
+    disable_module(manager, "inventory")
+
+    record = manager.update("orders", order, receivedLineIds=[order["lines"][0]["id"]])
+
+    assert [line["receivedQty"] for line in record["lines"]] == [10, 0]
 
 
 def test_a_receipt_beyond_the_outstanding_quantity_adds_nothing(manager, colleague, build_receipt):

@@ -96,6 +96,33 @@ def test_an_edit_that_arrives_after_sending_loses(manager, colleague, customer):
     assert (result["record"]["total"], result["record"]["title"]) == (10, "")
 
 
+@pytest.mark.parametrize(
+    ("changes", "expected_outcome"),
+    [({"lines": [build_line(9)]}, ("conflict", "draft")), ({"title": "New"}, ("ok", "sent"))],
+    ids=["lines", "title"],
+)
+def test_sending_loses_only_to_an_unseen_change_of_the_terms(
+    manager, colleague, customer, changes, expected_outcome
+):
+    draft = add_trade(manager, "quotes", customer)
+    colleague.update("quotes", draft, **changes)
+
+    result = manager.push_one(build_update("quotes", draft, status="sent"))
+
+    assert (result["status"], result["record"]["status"]) == expected_outcome
+
+
+def test_a_draft_edited_then_sent_offline_is_sent(manager, customer):
+    draft = add_trade(manager, "quotes", customer)
+
+    _, result = manager.push(
+        build_update("quotes", draft, lines=[build_line(9)]),
+        build_update("quotes", draft, status="sent"),
+    )
+
+    assert (result["record"]["status"], result["record"]["total"]) == ("sent", 90)
+
+
 def test_a_sent_record_can_still_be_linked_to_a_job(plant, manager, supplier):
     order = add_trade(manager, "orders", supplier, "supplier", ["sent"])
     work_id = plant.add_intervention()["id"]

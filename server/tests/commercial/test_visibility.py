@@ -117,7 +117,7 @@ def test_a_disabled_module_refuses_writes_to_its_side(manager, customer, supplie
 @pytest.mark.parametrize(
     ("scope", "expected_names"),
     [
-        ("sales", CUSTOMER_SIDE | PRICES),
+        ("sales", CUSTOMER_SIDE | {"item price"}),
         ("purchasing", SUPPLIER_SIDE | {"item price"}),
         ("contracts", CONTRACTS | {"customer", "other customer", "supplier"}),
         ("indicators", set()),
@@ -196,6 +196,28 @@ def test_a_technician_cannot_pass_on_a_commercial_module(plant, technician):
     entry = build_create("accessGrants", toUserId=plant.add_device().user_id, **grant)
 
     assert get_error_code(technician.push_one(entry)) == "forbidden"
+
+
+@pytest.mark.parametrize(
+    ("held_scopes", "expected_code"),
+    [
+        (["quote"], "forbidden"),
+        (["customer contract"], "forbidden"),
+        (["contracts"], "forbidden"),
+        (["sales"], "forbidden"),
+        (["sales", "contracts"], None),
+        (["customer"], None),
+    ],
+)
+def test_passing_on_a_customer_needs_all_of_its_records(
+    plant, technician, records, held_scopes, expected_code
+):
+    for scope in held_scopes:
+        add_grant(plant.manager, technician, records[scope]["id"] if scope in records else scope)
+    grant = {"scope": records["customer"]["id"], "right": "view", "until": "2998-01-01T00:00:00Z"}
+    entry = build_create("accessGrants", toUserId=plant.add_device().user_id, **grant)
+
+    assert get_error_code(technician.push_one(entry)) == expected_code
 
 
 def test_a_price_needs_its_derived_id(manager):
