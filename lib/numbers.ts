@@ -52,3 +52,8 @@ export function parseNumber(
 export function formatNumberForInput(value: number, language: string): string {
   return String(value).replace('.', getDecimalSeparator(language));
 }
+
+/** Writes 62.5 as "62.50", and an unset price as empty text. */
+export function formatPriceForInput(price: number | null, language: string): string {
+  return price === null ? '' : formatNumberForInput(price, language).replace(/[.,]\d$/, '$&0');
+}

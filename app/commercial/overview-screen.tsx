@@ -2,10 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { IconTile } from '@/components/icon-tile';
 import { ListCard } from '@/components/list-row';
 import { Screen } from '@/components/screen';
 import { useViewer } from '@/contexts/workspace';
 import { CommercialOverview } from '@/features/commercial';
+import { InvoiceBalances } from '@/features/trade';
 import { isModuleEnabled } from '@/lib/viewer';
 
 export function CommercialScreen(): ReactNode {
@@ -14,10 +16,11 @@ export function CommercialScreen(): ReactNode {
   const viewer = useViewer();
   return (
     <Screen title={t('commercial.title')} isRefreshable>
+      <InvoiceBalances />
       <CommercialOverview />
       {viewer.isManager && isModuleEnabled(viewer, 'interventions') && (
         <ListCard
-          icon="schedule"
+          leading={<IconTile icon="schedule" tone="grey" />}
           title={t('prices.rates')}
           onPress={() => navigation.navigate('HourlyRates')}
         />

@@ -1,16 +1,16 @@
-import type { TradeFormParams } from '@/features/trade';
+import type { TradeFormParams, TradeListParams } from '@/features/trade';
 
 import { defineScreens, OrderReceivingScreen, ReorderScreen } from './screens';
 import type { ScreenDefinitions } from '../navigation/types';
 
 export interface TradeRoutes {
-  Quotes: undefined;
+  Quotes: TradeListParams | undefined;
   QuoteDetail: { id: string };
   QuoteForm: TradeFormParams;
-  Invoices: undefined;
+  Invoices: TradeListParams | undefined;
   InvoiceDetail: { id: string };
   InvoiceForm: TradeFormParams;
-  Orders: undefined;
+  Orders: TradeListParams | undefined;
   OrderDetail: { id: string };
   OrderForm: TradeFormParams;
   OrderReceiving: { id: string };

@@ -12,6 +12,7 @@ import {
   TradeForm,
   type TradeFormParams,
   TradeList,
+  type TradeListParams,
   TradeView,
 } from '@/features/trade';
 import type { TradeCollection } from '@/lib/database/tables/trade';
@@ -20,7 +21,7 @@ import { NoPermissionScreen } from '../navigation/no-permission-screen';
 import type { ScreenDefinition, ScreenProps } from '../navigation/types';
 
 interface CollectionScreens {
-  list: ScreenDefinition<undefined>;
+  list: ScreenDefinition<TradeListParams | undefined>;
   detail: ScreenDefinition<{ id: string }>;
   form: ScreenDefinition<TradeFormParams>;
 }
@@ -28,12 +29,12 @@ interface CollectionScreens {
 export function defineScreens(collection: TradeCollection, formPath: string): CollectionScreens {
   const { icon, detailRoute } = TRADE_KINDS[collection];
 
-  function ListScreen(): ReactNode {
+  function ListScreen({ route: { params } }: ScreenProps<TradeListParams | undefined>): ReactNode {
     const { t } = useTranslation();
     const navigation = useNavigation();
     return (
       <TwoPanes
-        renderList={(selection) => <TradeList collection={collection} {...selection} />}
+        renderList={(selection) => <TradeList collection={collection} awaitedPartyType={params?.awaitedPartyType} {...selection} />}
         renderDetail={(id) => <TradeView collection={collection} id={id} />}
         onNavigate={(id) => navigation.navigate(detailRoute, { id })}
         placeholder={{ icon, title: t(`trade.${collection}.selectOne`) }}

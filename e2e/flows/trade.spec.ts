@@ -1,5 +1,6 @@
 import { expect, test } from '../support/fixtures';
 import { openSharedDocument } from '../support/printing';
+import { scanCode } from '../support/scanning';
 import { confirmAction, createTradeRecords, fillLine, getTotal } from '../support/trade';
 
 test('acceptance 11: a quote of 2 × 10.50 and 1 × 3 totals 24.00', async ({
@@ -86,4 +87,42 @@ test('two offline devices that receive one delivery and invoice one quote do eac
   ]);
   expect(await managerApi.list('stocks')).toMatchObject([{ qty: 7 }]);
   expect(await managerApi.list('orders')).toMatchObject([{ lines: [{ qty: 8, receivedQty: 5 }] }]);
+  await devices[1]!.followLink('/notifications');
+  await expect(devices[1]!.getText('Delivery already recorded')).toBeVisible();
+});
+
+test('a scanned order is linked to a job, then shared with a technician', async ({
+  organisation,
+  managerApi,
+  technicianApi,
+  openDevice,
+}) => {
+  const { supplier, item, pump } = await createTradeRecords(managerApi);
+  const work = await managerApi.create('interventions', { title: 'Leak', equipmentId: pump.id });
+  const phone = await openDevice(organisation.manager);
+  await phone.followLink(`/edit-order?partyId=${supplier.id}`);
+
+  await phone.tap('Add item');
+  await phone.tap(phone.t('scan.action'));
+  await scanCode(phone, item.code);
+  await expect(getTotal(phone)).toHaveText('€40.00');
+  await phone.tap('Save');
+  await confirmAction(phone, 'Mark as sent');
+
+  await phone.tap('More actions');
+  await phone.tap(phone.t('trade.actions.link'));
+  await phone.getButton('Leak').click();
+  await expect(phone.getText(phone.t('trade.related'))).toBeVisible();
+  await phone.getButton(supplier.name).click();
+  await expect(phone.getButton('Order · PO-1001')).toBeVisible();
+  await phone.tap('Back');
+
+  await phone.tap('More actions');
+  await phone.tap('Share access');
+  await phone.getButton(/^Colleague/).click();
+  await phone.getButton('Tomás Ferreira').click();
+  await phone.tap('Share');
+  await expect
+    .poll(() => technicianApi.list('orders'))
+    .toMatchObject([{ interventionId: work.id, lines: [{ itemId: item.id }] }]);
 });

@@ -8,7 +8,7 @@ import { Column } from '@/components/layout';
 import { SubmitSheet } from '@/components/submit-sheet';
 import { Text } from '@/components/text';
 import { useViewer } from '@/contexts/workspace';
-import { formatNumberForInput } from '@/lib/numbers';
+import { formatPriceForInput } from '@/lib/numbers';
 
 import { buildPriceSchema, PRICE_FIELDS, type PriceInput, type Prices } from './rules';
 
@@ -33,11 +33,9 @@ export function PriceSheet({
 }: PriceSheetProps): ReactNode {
   const { t, i18n } = useTranslation();
   const { currency } = useViewer().organisation;
-  const formatInput = (price: number | null): string =>
-    price === null ? '' : formatNumberForInput(price, i18n.language);
   const { control, handleSubmit } = useForm<PriceInput, unknown, Prices>({
     resolver: zodResolver(buildPriceSchema(i18n.language)),
-    defaultValues: { cost: formatInput(prices.cost), salePrice: formatInput(prices.salePrice) },
+    defaultValues: { cost: formatPriceForInput(prices.cost, i18n.language), salePrice: formatPriceForInput(prices.salePrice, i18n.language) },
   });
 
   return (

@@ -1,9 +1,10 @@
+export { InvoiceBalances } from './balances/invoice-balances';
 export { matchTradeFilters, type TradeFilters } from './conditions';
 export { TradeView } from './detail/trade-view';
 export type { TradeFormParams } from './form/initial-values';
 export { TradeForm } from './form/trade-form';
 export { TRADE_KINDS } from './kinds';
-export { TradeList } from './list/trade-list';
+export { TradeList, type TradeListParams } from './list/trade-list';
 export { OrderReceiving } from './receiving/order-receiving';
 export { ItemOrders, ReorderNotice } from './reorder/entry-points';
 export { ReorderList } from './reorder/reorder-list';

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, CardBand } from '@/components/card';
 import { Column } from '@/components/layout';
+import { ProgressBar } from '@/components/progress-bar';
 import { Text } from '@/components/text';
 import type { Tone } from '@/constants/tokens';
 import type { IconName } from '@/data/icons';
@@ -33,6 +34,22 @@ export function ContractBand({ contract }: { contract: ContractSummary }): React
   }
 
   return <CardBand {...STATE_STYLES[contract.state]} label={getLabel()} />;
+}
+
+/** How much of the contract's term has elapsed. */
+export function ContractProgress({ contract }: { contract: ContractSummary }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const { today } = useOrganisationDay();
+
+  const { start, end, state } = contract;
+  return (
+    <ProgressBar
+      fraction={countDaysBetween(start, today) / (countDaysBetween(start, end) + 1)}
+      label={t('contracts.term', { start: formatDate(start), end: formatDate(end) })}
+      tone={STATE_STYLES[state].tone}
+    />
+  );
 }
 
 interface ContractCardProps {

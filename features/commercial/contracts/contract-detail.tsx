@@ -28,7 +28,7 @@ import { addDaysToDate } from '@/lib/calendar-dates';
 import { PARTY_COLLECTIONS } from '@/lib/database/tables/parties';
 import { shareAsPdf } from '@/lib/print/document';
 
-import { ContractBand, STATE_STYLES } from './contract-card';
+import { ContractBand, ContractProgress, STATE_STYLES } from './contract-card';
 import { deleteContract } from './mutations';
 import { buildContractDocument } from './print-document';
 import { type ContractDetails, loadContractDetails } from './queries';
@@ -114,10 +114,11 @@ function ContractView({ contract }: ContractProps): ReactNode {
     >
       <Card tone={STATE_STYLES[contract.state].tone}>
         <ContractBand contract={contract} />
-        <Column padding="md">
+        <Column gap="sm" padding="md">
           <Text variant="heading" role="heading">
             {contract.title || partyName}
           </Text>
+          <ContractProgress contract={contract} />
         </Column>
       </Card>
       <ConflictNotes docId={id} />

@@ -19,6 +19,8 @@ import { listParties } from './queries';
 import { exportParties } from './spreadsheet';
 import { canCreateCommercial } from '../rights';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export function PartyList({
   partyType,
   selectedId,
@@ -59,7 +61,7 @@ export function PartyList({
         <ListCard
           icon={icon}
           title={name}
-          subtitle={joinParts(contact, phone || email)}
+          subtitle={joinParts(contact, phone.replaceAll(' ', NO_BREAK_SPACE) || email)}
           isSelected={id === selectedId}
           onPress={() => onOpen(id)}
         />

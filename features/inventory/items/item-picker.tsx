@@ -18,6 +18,8 @@ import { type ItemDetails, listItems, type StockedItem, useItemDetails } from '.
 import { useQuantityFormat } from '../use-quantity-format';
 
 interface ItemPickerProps {
+  /** Defaults to that of adding a part. */
+  title?: string;
   /** The parts of the equipment being worked on, which are listed first. */
   suggestedIds?: readonly string[];
   onPick: (itemId: string) => void;
@@ -25,7 +27,7 @@ interface ItemPickerProps {
 }
 
 /** Calls `onClose` before `onPick`. */
-export function ItemPicker({ suggestedIds = [], onPick, onClose }: ItemPickerProps): ReactNode {
+export function ItemPicker({ title, suggestedIds = [], onPick, onClose }: ItemPickerProps): ReactNode {
   const { t } = useTranslation();
   const { formatQuantity } = useQuantityFormat();
 
@@ -41,7 +43,7 @@ export function ItemPicker({ suggestedIds = [], onPick, onClose }: ItemPickerPro
 
   return (
     <PickerSheet
-      title={t('inventory.addPart')}
+      title={title ?? t('inventory.addPart')}
       searchLabel={t('inventory.search')}
       icon={MODULE_ICONS.inventory}
       emptyTitle={t('inventory.empty')}

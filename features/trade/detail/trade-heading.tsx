@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
 
-import { Badge } from '@/components/badge';
 import { Card, CardBand } from '@/components/card';
 import { Column, Row } from '@/components/layout';
 import { ListRow, ValueRow } from '@/components/list-row';
@@ -15,6 +14,7 @@ import { PARTY_COLLECTIONS } from '@/lib/database/tables/parties';
 import { joinParts } from '@/lib/format';
 
 import { describeStatus } from '../describe-status';
+import { OverdueBadge } from '../overdue-badge';
 import { isOverdue, type TradeDetails } from '../queries';
 import { isInForce } from '../rules';
 
@@ -37,7 +37,7 @@ export function TradeHeading({ details }: { details: TradeDetails }): ReactNode 
         </Text>
         <Row wraps>
           <Text variant="secondary">{joinParts(!!title && kindName, formatDate(date))}</Text>
-          {isLate && <Badge tone="red" label={t(`trade.${collection}.overdue`)} />}
+          {isLate && <OverdueBadge summary={details} />}
         </Row>
       </Column>
       {party && (

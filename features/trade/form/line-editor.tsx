@@ -159,6 +159,7 @@ export function LineEditor({ form }: LineEditorProps): ReactNode {
       </Row>
       {isPicking && (
         <ItemPicker
+          title={t('trade.lines.addItem')}
           onPick={(itemId) => void addItem.run(itemId)}
           onClose={() => setIsPicking(false)}
         />

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { PARTY_TYPES } from '@/data/commercial';
 import type { TradeDocument, TradeLine } from '@/lib/database/tables/trade';
-import { formatNumberForInput, parseNumber } from '@/lib/numbers';
+import { formatNumberForInput, formatPriceForInput, parseNumber } from '@/lib/numbers';
 import { buildNumberSchema, requiredChoice, requiredText, withMessage } from '@/lib/validation';
 
 import { computeTotal } from '../rules';
@@ -67,11 +67,6 @@ export type LineValues = Omit<TradeLine, 'unitPrice' | 'receivedQty'> & {
   unitPrice: number | null;
 };
 
-/** Writes 62.5 as "62.50". */
-function formatPriceForInput(price: number, language: string): string {
-  return formatNumberForInput(price, language).replace(/[.,]\d$/, '$&0');
-}
-
 export function convertLineToInput(line: LineValues, language: string): LineInput {
   const { id, description, itemId, qty, unitPrice } = line;
   return {
@@ -79,7 +74,7 @@ export function convertLineToInput(line: LineValues, language: string): LineInpu
     description,
     itemId,
     qty: formatNumberForInput(qty, language),
-    unitPrice: unitPrice === null ? '' : formatPriceForInput(unitPrice, language),
+    unitPrice: formatPriceForInput(unitPrice, language),
   };
 }
 

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '@/components/badge';
 import { Card, CardBand } from '@/components/card';
 import { Column, Row } from '@/components/layout';
 import { Text } from '@/components/text';
@@ -12,6 +11,7 @@ import { PARTY_COLLECTIONS } from '@/lib/database/tables/parties';
 import { joinParts } from '@/lib/format';
 
 import { describeStatus } from '../describe-status';
+import { OverdueBadge } from '../overdue-badge';
 import { isOverdue, type TradeSummary } from '../queries';
 import { getRecipientType, isInForce } from '../rules';
 
@@ -47,7 +47,7 @@ export function TradeCard({ summary, ...cardProps }: TradeCardProps): ReactNode 
         </Column>
         <Row wraps justify="space-between">
           <Row wraps style={{ flexShrink: 1 }}>
-            {isLate && <Badge tone="red" label={t(`trade.${collection}.overdue`)} />}
+            {isLate && <OverdueBadge summary={summary} />}
             <Text variant="secondary">
               {joinParts(
                 isIncoming && t(`collections.${PARTY_COLLECTIONS[partyType]}`),

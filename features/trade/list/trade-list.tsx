@@ -12,26 +12,32 @@ import { useViewer } from '@/contexts/workspace';
 import { listPartyTypes } from '@/features/commercial';
 import { usePagedQuery } from '@/hooks/use-local-query';
 import { useOrganisationDay } from '@/hooks/use-organisation-day';
+import type { PartyType } from '@/lib/database/tables/parties';
 import type { TradeCollection } from '@/lib/database/tables/trade';
 
 import { FilterBar } from './filter-bar';
 import { TradeCard } from './trade-card';
-import { matchTradeFilters, NO_TRADE_FILTERS } from '../conditions';
+import { matchTradeFilters, NO_TRADE_FILTERS, type TradeFilters } from '../conditions';
 import { TRADE_KINDS } from '../kinds';
 import { listTradeSummaries } from '../queries';
 import { exportTradeDocuments } from './spreadsheet';
 import { ReorderNotice } from '../reorder/entry-points';
 
-interface TradeListProps extends ListSelection {
+export interface TradeListParams {
+  /** Starts on the awaited records of this party type. */
+  awaitedPartyType?: PartyType;
+}
+
+interface TradeListProps extends ListSelection, TradeListParams {
   collection: TradeCollection;
 }
 
-export function TradeList({ collection, selectedId, onOpen }: TradeListProps): ReactNode {
+export function TradeList({ collection, awaitedPartyType, selectedId, onOpen }: TradeListProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { today } = useOrganisationDay();
   const canCreate = listPartyTypes(useViewer(), collection, 'use').length > 0;
-  const [filters, setFilters] = useState(NO_TRADE_FILTERS);
+  const [filters, setFilters] = useState<TradeFilters>(awaitedPartyType ? { ...NO_TRADE_FILTERS, partyType: awaitedPartyType, deadline: 'awaited' } : NO_TRADE_FILTERS);
   const query = usePagedQuery(['tradeList', collection, filters, today], (orm, page) =>
     listTradeSummaries(orm, collection, matchTradeFilters(collection, filters, today), page),
   );
