@@ -34,7 +34,13 @@ export function defineScreens(collection: TradeCollection, formPath: string): Co
     const navigation = useNavigation();
     return (
       <TwoPanes
-        renderList={(selection) => <TradeList collection={collection} awaitedPartyType={params?.awaitedPartyType} {...selection} />}
+        renderList={(selection) => (
+          <TradeList
+            collection={collection}
+            awaitedPartyType={params?.awaitedPartyType}
+            {...selection}
+          />
+        )}
         renderDetail={(id) => <TradeView collection={collection} id={id} />}
         onNavigate={(id) => navigation.navigate(detailRoute, { id })}
         placeholder={{ icon, title: t(`trade.${collection}.selectOne`) }}

@@ -35,7 +35,10 @@ export function PriceSheet({
   const { currency } = useViewer().organisation;
   const { control, handleSubmit } = useForm<PriceInput, unknown, Prices>({
     resolver: zodResolver(buildPriceSchema(i18n.language)),
-    defaultValues: { cost: formatPriceForInput(prices.cost, i18n.language), salePrice: formatPriceForInput(prices.salePrice, i18n.language) },
+    defaultValues: {
+      cost: formatPriceForInput(prices.cost, i18n.language),
+      salePrice: formatPriceForInput(prices.salePrice, i18n.language),
+    },
   });
 
   return (

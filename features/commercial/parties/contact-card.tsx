@@ -27,7 +27,9 @@ export function ContactCard({ party }: { party: Party }): ReactNode {
           <ListRow
             icon="mail"
             title={email}
-            onPress={() => void openUrl.run(`mailto:${email.split('@').map(encodeURIComponent).join('@')}`)}
+            onPress={() =>
+              void openUrl.run(`mailto:${email.split('@').map(encodeURIComponent).join('@')}`)
+            }
           />
         )}
         {!!address && <ListRow icon="place" title={address} titleVariant="body" />}

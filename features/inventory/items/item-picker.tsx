@@ -27,7 +27,12 @@ interface ItemPickerProps {
 }
 
 /** Calls `onClose` before `onPick`. */
-export function ItemPicker({ title, suggestedIds = [], onPick, onClose }: ItemPickerProps): ReactNode {
+export function ItemPicker({
+  title,
+  suggestedIds = [],
+  onPick,
+  onClose,
+}: ItemPickerProps): ReactNode {
   const { t } = useTranslation();
   const { formatQuantity } = useQuantityFormat();
 

@@ -32,12 +32,21 @@ interface TradeListProps extends ListSelection, TradeListParams {
   collection: TradeCollection;
 }
 
-export function TradeList({ collection, awaitedPartyType, selectedId, onOpen }: TradeListProps): ReactNode {
+export function TradeList({
+  collection,
+  awaitedPartyType,
+  selectedId,
+  onOpen,
+}: TradeListProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { today } = useOrganisationDay();
   const canCreate = listPartyTypes(useViewer(), collection, 'use').length > 0;
-  const [filters, setFilters] = useState<TradeFilters>(awaitedPartyType ? { ...NO_TRADE_FILTERS, partyType: awaitedPartyType, deadline: 'awaited' } : NO_TRADE_FILTERS);
+  const [filters, setFilters] = useState<TradeFilters>(
+    awaitedPartyType
+      ? { ...NO_TRADE_FILTERS, partyType: awaitedPartyType, deadline: 'awaited' }
+      : NO_TRADE_FILTERS,
+  );
   const query = usePagedQuery(['tradeList', collection, filters, today], (orm, page) =>
     listTradeSummaries(orm, collection, matchTradeFilters(collection, filters, today), page),
   );

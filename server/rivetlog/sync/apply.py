@@ -3,16 +3,13 @@
 from typing import Any
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import select
 
 from rivetlog.access.viewer import Viewer
-from rivetlog.database import db
 from rivetlog.errors import ApiError
 from rivetlog.media.ownership import claim_file_key
 from rivetlog.sync.collection import Collection
 from rivetlog.sync.fields import parse_valid_fields
 from rivetlog.sync.merge import merge_fields, merge_set_fields
-from rivetlog.sync.models import HistoryEntry, SyncedRecord
 from rivetlog.sync.protocol import Entry, Outcome
 from rivetlog.sync.references import (
     check_references,
@@ -53,7 +50,9 @@ def apply_entry(transaction: WriteTransaction, viewer: Viewer, entry: Entry) -> 
         collection.observe_duplicate(transaction, viewer, record)
         return OK
 
-    write = Write(transaction, viewer, record, previous=read_values(record), base_rev=entry.base_rev)
+    write = Write(
+        transaction, viewer, record, previous=read_values(record), base_rev=entry.base_rev
+    )
     if entry.op == "delete":
         return apply_delete(collection, write)
     parse_update(collection, write, entry)

@@ -2,7 +2,13 @@ from uuid import uuid4
 
 import pytest
 
-from tests.commercial.support import add_grant, add_trade, build_line, disable_module, get_error_code
+from tests.commercial.support import (
+    add_grant,
+    add_trade,
+    build_line,
+    disable_module,
+    get_error_code,
+)
 from tests.support import build_create, build_update
 
 
