@@ -114,9 +114,16 @@ class Push:
         return outcome
 
     def reject(self, entry: Entry, error: Exception) -> Outcome:
+        """A failure of the collection's reaction must not fail the push, which would repeat."""
         outcome = build_rejection(error)
-        if outcome.error and (collection := find_collection(entry.collection)):
-            collection.observe_rejection(self.transaction, entry, outcome.error)
+        try:
+            if outcome.error and (collection := find_collection(entry.collection)):
+                with self.transaction.begin_savepoint():
+                    collection.observe_rejection(self.transaction, entry, outcome.error)
+        except TRANSIENT_ERRORS:
+            raise
+        except Exception as observer_error:  # noqa: BLE001
+            return build_rejection(observer_error)
         return outcome
 
     def load_receipts(self, entry_ids: list[UUID]) -> dict[UUID, dict[str, Any]]:

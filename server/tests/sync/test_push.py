@@ -95,6 +95,19 @@ def test_an_unexpected_exception_rolls_back_only_its_entry(manager, monkeypatch)
     assert list_location_names(manager) == ["North", "South", "Yard"]
 
 
+def test_an_exception_in_a_rejection_observer_blocks_no_other_entry(manager, monkeypatch):
+    def run_failing_query(self, transaction, entry, error):
+        db.session.execute(text("SELECT 1 / 0"))
+
+    monkeypatch.setattr(Locations, "observe_rejection", run_failing_query)
+
+    results = manager.push(
+        build_create("locations", name=""), build_create("locations", name="Yard")
+    )
+
+    assert list_statuses(results) == ["rejected", "ok"]
+
+
 def test_a_transient_database_error_leaves_the_entry_retriable(manager, monkeypatch):
     def exceed_timeout(self, write):
         db.session.execute(text("SET LOCAL statement_timeout = 1"))
