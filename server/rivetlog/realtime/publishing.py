@@ -4,6 +4,7 @@ from collections.abc import Iterable
 from typing import Any
 from uuid import UUID
 
+import gevent
 from flask import has_request_context
 from sqlalchemy import bindparam, func, select
 
@@ -27,6 +28,7 @@ from rivetlog.sync.transaction import WriteTransaction
 CARRIED_MODELS = {ChatMessage, Notification}
 # Larger batches are left to the pull.
 MAX_CARRIED_RECORD_COUNT = 100
+EMIT_TIMEOUT_SECONDS = 2
 SELECT_SESSIONS = (
     select(User, Organisation.enabled_modules, func.array_agg(DeviceSession.id))
     .join(DeviceSession)
@@ -70,6 +72,18 @@ def load_carried_records(
     return records
 
 
+def emit_pull_event(room: str, event: dict[str, Any]) -> None:
+    """Raise TimeoutError if Redis does not answer, because later pushes wait for this one.
+
+    A socket timeout would also interrupt the idle subscription, which shares the Redis client.
+    """
+    try:
+        with gevent.Timeout(EMIT_TIMEOUT_SECONDS):
+            get_connections().socketio.emit("pull", event, to=room)
+    except gevent.Timeout as error:
+        raise TimeoutError(f"Redis did not answer within {EMIT_TIMEOUT_SECONDS} s.") from error
+
+
 def publish_changes(transaction: WriteTransaction) -> None:
     connections = get_connections()
     # With Redis, the sockets may be connected to other processes.
@@ -86,6 +100,4 @@ def publish_changes(transaction: WriteTransaction) -> None:
     for viewer, rooms in recipients:
         records = load_carried_records(transaction, viewer, audience[viewer.user_id])
         for room in rooms:
-            connections.socketio.emit(
-                "pull", {"maxDelayMs": max_delay_ms, "records": records}, to=room
-            )
+            emit_pull_event(room, {"maxDelayMs": max_delay_ms, "records": records})
