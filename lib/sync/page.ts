@@ -1,7 +1,6 @@
 /** Reads a pull response in SQLite, so that its records never become JavaScript values. */
 import { sql } from 'drizzle-orm';
 
-import { NetworkError } from '@/lib/api/errors';
 import type { CollectionName, PullPage } from '@/lib/api/types';
 import type { Orm } from '@/lib/database/database';
 
@@ -32,8 +31,6 @@ export async function parsePage(orm: Orm, body: Uint8Array): Promise<ParsedPage>
 
   const [[, envelopeJson], ...collectionRows] = rows as [EnvelopeRow, ...CollectionRow[]];
   const page: ParsedPage = { ...JSON.parse(envelopeJson), changes: {} };
-  // A proxy or a captive portal can also answer 200 with JSON.
-  if (!page.generation) throw new NetworkError('The pull response has no generation.');
   for (const [name, jsonb, count, idsJson] of collectionRows) {
     page.changes[name] = { jsonb, count, deletedIds: JSON.parse(idsJson) };
   }

@@ -7,12 +7,14 @@ import { PUSH_BATCH_SIZE, pushOutbox } from './push';
 import { saveChanges } from './save-changes';
 
 const showCaptivePortal: Fault = async () => new Response('<html>Log in to Wi-Fi</html>');
+const replyWithForeignJson: Fault = async () => new Response('{"status":"ok"}');
 
 test.each([
   ['a 503', failWithStatus(503)],
   ['a 429', failWithStatus(429)],
   ['a lost reply', loseReply],
   ['a captive portal', showCaptivePortal],
+  ["a proxy's JSON", replyWithForeignJson],
 ])('%s leaves entries queued and counts an attempt', async (_name, fault) => {
   const { workspace, server, createLocation, sync } = await createSyncedDevice();
   await createLocation('Yard');
