@@ -1,11 +1,11 @@
 import { loseReply } from '@/dev/stand-ins/server';
 import type { StockMove } from '@/lib/database/tables/inventory';
-import { pullPage } from '@/lib/sync/pull';
 import { pushOutbox } from '@/lib/sync/push';
 import { saveChanges } from '@/lib/sync/save-changes';
 import { synchronizeRecords } from '@/lib/sync/synchronize';
 import cases from '@/tests/cases/stock.json';
 import { createInventory } from '@/tests/support/inventory';
+import { pullPage } from '@/tests/support/sync';
 
 import { countStock, createMove, transferStock } from './moves/mutations';
 

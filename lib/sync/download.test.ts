@@ -7,9 +7,9 @@ import { delayReply } from '@/dev/stand-ins/server';
 import { searchRecords } from '@/lib/database/search';
 import { locations } from '@/lib/database/tables/locations';
 import { readRow, readRows } from '@/tests/support/device';
-import { createSyncedDevice, type SyncedDevice } from '@/tests/support/sync';
+import { createSyncedDevice, pullPage, type SyncedDevice } from '@/tests/support/sync';
 
-import { downloadPage, pullPage, SLICE_SIZE, storePage } from './pull';
+import { downloadPage, SLICE_SIZE, storePage } from './pull';
 import { saveChanges } from './save-changes';
 import { loadSyncState } from './state';
 

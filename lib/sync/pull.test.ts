@@ -11,10 +11,9 @@ import {
   addTestPhoto,
   conflictOn,
   createSyncedDevice,
+  pullPage,
   type SyncedDevice,
 } from '@/tests/support/sync';
-
-import { pullPage } from './pull';
 
 function addServerLocations({ server }: SyncedDevice, count: number) {
   for (let index = 0; index < count; index += 1) {

@@ -162,7 +162,3 @@ export async function downloadPage(
   const body = await (request?.cursor === cursor ? request.body : workspace.api.pull(cursor));
   return workspace.database.read((orm) => parsePage(orm, body));
 }
-
-export async function pullPage(workspace: Workspace): Promise<PullProgress> {
-  return storePage(workspace, await downloadPage(workspace));
-}

@@ -4,8 +4,10 @@ import type { ApiRecord, ErrorCode, Payload } from '@/lib/api/types';
 import { conflictNotes, localFiles } from '@/lib/database/tables/device';
 import { saveRecordWithFile } from '@/lib/media/files';
 import { countPendingRecords } from '@/lib/sync/pending';
+import { downloadPage, type PullProgress, storePage } from '@/lib/sync/pull';
 import { saveChanges } from '@/lib/sync/save-changes';
 import { synchronizeRecords } from '@/lib/sync/synchronize';
+import type { Workspace } from '@/lib/workspace';
 
 import { createTestDevice, insertIntervention, readRow, type TestDevice, USER_ID } from './device';
 
@@ -43,6 +45,11 @@ export async function createSyncedDevice() {
 }
 
 export type SyncedDevice = Awaited<ReturnType<typeof createSyncedDevice>>;
+
+/** Pulls one page without pushing first. */
+export async function pullPage(workspace: Workspace): Promise<PullProgress> {
+  return storePage(workspace, await downloadPage(workspace));
+}
 
 export function rejectEntries({ server }: TestDevice, code: ErrorCode = 'forbidden') {
   server.sync.cannedOutcome = () => ({ status: 'rejected', error: { code, message: 'Refused.' } });
