@@ -20,6 +20,7 @@ export const USAGE = `Usage: npm run --silent import:preview -- <collection> <fi
   --decimal-separator  ${CONVENTIONS.decimalSeparator.join(' or ')}, for a number such as 1,234
   --encoding           ${ENCODINGS.join(', ')} (default: detected)
   --map <header>=<key> Reads a header as the column <key>, or as "ignored". Repeatable
+  --line-numbers       Adds each row's line in the file to rows
   --time-zone          The organisation's IANA time zone (default: UTC)
   --language           en or fr, for messages (default: en)`;
 
@@ -30,6 +31,7 @@ export interface Arguments {
   encoding: Encoding | undefined;
   /** Column keys, by header. */
   mappedKeys: Map<string, string>;
+  hasLineNumbers: boolean;
   locale: CsvLocale;
 }
 
@@ -62,6 +64,7 @@ export function parseArguments(args: string[]): Arguments {
       'decimal-separator': { type: 'string' },
       encoding: { type: 'string' },
       map: { type: 'string', multiple: true, default: [] },
+      'line-numbers': { type: 'boolean', default: false },
       'time-zone': { type: 'string', default: 'UTC' },
       language: { type: 'string' },
     },
@@ -85,6 +88,7 @@ export function parseArguments(args: string[]): Arguments {
     },
     encoding: parseChoice('--encoding', values.encoding, ENCODINGS),
     mappedKeys: new Map(values.map.map((text) => parseMapOption(text, format))),
+    hasLineNumbers: values['line-numbers'],
     locale: {
       language: parseChoice('--language', values.language, ['en', 'fr'] as const) ?? 'en',
       // The constructor throws a RangeError for an unknown zone.

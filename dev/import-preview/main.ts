@@ -4,6 +4,7 @@ import { readFile } from 'node:fs/promises';
 import { type Answers, CONVENTIONS } from '@/lib/csv/conventions';
 import { assignTarget, type ColumnMapping, guessMapping } from '@/lib/csv/mapping';
 import {
+  describeIgnoredColumns,
   describeMissingColumns,
   describeProblem,
   type ImportPreview,
@@ -45,12 +46,17 @@ function formatRow(row: ParsedRow, columns: readonly Column[]): object {
 
 function formatPreview(
   { rows, invalidRows }: ImportPreview,
-  columns: readonly Column[],
+  { format, hasLineNumbers }: Arguments,
   t: TFunction,
 ): object {
   const invalidLines = new Set(invalidRows.map(({ line }) => line));
   return {
-    rows: rows.filter(({ line }) => !invalidLines.has(line)).map((row) => formatRow(row, columns)),
+    rows: rows
+      .filter(({ line }) => !invalidLines.has(line))
+      .map((row) => ({
+        ...(hasLineNumbers && { line: row.line }),
+        ...formatRow(row, format.columns),
+      })),
     errors: invalidRows.flatMap(({ line, problems }) =>
       problems.map((problem) => ({
         line,
@@ -83,7 +89,10 @@ async function printPreview(args: Arguments, t: TFunction): Promise<void> {
     throw new Error(`${problem} Line ${sheet.headerLine} has the headers ${headers}. See --map.`);
   }
   printOpenQuestions(preview, answers);
-  console.log(JSON.stringify(formatPreview(preview, format.columns, t), null, 2));
+  const ignoredColumnsNote = describeIgnoredColumns(request, t);
+  if (ignoredColumnsNote) console.error(ignoredColumnsNote);
+  for (const { messageKey, values } of preview.notes) console.error(t(messageKey, values ?? {}));
+  console.log(JSON.stringify(formatPreview(preview, args, t), null, 2));
 }
 
 async function runCommand(): Promise<number> {

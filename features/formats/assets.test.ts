@@ -117,6 +117,26 @@ describe('equipment', () => {
     expect((await importer.list('equipment')).map(({ code }) => code)).toEqual(['P-1', '']);
   });
 
+  test('a placeholder for a code does not match another machine', async () => {
+    await importer.importCsv('equipment', 'Name,Code', 'Pump,N/A');
+
+    await importer.importCsv('equipment', 'Name,Code', 'Fan,N/A', 'Valve,-');
+
+    expect(await importer.exportRows('equipment', 'name', 'code')).toEqual([
+      ['Fan', ''],
+      ['Pump', ''],
+      ['Valve', ''],
+    ]);
+  });
+
+  test('the preview names the machines that a code renames', async () => {
+    await importer.insert('equipment', { name: 'Pump', code: '1' });
+
+    const { notes } = await importer.importCsv('equipment', 'ID,Name', '1,Fan');
+
+    expect(notes).toEqual(['Renames Pump → Fan']);
+  });
+
   test('a chain of 5,000 parents imports from its last child up', async () => {
     const rows = Array.from({ length: 4999 }, (_, index) => `M${index},M${index + 1}`);
 
@@ -201,6 +221,26 @@ describe('items', () => {
     const { errors } = await importer.importCsv('items', 'Name,Code,Store,Qty', ...rows);
 
     expect(errors).toEqual([error]);
+  });
+
+  test('the preview names the quantities that a file replaces', async () => {
+    await importer.importCsv('items', 'Désignation;Qté en stock', 'Joint;5');
+
+    const { notes } = await importer.importCsv('items', 'Désignation;Qté en stock', 'Joint;3');
+
+    expect(notes).toEqual(['Replaces the quantity in stock of Joint (5 → 3)']);
+  });
+
+  test('a subtotal between the rows is no item', async () => {
+    const { errors } = await importer.importCsv(
+      'items',
+      'Name,Qty',
+      'Seal,2',
+      'Sous-total,2',
+      'Belt,1',
+    );
+
+    expect(errors).toEqual(['3 totalsRow']);
   });
 
   test('a quantity needs a store when the item is kept in several', async () => {

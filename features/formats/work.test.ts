@@ -64,6 +64,42 @@ describe('interventions', () => {
     });
   });
 
+  test('an end date is a due date, and does not finish the work', async () => {
+    await importer.importCsv(
+      'interventions',
+      'Objet;Machine;Date de fin',
+      'Fuite;Pompe;2026-01-20',
+    );
+
+    expect(await importer.list('interventions')).toMatchObject([
+      { status: 'planned', plannedEnd: '2026-01-20T16:00:00.000Z' },
+    ]);
+  });
+
+  describe('with a creation date', () => {
+    const HEADER = 'Title,Asset,Created on,Due';
+
+    beforeEach(() =>
+      importer.importCsv('interventions', HEADER, 'Leak,Pump,2026-01-05,2026-01-20'),
+    );
+
+    test('are not duplicated by another due date', async () => {
+      await importer.importCsv('interventions', HEADER, 'Leak,Pump,2026-01-05,2026-01-27');
+
+      expect(await importer.list('interventions')).toMatchObject([
+        { plannedEnd: '2026-01-27T16:00:00.000Z' },
+      ]);
+    });
+
+    test('stay apart when the file gives it to several rows', async () => {
+      const rows = ['Leak,Pump,2026-01-05,2026-01-27', 'Leak,Pump,2026-01-05,2026-01-20'];
+
+      const result = await importer.importCsv('interventions', HEADER, ...rows);
+
+      expect(result).toMatchObject({ creates: [{ line: 2 }], unchanged: [{ line: 3 }] });
+    });
+  });
+
   test('new machines of one name in two locations stay apart', async () => {
     const rows = ['Leak,Pump,North', 'Noise,Pump,South', 'Rust,Pump,North'];
 
@@ -195,6 +231,15 @@ describe('preventive plans', () => {
     expect(await importer.list('preventivePlans')).toMatchObject([
       { intervalDays: 60, lastDoneAt: NOW },
     ]);
+  });
+
+  test('an old reading without a date does not undo a later service', async () => {
+    const header = 'Title,Equipment,Meter,Meter interval,Last done value,Last done';
+    await importer.importCsv('preventivePlans', header, `Overhaul,Pump,Hours,500,1500,${NOW}`);
+
+    await importer.importCsv('preventivePlans', header, 'Overhaul,Pump,Hours,500,1000,');
+
+    expect(await importer.list('preventivePlans')).toMatchObject([{ lastDoneValue: 1500 }]);
   });
 
   test.each([

@@ -11,7 +11,11 @@ import type { Action } from '@/hooks/use-action';
 import { useCsvLanguage } from '@/hooks/use-format-context';
 import type { Encoding } from '@/lib/csv/encoding';
 import { listMissingColumns } from '@/lib/csv/mapping';
-import { describeMissingColumns, type ImportRequest } from '@/lib/csv/preview';
+import {
+  describeIgnoredColumns,
+  describeMissingColumns,
+  type ImportRequest,
+} from '@/lib/csv/preview';
 
 import { FileCard } from './file-card';
 import { MappingList } from './mapping-list';
@@ -48,6 +52,7 @@ export function PreviewScreen({
 
   const preview = query.data;
   const outcome = chosenOutcome ?? findFirstOutcome(preview);
+  const ignoredColumnsNote = describeIgnoredColumns(request, t);
   const usedCount = mapping.filter((target) => target !== 'ignored').length;
   const tabs = [
     { value: 'rows', label: t('importExport.preview.rowsTab') },
@@ -62,6 +67,7 @@ export function PreviewScreen({
       {(summary) => (
         <Column>
           <OutcomeTiles summary={summary} value={outcome} onChange={setChosenOutcome} />
+          {!!ignoredColumnsNote && <Notice message={ignoredColumnsNote} />}
           {summary.notes.map(({ messageKey, values }, index) => (
             <Notice key={index} message={t(messageKey, values ?? {})} />
           ))}

@@ -1,6 +1,8 @@
 import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import { analyse } from 'chardet';
 
+import { RuleError } from '@/lib/errors';
+
 /** WHATWG labels, with the names that spreadsheets show. */
 export const ENCODING_NAMES = {
   'utf-8': 'UTF-8',
@@ -14,37 +16,42 @@ export type Encoding = keyof typeof ENCODING_NAMES;
 
 export const ENCODINGS = Object.keys(ENCODING_NAMES) as Encoding[];
 
-const UNICODE_ENCODINGS: Record<string, Encoding> = {
-  ASCII: 'utf-8',
-  'UTF-8': 'utf-8',
-  'UTF-16LE': 'utf-16le',
-  'UTF-16BE': 'utf-16be',
-};
+/**
+ * The results of chardet that are accepted, most reliable first: valid UTF-8 scores only 80 with
+ * one accent, and chardet rates the single-byte encodings by prose, which a table mostly lacks.
+ */
+const ACCEPTED_MATCHES: { name: string; minConfidence: number; encoding: Encoding }[] = [
+  { name: 'UTF-16LE', minConfidence: 80, encoding: 'utf-16le' },
+  { name: 'UTF-16BE', minConfidence: 80, encoding: 'utf-16be' },
+  { name: 'UTF-8', minConfidence: 80, encoding: 'utf-8' },
+  { name: 'ASCII', minConfidence: 80, encoding: 'utf-8' },
+  { name: 'windows-1252', minConfidence: 1, encoding: 'windows-1252' },
+  { name: 'ISO-8859-1', minConfidence: 1, encoding: 'windows-1252' },
+];
 
-/** chardet's confidence in UTF-8 that is valid and has at least one multi-byte character. */
-const MIN_CONFIDENCE = 80;
-/** chardet takes about 14 ms a kilobyte without a JIT. */
-const SAMPLE_BYTE_COUNT = 2048;
+/** chardet rounds a confidence down to 0 when fewer than 1 in 300 trigrams are known. */
+const EXCERPT_BYTE_COUNT = 144;
 
-/** The encodings differ only from the first non-ASCII byte, so the sample starts there. */
+/** Joins the header's words to the first non-ASCII bytes, which is where the encodings differ. */
 function sampleBytes(bytes: Uint8Array): Uint8Array {
   let index = 0;
   while (index < bytes.length && bytes[index]! < 0x80) index += 1;
-  const start = Math.max(0, index - SAMPLE_BYTE_COUNT / 2);
   // An even offset keeps UTF-16 code units whole.
-  const evenStart = start - (start % 2);
-  return bytes.subarray(evenStart, evenStart + SAMPLE_BYTE_COUNT);
+  const start = index - (index % 2);
+  return Uint8Array.of(
+    ...bytes.subarray(0, Math.min(start, EXCERPT_BYTE_COUNT)),
+    ...bytes.subarray(start, start + EXCERPT_BYTE_COUNT),
+  );
 }
 
-/**
- * chardet tells the single-byte encodings apart by prose, which a table lacks. Windows-1252
- * stands for them all, since it is the one that English and French spreadsheets write.
- */
+/** Throws a `RuleError` if chardet finds none of the accepted encodings. */
 export function detectEncoding(bytes: Uint8Array): Encoding {
-  const match = analyse(sampleBytes(bytes)).find(
-    ({ name, confidence }) => name in UNICODE_ENCODINGS && confidence >= MIN_CONFIDENCE,
+  const matches = analyse(sampleBytes(bytes));
+  const accepted = ACCEPTED_MATCHES.find(({ name, minConfidence }) =>
+    matches.some((match) => match.name === name && match.confidence >= minConfidence),
   );
-  return UNICODE_ENCODINGS[match?.name ?? ''] ?? 'windows-1252';
+  if (!accepted) throw new RuleError('importExport.refusals.unknownEncoding');
+  return accepted.encoding;
 }
 
 /** Hermes's and Expo's `TextDecoder` know only UTF-8. An invalid sequence becomes U+FFFD. */

@@ -7,7 +7,7 @@ import type { Question } from './column-parsers';
 import type { Answers } from './conventions';
 import { type ColumnMapping, listMissingColumns } from './mapping';
 import { type CellError, parseRows } from './rows';
-import type { CsvSheet } from './sheet';
+import { type CsvSheet, findSampleValue } from './sheet';
 import type { Column, FormatContext, ImportFormat, ImportPlan, Message, ParsedRow } from './types';
 
 const MAX_QUOTED_LENGTH = 40;
@@ -100,6 +100,20 @@ export function describeProblem(
   if (!cell) return t('importExport.problem.inColumn', { header, reason });
   const text = cell.length > MAX_QUOTED_LENGTH ? `${cell.slice(0, MAX_QUOTED_LENGTH)}…` : cell;
   return t('importExport.problem.inCell', { header, text, reason });
+}
+
+/** Returns undefined unless an ignored column holds values. */
+export function describeIgnoredColumns(
+  { sheet, mapping }: Pick<ImportRequest, 'sheet' | 'mapping'>,
+  t: TFunction,
+): string | undefined {
+  const headers = sheet.headers.flatMap((header, index) =>
+    mapping[index] === 'ignored' && findSampleValue(sheet, index)
+      ? header || t('importExport.mapping.unnamed', { number: index + 1 })
+      : [],
+  );
+  if (headers.length === 0) return undefined;
+  return t('importExport.ignoredColumns', { count: headers.length, columns: headers.join(', ') });
 }
 
 export function describeMissingColumns(

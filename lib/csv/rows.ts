@@ -5,7 +5,7 @@ import type { ColumnMapping } from './mapping';
 import type { CsvRecord } from './records';
 import type { CsvSheet } from './sheet';
 import { normalizeName } from './text';
-import type { CellValue, CsvLocale, ExtraCell, ParsedRow, RowError } from './types';
+import type { CellValue, Column, CsvLocale, ExtraCell, ParsedRow, RowError } from './types';
 
 export interface CellError extends RowError {
   /** The index of the cell in its record. */
@@ -22,13 +22,22 @@ export interface ParsedSheet {
 }
 
 const EMPTY_RESULT: CellResult = { value: null };
+/** What people type for a code or a date that they do not have. */
+const PLACEHOLDER = /^(?:[-–—?]+|n\/a|null)$/i;
+const PLACEHOLDER_KINDS: Column['kind'][] = ['code', 'date', 'dateTime'];
+const SUBTOTAL_LABEL = /^(?:sub|sous)[- ]?tota/i;
 const TOTAL_LABEL = /^(?:grand|sub|sous)?(?:totals?|totaux|sum|somme)(?:general)?$/;
 const LETTER = /[a-z]/i;
 
+function isPlaceholder(cell: string, target: Column | 'extra'): boolean {
+  return target !== 'extra' && PLACEHOLDER_KINDS.includes(target.kind) && PLACEHOLDER.test(cell);
+}
+
 /** A supplier can be named Total, so the row must also hold nothing else but figures. */
-function isTotalsRow({ cells }: CsvRecord): boolean {
+function isTotalsRow({ cells }: CsvRecord, isLastRow: boolean): boolean {
   const [label = '', ...figures] = cells.filter(Boolean);
   return (
+    (isLastRow || SUBTOTAL_LABEL.test(label)) &&
     figures.length > 0 &&
     !figures.some((cell) => LETTER.test(cell)) &&
     TOTAL_LABEL.test(normalizeName(label))
@@ -56,7 +65,7 @@ export function parseRows(
       const parseCell = parsers.get(cellIndex);
       if (!parseCell || target === 'ignored') return;
       const cell = cells[cellIndex];
-      const result = cell ? parseCell(cell) : EMPTY_RESULT;
+      const result = cell && !isPlaceholder(cell, target) ? parseCell(cell) : EMPTY_RESULT;
       if (!('value' in result)) {
         cellErrors.push({ line, cellIndex, ...result });
       } else if (target === 'extra') {
@@ -76,7 +85,7 @@ export function parseRows(
     let rowErrors = cellErrors;
     if (cells.slice(headers.length).some(Boolean)) {
       rowErrors = [{ line, messageKey: 'importExport.errors.tooManyCells' }];
-    } else if (record === records.at(-1) && isTotalsRow(record)) {
+    } else if (isTotalsRow(record, record === records.at(-1))) {
       rowErrors = [{ line, messageKey: 'importExport.errors.totalsRow' }];
     }
     errors.push(...rowErrors);

@@ -147,6 +147,7 @@ test.each<[string, string | Uint8Array, string]>([
   ['no bytes', '', 'empty'],
   ['only delimiters', ',,\n,,\n', 'empty'],
   ['only a header', 'Name,Code\n', 'noRows'],
+  ['an unsupported encoding', Buffer.from('c8ecff0acdeef0ec0a', 'hex'), 'unknownEncoding'],
   ['JSON', '[{"name": "Pump"},\n{"name": "Fan"}]', 'notCsv'],
   ['HTML', '<!DOCTYPE html>\n<table>', 'notCsv'],
   ['binary data', Uint8Array.from({ length: 999 }, (_, index) => (index * 7) % 256), 'notCsv'],

@@ -14,9 +14,13 @@ export type OptionalText = string | null | undefined;
 
 const NO_RECORDS: readonly never[] = [];
 
+function foldKeyPart(part: OptionalText): string {
+  return part ? foldText(normalizeLine(part)) : '';
+}
+
 /** Joins `parts` into text that ignores letter case and accents. */
 export function buildKey(...parts: OptionalText[]): string {
-  return parts.map((part) => (part ? foldText(normalizeLine(part)) : '')).join('\n');
+  return parts.map(foldKeyPart).join('\n');
 }
 
 export function collectKeys(texts: OptionalText[]): Set<string> {
@@ -33,14 +37,14 @@ export class TextIndex<Member> {
 
   add(text: OptionalText, member: Member): void {
     if (!text) return;
-    const key = buildKey(text);
+    const key = foldKeyPart(text);
     const members = this.membersByKey.get(key);
     if (members) members.push(member);
     else this.membersByKey.set(key, [member]);
   }
 
   find(text: OptionalText): readonly Member[] {
-    return (text && this.membersByKey.get(buildKey(text))) || NO_RECORDS;
+    return (text && this.membersByKey.get(foldKeyPart(text))) || NO_RECORDS;
   }
 }
 
@@ -65,7 +69,7 @@ export async function loadByText<Name extends CollectionName>(
     select ${sql.join([table.id, ...columns], sql`, `)} from ${table}
     where ${and(condition, isPossibleMatch)}`);
   const ids = possibleMatches
-    .filter(([, ...values]) => values.some((value) => keys.has(buildKey(value))))
+    .filter(([, ...values]) => values.some((value) => keys.has(foldKeyPart(value))))
     .map(([id]) => id);
   return (await orm.select().from(table).where(isAnyOf(table.id, ids))) as Row<Name>[];
 }

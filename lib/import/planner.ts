@@ -10,6 +10,7 @@ import type { ChangeOptions } from '@/lib/sync/save-changes';
 
 import { type FileValues, pickChanges } from './changes';
 import { CellError } from './errors';
+import { buildKey } from './lookup';
 import { applyWrites, type ImportedCollection, type PlannedWrite } from './writes';
 
 const ROWS_PER_FRAME = 500;
@@ -83,9 +84,17 @@ export class ImportPlanner {
     if (!base || fields.length > 0) {
       this.writes.push({ collection, id, base: base && { ...base }, values: changes, ...options });
     }
+    if (base) this.noteRename(id, base, changes);
     // The column of a reference has the name of its field, without the `Id`.
     const changedColumns = base ? fields.map((field) => field.replace(/Id(s?)$/, '$1')) : [];
     return { id, isNew: !base, changes, changedColumns };
+  }
+
+  /** A file from elsewhere may use a stored record's code for something else. */
+  private noteRename(id: string, { name }: FieldValues, changes: FieldValues): void {
+    if (typeof name !== 'string' || typeof changes.name !== 'string') return;
+    if (buildKey(name) === buildKey(changes.name)) return;
+    this.addNote('formats.notes.renames', `${name} → ${changes.name}`, id);
   }
 
   /** Returns the id of a record that is created only if a valid row refers to it. */

@@ -79,13 +79,14 @@ export async function planImport(
       location ? locationIds.includes(locationId ?? '') : locationId === null;
     const isUnderParent = ({ parentId }: Equipment): boolean =>
       parentIds.length > 0 ? parentIds.includes(parentId ?? '') : parentId === null;
-    const namesakes = location
-      ? [...locationIds, ''].flatMap((locationId) => byLocationAndName.find(locationId + name))
-      : index.byName.find(name);
+    const listLocatedNamesakes = (): Equipment[] =>
+      [...locationIds, ''].flatMap((locationId) => byLocationAndName.find(locationId + name));
     const isPlausible = (record: Equipment): boolean =>
       (parentIds.length === 0 || !record.parentId || isUnderParent(record)) &&
       !(parentIds.length === 1 && parentIds[0] === record.id);
-    const candidates = index.listCandidates(values, namesakes.filter(isPlausible));
+    const candidates = index.listCandidates(values, (namesakes) =>
+      (location && namesakes.length > 0 ? listLocatedNamesakes() : namesakes).filter(isPlausible),
+    );
     const locatedCandidates = preferCandidates(candidates, isUnderParent);
     return matcher.match({
       line,

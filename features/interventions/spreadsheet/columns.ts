@@ -116,8 +116,8 @@ export const COLUMNS = [
     kind: 'dateTime',
     defaultHour: WORKDAY_END_HOUR,
     headers: {
-      en: ['Due', 'Due date', 'Planned end', 'Deadline'],
-      fr: ['Échéance', 'Date d’échéance', 'Fin prévue', 'Date limite'],
+      en: ['Due', 'Due date', 'Planned end', 'Deadline', 'End date'],
+      fr: ['Échéance', 'Date d’échéance', 'Fin prévue', 'Date limite', 'Date de fin'],
     },
   },
   {
@@ -125,7 +125,7 @@ export const COLUMNS = [
     kind: 'dateTime',
     headers: {
       en: ['Completed on', 'Completed at', 'Completion date', 'Date completed', 'Closed on'],
-      fr: ['Terminée le', 'Terminé le', 'Date de réalisation', 'Date de clôture', 'Date de fin'],
+      fr: ['Terminée le', 'Terminé le', 'Date de réalisation', 'Date de clôture'],
     },
   },
   {

@@ -23,6 +23,16 @@ export type WorkMatcher = (
   isUnchanged: (work: Intervention) => boolean,
 ) => Intervention | null;
 
+function buildOriginKey({
+  title,
+  equipment,
+  equipmentCode,
+  location,
+  createdAt,
+}: WorkRow['values']): string {
+  return buildKey(title, equipment, equipmentCode, location, createdAt);
+}
+
 /** Work is known by its title, equipment and dates, or else by its number. */
 export async function loadWorkMatcher(
   orm: Orm,
@@ -37,6 +47,7 @@ export async function loadWorkMatcher(
   const byNumber = new TextIndex(records, (work) => work.number);
   const indexes = new Map<DateField | undefined, TextIndex<Intervention>>();
   const matcher = new RowMatcher();
+  let rowsByOrigin: TextIndex<WorkRow> | undefined;
 
   /** One machine can have thousands of jobs of one title, so a date narrows them first. */
   function listNamesakes({ id }: Machine, values: WorkRow['values']): readonly Intervention[] {
@@ -52,9 +63,17 @@ export async function loadWorkMatcher(
     return index.find(getText(id, values));
   }
 
-  return ({ line, values }, machines, isUnchanged) => {
+  /** Work may be rescheduled after an import. Its creation date then identifies it, if unique. */
+  function listMatches(machines: readonly Machine[], values: WorkRow['values']): Intervention[] {
     const namesakes = machines.flatMap((machine) => listNamesakes(machine, values));
     const matches = namesakes.filter(buildDateTest(values));
+    if (matches.length > 0 || namesakes.length !== 1 || !values.createdAt) return matches;
+    rowsByOrigin ??= new TextIndex(rows, (row) => buildOriginKey(row.values));
+    return rowsByOrigin.find(buildOriginKey(values)).length === 1 ? namesakes : [];
+  }
+
+  return ({ line, values }, machines, isUnchanged) => {
+    const matches = listMatches(machines, values);
     // A file from elsewhere may use the same number for other work.
     const numbered = byNumber
       .find(values.number)

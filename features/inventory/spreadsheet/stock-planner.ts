@@ -19,6 +19,7 @@ import { CellError } from '@/lib/import/errors';
 import { pickRecord, TextIndex } from '@/lib/import/lookup';
 import { preferCandidates } from '@/lib/import/matcher';
 import type { ImportPlanner } from '@/lib/import/planner';
+import { formatNumberForInput } from '@/lib/numbers';
 
 import type { ItemRow } from './columns';
 import { deriveStockId } from '../rules';
@@ -136,6 +137,12 @@ export async function loadStockPlanner(
         const move = { itemId, storeId, kind: 'count', qty, at } as const;
         planner.save('stockMoves', null, move, { label: name, localValues: { userId } });
         changedColumns.push('qty');
+        if (level) {
+          const [before, after] = [level.qty, qty].map((each) =>
+            formatNumberForInput(each, language),
+          );
+          planner.addNote('formats.notes.stockReplaced', `${name} (${before} → ${after})`, id);
+        }
       }
       return { storeName, changedColumns };
     },

@@ -71,8 +71,22 @@ export const COLUMNS = [
     key: 'lastDoneAt',
     kind: 'dateTime',
     headers: {
-      en: ['Last done', 'Last done on', 'Last done at', 'Last done date', 'Last completed'],
-      fr: ['Dernière réalisation', 'Date de dernière réalisation', 'Dernier entretien', 'Fait le'],
+      en: [
+        'Last done',
+        'Last done on',
+        'Last done at',
+        'Last done date',
+        'Last completed',
+        'Last service',
+        'Last service date',
+      ],
+      fr: [
+        'Dernière réalisation',
+        'Date de dernière réalisation',
+        'Dernier entretien',
+        'Fait le',
+        'Dernière intervention',
+      ],
     },
   },
   {

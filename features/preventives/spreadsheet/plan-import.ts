@@ -51,6 +51,13 @@ async function fillLastDoneValues(orm: Orm, writes: PlannedWrite[], now: string)
   requests.forEach(({ values }, index) => (values.lastDoneValue = results[index]?.[0] ?? null));
 }
 
+/** A row without a last-done date is compared by its reading. */
+function isBeforeLastService({ values }: PlanRow, plan: PreventivePlan): boolean {
+  if (!plan.lastDoneAt) return false;
+  if (values.lastDoneAt) return values.lastDoneAt < plan.lastDoneAt;
+  return (values.lastDoneValue ?? Infinity) < (plan.lastDoneValue ?? 0);
+}
+
 /** Loads the plans as their screens show them, with work closed since the last sync. */
 async function loadPlans(
   orm: Orm,
@@ -92,11 +99,12 @@ export async function planImport(
   }
 
   /** An old file must not undo the services done since. */
-  function buildLastDone({ values }: PlanRow, base: PreventivePlan | null) {
-    const { title, lastDoneAt, lastDoneValue } = values;
+  function buildLastDone(row: PlanRow, base: PreventivePlan | null) {
+    const { title, lastDoneAt, lastDoneValue } = row.values;
     refuseFutureInstant('lastDoneAt', lastDoneAt, now);
-    const isEarlier = base?.lastDoneAt && lastDoneAt && lastDoneAt < base.lastDoneAt;
-    if (!isEarlier || !planner.hasChanges(base, { lastDoneAt }))
+    // An export drops the milliseconds of the plan's own date.
+    const isSameDate = base && lastDoneAt && !planner.hasChanges(base, { lastDoneAt });
+    if (!base || isSameDate || !isBeforeLastService(row, base))
       return { lastDoneAt, lastDoneValue };
     planner.addNote('formats.notes.lastDoneKept', title, base.id);
     return {};

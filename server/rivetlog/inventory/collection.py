@@ -91,7 +91,7 @@ class Stocks(InventoryCollection[Stock]):
     def apply_effects(self, write: Write[Stock]) -> None:
         # A stock without moves is being set up: its quantity of 0 is not news.
         if write.record.last_move_number and write.has_changed("min_qty"):
-            stock.report_low_stock(write.transaction, write.record)
+            stock.report_low_stock(write.transaction, write.record, is_rate_limited=True)
 
 
 class StockMoves(InventoryCollection[StockMove]):

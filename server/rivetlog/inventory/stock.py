@@ -1,5 +1,6 @@
 """Keeps each stock's quantity, and tells managers when it needs attention."""
 
+from datetime import timedelta
 from decimal import Decimal
 from uuid import UUID, uuid5
 
@@ -9,10 +10,14 @@ from rivetlog.database import db
 from rivetlog.errors import ApiError
 from rivetlog.inventory.models import Item, Stock, StockMove
 from rivetlog.inventory.schemas import StockFields
-from rivetlog.notifications.models import NotificationKind
+from rivetlog.notifications.models import Notification, NotificationKind
 from rivetlog.notifications.sending import notify_users
 from rivetlog.organisations.queries import list_manager_ids
 from rivetlog.sync.transaction import WriteTransaction
+
+# An import or a stocktake can find thousands of low stocks within minutes.
+BULK_NOTIFICATION_LIMIT = 10
+BULK_NOTIFICATION_WINDOW = timedelta(hours=1)
 
 
 def derive_stock_id(item_id: UUID, store_id: UUID) -> UUID:
@@ -47,10 +52,26 @@ def notify_managers(transaction: WriteTransaction, stock: Stock, kind: Notificat
     notify_users(transaction, manager_ids, kind, item, item.name, includes_author=True)
 
 
-def report_low_stock(transaction: WriteTransaction, stock: Stock) -> None:
-    """Notify managers once each time `qty` falls below `min_qty`."""
+def has_reached_notification_limit(transaction: WriteTransaction) -> bool:
+    """Count the author's own copies of the low-stock notifications, which only a manager has."""
+    query = select(func.count()).where(
+        Notification.user_id == transaction.user_id,
+        Notification.actor_id == transaction.user_id,
+        Notification.kind == "low_stock",
+        Notification.created_at > transaction.now - BULK_NOTIFICATION_WINDOW,
+    )
+    return db.session.execute(query).scalar_one() >= BULK_NOTIFICATION_LIMIT
+
+
+def report_low_stock(transaction: WriteTransaction, stock: Stock, is_rate_limited: bool) -> None:
+    """Notify managers once each time `qty` falls below `min_qty`.
+
+    With `is_rate_limited`, a notification over the limit waits for the stock's next move.
+    """
     is_low = stock.qty < stock.min_qty
     if is_low and not stock.is_low_notified:
+        if is_rate_limited and has_reached_notification_limit(transaction):
+            return
         notify_managers(transaction, stock, "low_stock")
     with transaction.edit(stock):
         stock.is_low_notified = is_low
@@ -116,4 +137,4 @@ def apply_move(transaction: WriteTransaction, move: StockMove) -> None:
             apply_count(transaction, stock, move)
         else:
             apply_change(transaction, stock, change)
-        report_low_stock(transaction, stock)
+        report_low_stock(transaction, stock, is_rate_limited=move.kind == "count")
