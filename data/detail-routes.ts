@@ -16,3 +16,9 @@ export const DETAIL_ROUTES = {
 } as const;
 
 export type DetailRoute = (typeof DETAIL_ROUTES)[keyof typeof DETAIL_ROUTES];
+
+/** The selection of a list whose rows open records of several collections. */
+export interface RecordSelection {
+  selectedId: string | null;
+  onOpen: (route: DetailRoute, id: string) => void;
+}

@@ -1,5 +1,6 @@
-import { GrantList, type ShareableCollection } from '@/features/access';
+import type { ShareableCollection } from '@/features/access';
 
+import { GrantListScreen } from './list-screen';
 import { ShareAccessScreen } from './share-screen';
 import type { ScreenDefinitions } from '../navigation/types';
 
@@ -9,6 +10,6 @@ export interface AccessRoutes {
 }
 
 export const ACCESS_SCREENS: ScreenDefinitions<AccessRoutes> = {
-  Access: { component: GrantList, path: 'access' },
+  Access: { component: GrantListScreen, path: 'access' },
   ShareAccess: { component: ShareAccessScreen, path: 'share-access' },
 };

@@ -1,5 +1,4 @@
-import { NotificationList } from '@/features/notifications';
-
+import { NotificationListScreen } from './list-screen';
 import type { ScreenDefinitions } from '../navigation/types';
 
 export interface NotificationRoutes {
@@ -7,5 +6,5 @@ export interface NotificationRoutes {
 }
 
 export const NOTIFICATION_SCREENS: ScreenDefinitions<NotificationRoutes> = {
-  Notifications: { component: NotificationList, path: 'notifications' },
+  Notifications: { component: NotificationListScreen, path: 'notifications' },
 };

@@ -43,3 +43,10 @@ test('administration', async ({ openDevice }) => {
   await device.tap(t('administration.sendInvitation'));
   await captureScreen(device, 'people', 'invite-errors');
 });
+
+test('administration without the role', async ({ organisation, openDevice }) => {
+  const device = await openDevice(organisation.technician);
+  await device.openLink('/administration');
+  await expect(device.getText(device.t('states.noPermission'))).toBeVisible();
+  await captureScreen(device, 'administration', 'no-permission');
+});

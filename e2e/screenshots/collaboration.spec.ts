@@ -8,6 +8,15 @@ test('chat and notifications', async ({ openDevice }) => {
 
   await device.getButton(t('notifications.title')).click();
   await captureScreen(device, 'notifications', 'list');
+  await device.app
+    .getByRole('button', { name: t('notifications.kinds.assignment') })
+    .first()
+    .click();
+  await device
+    .getText(/^INT-\d+$/)
+    .first()
+    .waitFor();
+  await captureScreen(device, 'notifications', 'opened');
 
   await device.openLink('/chat');
   await expect(device.getText('Day shift')).toBeVisible();
@@ -30,6 +39,10 @@ test('chat and notifications', async ({ openDevice }) => {
   await device.tap(t('common.moreActions'));
   await device.tap(t('chat.editGroup'));
   await captureScreen(device, 'chat-group', 'edit');
+
+  await device.openLink('/edit-group');
+  await device.tap(t('chat.createGroup'));
+  await captureScreen(device, 'chat-group', 'invalid');
 });
 
 test('shared access', async ({ openDevice }) => {
@@ -40,6 +53,9 @@ test('shared access', async ({ openDevice }) => {
   await device.openLink('/access');
   await expect(device.getText(t('access.sections.given'))).toBeVisible();
   await captureScreen(device, 'access', 'list');
+  await device.tap(t('access.revoke.action'));
+  await captureScreen(device, 'access', 'revoke');
+  await device.tap(t('common.close'));
 
   await device.tap(t('common.shareAccess'));
   await device.getButton(`${t('collections.equipment')}: `).click();
@@ -49,6 +65,8 @@ test('shared access', async ({ openDevice }) => {
   await device.getButton('Tomás Ferreira').click();
   await expect(device.getText(t('access.alreadyHeld', { name: 'Tomás Ferreira' }))).toBeVisible();
   await captureScreen(device, 'share-access', 'already-held');
+  await device.app.getByRole('radio', { name: t('access.module'), exact: true }).click();
+  await captureScreen(device, 'share-access', 'module');
 });
 
 test('chat, notifications and access without data', async ({ organisation, openDevice }) => {

@@ -41,6 +41,9 @@ test('the team’s planning', async ({ openDevice }) => {
   await device.getButton(/^Jonas Weber/).click();
   await device.getButton(t('planning.reasons.leave')).waitFor();
   await captureScreen(device, 'availability', 'default');
+  await device.getButton(t('planning.weeklyHours')).click();
+  await captureScreen(device, 'availability', 'hours-sheet');
+  await device.tap(t('common.close'));
   await device.getButton(t('planning.reasons.leave')).click();
   await captureScreen(device, 'absence-form', 'edit');
 });
@@ -50,4 +53,11 @@ test('a technician’s week', async ({ openDevice }) => {
   await openBusyWeek(device);
   await device.getButton(/^Tomás Ferreira/).waitFor();
   await captureScreen(device, 'planning', 'own-week');
+});
+
+test('a week without work', async ({ organisation, openDevice }) => {
+  const device = await openDevice(organisation.manager);
+  await device.openLink('/planning');
+  await device.app.getByTestId('staff-row').first().waitFor();
+  await captureScreen(device, 'planning', 'empty');
 });

@@ -41,13 +41,37 @@ test('preventives and indicators of the demo plant', async ({ openDevice }) => {
   await captureScreen(device, 'indicator', 'availability');
 });
 
-test('preventives and indicators without data', async ({ organisation, openDevice }) => {
+test('a technician’s indicators', async ({ openDevice }) => {
+  const device = await openDevice(DEMO.technician);
+  await device.openLink('/indicators');
+  const openFigure = device.app.getByTestId('figure-open');
+  await expect(openFigure).toBeVisible();
+  await captureScreen(device, 'indicators', 'own-work');
+  await openFigure.click();
+  await expect(device.getText(device.t('indicators.formula'))).toBeVisible();
+  await captureScreen(device, 'indicator', 'open-work');
+});
+
+test('preventives, procedures and indicators without data', async ({
+  organisation,
+  openDevice,
+}) => {
   const device = await openDevice(organisation.manager);
   const { app, t } = device;
 
   await device.openLink('/preventives');
   await expect(device.getText(t('preventives.empty'))).toBeVisible();
   await captureScreen(device, 'preventives', 'empty');
+  await device.tap(t('preventives.new'));
+  await device.tap(t('common.save'));
+  await captureScreen(device, 'preventive-form', 'invalid');
+
+  await device.openLink('/procedures');
+  await expect(device.getText(t('procedures.empty'))).toBeVisible();
+  await captureScreen(device, 'procedures', 'empty');
+  await device.tap(t('procedures.new'));
+  await device.tap(t('common.save'));
+  await captureScreen(device, 'procedure', 'invalid');
 
   await device.openLink('/indicators');
   await expect(app.getByTestId('figure-open')).toBeVisible();

@@ -59,4 +59,8 @@ test('an empty library', async ({ organisation, openDevice }) => {
   await device.openLink('/questionnaires');
   await device.getText(device.t('questionnaires.empty')).waitFor();
   await captureScreen(device, 'questionnaires', 'empty');
+  await device.tap(device.t('questionnaires.new'));
+  await device.tap(device.t('questionnaires.addQuestion'));
+  await device.tap(device.t('questionnaires.saveDraft'));
+  await captureScreen(device, 'questionnaire-form', 'invalid');
 });

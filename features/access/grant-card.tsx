@@ -1,17 +1,19 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Divider } from 'react-native-paper';
 
 import { Badge } from '@/components/badge';
 import { LinkButton } from '@/components/button';
+import { Card } from '@/components/card';
 import { ConfirmSheet } from '@/components/confirm-sheet';
 import { IconTile } from '@/components/icon-tile';
 import { Row } from '@/components/layout';
-import { ListGroup, ListRow } from '@/components/list-row';
+import { ListRow } from '@/components/list-row';
 import { Text } from '@/components/text';
 import { SPACING } from '@/constants/tokens';
 import { useWorkspace } from '@/contexts/workspace';
-import { DETAIL_ROUTES } from '@/data/detail-routes';
+import { DETAIL_ROUTES, type RecordSelection } from '@/data/detail-routes';
 import { MODULE_ICONS, type ModuleName } from '@/data/modules';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useUserNames } from '@/hooks/use-user-names';
@@ -20,9 +22,14 @@ import { revokeGrant } from './mutations';
 import type { GrantSummary } from './queries';
 import { SHAREABLE_COLLECTIONS, type ShareableCollection } from './rules';
 
-export function GrantCard({ grant, section, recordName }: GrantSummary): ReactNode {
+export function GrantCard({
+  grant,
+  section,
+  recordName,
+  selectedId,
+  onOpen,
+}: GrantSummary & RecordSelection): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const workspace = useWorkspace();
   const getUserName = useUserNames();
   const { formatDayAndTime } = useFormatter();
@@ -34,28 +41,28 @@ export function GrantCard({ grant, section, recordName }: GrantSummary): ReactNo
   const icon = collection ? SHAREABLE_COLLECTIONS[collection].icon : MODULE_ICONS[module];
   const people = { from: getUserName(grant.fromUserId), to: getUserName(grant.toUserId) };
   const ending = section === 'received' ? 'giveUp' : 'revoke';
-  const openAction =
-    collection && CommonActions.navigate(DETAIL_ROUTES[collection], { id: grant.scope });
   return (
     <>
-      <ListGroup>
+      <Card isSelected={grant.scope === selectedId}>
         <ListRow
           leading={<IconTile icon={icon} tone={collection ? 'blue' : 'purple'} />}
           title={collection ? name : t('access.wholeModule', { name })}
           subtitle={t(`access.people.${section}`, people)}
-          onPress={openAction ? () => navigation.dispatch(openAction) : undefined}
-        />
-        <Row style={{ paddingHorizontal: SPACING.md }}>
+          onPress={collection ? () => onOpen(DETAIL_ROUTES[collection], grant.scope) : undefined}
+        >
+          <Text variant="secondary">
+            {t('access.ends', { end: formatDayAndTime(grant.until) })}
+          </Text>
+        </ListRow>
+        <Divider bold />
+        <Row wraps justify="space-between" style={styles.footer}>
           <Badge
             tone={grant.right === 'use' ? 'orange' : 'plain'}
             label={t(`access.rights.${grant.right}`)}
           />
-          <Text variant="secondary" isFlexible>
-            {t('access.ends', { end: formatDayAndTime(grant.until) })}
-          </Text>
           <LinkButton label={t(`access.${ending}.action`)} onPress={() => setIsRevoking(true)} />
         </Row>
-      </ListGroup>
+      </Card>
       {isRevoking && (
         <ConfirmSheet
           title={t(`access.${ending}.title`)}
@@ -68,3 +75,7 @@ export function GrantCard({ grant, section, recordName }: GrantSummary): ReactNo
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { paddingHorizontal: SPACING.md },
+});

@@ -8,13 +8,14 @@ import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
 import { EmptyState } from '@/components/states';
 import { useViewer } from '@/contexts/workspace';
+import type { RecordSelection } from '@/data/detail-routes';
 import { usePagedQuery } from '@/hooks/use-local-query';
 import { useNow } from '@/hooks/use-now';
 
 import { GrantCard } from './grant-card';
 import { type GrantSummary, listGrants } from './queries';
 
-export function GrantList(): ReactNode {
+export function GrantList(selection: RecordSelection): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const viewer = useViewer();
@@ -25,7 +26,7 @@ export function GrantList(): ReactNode {
 
   function renderGrant(item: GrantSummary, index: number): ReactNode {
     // The key keeps a recycled row from showing another grant's confirmation.
-    const card = <GrantCard key={item.id} {...item} />;
+    const card = <GrantCard key={item.id} {...item} {...selection} />;
     if (item.section === query.data?.[index - 1]?.section) return card;
     return <Section title={t(`access.sections.${item.section}`)}>{card}</Section>;
   }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Avatar } from '@/components/avatar';
 import { Badge } from '@/components/badge';
 import { Button } from '@/components/button';
 import { Card, CardBand } from '@/components/card';
@@ -98,9 +99,12 @@ export function UserDetail({ user }: { user: User }): ReactNode {
   return (
     <Screen title={t('collections.users')} footer={editButton} isRefreshable>
       <Column gap="sm">
-        <Text variant="heading" role="heading">
-          {user.displayName}
-        </Text>
+        <Row gap="md">
+          <Avatar name={user.displayName} />
+          <Text variant="heading" role="heading" isFlexible>
+            {user.displayName}
+          </Text>
+        </Row>
         <Text color="secondaryText" selectable>
           {user.email}
         </Text>

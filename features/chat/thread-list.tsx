@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/badge';
 import { Button } from '@/components/button';
-import { Column } from '@/components/layout';
+import { IconTile } from '@/components/icon-tile';
+import { Column, Row } from '@/components/layout';
 import { ListCard } from '@/components/list-row';
 import { SearchListScreen } from '@/components/search-list-screen';
 import { EmptyState } from '@/components/states';
@@ -17,6 +18,7 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { usePagedQuery } from '@/hooks/use-local-query';
 import { useNow } from '@/hooks/use-now';
 import { useUserNames } from '@/hooks/use-user-names';
+import { joinParts } from '@/lib/format';
 
 import { listThreads, type ThreadSummary } from './queries';
 
@@ -42,28 +44,36 @@ export function ThreadList({ selectedId, onOpen }: ListSelection): ReactNode {
 
   function renderThread(thread: ThreadSummary): ReactNode {
     const { intervention, lastMessage, unreadCount } = thread;
-    const trailing = lastMessage && (
-      <Column gap="xs" align="flex-end">
-        <Text variant="caption" color="secondaryText">
-          {(isSameDay(lastMessage.sentAt, now) ? formatTime : formatDay)(lastMessage.sentAt)}
-        </Text>
-        {unreadCount > 0 && (
-          <Badge tone="blue" label={t('chat.unreadCount', { count: unreadCount })} />
-        )}
-      </Column>
-    );
+    const time =
+      lastMessage &&
+      (isSameDay(lastMessage.sentAt, now) ? formatTime : formatDay)(lastMessage.sentAt);
     return (
       <ListCard
-        icon={thread.name ? 'groups' : MODULE_ICONS.interventions}
+        leading={
+          thread.name ? (
+            <IconTile icon="groups" tone="purple" />
+          ) : (
+            <IconTile icon={MODULE_ICONS.interventions} tone="blue" />
+          )
+        }
         title={thread.name || (intervention?.title ?? t('collections.interventions'))}
-        trailing={trailing}
+        trailing={null}
         isSelected={thread.id === selectedId}
         onPress={() => onOpen(thread.id)}
       >
-        {!!intervention?.number && <Text variant="code">{intervention.number}</Text>}
-        <Text variant="secondary" color={unreadCount > 0 ? 'text' : undefined} numberOfLines={2}>
-          {describeLastMessage(thread)}
-        </Text>
+        <Column gap="xs">
+          <Text variant="secondary" color={unreadCount > 0 ? 'text' : undefined} numberOfLines={2}>
+            {describeLastMessage(thread)}
+          </Text>
+          <Row wraps gap="xs" justify="space-between">
+            <Text variant="caption" color="secondaryText">
+              {joinParts(intervention?.number, time)}
+            </Text>
+            {unreadCount > 0 && (
+              <Badge tone="blue" label={t('chat.unreadCount', { count: unreadCount })} />
+            )}
+          </Row>
+        </Column>
       </ListCard>
     );
   }

@@ -108,7 +108,7 @@ export function WorkChart({ buckets, unit }: { buckets: Bucket[]; unit: BucketUn
           <Text variant="label" role="heading">
             {t(`indicators.buckets.${unit}`)}
           </Text>
-          <Row>
+          <Row wraps style={styles.legend}>
             <Badge tone="blue" label={t('indicators.opened')} />
             <Badge tone="green" label={t('indicators.figures.closed')} />
           </Row>
@@ -152,6 +152,7 @@ export function WorkChart({ buckets, unit }: { buckets: Bucket[]; unit: BucketUn
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  legend: { maxWidth: '100%' },
   plot: { position: 'absolute', left: 0, right: 0, height: PLOT_HEIGHT, pointerEvents: 'none' },
   counts: {
     height: PLOT_HEIGHT,

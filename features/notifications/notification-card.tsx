@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/badge';
 import { IconTile } from '@/components/icon-tile';
+import { Row } from '@/components/layout';
 import { ListCard } from '@/components/list-row';
 import { ErrorText } from '@/components/notice';
 import { Text } from '@/components/text';
 import { useWorkspace } from '@/contexts/workspace';
+import type { RecordSelection } from '@/data/detail-routes';
 import type { ModuleName } from '@/data/modules';
 import { useAction } from '@/hooks/use-action';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -18,7 +20,7 @@ import { KIND_STYLES, ROUTES_BY_COLLECTION } from './kinds';
 import { markNotificationsRead } from './mutations';
 import type { NotificationDetails } from './queries';
 
-interface NotificationCardProps extends NotificationDetails {
+interface NotificationCardProps extends NotificationDetails, RecordSelection {
   actorName: string | null;
 }
 
@@ -26,6 +28,8 @@ export function NotificationCard({
   notification,
   grant,
   actorName,
+  selectedId,
+  onOpen,
 }: NotificationCardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -33,11 +37,13 @@ export function NotificationCard({
   const { formatTimestamp } = useFormatter();
   const markRead = useAction(() => markNotificationsRead(workspace, notification.id));
 
+  const recordId = grant?.scope ?? notification.refId;
+
   function handlePress(): void {
     void markRead.run();
     const route = ROUTES_BY_COLLECTION[grant?.scopeCollection ?? notification.refType];
     if (grant?.isEnded) showToast(t('notifications.accessEnded'));
-    else if (route) navigation.navigate(route, { id: grant?.scope ?? notification.refId });
+    else if (route) onOpen(route, recordId);
     else if (grant) navigation.navigate('Access');
     else showToast(t('states.gone'));
   }
@@ -52,15 +58,18 @@ export function NotificationCard({
         <IconTile {...(isKnown ? KIND_STYLES[kind] : { icon: 'notifications', tone: 'grey' })} />
       }
       title={t(isKnown ? `notifications.kinds.${kind}` : 'collections.notifications')}
-      trailing={read ? undefined : <Badge tone="blue" label={t('notifications.unread')} />}
-      isSelected={!read}
+      trailing={null}
+      isSelected={recordId === selectedId}
       onPress={handlePress}
     >
       <Text>{isModuleGrant ? t(`modules.${grant.scope as ModuleName}`) : notification.label}</Text>
       {kind === 'duplicate_receipt' && <Text>{t('notifications.duplicateReceiptHint')}</Text>}
-      <Text variant="secondary">
-        {joinParts(actorName, formatTimestamp(notification.createdAt))}
-      </Text>
+      <Row wraps gap="xs" justify="space-between">
+        <Text variant="secondary">
+          {joinParts(actorName, formatTimestamp(notification.createdAt))}
+        </Text>
+        {!read && <Badge tone="blue" label={t('notifications.unread')} />}
+      </Row>
       <ErrorText message={markRead.errorMessage} />
     </ListCard>
   );

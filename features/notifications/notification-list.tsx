@@ -7,6 +7,7 @@ import { PagedList } from '@/components/paged-list';
 import { Screen } from '@/components/screen';
 import { EmptyState } from '@/components/states';
 import { useWorkspace } from '@/contexts/workspace';
+import type { RecordSelection } from '@/data/detail-routes';
 import { useAction } from '@/hooks/use-action';
 import { usePagedQuery } from '@/hooks/use-local-query';
 import { useUserNames } from '@/hooks/use-user-names';
@@ -15,7 +16,7 @@ import { markNotificationsRead } from './mutations';
 import { NotificationCard } from './notification-card';
 import { listNotifications, useUnreadNotificationCount } from './queries';
 
-export function NotificationList(): ReactNode {
+export function NotificationList(selection: RecordSelection): ReactNode {
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const getUserName = useUserNames();
@@ -43,6 +44,7 @@ export function NotificationList(): ReactNode {
         renderItem={(item) => (
           <NotificationCard
             {...item}
+            {...selection}
             actorName={item.notification.actorId && getUserName(item.notification.actorId)}
           />
         )}

@@ -72,10 +72,16 @@ export function JobTile({ card, isRoomy = false }: JobTileProps): ReactNode {
     >
       <Row
         gap="xs"
+        wraps={isRoomy}
         style={[styles.band, isRoomy && styles.roomy, { backgroundColor: colors.fill }]}
       >
         <Icon name={icon} size={isRoomy ? 18 : 13} color={colors.text} />
-        <Text variant="code" color={colors.text} isFlexible style={!isRoomy && styles.smallCode}>
+        <Text
+          variant="code"
+          color={colors.text}
+          isFlexible={!isRoomy}
+          style={isRoomy ? styles.code : styles.smallCode}
+        >
           {isRoomy ? code : `${start} ${duration.replace(/\s/g, '')}`}
         </Text>
         {isRoomy && (
@@ -120,6 +126,7 @@ const styles = StyleSheet.create({
   face: { overflow: 'hidden' },
   overdue: { borderWidth: OUTLINE_WIDTH + 1 },
   band: { paddingHorizontal: 3, paddingVertical: 3, columnGap: 2 },
+  code: { flexGrow: 1 },
   smallCode: { fontSize: 11, lineHeight: 15, letterSpacing: -0.3 },
   body: { paddingHorizontal: 6, paddingVertical: 6 },
   roomy: { paddingHorizontal: SPACING.md, columnGap: SPACING.sm },

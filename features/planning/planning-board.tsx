@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/button';
 import { IconButton } from '@/components/icon-button';
@@ -10,7 +9,6 @@ import { Screen } from '@/components/screen';
 import { useViewer } from '@/contexts/workspace';
 import { isOpen } from '@/features/interventions';
 import { useFormatter } from '@/hooks/use-formatter';
-import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
 import { useLocalQuery } from '@/hooks/use-local-query';
 import { useNow } from '@/hooks/use-now';
 import { useUserNames } from '@/hooks/use-user-names';
@@ -29,13 +27,11 @@ import { canEditPlanning, canViewTeam } from './rights';
 import { AssignSheet } from './sheets/assign-sheet';
 import { MoveSheet } from './sheets/move-sheet';
 import { TraySheet } from './sheets/tray-sheet';
+import { useBoardLayout } from './use-board-layout';
 import { useRescheduler } from './use-rescheduler';
 import type { Cell } from './week';
 import { WeekSwitcher } from './week-switcher';
 import { WeekView } from './week-view';
-
-/** In a narrower window the grid needs the full width, and the tray opens as a sheet. */
-const MIN_WIDTH_FOR_TRAY = 1000;
 
 type OpenSheet = { kind: 'tray' } | { kind: 'assign'; cell: Cell } | { kind: 'move'; job: Job };
 
@@ -46,8 +42,7 @@ export function PlanningBoard(): ReactNode {
   const now = useNow();
   const formatter = useFormatter();
   const getUserName = useUserNames();
-  const isWide = useIsWideLayout();
-  const { width } = useSafeAreaFrame();
+  const { fitsGrid, fitsTray } = useBoardLayout();
   const { reschedule, showError } = useRescheduler();
   const today = formatIsoDate(now);
   const [selectedDay, setSelectedDay] = useState(today);
@@ -77,7 +72,7 @@ export function PlanningBoard(): ReactNode {
   const closeSheet = (): void => setSheet(null);
   const openCell = (cell: Cell): void => setSheet({ kind: 'assign', cell });
   const isTeamView = canViewTeam(viewer);
-  const hasTrayPane = isTeamView && width >= MIN_WIDTH_FOR_TRAY;
+  const hasTrayPane = isTeamView && fitsTray;
   const trayTitle = joinParts(
     t(isTeamView ? 'planning.unassigned' : 'planning.undated'),
     String(trayCount),
@@ -92,7 +87,7 @@ export function PlanningBoard(): ReactNode {
           onPress={() => setSelectedDay(today)}
         />
       )}
-      {isWide && switcher}
+      {fitsGrid && switcher}
     </>
   );
   const trayButton = !hasTrayPane && trayCount > 0 && (
@@ -111,7 +106,7 @@ export function PlanningBoard(): ReactNode {
         actions={actions}
         footer={trayButton}
       >
-        {!isWide && <ListHeader>{switcher}</ListHeader>}
+        {!fitsGrid && <ListHeader>{switcher}</ListHeader>}
         <DragArea
           controller={dragController}
           isEnabled={canPlan}

@@ -8,7 +8,6 @@ import { QueryView } from '@/components/states';
 import { SearchField } from '@/components/text-field';
 import { SPACING } from '@/constants/tokens';
 import { useViewer } from '@/contexts/workspace';
-import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
 import { useLocalQuery } from '@/hooks/use-local-query';
 
 import { type Day, listWeekDays } from './bookings';
@@ -17,6 +16,7 @@ import { DayView } from './layouts/day-view';
 import { WeekGrid } from './layouts/week-grid';
 import { listMatchingUserIds, loadWeek } from './queries';
 import { canViewTeam } from './rights';
+import { useBoardLayout } from './use-board-layout';
 
 /** A larger team gets a search field. */
 const MAX_UNSEARCHED_ROW_COUNT = 8;
@@ -32,7 +32,7 @@ interface WeekViewProps {
 export function WeekView({ tray, ...dayProps }: WeekViewProps): ReactNode {
   const { t } = useTranslation();
   const viewer = useViewer();
-  const isWide = useIsWideLayout();
+  const { fitsGrid } = useBoardLayout();
   const [searchText, setSearchText] = useState('');
   const monday = listWeekDays(dayProps.selectedDay)[0]!;
   const query = useLocalQuery(
@@ -70,7 +70,7 @@ export function WeekView({ tray, ...dayProps }: WeekViewProps): ReactNode {
           />
         </ListHeader>
       )}
-      {isWide ? (
+      {fitsGrid ? (
         <Row gap="md" align="stretch" isFlexible style={styles.panes}>
           <WeekGrid days={week.days} rows={rows} />
           {tray}

@@ -2,12 +2,14 @@ import { parseISO, startOfISOWeek } from 'date-fns';
 import { millisecondsInMinute } from 'date-fns/constants';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Badge } from '@/components/badge';
 import { Column } from '@/components/layout';
 import { ListCard } from '@/components/list-row';
 import { Section } from '@/components/section';
 import { Text } from '@/components/text';
+import { SPACING } from '@/constants/tokens';
 import { useFormatter } from '@/hooks/use-formatter';
 import { formatIsoDate } from '@/lib/calendar-dates';
 import { joinParts } from '@/lib/format';
@@ -52,7 +54,7 @@ export function ForecastRow({ entry, isSelected, onPress }: ForecastRowProps): R
   const { summary, date, week, isCurrent, isEstimate } = entry;
   const isOverdue = isCurrent && summary.state === 'overdue';
   const dateBlock = (
-    <Column gap="none" align="center" style={{ minWidth: DATE_WIDTH }}>
+    <Column gap="none" align="center" style={styles.date}>
       <Text variant="label" color="secondaryText">
         {formatPattern(date, 'EEE')}
       </Text>
@@ -78,7 +80,7 @@ export function ForecastRow({ entry, isSelected, onPress }: ForecastRowProps): R
         onPress={onPress}
       >
         {isOverdue && (
-          <Column align="flex-start">
+          <Column align="flex-start" style={styles.badge}>
             <Badge tone="red" label={t('preventives.states.overdue')} />
           </Column>
         )}
@@ -86,3 +88,8 @@ export function ForecastRow({ entry, isSelected, onPress }: ForecastRowProps): R
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  date: { minWidth: DATE_WIDTH },
+  badge: { marginVertical: SPACING.xs },
+});

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Badge } from '@/components/badge';
 import { Card, CardBand } from '@/components/card';
@@ -37,8 +38,8 @@ function UsageProgress({ summary }: { summary: PlanSummary }): ReactNode {
   const usage = formatUsage(Math.abs(remainingUsage), summary, formatter);
   const label = t(isOver ? 'preventives.usageOver' : 'preventives.usageLeft', { usage });
   return (
-    <Row>
-      <Column isFlexible>
+    <Row wraps>
+      <Column style={styles.usageBar}>
         <ProgressBar
           fraction={1 - remainingUsage / plan.meterInterval}
           label={label}
@@ -100,7 +101,7 @@ export function PlanCard({ summary, isSelected, onPress }: PlanCardProps): React
         </Column>
         <NextDue summary={summary} />
         <Row wraps justify="space-between">
-          <Row>
+          <Row style={styles.frequency}>
             <Icon name="repeat" size={18} color="secondaryText" />
             <Text variant="secondary">{describeFrequency(summary, t, formatter)}</Text>
           </Row>
@@ -112,3 +113,8 @@ export function PlanCard({ summary, isSelected, onPress }: PlanCardProps): React
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  usageBar: { flexGrow: 1, flexBasis: '35%' },
+  frequency: { maxWidth: '100%' },
+});

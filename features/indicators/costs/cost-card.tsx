@@ -39,8 +39,8 @@ export function CostCard({ title, costs, children, ...cardProps }: CostCardProps
         {hasData &&
           COST_KINDS.map((kind) => (
             <Column key={kind} gap="xs">
-              <Row>
-                <Text isFlexible>{t(`indicators.costs.${kind}`)}</Text>
+              <Row wraps gap="xs" justify="space-between">
+                <Text>{t(`indicators.costs.${kind}`)}</Text>
                 <Text variant="code">{formatMoney(costs[kind])}</Text>
               </Row>
               <Column aria-hidden>

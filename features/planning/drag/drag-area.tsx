@@ -6,7 +6,7 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 import { scheduleOnRN } from 'react-native-worklets';
 import { useStore } from 'zustand';
 
-import { RADIUS, SHADOW_OFFSET } from '@/constants/tokens';
+import { RADIUS, SHADOW_OFFSET, SPACING } from '@/constants/tokens';
 import { usePalette } from '@/hooks/use-palette';
 
 import type { DropTarget, JobCard } from '../moves';
@@ -16,6 +16,7 @@ import { DragContext, type ViewRef } from './zones';
 const LIFT_DELAY_MS = 250;
 const TRACKING_INTERVAL_MS = 32;
 const LIFTED_CARD_WIDTH = 148;
+const LIFTED_CARD_MARGIN = SPACING.md;
 /** Holds the lifted card above the finger that would otherwise hide it. */
 const LIFTED_CARD_RAISE = 56;
 
@@ -42,16 +43,16 @@ export function DragArea({
   const palette = usePalette();
   const areaRef: ViewRef = useRef(null);
   const pointer = useSharedValue<Point>({ x: 0, y: 0 });
-  const origin = useSharedValue<Point>({ x: 0, y: 0 });
+  const bounds = useSharedValue({ x: 0, y: 0, width: 0 });
   const card = useStore(controller.store, (state) => state.source?.value);
 
   useEffect(() => {
     const area = card && areaRef.current?.getBoundingClientRect();
     if (!area) return;
-    origin.set({ x: area.x, y: area.y });
+    bounds.set({ x: area.x, y: area.y, width: area.width });
     const timer = setInterval(() => controller.track(pointer.get()), TRACKING_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [card, controller, origin, pointer]);
+  }, [bounds, card, controller, pointer]);
 
   /** An active gesture cancels presses and scrolling, so it must not activate away from a card. */
   function handleTouch(handlerTag: number, point: Point): void {
@@ -95,13 +96,18 @@ export function DragArea({
     },
   });
 
-  const position = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: pointer.get().x - origin.get().x - LIFTED_CARD_WIDTH / 2 },
-      { translateY: pointer.get().y - origin.get().y - LIFTED_CARD_RAISE },
-      { rotate: '-4deg' },
-    ],
-  }));
+  const position = useAnimatedStyle(() => {
+    const { x, y, width } = bounds.get();
+    const left = pointer.get().x - x - LIFTED_CARD_WIDTH / 2;
+    const maxLeft = width - LIFTED_CARD_WIDTH - LIFTED_CARD_MARGIN;
+    return {
+      transform: [
+        { translateX: Math.max(LIFTED_CARD_MARGIN, Math.min(left, maxLeft)) },
+        { translateY: pointer.get().y - y - LIFTED_CARD_RAISE },
+        { rotate: '-4deg' },
+      ],
+    };
+  });
   const boxShadow = `${SHADOW_OFFSET}px ${SHADOW_OFFSET}px 0 ${palette.outline}`;
   return (
     <DragContext value={controller}>

@@ -11,6 +11,7 @@ import {
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useStore } from 'zustand';
 
+import { RADIUS } from '@/constants/tokens';
 import { useRequiredContext } from '@/contexts/required-context';
 import { usePalette } from '@/hooks/use-palette';
 
@@ -66,13 +67,20 @@ interface DragSourceProps {
 }
 
 export function DragSource({ card, isEnabled, children }: DragSourceProps): ReactNode {
+  const palette = usePalette();
   const { sources, store } = useDragController();
   const id = [card.job.id, card.cell?.userId, card.cell?.day].join('/');
   const ref = useZone(sources, id, isEnabled ? card : null);
   const isLifted = useStore(store, (state) => state.source?.id === id);
   return (
-    <View ref={ref} collapsable={false} style={isLifted && styles.lifted}>
-      {children}
+    <View
+      ref={ref}
+      collapsable={false}
+      style={[styles.source, isLifted && { backgroundColor: palette.divider }]}
+    >
+      <View collapsable={false} style={isLifted && styles.lifted}>
+        {children}
+      </View>
     </View>
   );
 }
@@ -104,6 +112,7 @@ export function DropZone({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  lifted: { opacity: 0.3 },
+  source: { borderRadius: RADIUS.button },
+  lifted: { opacity: 0 },
   highlight: { borderWidth: 3, borderStyle: 'dashed' },
 });

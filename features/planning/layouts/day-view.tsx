@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/icon-button';
 import { Row } from '@/components/layout';
 import { Text } from '@/components/text';
-import { OUTLINE_WIDTH, RADIUS, SPACING } from '@/constants/tokens';
+import { OUTLINE_WIDTH, SPACING, TOUCH_TARGET } from '@/constants/tokens';
 import { usePalette } from '@/hooks/use-palette';
 import { joinParts } from '@/lib/format';
 
@@ -102,20 +102,24 @@ export function DayView({ days, rows, selectedDay, onSelectDay }: DayViewProps):
   const dayIndex = Math.max(0, days.indexOf(selectedDay));
   return (
     <>
-      <View
-        role="tablist"
-        style={[styles.tabs, { borderColor: palette.outline, backgroundColor: palette.surface }]}
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={[styles.tabBar, { borderColor: palette.outline, backgroundColor: palette.surface }]}
+        contentContainerStyle={styles.tabBarContent}
       >
-        {days.map((day, index) => (
-          <DayTab
-            key={day}
-            day={day}
-            jobCount={countJobsOnDay(rows, day)}
-            isSelected={index === dayIndex}
-            onPress={() => onSelectDay(day)}
-          />
-        ))}
-      </View>
+        <View role="tablist" style={styles.tabs}>
+          {days.map((day, index) => (
+            <DayTab
+              key={day}
+              day={day}
+              jobCount={countJobsOnDay(rows, day)}
+              isSelected={index === dayIndex}
+              onPress={() => onSelectDay(day)}
+            />
+          ))}
+        </View>
+      </ScrollView>
       <StaffList
         rows={rows}
         renderRow={(row) => <PersonDay row={row} cell={row.cells[dayIndex]!} />}
@@ -125,15 +129,16 @@ export function DayView({ days, rows, selectedDay, onSelectDay }: DayViewProps):
 }
 
 const styles = StyleSheet.create({
-  tabs: {
-    flexDirection: 'row',
-    marginHorizontal: SPACING.lg,
-    marginBottom: SPACING.xs,
-    borderWidth: OUTLINE_WIDTH,
-    borderRadius: RADIUS.card,
-    overflow: 'hidden',
+  // Seven touch targets need the whole width of a small phone, and scroll below 336 dp.
+  tabBar: {
+    flexGrow: 0,
+    flexShrink: 0,
+    borderTopWidth: OUTLINE_WIDTH,
+    borderBottomWidth: OUTLINE_WIDTH,
   },
-  tabZone: { flex: 1 },
+  tabBarContent: { flexGrow: 1 },
+  tabs: { flexGrow: 1, flexDirection: 'row' },
+  tabZone: { flexGrow: 1, width: TOUCH_TARGET },
   tab: { flexGrow: 1, alignItems: 'center', paddingVertical: 6 },
   dots: { height: 6, flexDirection: 'row', alignItems: 'flex-end', gap: 2 },
   dot: { width: 5, height: 5, borderRadius: 3 },
