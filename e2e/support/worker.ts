@@ -24,9 +24,9 @@ export async function runWorkerJob(jobName: string, check: () => Promise<unknown
     promisify(execFile)(PYTHON, [...CELERY, 'call', jobName, '--queue', queueName], { env }),
   ).toPass({ timeout: QUEUE_TIMEOUT_MS });
 
-  const options = ['--pool', 'solo', '--queues', queueName, '--loglevel', 'info'];
+  const options = ['--pool', 'solo', '--queues', queueName];
   const worker = spawn(PYTHON, [...CELERY, 'worker', ...options], {
-    env,
+    env: { ...env, LOG_LEVEL: 'info' },
     stdio: ['ignore', 'ignore', 'pipe'],
   });
   const exit = once(worker, 'exit');
