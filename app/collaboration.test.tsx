@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Row } from '@/lib/database/collections';
+import { conflictNotes } from '@/lib/database/tables/device';
 import {
   createTestDevice,
   insertIntervention,
@@ -170,4 +171,28 @@ test('a new group opens on its conversation', async () => {
   await pressButton('Create group');
 
   expect(await screen.findByText('1 member')).toBeOnTheScreen();
+});
+
+test("a group's form shows the name that lost a conflict", async () => {
+  const device = await createTestDevice();
+  const group = await insertRow(device.workspace, 'chatThreads', {
+    name: 'Night shift',
+    memberIds: [USER_ID],
+    createdById: USER_ID,
+  });
+  await device.workspace.database.write(async (orm) => {
+    await orm.insert(conflictNotes).values({
+      id: randomUUID(),
+      collection: 'chatThreads',
+      docId: group.id,
+      label: group.name,
+      mine: { name: 'Late shift' },
+      baseValues: { name: 'Shift' },
+      editedAt: new Date().toISOString(),
+    });
+  });
+
+  await renderApp(device, { path: `edit-group?id=${group.id}` });
+
+  expect(await screen.findByText(/Late shift/)).toBeOnTheScreen();
 });

@@ -8,6 +8,7 @@ import { Field } from '@/components/field';
 import { FormField, FormScreen, FormTextField } from '@/components/form';
 import { ListGroup, ListRow } from '@/components/list-row';
 import { useViewer } from '@/contexts/workspace';
+import { ConflictNotes } from '@/features/sync';
 import { TeamPicker } from '@/features/users';
 import { useDraftForm } from '@/hooks/use-draft-form';
 import { useUserNames } from '@/hooks/use-user-names';
@@ -81,6 +82,7 @@ export function GroupForm({ group }: { group: ChatThread | null }): ReactNode {
       submitLabel={group ? undefined : t('chat.createGroup')}
       draft={draft}
     >
+      {group && <ConflictNotes docId={group.id} />}
       <FormTextField
         control={control}
         name="name"

@@ -19,7 +19,6 @@ export { WorkQueue } from './manager/work-queue';
 export { createIntervention, updateAssignees } from './mutations';
 export {
   type InterventionDetails,
-  type InterventionSummary,
   listInterventions,
   useInterventionDetails,
 } from './queries';

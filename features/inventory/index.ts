@@ -16,7 +16,7 @@ export { MoveHistory, RecentMoves } from './moves/move-history';
 export { createMove } from './moves/mutations';
 export { EquipmentParts } from './parts/equipment-parts';
 export { PartsUsedSection } from './parts/parts-used-section';
-export { listPartsUsed, listUsedParts, type PartUsed } from './parts/queries';
+export { listPartsUsed, listUsedParts } from './parts/queries';
 export { sumQuantities } from './rules';
 export { listStockLevels } from './stock-levels';
 export { StorePicker } from './stores/store-field';

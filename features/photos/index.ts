@@ -1,4 +1,4 @@
-export { addPhoto, type PhotoParent } from './mutations';
+export { addPhoto } from './mutations';
 export { PhotoImage } from './photo-image';
 export { type ImageSource, PhotoSourceSheet } from './photo-source-sheet';
 export { PhotoSection } from './photo-section';

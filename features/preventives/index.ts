@@ -9,6 +9,5 @@ export { PlanCard } from './plan-card';
 export { PlanList } from './plan-list';
 export { listPlanSummaries, usePlanDetails } from './queries';
 export { ServiceOverdueBadge } from './service-overdue-badge';
-export type { PlanSummary } from './summary';
 export { useServiceValues } from './use-service-values';
 export { planFormat } from './spreadsheet/format';

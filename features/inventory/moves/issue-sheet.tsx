@@ -8,7 +8,8 @@ import { showToast } from '@/stores/toast';
 
 import { issueStock } from './mutations';
 import { type MoveSheetProps, requireStoreId } from './stock-sheets';
-import { useRunningWorkId, WorkField } from './work-field';
+import { WorkField } from './work-field';
+import { useRunningWorkId } from './work-queries';
 import { QuantityField, useQuantityInput } from '../quantity-field';
 import { findLevel } from '../stock-levels';
 import { StoreField } from '../stores/store-field';

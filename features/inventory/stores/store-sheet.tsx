@@ -6,6 +6,7 @@ import { RecordField } from '@/components/record-field';
 import { SubmitSheet } from '@/components/submit-sheet';
 import { TextField } from '@/components/text-field';
 import { useWorkspace } from '@/contexts/workspace';
+import { ConflictNotes } from '@/features/sync';
 import type { Store } from '@/lib/database/tables/inventory';
 
 import { saveStore } from './mutations';
@@ -38,6 +39,7 @@ export function StoreSheet({ store, onSaved, onClose }: StoreSheetProps): ReactN
       onSubmit={handleSubmit}
       onClose={onClose}
     >
+      {store && <ConflictNotes docId={store.id} />}
       <TextField
         label={t('inventory.name')}
         value={name}
