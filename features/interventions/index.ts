@@ -17,11 +17,7 @@ export { ManagerWork } from './manager/manager-work';
 export type { QueueName } from './manager/queries';
 export { WorkQueue } from './manager/work-queue';
 export { createIntervention, updateAssignees } from './mutations';
-export {
-  type InterventionDetails,
-  listInterventions,
-  useInterventionDetails,
-} from './queries';
+export { type InterventionDetails, listInterventions, useInterventionDetails } from './queries';
 export { getOverdueMs, isOpen, sumWorkedMs } from './rules';
 export { ShareReportButton } from './pdf/share-report-button';
 export { useReportSharing } from './pdf/use-report-sharing';

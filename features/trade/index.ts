@@ -1,5 +1,4 @@
 export { InvoiceBalances } from './balances/invoice-balances';
-export { matchTradeFilters, type TradeFilters } from './conditions';
 export { TradeView } from './detail/trade-view';
 export type { TradeFormParams } from './form/initial-values';
 export { TradeForm } from './form/trade-form';
@@ -8,6 +7,5 @@ export { TradeList, type TradeListParams } from './list/trade-list';
 export { OrderReceiving } from './receiving/order-receiving';
 export { ItemOrders, ReorderNotice } from './reorder/entry-points';
 export { ReorderList } from './reorder/reorder-list';
-export { computeTotal } from './rules';
 export { PartyTradeSection } from './sections/party-trade-section';
 export { WorkTradeSection } from './sections/work-trade-section';
