@@ -4,6 +4,7 @@ import { ActivityIndicator } from 'react-native-paper';
 
 import { BUTTON_HEIGHT, SPACING, TONES, TOUCH_TARGET, WHITE } from '@/constants/tokens';
 import type { IconName } from '@/data/icons';
+import { useIsCompactLayout } from '@/hooks/use-is-compact-layout';
 import { usePalette } from '@/hooks/use-palette';
 
 import { Icon } from './icon';
@@ -30,6 +31,7 @@ export function Button({
   grow,
 }: ButtonProps): ReactNode {
   const palette = usePalette();
+  const isCompact = useIsCompactLayout();
   const fills: Partial<Record<typeof variant, string>> = {
     primary: palette.primary,
     danger: TONES.red.fill,
@@ -50,7 +52,7 @@ export function Button({
     >
       {isBusy && <ActivityIndicator size={20} color={color} aria-hidden />}
       {!isBusy && icon && <Icon name={icon} size={22} color={color} />}
-      <Text variant="button" color={color} align="center">
+      <Text variant="button" color={color} align="center" style={isCompact && styles.compactLabel}>
         {label}
       </Text>
     </PressableSurface>
@@ -87,6 +89,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
   },
+  compactLabel: { fontSize: 14, letterSpacing: 0 },
   dashed: { borderStyle: 'dashed' },
   link: {
     minHeight: TOUCH_TARGET,

@@ -108,6 +108,7 @@ const styles = StyleSheet.create({
     minHeight: 32,
     flexDirection: 'row',
     alignItems: 'center',
+    alignContent: 'center',
     flexWrap: 'wrap',
     columnGap: SPACING.sm,
     paddingHorizontal: SPACING.md,

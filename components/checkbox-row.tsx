@@ -12,18 +12,13 @@ const BOX_SIZE = 28;
 
 interface CheckboxRowProps extends Pick<
   ListRowProps,
-  'title' | 'subtitle' | 'trailing' | 'disabled' | 'children'
+  'title' | 'subtitle' | 'aside' | 'disabled' | 'children'
 > {
   isChecked: boolean;
   onChange: (isChecked: boolean) => void;
 }
 
-export function CheckboxRow({
-  isChecked,
-  onChange,
-  trailing = null,
-  ...props
-}: CheckboxRowProps): ReactNode {
+export function CheckboxRow({ isChecked, onChange, ...props }: CheckboxRowProps): ReactNode {
   const palette = usePalette();
 
   function handlePress(): void {
@@ -44,7 +39,7 @@ export function CheckboxRow({
       aria-checked={isChecked}
       titleVariant="body"
       leading={box}
-      trailing={trailing}
+      trailing={null}
       onPress={handlePress}
       {...props}
     />

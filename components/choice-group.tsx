@@ -3,6 +3,8 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { SPACING, TOUCH_TARGET } from '@/constants/tokens';
 import type { IconName } from '@/data/icons';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
+import { useIsCompactLayout } from '@/hooks/use-is-compact-layout';
 import { usePalette } from '@/hooks/use-palette';
 
 import { Field, type FieldProps } from './field';
@@ -26,10 +28,15 @@ interface ChipProps extends Pick<PressableSurfaceProps, 'role' | 'aria-checked' 
 
 export function Chip({ label, isActive, trailingIcon, ...props }: ChipProps): ReactNode {
   const palette = usePalette();
+  const paddingHorizontal = useIsCompactLayout() ? SPACING.sm : SPACING.md;
 
   const color = isActive ? palette.background : palette.text;
   return (
-    <PressableSurface fill={isActive ? palette.text : undefined} faceStyle={styles.chip} {...props}>
+    <PressableSurface
+      fill={isActive ? palette.text : undefined}
+      faceStyle={[styles.chip, { paddingHorizontal }]}
+      {...props}
+    >
       <Text variant="label" color={color} align="center">
         {label}
       </Text>
@@ -66,6 +73,9 @@ export function ChoiceGroup<Value>({
   onChange,
   ...fieldProps
 }: ChoiceGroupProps<Value>): ReactNode {
+  const hasLargeText = useHasLargeText();
+
+  const isGrid = options.length === 4 && !hasLargeText;
   return (
     <Field {...fieldProps}>
       <Row role="radiogroup" aria-label={fieldProps.label} align="stretch" wraps>
@@ -77,7 +87,7 @@ export function ChoiceGroup<Value>({
             label={option.label}
             isActive={option.value === value}
             onPress={() => onChange(option.value)}
-            style={options.length === 4 ? styles.halfWidth : styles.option}
+            style={isGrid ? styles.halfWidth : styles.option}
           />
         ))}
       </Row>
@@ -93,7 +103,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
-    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
   },
   option: { flexGrow: 1, maxWidth: '100%' },
   halfWidth: { flexGrow: 1, flexBasis: '40%' },

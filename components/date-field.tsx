@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/contexts/services';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import type { DatePickerProps } from '@/lib/device/types';
 
 import { Button } from './button';
@@ -58,6 +59,7 @@ export function DateField({
   const { t } = useTranslation();
   const { clock } = useServices();
   const { formatDate, formatPattern, formatTime } = useFormatter();
+  const hasLargeText = useHasLargeText();
   const [mode, setMode] = useState<PickerMode | null>(null);
 
   function handleChange(date: Date): void {
@@ -70,7 +72,7 @@ export function DateField({
   const { label, error } = fieldProps;
   return (
     <Field {...fieldProps}>
-      <Row>
+      <Row wraps={hasLargeText}>
         <SelectButton
           label={label}
           icon="event"

@@ -4,11 +4,12 @@ import { Divider } from 'react-native-paper';
 
 import { BUTTON_HEIGHT, SPACING } from '@/constants/tokens';
 import type { IconName } from '@/data/icons';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { usePalette } from '@/hooks/use-palette';
 
+import { AsideLayout } from './aside-layout';
 import { Card } from './card';
 import { Icon } from './icon';
-import { Column } from './layout';
 import { type Color, Text, type TextProps } from './text';
 
 /** A card of rows with dividers between them. */
@@ -34,7 +35,9 @@ export interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-checke
   leading?: ReactNode;
   /** Shown at the right in monospace. */
   code?: string;
-  /** Replaces the chevron of a pressable row. */
+  /** Text or a badge in place of `code` and the chevron. Like `code`, it wraps below the title. */
+  aside?: ReactNode;
+  /** An icon or a control that replaces the chevron of a pressable row, and never wraps. */
   trailing?: ReactNode;
   /** Shown under the subtitle. */
   children?: ReactNode;
@@ -49,6 +52,7 @@ export function ListRow({
   color,
   leading,
   code,
+  aside,
   trailing,
   children,
   onPress,
@@ -60,19 +64,14 @@ export function ListRow({
     <>
       {icon && <Icon name={icon} color={color ?? 'link'} />}
       {leading}
-      <Column gap="none" isFlexible>
+      <AsideLayout aside={code ? <Text variant="code">{code}</Text> : aside}>
         <Text variant={titleVariant} color={color}>
           {title}
         </Text>
         {!!subtitle && <Text variant="secondary">{subtitle}</Text>}
         {children}
-      </Column>
-      {!!code && (
-        <Text variant="code" align="right" style={styles.code}>
-          {code}
-        </Text>
-      )}
-      {trailing === undefined ? onPress && <Icon name="chevron-right" /> : trailing}
+      </AsideLayout>
+      {trailing === undefined ? onPress && !aside && <Icon name="chevron-right" /> : trailing}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
@@ -107,12 +106,18 @@ interface ValueRowProps {
 }
 
 export function ValueRow({ label, value, isCode }: ValueRowProps): ReactNode {
+  const wraps = useHasLargeText();
   return (
-    <View style={[styles.row, styles.valueRow]}>
-      <Text variant="secondary" style={styles.valueLabel}>
+    <View style={[styles.row, styles.valueRow, wraps && styles.wrappingRow]}>
+      <Text variant="secondary" style={!wraps && styles.valueLabel}>
         {label}
       </Text>
-      <Text variant={isCode ? 'code' : 'strong'} align="right" isFlexible selectable>
+      <Text
+        variant={isCode ? 'code' : 'strong'}
+        align={wraps ? undefined : 'right'}
+        isFlexible={!wraps}
+        selectable
+      >
         {value}
       </Text>
     </View>
@@ -137,7 +142,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
   },
-  code: { maxWidth: '40%' },
   valueRow: { minHeight: 44 },
+  wrappingRow: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 0 },
   valueLabel: { maxWidth: '50%' },
 });

@@ -29,10 +29,10 @@ export function MenuSheet({ title, items, onClose }: MenuSheetProps): ReactNode 
     <Sheet title={title} onClose={onClose}>
       <ListGroup>
         {items.map(
-          (item) =>
+          (item, index) =>
             item && (
               <ListRow
-                key={item.label}
+                key={index}
                 title={item.label}
                 icon={item.icon}
                 color={item.isDestructive ? 'error' : undefined}

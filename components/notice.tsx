@@ -5,6 +5,7 @@ import { OUTLINE_WIDTH, RADIUS, SPACING, TOUCH_TARGET } from '@/constants/tokens
 import type { IconName } from '@/data/icons';
 import { usePalette } from '@/hooks/use-palette';
 
+import { AsideLayout } from './aside-layout';
 import { type ButtonProps, LinkButton } from './button';
 import { Icon } from './icon';
 import { Row } from './layout';
@@ -22,10 +23,11 @@ export function Notice({ message, icon = 'info', action }: NoticeProps): ReactNo
   return (
     <Row style={[styles.notice, { backgroundColor: palette.tint, borderColor: palette.outline }]}>
       <Icon name={icon} size={22} />
-      <Text variant="secondary" color="text" isFlexible style={styles.message}>
-        {message}
-      </Text>
-      {action && <LinkButton {...action} />}
+      <AsideLayout aside={action && <LinkButton {...action} />}>
+        <Text variant="secondary" color="text" style={styles.message}>
+          {message}
+        </Text>
+      </AsideLayout>
     </Row>
   );
 }

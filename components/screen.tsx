@@ -6,13 +6,20 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MAX_CONTENT_WIDTH, OUTLINE_WIDTH, SPACING, TOUCH_TARGET } from '@/constants/tokens';
+import {
+  MAX_CONTENT_WIDTH,
+  MAX_FONT_SCALES,
+  OUTLINE_WIDTH,
+  SPACING,
+  TOUCH_TARGET,
+} from '@/constants/tokens';
 import { DetailPaneContext } from '@/contexts/detail-pane';
 import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
 import { usePalette } from '@/hooks/use-palette';
 
 import { IconButton } from './icon-button';
 import { Column, Row } from './layout';
+import { ScreenTitle } from './screen-title';
 import { SyncRefreshControl } from './sync-refresh-control';
 import { Text } from './text';
 
@@ -57,24 +64,29 @@ function ScreenHeader({ title, overline, name, code, actions }: HeaderProps): Re
         <IconButton icon="arrow-back" label={t('common.back')} onPress={navigation.goBack} />
       )}
       <Column gap="none" isFlexible style={hasBackButton && styles.titleAfterButton}>
-        {!!overline && <Text variant="secondary">{overline}</Text>}
-        {!!title && (
-          <Text
-            variant="title"
-            role="heading"
-            maxFontSizeMultiplier={1.3}
-            style={hasBackButton && styles.compactTitle}
-          >
-            {title}
+        {!!overline && (
+          <Text variant="secondary" maxFontSizeMultiplier={MAX_FONT_SCALES.heading}>
+            {overline}
           </Text>
         )}
+        {!!title && <ScreenTitle title={title} isSmall={hasBackButton} />}
         {!!name && (
-          <Text variant="cardTitle" role="heading" numberOfLines={2}>
+          <Text
+            variant="cardTitle"
+            role="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALES.heading}
+          >
             {name}
           </Text>
         )}
         {!!code && (
-          <Text variant="code" numberOfLines={1} style={styles.code}>
+          <Text
+            variant="code"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALES.heading}
+            style={styles.code}
+          >
             {code}
           </Text>
         )}
@@ -146,7 +158,6 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.md,
   },
   titleAfterButton: { marginLeft: SPACING.xs },
-  compactTitle: { fontSize: 22, lineHeight: 25 },
   code: { fontSize: 15 },
   content: {
     flexGrow: 1,

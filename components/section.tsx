@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/tokens';
 
+import { AsideLayout } from './aside-layout';
 import { type ButtonProps, LinkButton } from './button';
 import { Column, Row } from './layout';
 import { Text } from './text';
@@ -16,14 +17,20 @@ interface SectionProps {
 }
 
 export function Section({ title, note, action, children }: SectionProps): ReactNode {
+  const aside = (
+    <>
+      {note !== undefined && <Text variant="secondary">{note}</Text>}
+      {action && <LinkButton {...action} />}
+    </>
+  );
   return (
     <Column gap="sm">
       <Row style={action ? styles.headerWithAction : styles.header}>
-        <Text variant="label" role="heading" isFlexible>
-          {title}
-        </Text>
-        {note !== undefined && <Text variant="secondary">{note}</Text>}
-        {action && <LinkButton {...action} />}
+        <AsideLayout aside={aside}>
+          <Text variant="label" role="heading">
+            {title}
+          </Text>
+        </AsideLayout>
       </Row>
       {children}
     </Column>

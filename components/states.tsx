@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/tokens';
+import { useIsCompactLayout } from '@/hooks/use-is-compact-layout';
 import { usePalette } from '@/hooks/use-palette';
 import { describeError } from '@/lib/describe-error';
 
@@ -23,8 +24,9 @@ interface EmptyStateProps extends ComponentProps<typeof Illustration> {
 }
 
 export function EmptyState({ title, hint, children, ...illustration }: EmptyStateProps): ReactNode {
+  const paddingHorizontal = useIsCompactLayout() ? SPACING.sm : SPACING.lg;
   return (
-    <Column gap="xl" align="center" justify="center" style={styles.state}>
+    <Column gap="xl" align="center" justify="center" style={[styles.state, { paddingHorizontal }]}>
       <Illustration {...illustration} />
       <Column gap="sm">
         <Text variant="heading" role="heading" align="center">
@@ -112,7 +114,6 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 400,
     alignSelf: 'center',
-    paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xl,
   },
   actions: { alignSelf: 'stretch' },

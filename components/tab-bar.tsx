@@ -69,6 +69,7 @@ export function TabBar({ variant, tabs, activeName, onSelect }: TabBarProps): Re
               variant="label"
               color={color}
               numberOfLines={1}
+              adjustsFontSizeToFit
               allowFontScaling={false}
               style={styles.label}
             >

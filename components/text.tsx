@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { type Palette, TEXT_STYLES } from '@/constants/tokens';
+import { MAX_FONT_SCALES, type Palette, TEXT_STYLES } from '@/constants/tokens';
 import { usePalette } from '@/hooks/use-palette';
 
 /** A palette entry, or a hex colour such as the text colour of a tone. */
@@ -30,9 +30,11 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
+  const maxFontScales: Partial<Record<typeof variant, number>> = MAX_FONT_SCALES;
   const textStyle = { color: useColor(color), textAlign: align, flexShrink: 1 };
   return (
     <NativeText
+      maxFontSizeMultiplier={maxFontScales[variant]}
       style={[
         TEXT_STYLES[variant],
         textStyle,

@@ -37,7 +37,13 @@ export function TileGrid({ tiles }: { tiles: Tile[] }): ReactNode {
         <View key={label} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
           <PressableSurface onPress={onPress} radius={RADIUS.card} faceStyle={styles.tile}>
             <Icon name={icon} size={28} color="link" />
-            <Text variant="caption" align="center" numberOfLines={1} style={styles.label}>
+            <Text
+              variant="caption"
+              align="center"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              style={styles.label}
+            >
               {label}
             </Text>
             <CountDot count={count} isOnCorner />

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
-import { FONTS, MAX_CONTENT_WIDTH, RADIUS } from '@/constants/tokens';
+import { FONTS, MAX_CONTENT_WIDTH, RADIUS, TOUCH_TARGET } from '@/constants/tokens';
 import { hideToast, useToast } from '@/stores/toast';
 
 import { Text } from './text';
@@ -22,7 +22,13 @@ export function ToastHost(): ReactNode {
       visible
       elevation={0}
       duration={toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS}
-      action={toast.action && { ...toast.action, labelStyle: styles.action }}
+      action={
+        toast.action && {
+          ...toast.action,
+          labelStyle: styles.action,
+          contentStyle: styles.actionTarget,
+        }
+      }
       onDismiss={hideToast}
       wrapperStyle={styles.wrapper}
       style={styles.snackbar}
@@ -37,5 +43,6 @@ export function ToastHost(): ReactNode {
 const styles = StyleSheet.create({
   wrapper: { bottom: BOTTOM_OFFSET, maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   snackbar: { borderRadius: RADIUS.card },
+  actionTarget: { minHeight: TOUCH_TARGET },
   action: { fontFamily: FONTS.black, textTransform: 'uppercase' },
 });

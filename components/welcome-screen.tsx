@@ -31,9 +31,7 @@ export function WelcomeScreen({ children }: { children: ReactNode }): ReactNode 
     >
       <Row gap="md">
         <Image source={logo} accessibilityLabel="" style={styles.logo} />
-        <Text variant="title" maxFontSizeMultiplier={1.2}>
-          {t('common.appName')}
-        </Text>
+        <Text variant="title">{t('common.appName')}</Text>
       </Row>
       {children}
     </KeyboardAwareScrollView>

@@ -83,6 +83,11 @@ export const TEXT_STYLES = {
   },
 } satisfies Record<string, TextStyle>;
 
+/** Text that is already large grows less with the system's text size, so its words fit a line. */
+export const MAX_FONT_SCALES = { title: 1.3, figure: 1.4, heading: 1.5 };
+/** From this font scale, what shares a line at the normal size may wrap. */
+export const LARGE_FONT_SCALE = 1.3;
+
 export const SPACING = { none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export type Spacing = keyof typeof SPACING;
 
@@ -94,6 +99,8 @@ export const PRESS_DURATION_MS = 150;
 export const TOUCH_TARGET = 48;
 export const BUTTON_HEIGHT = 54;
 
+/** Below this window width, divided by the font scale, buttons and margins are tighter. */
+export const COMPACT_LAYOUT_WIDTH = 360;
 /** From this window width, the app shows a side rail and two panes. */
 export const WIDE_LAYOUT_WIDTH = 768;
 export const MAX_CONTENT_WIDTH = 720;

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IfModuleEnabled } from '@/components/if-module-enabled';
+import { Row } from '@/components/layout';
 import { RecordScreen } from '@/components/record-screen';
 import { Screen } from '@/components/screen';
 import { TabStrip } from '@/components/tab-strip';
@@ -20,8 +21,8 @@ import {
 } from '@/features/equipment';
 import { EquipmentHistory, NewInterventionButton, OpenWorkBadges } from '@/features/interventions';
 import { EquipmentParts } from '@/features/inventory';
-import { EquipmentMeters } from '@/features/meters';
-import { PhotoSection } from '@/features/photos';
+import { EquipmentMeters, ReadingButton } from '@/features/meters';
+import { AddPhotoButton, PhotoSection } from '@/features/photos';
 import { EquipmentPlans, ServiceOverdueBadge, useServiceValues } from '@/features/preventives';
 import { ConflictNotes } from '@/features/sync';
 import type { Equipment } from '@/lib/database/tables/equipment';
@@ -55,6 +56,7 @@ function EquipmentView({ details }: { details: EquipmentDetails }): ReactNode {
   );
   const tab = tabOptions.some(({ value }) => value === chosenTab) ? chosenTab : 'overview';
   const canCreateWork = canUse && isModuleEnabled(viewer, 'interventions');
+  const photoParent = { type: 'equipment', id: equipment.id, label: equipment.name } as const;
   return (
     <Screen
       code={equipment.code}
@@ -80,21 +82,20 @@ function EquipmentView({ details }: { details: EquipmentDetails }): ReactNode {
       {tab === 'overview' && (
         <>
           <IfModuleEnabled module="meters">
-            <EquipmentMeters
-              equipmentId={equipment.id}
-              canEdit={canUse}
-              serviceValues={serviceValues}
-            />
+            <EquipmentMeters equipmentId={equipment.id} serviceValues={serviceValues} />
           </IfModuleEnabled>
           <Characteristics equipment={equipment} />
+          <Row gap="md" wraps>
+            <IfModuleEnabled module="meters">
+              <ReadingButton equipmentId={equipment.id} canEdit={canUse} />
+            </IfModuleEnabled>
+            {canUse && <AddPhotoButton parent={photoParent} grow={1} label={t('photos.photo')} />}
+          </Row>
+          <PhotoSection parent={photoParent} canEdit={canUse} hasAddButton={false} />
           <IfModuleEnabled module="preventives">
             <EquipmentPlans equipmentId={equipment.id} />
           </IfModuleEnabled>
           <EquipmentContracts equipmentId={equipment.id} />
-          <PhotoSection
-            parent={{ type: 'equipment', id: equipment.id, label: equipment.name }}
-            canEdit={canUse}
-          />
         </>
       )}
       {tab === 'parts' && (

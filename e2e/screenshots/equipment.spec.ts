@@ -67,11 +67,17 @@ test('equipment', async ({ openDevice }) => {
   await device.tap(t('common.close'));
 
   await device.setSwitch('Manual shutter', true);
-  await device.tap(t('photos.add'));
+  await device.tap(t('photos.photo'));
   await device.tap(t('photos.take'));
   await expect(device.getButton(t('photos.capture'))).toBeVisible();
   await captureScreen(device, 'photos', 'capture');
   await device.tap(t('common.close'));
+
+  await device.getButton(t('meters.reading')).scrollIntoViewIfNeeded();
+  await captureScreen(device, 'equipment-detail', 'actions');
+
+  await device.openTab(t('equipment.tabs.history'));
+  await captureScreen(device, 'equipment-detail', 'history');
 
   await device.openTab(t('equipment.tabs.parts'));
   await device.getText('Feed pump 2 motor').last().scrollIntoViewIfNeeded();

@@ -111,11 +111,15 @@ export class Device {
     return popup;
   }
 
-  async signIn({ organisationCode, email, password }: Login) {
+  async submitLogin({ organisationCode, email, password }: Login) {
     const signInPage = await this.openSignInPage(organisationCode);
     await signInPage.locator('[name=email]').fill(email);
     await signInPage.locator('[name=password]').fill(password);
     await signInPage.getByRole('button').click({ noWaitAfter: true });
+  }
+
+  async signIn(login: Login) {
+    await this.submitLogin(login);
     await this.waitUntilSynced();
   }
 

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { View } from 'react-native';
 
 import type { ScannerViewProps } from '@/lib/device/scan';
@@ -48,11 +48,37 @@ test('a manager adds a meter from its equipment', async () => {
   ]);
 });
 
+test('Reading asks for the meter when the equipment has several', async () => {
+  const device = await createTestDevice();
+  const pump = await insertRow(device.workspace, 'equipment', { name: 'Feed pump' });
+  const equipmentId = pump.id;
+  await insertRow(device.workspace, 'meters', { equipmentId, name: 'Running hours', unit: 'h' });
+  const starts = await insertRow(device.workspace, 'meters', {
+    equipmentId,
+    name: 'Starts',
+    unit: '',
+  });
+  await renderApp(device, { path: `equipment/${pump.id}` });
+
+  await fireEvent.press(await screen.findByRole('button', { name: 'Reading' }));
+  await fireEvent.press(
+    await within(await screen.findByLabelText('New reading')).findByText('Starts'),
+  );
+  await fireEvent.changeText(await screen.findByLabelText('Value'), '12');
+  await fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+  await waitFor(async () =>
+    expect(await readRows(device.workspace, 'meterReadings')).toMatchObject([
+      { meterId: starts.id, value: 12 },
+    ]),
+  );
+});
+
 test('a photo from the library opens in the viewer', async () => {
   const device = await createTestDevice();
   const pump = await insertRow(device.workspace, 'equipment', { name: 'Feed pump' });
   await renderApp(device, { path: `equipment/${pump.id}` });
-  await fireEvent.press(await screen.findByRole('button', { name: 'Add photo' }));
+  await fireEvent.press(await screen.findByRole('button', { name: 'Photo' }));
   await fireEvent.press(await screen.findByText('Choose from the library'));
 
   await fireEvent.press(await screen.findByRole('button', { name: 'Open photo 1' }));

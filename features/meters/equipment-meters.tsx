@@ -3,10 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button';
-import { Column } from '@/components/layout';
 import { useViewer } from '@/contexts/workspace';
 import { MODULE_ICONS } from '@/data/modules';
-import { hasGrant } from '@/lib/viewer';
 
 import { MeterCard } from './meter-card';
 import { useEquipmentMeters } from './queries';
@@ -15,16 +13,11 @@ const CHART_MONTH_COUNT = 12;
 
 interface EquipmentMetersProps {
   equipmentId: string;
-  canEdit: boolean;
   /** By meter id, the value at which the next service is due. */
   serviceValues: Record<string, number>;
 }
 
-export function EquipmentMeters({
-  equipmentId,
-  canEdit,
-  serviceValues,
-}: EquipmentMetersProps): ReactNode {
+export function EquipmentMeters({ equipmentId, serviceValues }: EquipmentMetersProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const viewer = useViewer();
@@ -40,23 +33,14 @@ export function EquipmentMeters({
       />
     );
   }
-  const canAddReading = canEdit || hasGrant(viewer, 'meters', 'use');
   return meters?.map((meter) => (
-    <Column key={meter.id}>
-      <MeterCard
-        meter={meter}
-        serviceValue={serviceValues[meter.id]}
-        monthCount={CHART_MONTH_COUNT}
-        size="small"
-        onPress={() => navigation.navigate('MeterDetail', { id: meter.id })}
-      />
-      {canAddReading && (
-        <Button
-          icon={MODULE_ICONS.meters}
-          label={t('meters.reading')}
-          onPress={() => navigation.navigate('ReadingForm', { meterId: meter.id })}
-        />
-      )}
-    </Column>
+    <MeterCard
+      key={meter.id}
+      meter={meter}
+      serviceValue={serviceValues[meter.id]}
+      monthCount={CHART_MONTH_COUNT}
+      size="small"
+      onPress={() => navigation.navigate('MeterDetail', { id: meter.id })}
+    />
   ));
 }

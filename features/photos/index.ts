@@ -1,3 +1,4 @@
+export { AddPhotoButton } from './add-photo-button';
 export { addPhoto } from './mutations';
 export { PhotoImage } from './photo-image';
 export { type ImageSource, PhotoSourceSheet } from './photo-source-sheet';

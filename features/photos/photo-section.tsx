@@ -1,22 +1,16 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/badge';
-import { Button, LinkButton } from '@/components/button';
 import { Row } from '@/components/layout';
-import { ErrorText } from '@/components/notice';
 import { PressableSurface } from '@/components/pressable-surface';
 import { Section } from '@/components/section';
 import { SPACING } from '@/constants/tokens';
-import { useServices } from '@/contexts/services';
-import { useWorkspace } from '@/contexts/workspace';
-import { useAction } from '@/hooks/use-action';
-import { PermissionDeniedError } from '@/lib/device/errors';
 
-import { addPhoto, type PhotoParent } from './mutations';
+import { AddPhotoButton } from './add-photo-button';
+import type { PhotoParent } from './mutations';
 import { PhotoImage } from './photo-image';
-import { type ImageSource, PhotoSourceSheet } from './photo-source-sheet';
 import { PhotoViewer } from './photo-viewer';
 import { type PhotoWithState, usePhotos } from './queries';
 import { MAX_PHOTO_COUNT } from './rules';
@@ -46,26 +40,24 @@ function Thumbnail({ photo, number, onPress }: ThumbnailProps): ReactNode {
   );
 }
 
+interface PhotoSectionProps {
+  parent: PhotoParent;
+  canEdit: boolean;
+  /** False when the screen shows an `AddPhotoButton` of its own. */
+  hasAddButton?: boolean;
+}
+
 export function PhotoSection({
   parent,
   canEdit,
-}: {
-  parent: PhotoParent;
-  canEdit: boolean;
-}): ReactNode {
+  hasAddButton = canEdit,
+}: PhotoSectionProps): ReactNode {
   const { t } = useTranslation();
-  const workspace = useWorkspace();
-  const { images } = useServices();
   const { data: photos = [] } = usePhotos(parent.id);
-  const [isChoosingSource, setIsChoosingSource] = useState(false);
   const [openId, setOpenId] = useState<string | null>(null);
-  const add = useAction(async (source: ImageSource) => {
-    for (const image of await source()) await addPhoto(workspace, images, parent, image);
-  });
 
-  if (photos.length === 0 && !canEdit) return null;
+  if (photos.length === 0 && !hasAddButton) return null;
   const openPhoto = photos.find((photo) => photo.id === openId);
-  const freeCount = MAX_PHOTO_COUNT - photos.length;
   return (
     <Section
       title={t('photos.title')}
@@ -83,26 +75,7 @@ export function PhotoSection({
           ))}
         </Row>
       )}
-      {canEdit && freeCount > 0 && (
-        <Button
-          variant="dashed"
-          icon="add-a-photo"
-          label={t('photos.add')}
-          isBusy={add.isPending}
-          onPress={() => setIsChoosingSource(true)}
-        />
-      )}
-      <ErrorText message={add.errorMessage} />
-      {add.error instanceof PermissionDeniedError && (
-        <LinkButton label={t('common.openSettings')} onPress={() => void Linking.openSettings()} />
-      )}
-      {isChoosingSource && (
-        <PhotoSourceSheet
-          maxCount={freeCount}
-          onChoose={(source) => void add.run(source)}
-          onClose={() => setIsChoosingSource(false)}
-        />
-      )}
+      {hasAddButton && <AddPhotoButton parent={parent} variant="dashed" label={t('photos.add')} />}
       {openPhoto && (
         <PhotoViewer
           photo={openPhoto}

@@ -22,7 +22,7 @@ function FailedUploadCard({ file }: { file: UnsentFile }): ReactNode {
       icon="cloud-off"
       title={file.label || t(`collections.${file.collection}`)}
       subtitle={t('sync.uploadFailed')}
-      trailing={<LinkButton label={t('common.retry')} onPress={() => void retry.run()} />}
+      aside={<LinkButton label={t('common.retry')} onPress={() => void retry.run()} />}
     >
       <ErrorText message={retry.errorMessage ?? refusalReason} />
     </ListCard>

@@ -67,7 +67,7 @@ function EventRow({
       title={describeEvent()}
       titleVariant={event.kind === 'conflict' ? 'strong' : 'body'}
       subtitle={getUserName(event.userId)}
-      trailing={<Text variant="secondary">{formatTimestamp(event.at)}</Text>}
+      aside={<Text variant="secondary">{formatTimestamp(event.at)}</Text>}
     >
       {event.kind === 'conflict' && (
         <FieldValueList

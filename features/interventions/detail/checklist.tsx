@@ -36,7 +36,7 @@ function StepRow({ step, details }: { step: Step; details: InterventionDetails }
       isChecked={isChecked}
       disabled={!rights.canWork}
       onChange={(isDone) => void toggle.run(isDone)}
-      trailing={step.required && !isChecked ? <Badge label={t('interventions.required')} /> : null}
+      aside={step.required && !isChecked && <Badge label={t('interventions.required')} />}
     >
       <ErrorText message={toggle.errorMessage} />
     </CheckboxRow>

@@ -56,7 +56,7 @@ function MemberRow({
       title={name}
       subtitle={isWorking ? t('interventions.workingNow') : idleNote}
       leading={<Avatar name={name} />}
-      trailing={<WorkedTime intervention={intervention} timeEntries={timeEntries} />}
+      aside={<WorkedTime intervention={intervention} timeEntries={timeEntries} />}
     />
   );
 }

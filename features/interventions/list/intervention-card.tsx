@@ -20,6 +20,7 @@ import { countDoneSteps, getOverdueMs, isOpen, isUrgentAndUnsent } from '../rule
 import { WorkedTime } from '../worked-time';
 
 const LOWEST_FLAGGED_PRIORITY = 2;
+const MIN_PROGRESS_WIDTH = 56;
 
 function ProgressRow({ summary }: { summary: InterventionSummary }): ReactNode {
   const { t } = useTranslation();
@@ -28,10 +29,10 @@ function ProgressRow({ summary }: { summary: InterventionSummary }): ReactNode {
   const done = countDoneSteps(summary.intervention);
   const label = t('interventions.stepProgress', { done, count: total });
   return (
-    <Row>
+    <Row wraps>
       {total > 0 ? (
         <>
-          <Column isFlexible>
+          <Column style={{ flexGrow: 1, minWidth: MIN_PROGRESS_WIDTH }}>
             <ProgressBar fraction={done / total} label={label} tone="orange" />
           </Column>
           <Text variant="secondary">{label}</Text>

@@ -74,7 +74,7 @@ function WorkingNow(): ReactNode {
             key={`${userId}/${summary.id}`}
             leading={<Avatar name={getUserName(userId)} />}
             title={getUserName(userId)}
-            trailing={<WorkedTime {...summary} />}
+            aside={<WorkedTime {...summary} />}
             onPress={() => navigation.navigate('InterventionDetail', { id: summary.id })}
           >
             <Text variant="secondary" numberOfLines={2}>

@@ -2,7 +2,6 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Icon } from '@/components/icon';
-import { Row } from '@/components/layout';
 import { HintRow, ListGroup, ListRow } from '@/components/list-row';
 import { Section } from '@/components/section';
 import { useViewer } from '@/contexts/workspace';
@@ -39,12 +38,8 @@ export function TimeSection({ details }: { details: InterventionDetails }): Reac
             : t('interventions.time.since', { time: formatter.formatTimestamp(entry.start) })
         }
         subtitle={getUserName(entry.userId)}
-        trailing={
-          <Row>
-            <WorkedTime intervention={intervention} timeEntries={[entry]} />
-            {canCorrect && <Icon name="edit" size={20} color="link" />}
-          </Row>
-        }
+        aside={<WorkedTime intervention={intervention} timeEntries={[entry]} />}
+        trailing={canCorrect && <Icon name="edit" size={20} color="link" />}
         onPress={canCorrect ? () => setEditedEntry(entry) : undefined}
       />
     );

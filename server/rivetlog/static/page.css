@@ -1,5 +1,5 @@
-@font-face { font-family: Archivo; font-weight: 500; src: url('Archivo-500.woff2'); }
-@font-face { font-family: Archivo; font-weight: 900; src: url('Archivo-900.woff2'); }
+@font-face { font-family: Archivo; font-weight: 500; font-display: swap; src: url('Archivo-500.woff2'); }
+@font-face { font-family: Archivo; font-weight: 900; font-display: swap; src: url('Archivo-900.woff2'); }
 
 :root {
   color-scheme: light dark;
