@@ -65,6 +65,13 @@ const MISSING_IN_HERMES = [
   { object: 'Intl', property: 'RelativeTimeFormat' },
 ].map((restriction) => ({ ...restriction, message: 'Hermes lacks it on at least one platform.' }));
 
+const ITERATOR_HELPER_CALL = {
+  selector:
+    'CallExpression > MemberExpression.callee[property.name=/^(map|filter|find|some|every|reduce|flatMap|forEach|take|drop|toArray)$/]' +
+    ' > CallExpression.object[callee.property.name=/^(keys|values|entries|matchAll)$/][callee.object.name!="Object"]',
+  message: 'Hermes lacks iterator helpers. Spread the iterator into an array first.',
+};
+
 module.exports = defineConfig([
   globalIgnores(['server', '**/dist', 'dev/public/vendor', '**/*.generated.ts', 'android', 'ios']),
   expoConfig,
@@ -117,6 +124,7 @@ module.exports = defineConfig([
         { name: 'crypto', message: 'Hermes lacks it. Use services.crypto.' },
       ],
       'no-restricted-properties': ['error', ...MISSING_IN_HERMES],
+      'no-restricted-syntax': ['error', ITERATOR_HELPER_CALL],
     },
   },
   {

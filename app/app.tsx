@@ -5,7 +5,7 @@ import { Archivo_900Black } from '@expo-google-fonts/archivo/900Black';
 import { JetBrainsMono_700Bold } from '@expo-google-fonts/jetbrains-mono/700Bold';
 import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -17,7 +17,7 @@ import { SessionGate, useRestoredState } from '@/features/session';
 import { PreferencesProvider } from '@/features/settings';
 import type { DeviceServices } from '@/lib/device/types';
 
-import { createLinking } from './navigation/linking';
+import { useLinking } from './navigation/linking';
 import { RootNavigator } from './navigation/root-navigator';
 
 void preventAutoHideAsync();
@@ -31,7 +31,7 @@ export function App({ services }: { services: DeviceServices }): ReactNode {
     ...MaterialIcons.font,
   });
   const isRestored = useRestoredState(services.secureStorage);
-  const [linking] = useState(createLinking);
+  const linking = useLinking(services.signInBrowser.redirectUri);
 
   const isReady = isRestored && (areFontsLoaded || fontError !== null);
   useEffect(() => {

@@ -1,6 +1,6 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { BackHandler, Keyboard } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
 import { PAPER_THEMES } from '@/constants/theme';
@@ -43,4 +43,14 @@ test('with the keyboard open, a tap outside the sheet closes only the keyboard',
 
   expect(dismissKeyboard).toHaveBeenCalled();
   expect(onClose).not.toHaveBeenCalled();
+});
+
+test('the hardware Back button closes only the sheet', async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  const { onClose } = await renderSheet();
+  const handleBack = addListener.mock.lastCall![1] as () => boolean;
+
+  const isHandled = await act(async () => handleBack());
+
+  expect([isHandled, onClose.mock.calls.length]).toEqual([true, 1]);
 });

@@ -22,3 +22,29 @@ test.each([
 test('a day whose midnight is skipped starts at the clock change', () => {
   expect(getInstantInZone('2026-09-06', 'America/Santiago')).toBe('2026-09-06T04:00:00.000Z');
 });
+
+describe('on an OS that lacks the name of a zone', () => {
+  function refuseTimeZone(refusedName: string) {
+    const { DateTimeFormat } = Intl;
+    jest.spyOn(Intl, 'DateTimeFormat').mockImplementation((locales, options) => {
+      if (options?.timeZone === refusedName) throw new RangeError('Invalid timezone name!');
+      return new DateTimeFormat(locales, options);
+    });
+  }
+
+  afterEach(() => jest.restoreAllMocks());
+
+  test('a renamed zone is read under its former name', () => {
+    refuseTimeZone('Asia/Kathmandu');
+
+    expect(getInstantInZone('2027-01-01', 'Asia/Kathmandu')).toBe('2026-12-31T18:15:00.000Z');
+  });
+
+  test("a zone with no other name is read as the device's zone", () => {
+    refuseTimeZone('America/Ciudad_Juarez');
+
+    expect(getInstantInZone('2027-01-01', 'America/Ciudad_Juarez')).toBe(
+      new Date(2027, 0, 1).toISOString(),
+    );
+  });
+});

@@ -1,4 +1,5 @@
 /** `YYYY-MM-DD` dates, and their instants in an organisation's time zone. */
+import { rawTimeZones } from '@vvo/tzdb';
 import { addMonths, formatISO, parseISO } from 'date-fns';
 import {
   millisecondsInDay,
@@ -18,12 +19,30 @@ function formatUtcDate(timeMs: number): string {
 
 const clockFormats = new Map<string, Intl.DateTimeFormat>();
 
+function isTimeZoneSupported(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en-US', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/**
+ * Hermes accepts only the names that the OS lists, which may be Asia/Calcutta for Asia/Kolkata, or
+ * Europe/Kiev for Europe/Kyiv. A zone newer than the OS gives undefined, which is the device's zone.
+ */
+function findSupportedTimeZone(timeZone: string): string | undefined {
+  const equivalentNames = rawTimeZones.find(({ group }) => group.includes(timeZone))?.group ?? [];
+  return [timeZone, ...equivalentNames].find(isTimeZoneSupported);
+}
+
 /** Uses numeric fields only, because Hermes lacks the offset names that time zone libraries read. */
 function getClockFormat(timeZone: string): Intl.DateTimeFormat {
   const format =
     clockFormats.get(timeZone) ??
     new Intl.DateTimeFormat('en-US', {
-      timeZone,
+      timeZone: findSupportedTimeZone(timeZone),
       year: 'numeric',
       month: 'numeric',
       day: 'numeric',

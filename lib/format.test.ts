@@ -28,3 +28,11 @@ test.each([
 test('a stopwatch counts past 24 hours', () => {
   expect(formatStopwatch((25 * 3600 + 61) * 1000)).toBe('25:01:01');
 });
+
+test.each([
+  ['en', 4, '1,234.56'],
+  ['fr', 4, '1\u202f234,56'],
+  ['en', 1, '1,234.6'],
+])('in %s with up to %i decimals, 1234.56 is %s', (language, maxDecimals, expectedText) => {
+  expect(createTestFormatter(language).formatNumber(1234.56, maxDecimals)).toBe(expectedText);
+});

@@ -3,6 +3,8 @@ import { enGB } from 'date-fns/locale/en-GB';
 import { fr } from 'date-fns/locale/fr';
 import type { TFunction } from 'i18next';
 
+import { formatNumberInLanguage } from './numbers';
+
 const MINUTE_MS = 60_000;
 const RELATIVE_DAY_KEYS = new Map([
   [-1, 'time.yesterday'],
@@ -61,7 +63,7 @@ export function createFormatter(language: string, t: TFunction, now: Date): Form
   const formatTime = (value: DateValue): string => formatPattern(value, 'HH:mm');
   const formatDate = (value: DateValue): string => formatPattern(value, 'd MMM yyyy');
   const formatNumber = (value: number, maxDecimals = 4): string =>
-    value.toLocaleString(language, { maximumFractionDigits: maxDecimals });
+    formatNumberInLanguage(value, language, { maximumFractionDigits: maxDecimals });
   const getDayOffset = (value: DateValue): number =>
     differenceInCalendarDays(convertToDate(value), now);
 

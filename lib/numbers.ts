@@ -57,3 +57,17 @@ export function formatNumberForInput(value: number, language: string): string {
 export function formatPriceForInput(price: number | null, language: string): string {
   return price === null ? '' : formatNumberForInput(price, language).replace(/[.,]\d$/, '$&0');
 }
+
+const numberFormats = new Map<string, Intl.NumberFormat>();
+
+/** Reuses its formats: on Hermes, each `toLocaleString` call builds a platform formatter. */
+export function formatNumberInLanguage(
+  value: number,
+  language: string,
+  options: Intl.NumberFormatOptions,
+): string {
+  const key = JSON.stringify([language, options]);
+  const format = numberFormats.get(key) ?? new Intl.NumberFormat(language, options);
+  numberFormats.set(key, format);
+  return format.format(value);
+}

@@ -3,6 +3,9 @@ import assert from 'node:assert/strict';
 import { execSync } from 'node:child_process';
 import { globSync, readFileSync, statSync } from 'node:fs';
 
+import english from '@/locales/permissions/en.json';
+import french from '@/locales/permissions/fr.json';
+
 const EXPORT_DIRECTORY = 'dist';
 const UNNEEDED_IOS_PERMISSIONS = /Microphone|LocationAlways|FaceID|Motion/;
 const UNNEEDED_ANDROID_PERMISSIONS = /RECORD_AUDIO|BACKGROUND_LOCATION|SYSTEM_ALERT_WINDOW/;
@@ -38,10 +41,18 @@ function checkBundle(platform: string): void {
   console.log(`${platform}: ${(statSync(bundlePath).size / 2 ** 20).toFixed(1)} MiB of bytecode`);
 }
 
+/** iOS shows a translation in place of the text in `Info.plist`, so the two must not drift apart. */
+function checkPermissionTexts(infoPlist: Record<string, unknown>): void {
+  const texts = Object.entries(infoPlist).filter(([key]) => key.includes('UsageDescription'));
+  assert.deepEqual(Object.fromEntries(texts), english.ios);
+  assert.deepEqual(Object.keys(french.ios), Object.keys(english.ios));
+}
+
 function checkPermissions(): void {
   const config = JSON.parse(runExpo('config --type introspect --json')) as NativeConfig;
   const { ios, android } = config._internal.modResults;
   assert.doesNotMatch(Object.keys(ios.infoPlist).join(), UNNEEDED_IOS_PERMISSIONS);
+  checkPermissionTexts(ios.infoPlist);
   const androidPermissions = android.manifest.manifest['uses-permission']
     .filter(({ $ }) => $['tools:node'] !== 'remove')
     .map(({ $ }) => $['android:name']);

@@ -1,33 +1,67 @@
 import type { LinkingOptions } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { Linking } from 'react-native';
 
 import { type RootRoutes, STACK_SCREENS } from './routes';
 
 export type AppLinking = LinkingOptions<RootRoutes>;
 
-/** The navigator mounts again for each user, and only the first opens the link that launched the app. */
-export function createLinking(): AppLinking {
+type LinkListener = (url: string) => void;
+
+const LINK_CONFIG: AppLinking['config'] = {
+  initialRouteName: 'Tabs',
+  screens: {
+    Tabs: {
+      screens: { Today: '', Work: 'work', Scan: 'scan', Equipment: 'equipment', More: 'more' },
+    },
+    ...Object.fromEntries(
+      Object.entries(STACK_SCREENS).flatMap(([name, { path }]) => (path ? [[name, path]] : [])),
+    ),
+  },
+};
+
+/**
+ * The navigator exists only while someone is signed in, and mounts again for each user. So a link
+ * waits for the next navigator, and no later one opens it again.
+ */
+function createLinkReceiver(): { linking: AppLinking; receiveLink: LinkListener } {
   let isLaunchLinkUsed = false;
+  let pendingUrl: string | null = null;
+  let navigatorListener: LinkListener | null = null;
 
   async function getInitialURL(): Promise<string | null> {
-    if (isLaunchLinkUsed) return null;
+    const url = pendingUrl ?? (isLaunchLinkUsed ? null : Linking.getInitialURL());
     isLaunchLinkUsed = true;
-    return (await Linking.getInitialURL()) ?? null;
+    pendingUrl = null;
+    return (await url) ?? null;
+  }
+
+  function subscribe(listener: LinkListener): () => void {
+    navigatorListener = listener;
+    return () => (navigatorListener = null);
+  }
+
+  function receiveLink(url: string): void {
+    if (navigatorListener) navigatorListener(url);
+    else pendingUrl = url;
   }
 
   return {
-    prefixes: ['rivetlog://'],
-    getInitialURL,
-    config: {
-      initialRouteName: 'Tabs',
-      screens: {
-        Tabs: {
-          screens: { Today: '', Work: 'work', Scan: 'scan', Equipment: 'equipment', More: 'more' },
-        },
-        ...Object.fromEntries(
-          Object.entries(STACK_SCREENS).flatMap(([name, { path }]) => (path ? [[name, path]] : [])),
-        ),
-      },
-    },
+    linking: { prefixes: ['rivetlog://'], config: LINK_CONFIG, getInitialURL, subscribe },
+    receiveLink,
   };
+}
+
+export function useLinking(signInRedirectUri: string): AppLinking {
+  const [{ linking, receiveLink }] = useState(createLinkReceiver);
+
+  useEffect(() => {
+    const subscription = Linking.addEventListener('url', ({ url }) => {
+      // Android delivers the sign-in redirect as a link too.
+      if (!url.startsWith(signInRedirectUri)) receiveLink(url);
+    });
+    return () => subscription.remove();
+  }, [receiveLink, signInRedirectUri]);
+
+  return linking;
 }

@@ -43,7 +43,8 @@ export function RootNavigator({ linking }: { linking: AppLinking }): ReactNode {
       {/* Sheets render here, below every provider. */}
       <Portal.Host>
         <Stack.Navigator
-          screenOptions={{ headerShown: false }}
+          // From iOS 26, a swipe anywhere would go back, in conflict with panning a drawing.
+          screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
           screenLayout={renderScreenLayout}
           layout={({ children, state }) => (
             <View style={[styles.frame, frameStyle]}>

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { useViewer } from '@/contexts/workspace';
+import { formatNumberInLanguage } from '@/lib/numbers';
 
 /** Shows two decimals, and up to four for a unit price that has them. */
 export function formatMoney(amount: number, currency: string, language: string): string {
-  return amount.toLocaleString(language, {
+  return formatNumberInLanguage(amount, language, {
     style: 'currency',
     currency,
     minimumFractionDigits: 2,

@@ -54,7 +54,7 @@ export function detectEncoding(bytes: Uint8Array): Encoding {
   return accepted.encoding;
 }
 
-/** Hermes's and Expo's `TextDecoder` know only UTF-8. An invalid sequence becomes U+FFFD. */
+/** Some Node versions' own `TextDecoder` misreads Windows-1252. Invalid bytes become U+FFFD. */
 export function decodeText(bytes: Uint8Array, encoding: Encoding): string {
   return new TextDecoder(encoding).decode(bytes);
 }

@@ -7,11 +7,14 @@ import { ErrorText } from '@/components/notice';
 import { useAction } from '@/hooks/use-action';
 import type { Party } from '@/lib/database/tables/parties';
 
+import { buildPhoneUrl } from './phone-url';
+
 export function ContactCard({ party }: { party: Party }): ReactNode {
   const { t } = useTranslation();
   const openUrl = useAction((url: string) => Linking.openURL(url));
 
   const { contact, phone, email, address } = party;
+  const phoneUrl = buildPhoneUrl(phone);
   return (
     <>
       <ListGroup>
@@ -20,7 +23,7 @@ export function ContactCard({ party }: { party: Party }): ReactNode {
           <ListRow
             icon="call"
             title={phone}
-            onPress={() => void openUrl.run(`tel:${phone.replace(/[^+\d]/g, '')}`)}
+            onPress={phoneUrl ? () => void openUrl.run(phoneUrl) : undefined}
           />
         )}
         {!!email && (

@@ -102,7 +102,7 @@ export function OrderReceiving({ orderId }: { orderId: string }): ReactNode {
     return { order, defaultStoreId: await findDefaultStoreId(orm, levels) };
   });
 
-  function renderStep(order: TradeDetails, defaultStoreId: string | null): ReactNode {
+  function renderOrder(order: TradeDetails, defaultStoreId: string | null): ReactNode {
     if (!canUseCommercial(viewer, 'orders', order)) {
       return (
         <Screen>
@@ -136,7 +136,7 @@ export function OrderReceiving({ orderId }: { orderId: string }): ReactNode {
   if (receipt) return <DeliveryReceipt {...receipt} />;
   return (
     <RecordScreen query={query}>
-      {({ order, defaultStoreId }) => renderStep(order, defaultStoreId)}
+      {({ order, defaultStoreId }) => renderOrder(order, defaultStoreId)}
     </RecordScreen>
   );
 }
