@@ -3,7 +3,7 @@ import { DatabaseSync, type SQLInputValue, type StatementSync } from 'node:sqlit
 
 import { Platform } from 'react-native';
 
-type Parameters = Record<string, SQLInputValue>;
+type BoundValues = Record<string, SQLInputValue>;
 
 /** Android binds a whole number as INTEGER, and iOS binds every number as REAL. */
 function convertParameter(value: SQLInputValue): SQLInputValue {
@@ -19,7 +19,7 @@ class NativeStatement {
   statement!: StatementSync;
   private remainingRows: unknown[][] = [];
 
-  async runAsync(_database: NativeDatabase, primitives: Parameters, blobs: Parameters) {
+  async runAsync(_database: NativeDatabase, primitives: BoundValues, blobs: BoundValues) {
     const parameters = Object.values({ ...primitives, ...blobs }).map(convertParameter);
     const rows = this.statement.all(...parameters) as unknown as unknown[][];
     const [firstRowValues = [], ...remainingRows] = rows.map((row) =>
