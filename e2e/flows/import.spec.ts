@@ -49,6 +49,19 @@ test('equipment imported offline reaches a second device, and its export changes
   await expect(phone.getText('Not available to you')).toBeVisible();
 });
 
+test('a file whose encoding is not recognised is read in the chosen one', async ({
+  organisation,
+  openDevice,
+}) => {
+  const office = await openDevice(organisation.manager);
+  await office.followLink('/import/items');
+  await pickCsv(office, 'Choose a CSV file', 'Stock.csv', Buffer.from('Name,Qty\nØ12,5', 'latin1'));
+
+  await office.tap('Read as Windows-1252');
+
+  await expect(office.getText('Ø12')).toBeVisible();
+});
+
 test('a refused file is replaced, then a column is mapped and a question answered', async ({
   organisation,
   managerApi,

@@ -45,6 +45,56 @@ function readFixture(name: string) {
   return readFile(path.join(__dirname, '../../tests/fixtures/import', `${name}.csv`));
 }
 
+/** Each changes a record that the fixture of its format creates. */
+const UPDATE_FILES = {
+  locations: 'Name,Latitude,Longitude\nNorth site,45.5,4.75',
+  equipment: 'Name,Code,Location,Power\nMain pump,PMP-1,Yard,7 kW',
+  items: 'Name,Code,Store,Quantity,Minimum,Cost\nShaft seal,SEAL-1,Boiler room,18,6,13.5',
+  meters: 'Equipment code,Meter,Value\nPMP-1,Heures de marche,40',
+  procedures: 'Procedure,Step\nGraissage,Nettoyer',
+  preventivePlans: 'Title,Equipment code,Days,Last done\nGreasing,PMP-1,45,2025-12-28',
+  interventions: 'Title,Equipment,Priority,Assigned to\n=SUM(A1),Boiler,High,Tomás Ferreira',
+  suppliers: 'Name,Phone\nSeals & Co,0123',
+};
+
+const UPDATED_RECORDS = {
+  locations: { name: 'North site', lat: 45.5, lng: 4.75 },
+  equipment: { name: 'Main pump', code: 'PMP-1' },
+  stocks: { qty: 18, minQty: 6, bin: 'Shelf 1, Bin B' },
+  itemPrices: { cost: 13.5 },
+  meters: { lastValue: 40 },
+  procedures: { steps: [expect.objectContaining({ text: 'Nettoyer', required: false })] },
+  preventivePlans: { title: 'Greasing', intervalDays: 45 },
+  interventions: { title: '=SUM(A1)', priority: 2, status: 'assigned' },
+  suppliers: { name: 'Seals & Co', phone: '0123' },
+};
+
+/** By path: a value of the fixtures that the list's export holds. */
+const EXPORTED_VALUES = {
+  '/locations': 'Boiler room',
+  '/stores': 'Van',
+  '/stock-moves': 'SEAL-1',
+  '/meters': 'Heures de marche',
+  '/procedures': 'Nettoyer',
+  '/preventives': 'Overhaul',
+  '/customers': 'Laiterie du Val',
+  '/suppliers': 'Seals & Co',
+  '/people': 'Tomás Ferreira',
+};
+
+async function importFile(device: Device, name: string, content: string | Buffer, label: string) {
+  await device.followLink(`/import/${name}`);
+  await pickCsv(device, 'Choose a CSV file', `${name}.csv`, content);
+  await device.tap(label);
+  await device.tap('Done');
+}
+
+async function importFixtures(device: Device) {
+  for (const [name, rowCount] of Object.entries(FIXTURE_ROW_COUNTS)) {
+    await importFile(device, name, await readFixture(name), `Import ${rowCount} rows`);
+  }
+}
+
 /** Taps Export, and reads the file that the preview downloads in place of a share sheet. */
 async function exportList(device: Device) {
   const [download] = await Promise.all([
@@ -97,12 +147,7 @@ test('the server accepts every format, and the same files then change nothing', 
   test.setTimeout(180_000);
   const office = await openDevice(organisation.manager);
   await office.goOffline();
-  for (const [name, rowCount] of Object.entries(FIXTURE_ROW_COUNTS)) {
-    await office.followLink(`/import/${name}`);
-    await pickCsv(office, 'Choose a CSV file', `${name}.csv`, await readFixture(name));
-    await office.tap(`Import ${rowCount} rows`);
-    await office.tap('Done');
-  }
+  await importFixtures(office);
 
   await office.goOnline();
   await office.sync();
@@ -123,6 +168,42 @@ test('the server accepts every format, and the same files then change nothing', 
     await office.followLink(`/import/${name}`);
     await pickCsv(office, 'Choose a CSV file', `${name}.csv`, await readFixture(name));
     await expect(office.getText('This file changes nothing.')).toBeVisible();
+    await office.tap('Back');
+  }
+});
+
+test('the server accepts files that update records', async ({
+  organisation,
+  managerApi,
+  openDevice,
+}) => {
+  const office = await openDevice(organisation.manager);
+  await importFixtures(office);
+  await office.sync();
+
+  for (const [name, content] of Object.entries(UPDATE_FILES)) {
+    await importFile(office, name, content, 'Import 1 row');
+  }
+  await office.sync();
+
+  await expect(office.getSyncBadge()).not.toContainText('attention');
+  for (const [collection, values] of Object.entries(UPDATED_RECORDS)) {
+    const records = await managerApi.list(collection as CollectionName);
+    expect(records, collection).toContainEqual(expect.objectContaining(values));
+    expect(records, collection).toHaveLength(
+      RECORD_COUNTS[collection as keyof typeof UPDATED_RECORDS],
+    );
+  }
+});
+
+test('each list exports its records', async ({ organisation, openDevice }) => {
+  const office = await openDevice(organisation.manager);
+  await importFixtures(office);
+
+  for (const [listPath, value] of Object.entries(EXPORTED_VALUES)) {
+    await office.followLink(listPath);
+    const { rows } = await exportList(office);
+    expect(rows.flatMap(Object.values), listPath).toContain(value);
     await office.tap('Back');
   }
 });

@@ -74,3 +74,13 @@ test('5,000 rows into an empty list', async ({ organisation, openDevice }) => {
   await expect(progressBar).toHaveAttribute('aria-valuenow', /^[1-9]/);
   await device.app.screenshot({ path: buildScreenshotPath('import', 'progress') });
 });
+
+test('the longest titles beside the export button', async ({ openDevice }) => {
+  const device = await openDevice(DEMO.administrator);
+  for (const name of ['suppliers', 'questionnaires']) {
+    await device.followLink(`/${name}`);
+    await expect(device.getButton(device.t('formats.export.action'))).toBeVisible();
+    await captureScreen(device, name, 'exportable');
+    await device.tap(device.t('common.back'));
+  }
+});

@@ -64,6 +64,12 @@ export function FileImport({ format, file, onPickFile }: FileImportProps): React
             label={t('importExport.chooseAnotherFile')}
             onPickFile={onPickFile}
           />
+          {query.error.messageKey === 'importExport.refusals.unknownEncoding' && (
+            <Button
+              label={t('importExport.readAsWindows1252')}
+              onPress={() => setChosenEncoding('windows-1252')}
+            />
+          )}
           {chosenEncoding && (
             <Button
               label={t('importExport.resetEncoding')}
