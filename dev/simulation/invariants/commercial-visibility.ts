@@ -47,6 +47,6 @@ export function buildCommercialRules(
     contracts: ['contracts', (row) => seesAgreement(row, 'contracts')],
     attachments: [null, (row) => canSee(row.parentType, row.parentId)],
     itemPrices: ['inventory', () => isManager || holdsModule('sales') || holdsModule('purchasing')],
-    hourlyRates: ['interventions', () => isManager || holdsModule('sales')],
+    hourlyRates: ['interventions', () => isManager],
   };
 }
