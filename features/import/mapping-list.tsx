@@ -1,6 +1,5 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { ChoiceSheet } from '@/components/choice-sheet';
 import { Icon } from '@/components/icon';
@@ -70,9 +69,9 @@ export function MappingList({ request, onChange }: MappingListProps): ReactNode 
               key={index}
               title={getHeader(index)}
               onPress={() => setOpenIndex(index)}
-              trailing={
-                <Row gap="xs" style={styles.target}>
-                  <Text variant="caption" color={color} align="right">
+              aside={
+                <Row gap="xs">
+                  <Text variant="caption" color={color}>
                     {getLabel(target)}
                   </Text>
                   <Icon name="expand-more" color={color} />
@@ -90,7 +89,3 @@ export function MappingList({ request, onChange }: MappingListProps): ReactNode 
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  target: { maxWidth: '50%' },
-});

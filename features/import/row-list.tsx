@@ -35,7 +35,7 @@ function PlannedRowCard({ format, row }: { format: ImportFormat; row: PlannedRow
     <ListCard
       title={row.label}
       subtitle={row.detail}
-      trailing={<Text variant="secondary">{t('importExport.line', { line: row.line })}</Text>}
+      aside={<Text variant="secondary">{t('importExport.line', { line: row.line })}</Text>}
     >
       {!!columns && (
         <Text variant="caption" color="link">
