@@ -65,7 +65,7 @@ function ScreenHeader({ title, overline, name, code, actions }: HeaderProps): Re
       )}
       <Column gap="none" isFlexible style={hasBackButton && styles.titleAfterButton}>
         {!!overline && (
-          <Text variant="secondary" maxFontSizeMultiplier={MAX_FONT_SCALES.heading}>
+          <Text variant="secondary" maxFontSizeMultiplier={MAX_FONT_SCALES.title}>
             {overline}
           </Text>
         )}
@@ -75,7 +75,7 @@ function ScreenHeader({ title, overline, name, code, actions }: HeaderProps): Re
             variant="cardTitle"
             role="heading"
             numberOfLines={2}
-            maxFontSizeMultiplier={MAX_FONT_SCALES.heading}
+            maxFontSizeMultiplier={MAX_FONT_SCALES.title}
           >
             {name}
           </Text>
@@ -84,7 +84,7 @@ function ScreenHeader({ title, overline, name, code, actions }: HeaderProps): Re
           <Text
             variant="code"
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_FONT_SCALES.heading}
+            maxFontSizeMultiplier={MAX_FONT_SCALES.title}
             style={styles.code}
           >
             {code}

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/tokens';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 
-import { AsideLayout } from './aside-layout';
 import { type ButtonProps, LinkButton } from './button';
 import { Column, Row } from './layout';
 import { Text } from './text';
@@ -17,20 +17,19 @@ interface SectionProps {
 }
 
 export function Section({ title, note, action, children }: SectionProps): ReactNode {
-  const aside = (
-    <>
-      {note !== undefined && <Text variant="secondary">{note}</Text>}
-      {action && <LinkButton {...action} />}
-    </>
-  );
+  const wraps = useHasLargeText();
   return (
     <Column gap="sm">
-      <Row style={action ? styles.headerWithAction : styles.header}>
-        <AsideLayout aside={aside}>
-          <Text variant="label" role="heading">
-            {title}
-          </Text>
-        </AsideLayout>
+      <Row
+        justify="space-between"
+        wraps={wraps}
+        style={action && !wraps ? styles.headerWithAction : styles.header}
+      >
+        <Text variant="label" role="heading" isFlexible={!wraps}>
+          {title}
+        </Text>
+        {note !== undefined && <Text variant="secondary">{note}</Text>}
+        {action && <LinkButton {...action} />}
       </Row>
       {children}
     </Column>

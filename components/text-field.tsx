@@ -12,6 +12,7 @@ import {
   TOUCH_TARGET,
 } from '@/constants/tokens';
 import type { IconName } from '@/data/icons';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { usePalette } from '@/hooks/use-palette';
 
 import { Field, type FieldProps } from './field';
@@ -108,6 +109,7 @@ interface SearchFieldProps extends Pick<TextFieldProps, 'label' | 'autoFocus' | 
 
 export function SearchField({ trailing, ...props }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
 
   const clearButton = (
     <FieldButton icon="close" label={t('common.clear')} onPress={() => props.onChangeText('')} />
@@ -116,7 +118,7 @@ export function SearchField({ trailing, ...props }: SearchFieldProps): ReactNode
     <TextField
       icon="search"
       isLabelHidden
-      placeholder={props.label}
+      placeholder={hasLargeText ? t('common.search') : props.label}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"

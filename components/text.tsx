@@ -48,6 +48,6 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
-  flexible: { flexGrow: 1, flexBasis: 0 },
+  flexible: { flexGrow: 1, flexBasis: 0, minWidth: 0 },
   struckThrough: { textDecorationLine: 'line-through' },
 });

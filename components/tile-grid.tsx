@@ -57,6 +57,12 @@ export function TileGrid({ tiles }: { tiles: Tile[] }): ReactNode {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
   cell: { padding: SPACING.xs },
-  tile: { minHeight: 70, alignItems: 'center', justifyContent: 'center', gap: SPACING.xs },
+  tile: {
+    minHeight: 70,
+    paddingVertical: SPACING.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+  },
   label: { fontSize: 12 },
 });

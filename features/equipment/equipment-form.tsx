@@ -12,6 +12,7 @@ import { FieldButton } from '@/components/text-field';
 import { useViewer } from '@/contexts/workspace';
 import { LocationField } from '@/features/locations';
 import { useDraftForm } from '@/hooks/use-draft-form';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import type { Equipment } from '@/lib/database/tables/equipment';
 import { showToast } from '@/stores/toast';
 
@@ -29,22 +30,25 @@ type EquipmentControl = Control<EquipmentInput, unknown, EquipmentValues>;
 function CharacteristicFields({ control }: { control: EquipmentControl }): ReactNode {
   const { t } = useTranslation();
   const { fields, append, remove } = useFieldArray({ control, name: 'characteristics' });
+  const isStacked = useHasLargeText();
 
   return (
     <Section title={t('equipment.characteristics')}>
       {fields.map((field, index) => (
         <Row key={field.id} align="flex-start">
-          {(['key', 'value'] as const).map((part) => (
-            <Column key={part} isFlexible>
-              <FormTextField
-                control={control}
-                name={`characteristics.${index}.${part}`}
-                label={t(`equipment.characteristic.${part}`, { number: index + 1 })}
-                placeholder={t(`equipment.characteristic.${part}Example`)}
-                isLabelHidden
-              />
-            </Column>
-          ))}
+          <Column gap="sm" isFlexible style={!isStacked && { flexDirection: 'row' }}>
+            {(['key', 'value'] as const).map((part) => (
+              <Column key={part} isFlexible={!isStacked}>
+                <FormTextField
+                  control={control}
+                  name={`characteristics.${index}.${part}`}
+                  label={t(`equipment.characteristic.${part}`, { number: index + 1 })}
+                  placeholder={t(`equipment.characteristic.${part}Example`)}
+                  isLabelHidden
+                />
+              </Column>
+            ))}
+          </Column>
           <FieldButton
             icon="delete"
             label={t('equipment.characteristic.remove', { number: index + 1 })}

@@ -11,6 +11,7 @@ import { HintRow, ListGroup, ListRow } from '@/components/list-row';
 import { Section } from '@/components/section';
 import { QueryView } from '@/components/states';
 import { Text } from '@/components/text';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useLocalQuery } from '@/hooks/use-local-query';
 import { useNow } from '@/hooks/use-now';
 import { useUserNames } from '@/hooks/use-user-names';
@@ -24,13 +25,14 @@ const COLLAPSED_TIMER_COUNT = 3;
 function QueueFigure({ queue, workCount }: { queue: QueueName; workCount: number }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
 
   const { tone, icon } = QUEUE_STYLES[queue];
   const isEmpty = workCount === 0;
   const activeColor = tone === 'red' ? 'error' : 'text';
   const color = isEmpty ? 'secondaryText' : activeColor;
   return (
-    <View style={styles.halfWidth}>
+    <View style={hasLargeText ? styles.fullWidth : styles.halfWidth}>
       <Card
         tone={isEmpty ? 'plain' : tone}
         onPress={() => navigation.navigate('WorkQueue', { queue })}
@@ -110,5 +112,6 @@ export function ManagerWork(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  fullWidth: { width: '100%' },
   halfWidth: { flexGrow: 1, flexBasis: '40%' },
 });

@@ -1,10 +1,12 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AsideLayout } from '@/components/aside-layout';
 import { LinkButton } from '@/components/button';
 import { ConfirmSheet } from '@/components/confirm-sheet';
 import { Row } from '@/components/layout';
 import { Text } from '@/components/text';
+import { SPACING } from '@/constants/tokens';
 import { useWorkspace } from '@/contexts/workspace';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useUserNames } from '@/hooks/use-user-names';
@@ -34,21 +36,27 @@ export function TriageCard({ isRequest, ...cardProps }: TriageCardProps): ReactN
   const { id, title, assigneeIds, createdById, createdAt } = intervention;
   const team = assigneeIds.map(getUserName).join(', ');
   const closeSheet = (): void => setSheet(null);
+  const actions = (
+    <Row gap="lg" style={{ flexShrink: 1 }}>
+      {isRequest && (
+        <LinkButton label={t('interventions.decline')} onPress={() => setSheet('decline')} />
+      )}
+      <LinkButton
+        icon="person-add"
+        label={t(team ? 'interventions.reassign' : 'interventions.assign')}
+        onPress={() => setSheet('assign')}
+      />
+    </Row>
+  );
   return (
     <>
       <InterventionCard {...cardProps} showsDescription={isRequest} />
-      <Row gap="lg">
-        <Text variant="secondary" isFlexible>
-          {team || joinParts(getUserName(createdById), formatTimestamp(createdAt))}
-        </Text>
-        {isRequest && (
-          <LinkButton label={t('interventions.decline')} onPress={() => setSheet('decline')} />
-        )}
-        <LinkButton
-          icon="person-add"
-          label={t(team ? 'interventions.reassign' : 'interventions.assign')}
-          onPress={() => setSheet('assign')}
-        />
+      <Row>
+        <AsideLayout aside={actions}>
+          <Text variant="secondary" style={{ paddingVertical: SPACING.sm }}>
+            {team || joinParts(getUserName(createdById), formatTimestamp(createdAt))}
+          </Text>
+        </AsideLayout>
       </Row>
       {sheet === 'assign' && <AssignSheet intervention={intervention} onClose={closeSheet} />}
       {sheet === 'decline' && (

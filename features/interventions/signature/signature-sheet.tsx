@@ -89,7 +89,7 @@ export function SignatureSheet({ intervention, onClose }: SignatureSheetProps): 
                   onChange(strokes);
                 }}
               />
-              <Row justify="space-between">
+              <Row justify="space-between" wraps>
                 <LinkButton icon="replay" label={t('common.clear')} onPress={() => onChange([])} />
                 <LinkButton
                   label={t('interventions.signature.byName')}

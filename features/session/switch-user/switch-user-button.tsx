@@ -12,6 +12,7 @@ import { SPACING } from '@/constants/tokens';
 import { useServices } from '@/contexts/services';
 import { useViewer } from '@/contexts/workspace';
 import { useAction } from '@/hooks/use-action';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useProfile } from '@/stores/profiles';
 
 import { NewPinSheet } from './choose-pin';
@@ -44,12 +45,13 @@ function SwitchUser({ children }: { children: (onPress: () => void) => ReactNode
 export function CurrentUserButton(): ReactNode {
   const { t } = useTranslation();
   const { user } = useViewer();
+  const hasLargeText = useHasLargeText();
   return (
     <SwitchUser>
       {(onPress) => (
-        <Row testID="current-user" style={styles.line}>
+        <Row testID="current-user" wraps={hasLargeText} style={!hasLargeText && styles.line}>
           <Icon name="account-circle" size={20} color="secondaryText" />
-          <Text variant="caption" numberOfLines={2} isFlexible>
+          <Text variant="caption" numberOfLines={2} isFlexible={!hasLargeText}>
             {user.displayName}
           </Text>
           <LinkButton icon="swap-horiz" label={t('switchUser.switch')} onPress={onPress} />
