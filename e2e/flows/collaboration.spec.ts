@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 
 import { PYTHON, ROOT_DIRECTORY } from '../../dev/runner/stack';
+import { TABLET } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import { getStack } from '../support/stack';
 
@@ -60,6 +61,28 @@ test('a low-stock notification reaches the manager live, and opens the item', as
   await manager.getButton('Stock is low').click();
   await expect(manager.getText('SEAL-35').first()).toBeVisible();
   await expect.poll(async () => (await managerApi.list('notifications'))[0]?.read).toBe(true);
+});
+
+test('a tablet shows a notification’s record beside the list', async ({
+  organisation,
+  managerApi,
+  technicianApi,
+  openDevice,
+}) => {
+  const pump = await managerApi.create('equipment', { name: 'Feed pump' });
+  await managerApi.create('interventions', {
+    title: 'Replace seal',
+    equipmentId: pump.id,
+    assigneeIds: [technicianApi.userId],
+  });
+  const technician = await openDevice(organisation.technician, TABLET);
+  await technician.openLink('/notifications');
+  const notification = technician.getButton('Assigned to you');
+
+  await notification.click();
+
+  await expect(technician.getButton('Feed pump')).toBeVisible();
+  await expect(notification).toBeVisible();
 });
 
 test('a chat photo taken offline reaches a second device once', async ({

@@ -3,11 +3,9 @@ import { addDays, addHours, format, isSunday, setHours, startOfDay } from 'date-
 import type { Payload } from '@/lib/api/types';
 
 import type { ApiUser } from '../support/api-user';
-import type { Device } from '../support/device';
+import { type Device, TABLET } from '../support/device';
 import { dragAndDrop } from '../support/drag';
 import { expect, test } from '../support/fixtures';
-
-const TABLET = { viewport: { width: 1180, height: 900 } };
 
 async function createJob(managerApi: ApiUser, payload: Payload<'interventions'> = {}) {
   const pump = await managerApi.create('equipment', { name: 'Feed pump' });

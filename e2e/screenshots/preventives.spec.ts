@@ -26,7 +26,8 @@ test('preventives and indicators of the demo plant', async ({ openDevice }) => {
   await expect(app.getByTestId('figure-open')).toBeVisible();
   await captureScreen(device, 'indicators', 'month');
   await app.getByRole('radio', { name: t('indicators.periods.12months') }).click();
-  await device.getText(t('indicators.buckets.month')).waitFor();
+  await device.getText(t('indicators.buckets.month')).scrollIntoViewIfNeeded();
+  await captureScreen(device, 'indicators', 'chart');
   await device.getText(t('indicators.mostFailures')).scrollIntoViewIfNeeded();
   await captureScreen(device, 'indicators', 'year');
   await device.getText(t('interventions.failureCauses.misuse')).scrollIntoViewIfNeeded();

@@ -6,6 +6,9 @@ import { TRANSLATIONS } from '@/locales';
 import type { Login } from './api-user';
 import { getStack } from './stack';
 
+/** Options for `openDevice`. */
+export const TABLET = { viewport: { width: 1180, height: 900 } };
+
 /** One phone or tablet: a browser context with its own database, showing the preview. */
 export class Device {
   /** The app, without the preview's toolbar. */

@@ -74,7 +74,7 @@ export function UserList({ selectedId, onOpen }: ListSelection): ReactNode {
             leading={<Avatar name={user.displayName} />}
             title={user.displayName}
             subtitle={t(`roles.${getAccessLevel(user)}`)}
-            trailing={<UserStateBadge user={user} />}
+            aside={<UserStateBadge user={user} />}
             isSelected={user.id === selectedId}
             onPress={() => onOpen(user.id)}
           />

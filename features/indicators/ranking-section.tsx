@@ -8,8 +8,36 @@ import { ProgressBar } from '@/components/progress-bar';
 import { Section } from '@/components/section';
 import { Text } from '@/components/text';
 import { SPACING } from '@/constants/tokens';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 
 import type { Ranking } from './rankings';
+
+interface RankingRowProps {
+  row: Ranking['rows'][number];
+  maxCount: number;
+  onPress: () => void;
+}
+
+/** The bar is beside the label or, with large text, under it. */
+function RankingRow({ row: { label, failureCount }, maxCount, onPress }: RankingRowProps): ReactNode {
+  const hasLargeText = useHasLargeText();
+
+  const measure = (
+    <Row style={!hasLargeText && styles.measure}>
+      <Column isFlexible aria-hidden>
+        <ProgressBar fraction={failureCount / maxCount} label={label} tone="orange" />
+      </Column>
+      <Text variant="strong" align="right" style={styles.count}>
+        {failureCount}
+      </Text>
+    </Row>
+  );
+  return (
+    <ListRow title={label} titleVariant="body" onPress={onPress} trailing={hasLargeText ? null : measure}>
+      {hasLargeText && measure}
+    </ListRow>
+  );
+}
 
 interface RankingSectionProps {
   ranking: Ranking;
@@ -24,23 +52,8 @@ export function RankingSection({ ranking, onOpen }: RankingSectionProps): ReactN
     <Section title={ranking.title}>
       <ListGroup>
         {ranking.rows.length === 0 && <HintRow text={t('indicators.noFailures')} />}
-        {ranking.rows.map(({ subject, label, failureCount }) => (
-          <ListRow
-            key={subject}
-            title={label}
-            titleVariant="body"
-            onPress={() => onOpen(subject)}
-            trailing={
-              <Row style={styles.measure}>
-                <Column isFlexible aria-hidden>
-                  <ProgressBar fraction={failureCount / maxCount} label={label} tone="orange" />
-                </Column>
-                <Text variant="strong" align="right" style={styles.count}>
-                  {failureCount}
-                </Text>
-              </Row>
-            }
-          />
+        {ranking.rows.map((row) => (
+          <RankingRow key={row.subject} row={row} maxCount={maxCount} onPress={() => onOpen(row.subject)} />
         ))}
       </ListGroup>
     </Section>

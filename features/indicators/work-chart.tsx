@@ -116,6 +116,7 @@ export function WorkChart({ buckets, unit }: { buckets: Bucket[]; unit: BucketUn
         <ScrollView
           ref={scrollView}
           horizontal
+          tabIndex={0}
           contentContainerStyle={{ flexGrow: 1, minWidth }}
           onContentSizeChange={() => scrollView.current?.scrollToEnd({ animated: false })}
         >

@@ -85,6 +85,7 @@ export function CellContent({ cell, isRoomy, isNarrow }: CellContentProps): Reac
           gap="xs"
           wraps
           accessible
+          role="img"
           aria-label={reason}
           style={[styles.absence, { backgroundColor: palette.divider }]}
         >

@@ -4,15 +4,17 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/badge';
 import { Button } from '@/components/button';
+import { Card, CardBand } from '@/components/card';
 import { ConfirmSheet } from '@/components/confirm-sheet';
 import { IconButton } from '@/components/icon-button';
-import { Column, Row } from '@/components/layout';
+import { Column } from '@/components/layout';
 import { ListGroup, ListRow } from '@/components/list-row';
 import { MenuButton } from '@/components/menu';
 import { RecordScreen } from '@/components/record-screen';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { useViewer, useWorkspace } from '@/contexts/workspace';
+import { MODULE_ICONS } from '@/data/modules';
 import { ConflictNotes } from '@/features/sync';
 import { useCloseScreen } from '@/hooks/use-close-screen';
 import { useRecord } from '@/hooks/use-local-query';
@@ -86,12 +88,15 @@ function ProcedureView({ procedure }: { procedure: Procedure }): ReactNode {
       footer={footer}
       isRefreshable
     >
-      <Column gap="xs">
+      <Card>
+      <CardBand tone="plain" icon={MODULE_ICONS.procedures} label={t('collections.procedures')} />
+      <Column gap="xs" padding="md">
         <Text variant="heading" role="heading">
           {name}
         </Text>
         <Text variant="secondary">{describeSteps(steps, t)}</Text>
       </Column>
+      </Card>
       <ConflictNotes docId={id} />
       <ListGroup>
         {steps.map((step, index) => (
@@ -104,13 +109,8 @@ function ProcedureView({ procedure }: { procedure: Procedure }): ReactNode {
             }
             title={step.text}
             titleVariant="body"
-          >
-            {!step.required && (
-              <Row>
-                <Badge tone="grey" label={t('procedures.optional')} />
-              </Row>
-            )}
-          </ListRow>
+            aside={!step.required && <Badge tone="grey" label={t('procedures.optional')} />}
+          />
         ))}
       </ListGroup>
     </Screen>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import { LinkButton } from '@/components/button';
@@ -9,6 +10,7 @@ import { Icon } from '@/components/icon';
 import { Column, Row } from '@/components/layout';
 import { ListRow } from '@/components/list-row';
 import { FieldButton } from '@/components/text-field';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { joinParts } from '@/lib/format';
 
 import { type QuestionProps, QuestionSettings } from './question-settings';
@@ -34,13 +36,14 @@ export function QuestionEditor({
   onRemove,
 }: QuestionEditorProps): ReactNode {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const question = useWatch({ control, name: `questions.${index}` });
 
   const number = index + 1;
   return (
     <Card isAlert={hasError} testID="question-editor">
-      <Row gap="none">
-        <Column isFlexible>
+      <Row gap="none" justify="flex-end" wraps={hasLargeText}>
+        <Column isFlexible={!hasLargeText} style={hasLargeText && styles.fullWidth}>
           <ListRow
             title={`${number}. ${question.label.trim() || t('questionnaires.newQuestion')}`}
             subtitle={joinParts(
@@ -77,3 +80,7 @@ export function QuestionEditor({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  fullWidth: { width: '100%' },
+});
