@@ -59,6 +59,7 @@ test('a quote, from an empty list to its invoice', async ({
   await expect(getTotal(device)).toContainText('468');
   await confirmAction(device, t('trade.actions.sent'));
   await confirmAction(device, t('trade.actions.accepted'));
+  await expect(device.getButton(t('trade.actions.invoices'))).toBeVisible();
   await captureScreen(device, 'quote', 'accepted');
   await confirmAction(device, t('trade.actions.invoices'));
   await expect(device.getText('INV-1002')).toBeVisible();

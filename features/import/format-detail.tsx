@@ -90,7 +90,7 @@ export function FormatDetail({
               key={column.key}
               title={column.headers[language][0]}
               subtitle={describeValues(column, language, t)}
-              trailing={column.isRequired && <Badge label={t('importExport.required')} />}
+              aside={column.isRequired && <Badge label={t('importExport.required')} />}
             />
           ))}
           {format.keepsUnknownColumns && <HintRow text={t('importExport.extraColumnsHint')} />}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Column, Row } from '@/components/layout';
 import { HintRow, ListGroup, ListRow } from '@/components/list-row';
@@ -45,11 +46,11 @@ function LineRow({ line, showsProgress }: { line: TableLine; showsProgress: bool
         <Text variant="secondary">
           {joinParts(`${quantityText} × ${formatMoney(unitPrice)}`, item?.code)}
         </Text>
-        <Text variant="code">{formatMoney(computeTotal([line]))}</Text>
+        <Text variant="code" align="right" style={styles.amount}>{formatMoney(computeTotal([line]))}</Text>
       </Row>
       {showsProgress && (
-        <Row style={{ marginTop: SPACING.sm }}>
-          <Column isFlexible>
+        <Row wraps style={styles.progress}>
+          <Column style={styles.progressBar}>
             <ProgressBar
               fraction={receivedQty / qty}
               label={progressText}
@@ -85,3 +86,9 @@ export function LineTable({ lines, showsProgress = false }: LineTableProps): Rea
     </ListGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  amount: { flexGrow: 1 },
+  progress: { marginTop: SPACING.sm },
+  progressBar: { flexGrow: 1, flexBasis: '35%' },
+});

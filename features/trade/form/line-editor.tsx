@@ -17,6 +17,7 @@ import { MODULE_ICONS } from '@/data/modules';
 import { useMoneyFormat } from '@/features/commercial';
 import { ItemPicker } from '@/features/inventory';
 import { useAction } from '@/hooks/use-action';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useRecord } from '@/hooks/use-local-query';
 import { requireRow } from '@/lib/database/queries';
 import { joinParts } from '@/lib/format';
@@ -47,6 +48,7 @@ interface LineCardProps extends LineEditorProps {
 function LineCard({ form: { control }, index, initialLine, onRemove }: LineCardProps): ReactNode {
   const { t, i18n } = useTranslation();
   const formatMoney = useMoneyFormat();
+  const hasLargeText = useHasLargeText();
   const [qty = '', unitPrice = ''] = useWatch({
     control,
     name: [`lines.${index}.qty`, `lines.${index}.unitPrice`],
@@ -54,6 +56,7 @@ function LineCard({ form: { control }, index, initialLine, onRemove }: LineCardP
   const { data: item } = useRecord('items', initialLine.itemId);
   const amount = computeInputTotal([{ ...initialLine, qty, unitPrice }], i18n.language);
   const number = index + 1;
+  const NumberFields = hasLargeText ? Column : Row;
 
   return (
     <Card testID="line-editor">
@@ -74,9 +77,9 @@ function LineCard({ form: { control }, index, initialLine, onRemove }: LineCardP
           icon={item ? MODULE_ICONS.inventory : undefined}
           hint={item ? joinParts(t('collections.items'), item.code, item.unit) : undefined}
         />
-        <Row align="flex-start" gap="md">
+        <NumberFields align="stretch" gap="md">
           {(['qty', 'unitPrice'] as const).map((name) => (
-            <Column key={name} isFlexible>
+            <Column key={name} isFlexible={!hasLargeText}>
               <FormTextField
                 control={control}
                 name={`lines.${index}.${name}`}
@@ -85,7 +88,7 @@ function LineCard({ form: { control }, index, initialLine, onRemove }: LineCardP
               />
             </Column>
           ))}
-        </Row>
+        </NumberFields>
       </Column>
     </Card>
   );
