@@ -10,6 +10,7 @@ import { Column, Row } from '@/components/layout';
 import { ProgressBar } from '@/components/progress-bar';
 import { Text } from '@/components/text';
 import { RADIUS, SPACING, type Tone, TOUCH_TARGET } from '@/constants/tokens';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { usePalette } from '@/hooks/use-palette';
 import { joinParts } from '@/lib/format';
 
@@ -30,6 +31,7 @@ export function PersonLoad({ row, isStacked }: { row: StaffRow; isStacked?: bool
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatter } = useBoard();
+  const hasLargeText = useHasLargeText();
 
   const { person, bookedMs, capacityMs } = row;
   const fraction = capacityMs > 0 ? bookedMs / capacityMs : Math.sign(bookedMs);
@@ -58,7 +60,7 @@ export function PersonLoad({ row, isStacked }: { row: StaffRow; isStacked?: bool
         </Text>
         <ProgressBar fraction={fraction} label={load} tone={tone} />
         <Text variant="secondary" color={tone === 'red' ? 'error' : undefined}>
-          {lines.filter(Boolean).join(isStacked ? '\n' : ' · ')}
+          {lines.filter(Boolean).join(isStacked || hasLargeText ? '\n' : ' · ')}
         </Text>
       </Column>
     </Pressable>

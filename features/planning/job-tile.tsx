@@ -9,6 +9,7 @@ import { Text } from '@/components/text';
 import { OUTLINE_WIDTH, SPACING } from '@/constants/tokens';
 import { STATUS_STYLES } from '@/data/statuses';
 import { getOverdueMs, isOpen } from '@/features/interventions';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { usePalette, useToneColors } from '@/hooks/use-palette';
 import { joinParts } from '@/lib/format';
 
@@ -43,6 +44,7 @@ export function JobTile({ card, isRoomy = false }: JobTileProps): ReactNode {
   const palette = usePalette();
   const { formatter, now, openCard, getUserName } = useBoard();
   const getTrayNote = useTrayNote();
+  const hasLargeText = useHasLargeText();
   const { job, cell } = card;
   const { tone, icon } = STATUS_STYLES[job.status];
   const colors = useToneColors(tone);
@@ -82,7 +84,7 @@ export function JobTile({ card, isRoomy = false }: JobTileProps): ReactNode {
           isFlexible={!isRoomy}
           style={isRoomy ? styles.code : styles.smallCode}
         >
-          {isRoomy ? code : `${start} ${duration.replace(/\s/g, '')}`}
+          {isRoomy && !hasLargeText ? code : `${start} ${duration.replace(/\s/g, '')}`}
         </Text>
         {isRoomy && (
           <Text variant="label" color={colors.text}>

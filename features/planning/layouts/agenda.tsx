@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/card';
 import { Column, Row } from '@/components/layout';
@@ -13,11 +13,16 @@ import { useBoard } from '../board-context';
 import { CellContent, PersonLoad } from '../cell-parts';
 import { type Cell, hasBookings, type StaffRow } from '../week';
 
+/** Fits the widest weekday at a font scale of 1, so that every day's jobs line up. */
+const DATE_TEXT_WIDTH = 40;
+
 function AgendaDay({ cell }: { cell: Cell }): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const { formatter, today } = useBoard();
+  const { fontScale } = useWindowDimensions();
 
+  const minWidth = DATE_TEXT_WIDTH * fontScale + SPACING.md;
   const isToday = cell.day === today;
   const color = isToday ? 'background' : 'text';
   return (
@@ -26,7 +31,7 @@ function AgendaDay({ cell }: { cell: Cell }): ReactNode {
         role="heading"
         accessible
         aria-label={formatter.formatPattern(cell.day, 'EEEE d MMMM')}
-        style={[styles.date, isToday && { backgroundColor: palette.text }]}
+        style={[styles.date, { minWidth }, isToday && { backgroundColor: palette.text }]}
       >
         <Text variant="label" color={color}>
           {formatter.formatPattern(cell.day, 'EEE')}
@@ -71,7 +76,6 @@ const styles = StyleSheet.create({
   },
   day: { paddingVertical: SPACING.sm, borderBottomWidth: 1 },
   date: {
-    minWidth: BUTTON_HEIGHT,
     alignItems: 'center',
     padding: SPACING.xs,
     borderRadius: RADIUS.button,
