@@ -19,7 +19,11 @@ interface RankingRowProps {
 }
 
 /** The bar is beside the label or, with large text, under it. */
-function RankingRow({ row: { label, failureCount }, maxCount, onPress }: RankingRowProps): ReactNode {
+function RankingRow({
+  row: { label, failureCount },
+  maxCount,
+  onPress,
+}: RankingRowProps): ReactNode {
   const hasLargeText = useHasLargeText();
 
   const measure = (
@@ -33,7 +37,12 @@ function RankingRow({ row: { label, failureCount }, maxCount, onPress }: Ranking
     </Row>
   );
   return (
-    <ListRow title={label} titleVariant="body" onPress={onPress} trailing={hasLargeText ? null : measure}>
+    <ListRow
+      title={label}
+      titleVariant="body"
+      onPress={onPress}
+      trailing={hasLargeText ? null : measure}
+    >
       {hasLargeText && measure}
     </ListRow>
   );
@@ -53,7 +62,12 @@ export function RankingSection({ ranking, onOpen }: RankingSectionProps): ReactN
       <ListGroup>
         {ranking.rows.length === 0 && <HintRow text={t('indicators.noFailures')} />}
         {ranking.rows.map((row) => (
-          <RankingRow key={row.subject} row={row} maxCount={maxCount} onPress={() => onOpen(row.subject)} />
+          <RankingRow
+            key={row.subject}
+            row={row}
+            maxCount={maxCount}
+            onPress={() => onOpen(row.subject)}
+          />
         ))}
       </ListGroup>
     </Section>

@@ -89,13 +89,13 @@ function ProcedureView({ procedure }: { procedure: Procedure }): ReactNode {
       isRefreshable
     >
       <Card>
-      <CardBand tone="plain" icon={MODULE_ICONS.procedures} label={t('collections.procedures')} />
-      <Column gap="xs" padding="md">
-        <Text variant="heading" role="heading">
-          {name}
-        </Text>
-        <Text variant="secondary">{describeSteps(steps, t)}</Text>
-      </Column>
+        <CardBand tone="plain" icon={MODULE_ICONS.procedures} label={t('collections.procedures')} />
+        <Column gap="xs" padding="md">
+          <Text variant="heading" role="heading">
+            {name}
+          </Text>
+          <Text variant="secondary">{describeSteps(steps, t)}</Text>
+        </Column>
       </Card>
       <ConflictNotes docId={id} />
       <ListGroup>

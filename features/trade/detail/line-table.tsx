@@ -46,7 +46,9 @@ function LineRow({ line, showsProgress }: { line: TableLine; showsProgress: bool
         <Text variant="secondary">
           {joinParts(`${quantityText} × ${formatMoney(unitPrice)}`, item?.code)}
         </Text>
-        <Text variant="code" align="right" style={styles.amount}>{formatMoney(computeTotal([line]))}</Text>
+        <Text variant="code" align="right" style={styles.amount}>
+          {formatMoney(computeTotal([line]))}
+        </Text>
       </Row>
       {showsProgress && (
         <Row wraps style={styles.progress}>
