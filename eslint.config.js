@@ -73,7 +73,15 @@ const ITERATOR_HELPER_CALL = {
 };
 
 module.exports = defineConfig([
-  globalIgnores(['server', '**/dist', 'dev/public/vendor', '**/*.generated.ts', 'android', 'ios']),
+  globalIgnores([
+    'server',
+    '.cache',
+    '**/dist',
+    'dev/public/vendor',
+    '**/*.generated.ts',
+    'android',
+    'ios',
+  ]),
   expoConfig,
   {
     settings: { 'import/resolver': { typescript: { project: `${__dirname}/tsconfig.json` } } },

@@ -1,10 +1,11 @@
-import type { Orm } from '@/lib/database/database';
-import type { StockMove } from '@/lib/database/tables/inventory';
-import { synchronizeRecords } from '@/lib/sync/synchronize';
-import { createTestDevice, insertIntervention, insertRow, USER_ID } from './device';
 import { issueStock } from '@/features/inventory/moves/mutations';
 import { deriveStockId } from '@/features/inventory/rules';
 import { getStockQty } from '@/features/inventory/stock-levels';
+import type { Orm } from '@/lib/database/database';
+import type { StockMove } from '@/lib/database/tables/inventory';
+import { synchronizeRecords } from '@/lib/sync/synchronize';
+
+import { createTestDevice, insertIntervention, insertRow, USER_ID } from './device';
 
 /** A device that has synced `qty` seals in its main store, and has an empty van and a job. */
 export async function createInventory(qty: number, minQty = 0) {

@@ -5,10 +5,10 @@ import { useWorkspace } from '@/contexts/workspace';
 import { joinParts } from '@/lib/format';
 
 import { saveCountLine } from './mutations';
+import { ItemSheet } from '../item-sheet';
 import type { StockedItem } from '../items/queries';
 import { QuantityField, useQuantityInput } from '../quantity-field';
 import { findLevel } from '../stock-levels';
-import { ItemSheet } from '../item-sheet';
 
 interface CountLineSheetProps {
   storeId: string;

@@ -1,7 +1,7 @@
+import { ALL_ROWS } from '@/lib/database/queries';
 import { saveChanges } from '@/lib/sync/save-changes';
 import { insertRow, readRow } from '@/tests/support/device';
 import { createInventory } from '@/tests/support/inventory';
-import { ALL_ROWS } from '@/lib/database/queries';
 
 import { finishCount, saveCountLine } from './mutations';
 import { filterCountRows, loadCountTotals } from './queries';

@@ -1,8 +1,8 @@
+import { ALL_ROWS } from '@/lib/database/queries';
 import cases from '@/tests/cases/stock.json';
 import { insertRow, readOutbox, readRow, readRows } from '@/tests/support/device';
 import { createInventory } from '@/tests/support/inventory';
 import { expectRuleError } from '@/tests/support/rule-errors';
-import { ALL_ROWS } from '@/lib/database/queries';
 
 import { deleteItem, saveItem, saveStockSettings } from './mutations';
 import { filterItems, findDefaultStoreId, findItemSharingCode, type ItemFilters } from './queries';

@@ -7,9 +7,9 @@ import { useRecord } from '@/hooks/use-local-query';
 
 import { saveStockSettings } from './mutations';
 import type { StockedItem } from './queries';
+import { ItemSheet } from '../item-sheet';
 import { QuantityField, useQuantityInput } from '../quantity-field';
 import { findLevel } from '../stock-levels';
-import { ItemSheet } from '../item-sheet';
 
 interface StockSettingsSheetProps {
   item: StockedItem;

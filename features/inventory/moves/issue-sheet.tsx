@@ -10,10 +10,10 @@ import { issueStock } from './mutations';
 import { type MoveSheetProps, requireStoreId } from './stock-sheets';
 import { WorkField } from './work-field';
 import { useRunningWorkId } from './work-queries';
+import { ItemSheet } from '../item-sheet';
 import { QuantityField, useQuantityInput } from '../quantity-field';
 import { findLevel } from '../stock-levels';
 import { StoreField } from '../stores/store-field';
-import { ItemSheet } from '../item-sheet';
 import { useQuantityFormat } from '../use-quantity-format';
 
 interface IssueSheetProps extends MoveSheetProps {

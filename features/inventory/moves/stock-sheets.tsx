@@ -7,10 +7,10 @@ import { RuleError } from '@/lib/errors';
 import { showToast } from '@/stores/toast';
 
 import { countStock, receiveStock, transferStock } from './mutations';
+import { ItemSheet } from '../item-sheet';
 import type { StockedItem } from '../items/queries';
 import { QuantityField, useQuantityInput } from '../quantity-field';
 import { StoreField } from '../stores/store-field';
-import { ItemSheet } from '../item-sheet';
 
 export interface MoveSheetProps {
   item: StockedItem;

@@ -4,9 +4,9 @@ import { insertRow, USER_ID } from '@/tests/support/device';
 import { createInventory } from '@/tests/support/inventory';
 import { expectRuleError } from '@/tests/support/rule-errors';
 
-import { issueStock, receiveStock, returnStock } from '../moves/mutations';
 import { recountAndResend } from './mutations';
 import { listPartsUsed, listUsedParts } from './queries';
+import { issueStock, receiveStock, returnStock } from '../moves/mutations';
 
 describe('the parts of a job', () => {
   test('total each item over its stores, less returns', async () => {

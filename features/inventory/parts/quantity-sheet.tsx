@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 
 import type { Item } from '@/lib/database/tables/inventory';
 
-import { QuantityField, useQuantityInput } from '../quantity-field';
 import { ItemSheet } from '../item-sheet';
+import { QuantityField, useQuantityInput } from '../quantity-field';
 
 interface QuantitySheetProps {
   title: string;
