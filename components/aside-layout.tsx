@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '@/constants/tokens';
 
 /** Fits a long word of body text at a font scale of 1. */
-const MIN_TEXT_WIDTH = 112;
+const MIN_TEXT_WIDTH = 120;
 
 interface AsideLayoutProps {
   children: ReactNode;
