@@ -1,11 +1,15 @@
 import { App } from '@/app/app';
 import type { ReactNode } from 'react';
+import { enableScreens } from 'react-native-screens';
 
 import { useControls } from './controls';
 import { PHONE_WIDTH } from './dimensions';
 import { emulateLargeText } from './large-text';
 import { Toolbar } from './toolbar';
 import { createBrowserServices } from '../browser/services';
+
+// A phone detaches inactive tabs by default. A browser would leave their controls focusable.
+enableScreens();
 
 const services = createBrowserServices();
 if (useControls.getState().hasLargeText) emulateLargeText();
