@@ -10,6 +10,8 @@ import { type Stack, startStack } from './stack';
 import { Tally } from './tally';
 
 const DEFAULT_SEED_COUNT = 24;
+/** These need a sequence of several users' steps, which few seeds have. */
+const RARE_COLLECTIONS = ['refusedIssues', 'chatReadMarks'];
 
 const { values: options } = parseArgs({
   options: {
@@ -68,8 +70,7 @@ async function runSeeds(): Promise<void> {
   );
   if (failedSeeds.length > 0) throw new Error(`Failed seeds: ${failedSeeds.join(', ')}`);
   const idleCollections = WRITABLE_COLLECTIONS.filter(
-    // A refused issue needs a race that few seeds have.
-    (name) => name !== 'refusedIssues' && tally.getCount('Edits on the server', name) === 0,
+    (name) => !RARE_COLLECTIONS.includes(name) && tally.getCount('Edits on the server', name) === 0,
   );
   if (runCount >= DEFAULT_SEED_COUNT && idleCollections.length > 0) {
     throw new Error(`No edit reached the server in: ${idleCollections.join(', ')}`);
