@@ -1,6 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 
-import { decodeText, detectEncoding } from '@/lib/csv/encoding';
+import { decodeText } from '@/lib/csv/encoding';
 import { readFileBytes } from '@/lib/csv/refusals';
 
 import { nativeDocumentServices } from './document';
@@ -20,7 +20,7 @@ test('a picked Windows-1252 file with a space in its name is read as its text', 
 
   const bytes = await readFileBytes(file);
 
-  expect(decodeText(bytes, detectEncoding(bytes))).toBe('Clé;€');
+  expect(decodeText(bytes, 'windows-1252')).toBe('Clé;€');
 });
 
 test("a picked file's size is known before it is read", async () => {
