@@ -39,6 +39,11 @@ export function listEdits(orm: Orm): Promise<Edit[]> {
   return selectEdits(orm, sql`rowid in (select max(rowid) from ${ledger} group by id)`);
 }
 
+/** Lists every state that an entry has had, including text that a later edit continued. */
+export function listEditStates(orm: Orm): Promise<Edit[]> {
+  return selectEdits(orm);
+}
+
 export async function hasSavedText(orm: Orm, savedText: string): Promise<boolean> {
   return (await selectEdits(orm, sql`instr(${ledger.payload}, ${savedText})`)).length > 0;
 }

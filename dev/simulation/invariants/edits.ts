@@ -9,7 +9,7 @@ import { isDecidedByServer } from './server-decisions';
 import { findServerRow, type ServerRows } from './server-rows';
 import { reflectsEdit } from './values';
 import type { Device } from '../device';
-import { type Edit, hasSavedText, listEdits } from '../ledger';
+import { type Edit, hasSavedText, listEdits, listEditStates } from '../ledger';
 import type { World } from '../world';
 
 /** Lists the values that `field` has had on the server from `sinceMs` on. */
@@ -42,6 +42,8 @@ function findMissingValues(rows: ServerRows, edit: Edit, arrivalTimeMs: number):
 
 function isRetryOf(edit: Edit, original: Edit): boolean {
   return (
+    edit.docId === original.docId &&
+    edit.rowid > original.rowid &&
     edit.editedAt === original.editedAt &&
     edit.op === original.op &&
     isDeepStrictEqual(edit.payload, original.payload)
@@ -60,6 +62,7 @@ export async function checkEdits(
 ): Promise<void> {
   const { tally } = context;
   const edits = await listEdits(device.orm);
+  const editStates = await listEditStates(device.orm);
   const entries = await device.orm.select().from(outbox);
   const notes = [...(await device.orm.select().from(conflictNotes)), ...device.resolvedNotes];
 
@@ -75,7 +78,7 @@ export async function checkEdits(
       return 'in "Needs attention"';
     }
     if (device.releasedEntryIds.has(edit.id)) return 'rejected, then discarded by the user';
-    if (laterEdits.some((later) => isRetryOf(later, edit))) return 'rejected, then retried';
+    if (editStates.some((state) => isRetryOf(state, edit))) return 'rejected, then retried';
 
     const missingValues = Object.entries(findMissingValues(rows, edit, arrivalTimeMs));
     if (missingValues.length === 0) {
