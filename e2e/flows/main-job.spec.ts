@@ -161,7 +161,7 @@ test('acceptance 6: overdue assigned work is blue with a red border', async ({
 
   const device = await openDevice(organisation.technician);
 
-  const band = device.getText('Assigned').locator('..');
+  const band = device.getText('Assigned').locator('../..');
   await expect(band).toHaveCSS('background-color', 'rgb(0, 98, 230)');
   await expect(band.locator('..')).toHaveCSS('border', '4px solid rgb(217, 26, 15)');
   await expect(device.getText('1 day overdue')).toBeVisible();
