@@ -66,10 +66,12 @@ export function PhotoAnswerInput({
     const [image] = await source();
     if (image) onChange(await savePhoto(image));
   });
+  // This read queues behind the write of the draft, so a photo shows only once the draft names it.
+  const isStoring = useRecord('photos', value).isPending && value !== '';
 
   return (
     <>
-      {value ? (
+      {value && !isStoring ? (
         <>
           <AnswerPhoto photoId={value} label={label} />
           <LinkButton
@@ -83,7 +85,7 @@ export function PhotoAnswerInput({
           variant="dashed"
           icon="add-a-photo"
           label={t('photos.add')}
-          isBusy={add.isPending}
+          isBusy={add.isPending || isStoring}
           onPress={() => setIsChoosingSource(true)}
         />
       )}
