@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
-import { BackHandler, Keyboard } from 'react-native';
+import { BackHandler, DeviceEventEmitter, Keyboard, ScrollView, TextInput } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
 import { PAPER_THEMES } from '@/constants/theme';
@@ -43,6 +43,17 @@ test('with the keyboard open, a tap outside the sheet closes only the keyboard',
 
   expect(dismissKeyboard).toHaveBeenCalled();
   expect(onClose).not.toHaveBeenCalled();
+});
+
+test('when the keyboard opens, the sheet scrolls to the focused field and its label', async () => {
+  await renderSheet();
+  const measureLayout = (_content: unknown, onSuccess: (left: number, top: number) => void) =>
+    onSuccess(16, 332);
+  jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue({ measureLayout } as never);
+
+  await act(async () => DeviceEventEmitter.emit('keyboardDidShow', {}));
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 300 });
 });
 
 test('the hardware Back button closes only the sheet', async () => {

@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,6 +11,7 @@ import { usePalette } from '@/hooks/use-palette';
 
 import { IconButton } from './icon-button';
 import { Column, Row } from './layout';
+import { SheetScrollView } from './sheet-scroll-view';
 import { Text } from './text';
 
 const MAX_SHEET_WIDTH = 560;
@@ -53,7 +54,9 @@ export function Sheet({
 
   const sheetStyle = [
     styles.sheet,
-    isWide ? styles.dialog : { paddingBottom: insets.bottom },
+    isWide
+      ? [styles.dialog, { marginBottom: insets.bottom + SPACING.xxl }]
+      : { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
     body === 'fill' && styles.fill,
     { backgroundColor: palette.background, borderColor: palette.outline },
   ];
@@ -68,6 +71,8 @@ export function Sheet({
       >
         <KeyboardAvoidingView
           behavior="padding"
+          // The keyboard covers the bottom inset.
+          keyboardVerticalOffset={-insets.bottom}
           style={[styles.fill, isWide ? styles.centered : styles.atBottom]}
         >
           <Pressable
@@ -88,12 +93,7 @@ export function Sheet({
             {body === 'fill' ? (
               <View style={styles.fill}>{children}</View>
             ) : (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.content}
-              >
-                {children}
-              </ScrollView>
+              <SheetScrollView>{children}</SheetScrollView>
             )}
             {footer && <Column style={styles.footer}>{footer}</Column>}
           </View>
@@ -121,10 +121,8 @@ const styles = StyleSheet.create({
   },
   dialog: {
     maxWidth: MAX_SHEET_WIDTH,
-    marginBottom: SPACING.xxl,
     borderBottomWidth: OUTLINE_WIDTH,
     borderRadius: 2 * RADIUS.card,
   },
-  content: { gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
   footer: { padding: SPACING.lg, paddingTop: SPACING.sm },
 });
