@@ -69,6 +69,14 @@ describe('the scanner', () => {
     expect(onScan).toHaveBeenCalledWith('PMP-0042');
   });
 
+  test('reports the whole code when Android shortens it for display', async () => {
+    const { onScan } = await renderScanner();
+
+    mockViewProps.onBarcodeScanned({ type: 'qr', raw: 'TEL:0042', data: '0042' } as never);
+
+    expect(onScan).toHaveBeenCalledWith('TEL:0042');
+  });
+
   test('reports a camera that does not start', async () => {
     const { onError } = await renderScanner();
 

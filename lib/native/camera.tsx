@@ -24,7 +24,8 @@ function ScannerView({ isTorchOn, onScan, onError }: ScannerViewProps): ReactNod
       style={StyleSheet.absoluteFill}
       enableTorch={isTorchOn}
       barcodeScannerSettings={{ barcodeTypes: BARCODE_TYPES }}
-      onBarcodeScanned={({ data }) => onScan(data)}
+      // On Android, `data` is ML Kit's display value, which can omit part of the code.
+      onBarcodeScanned={({ raw, data }) => onScan(raw ?? data)}
       onMountError={() => onError(new RuleError('scan.cameraUnavailable'))}
     />
   );

@@ -3,7 +3,7 @@ import { sql } from 'drizzle-orm';
 import { openDatabase } from '@/lib/database/open';
 import { locations } from '@/lib/database/tables/locations';
 import { parsePage } from '@/lib/sync/page';
-import { upsertServerRecords } from '@/lib/sync/records';
+import { storeRecordRange } from '@/lib/sync/records';
 
 import { nativeDatabase } from './database';
 
@@ -27,7 +27,7 @@ test("a pull page's bytes become rows", async () => {
   await database.write(async (orm) => {
     const { changes } = await parsePage(orm, encodePage(['Bâtiment 🔧', 'Yard']));
     const { jsonb, count } = changes.locations!;
-    await upsertServerRecords(orm, 'locations', { array: jsonb, start: 0, end: count }, 1);
+    await storeRecordRange(orm, 'locations', { array: jsonb, start: 0, end: count }, 1);
   });
 
   const rows = await database.read((orm) => orm.select().from(locations).orderBy(locations.id));

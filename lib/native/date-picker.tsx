@@ -1,25 +1,34 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import type { DatePickerProps, DatePickerService } from '@/lib/device/types';
 
+const MONDAY = 1;
+
+/** Like the rest of the app, it has a 24-hour clock and weeks that start on Monday. */
 function NativeDatePicker({ value, mode, onChange, onDismiss }: DatePickerProps): ReactNode {
   const { i18n } = useTranslation();
   const theme = useTheme();
 
-  const iosDisplay = mode === 'date' ? 'inline' : 'spinner';
+  const sharedProps = {
+    value,
+    mode,
+    onValueChange: (_event: unknown, date: Date) => onChange(date),
+    onDismiss,
+  };
+  if (Platform.OS === 'android') {
+    return <DateTimePicker {...sharedProps} is24Hour firstDayOfWeek={MONDAY} />;
+  }
   return (
     <DateTimePicker
-      value={value}
-      mode={mode}
-      display={Platform.OS === 'ios' ? iosDisplay : 'default'}
-      locale={i18n.language}
+      {...sharedProps}
+      display={mode === 'date' ? 'inline' : 'spinner'}
+      locale={i18n.language === 'fr' ? 'fr-FR' : 'en-GB'}
       themeVariant={theme.dark ? 'dark' : 'light'}
-      onValueChange={(_event, date) => onChange(date)}
-      onDismiss={onDismiss}
+      style={styles.inline}
     />
   );
 }
@@ -28,3 +37,7 @@ export const nativeDatePicker: DatePickerService = {
   presentation: Platform.OS === 'android' ? 'dialog' : 'inline',
   View: NativeDatePicker,
 };
+
+const styles = StyleSheet.create({
+  inline: { alignSelf: 'center' },
+});

@@ -25,6 +25,14 @@ test('the position comes with its accuracy', async () => {
   });
 });
 
+test("a position does not depend on Android's network location", async () => {
+  await nativePosition.getCurrentPosition();
+
+  expect(getCurrentPositionAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({ mayShowUserSettingsDialog: false }),
+  );
+});
+
 test('a denied permission is reported', async () => {
   jest.mocked(requestForegroundPermissionsAsync).mockResolvedValue({ granted: false } as never);
 

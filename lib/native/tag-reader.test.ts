@@ -65,6 +65,14 @@ test('a cancelled read resolves to null', async () => {
   expect(await readTag()).toBeNull();
 });
 
+test('a read that is cancelled before its session opens resolves to null', async () => {
+  const reading = readTag();
+
+  await nativeTagReader.cancelRead();
+
+  expect(await reading).toBeNull();
+});
+
 test('a tag that leaves the field is reported, and the session is closed', async () => {
   replies.getTag = new Error(IS_IOS ? 'NFCError:100' : 'tag was lost');
 

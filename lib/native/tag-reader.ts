@@ -8,6 +8,8 @@ const TECHNOLOGIES = [NfcTech.NfcA, NfcTech.NfcV];
 
 // Closing takes a second on Android. The tag is reported at once, and the next read waits.
 let sessionClosing: Promise<void> = Promise.resolve();
+// The library ignores a cancellation that comes before its request.
+let isCancelled = false;
 
 /** Android reports an ISO 15693 UID with its least significant byte first, unlike iOS. */
 function normalizeUid(uid: string, technology: NfcTech | null): string {
@@ -24,10 +26,12 @@ async function requestUid(prompt: string): Promise<string> {
 
 export const nativeTagReader: TagReader = {
   async readTag(prompt) {
+    isCancelled = false;
     if (!(await NfcManager.isSupported())) throw new RuleError('scan.tag.unsupported');
     await NfcManager.start();
     if (!(await NfcManager.isEnabled())) throw new RuleError('scan.tag.disabled');
     await sessionClosing;
+    if (isCancelled) return null;
     try {
       return await requestUid(prompt);
     } catch (error) {
@@ -38,5 +42,8 @@ export const nativeTagReader: TagReader = {
     }
   },
 
-  cancelRead: () => NfcManager.cancelTechnologyRequest(),
+  async cancelRead() {
+    isCancelled = true;
+    await NfcManager.cancelTechnologyRequest();
+  },
 };
