@@ -67,7 +67,7 @@ class Plant:
             base_rev=base_rev,
             payload={to_camel(name): to_jsonable_python(value) for name, value in payload.items()},
         )
-        viewer = load_viewer(db.session.get_one(User, self.transaction.user_id))
+        viewer = load_viewer(self.transaction.user_id or self.administrator.id)
         outcome = apply_entry(self.transaction, viewer, entry)
         if outcome.status != "ok":
             raise RuntimeError(f"Seeding {collection.name} {record_id} gave {outcome}.")

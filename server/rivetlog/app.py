@@ -6,6 +6,7 @@ from flask_mail import Mail
 from flask_migrate import Migrate
 from flask_openapi3.models.info import Info
 from flask_openapi3.openapi import OpenAPI
+from psycopg import RawCursor
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from rivetlog import SERVER_VERSION, health
@@ -58,10 +59,17 @@ def create_app(settings: Settings | None = None) -> OpenAPI:
         SQLALCHEMY_DATABASE_URI=settings.database_url,
         SQLALCHEMY_ENGINE_OPTIONS={
             "pool_pre_ping": True,
+            # The connections used last hold the most prepared plans.
+            "pool_use_lifo": True,
             "hide_parameters": True,
+            # PostgreSQL's own placeholders, which psycopg does not have to rewrite in each query.
+            "paramstyle": "numeric_dollar",
             "pool_size": settings.database_pool_size,
             "max_overflow": 0,
             "connect_args": {
+                "cursor_factory": RawCursor,
+                # Planning a pull takes longer than running it, so prepare on the second use.
+                "prepare_threshold": 1,
                 "connect_timeout": 10,
                 "options": " ".join(
                     f"-c {name}={value}" for name, value in SESSION_PARAMETERS.items()

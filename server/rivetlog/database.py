@@ -7,7 +7,7 @@ from uuid import UUID
 
 from flask_sqlalchemy import SQLAlchemy
 from pydantic import TypeAdapter
-from sqlalchemy import DateTime, Dialect, MetaData, Numeric, Table, Text, TypeDecorator, Uuid
+from sqlalchemy import DateTime, Dialect, Index, MetaData, Numeric, Table, Text, TypeDecorator, Uuid
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import DeclarativeBase
 
@@ -70,3 +70,8 @@ def begin_snapshot() -> None:
 def end_read() -> None:
     """End a read-only transaction. A rollback would discard the connection's prepared plans."""
     db.session.commit()
+
+
+def build_array_index(column_name: str) -> Index:
+    """Index an array's members. Every lookup would read the whole pending list of `fastupdate`."""
+    return Index(None, column_name, postgresql_using="gin", postgresql_with={"fastupdate": "off"})

@@ -4,6 +4,7 @@ gunicorn itself reads PORT, WEB_CONCURRENCY and GUNICORN_CMD_ARGS. This module m
 application, whose libraries have to load after gevent has patched Python.
 """
 
+import gc
 import os
 from typing import TYPE_CHECKING
 
@@ -11,6 +12,7 @@ from rivetlog.logs.output import build_logging_config
 
 if TYPE_CHECKING:
     from gunicorn.arbiter import Arbiter
+    from gunicorn.workers.base import Worker
 
 wsgi_app = "rivetlog.app:create_app()"
 worker_class = "gevent"
@@ -28,3 +30,8 @@ logconfig_dict = build_logging_config()
 def on_starting(server: "Arbiter") -> None:
     if server.cfg.workers > 1 and not os.environ.get("REDIS_URL"):
         raise RuntimeError(f"Running {server.cfg.workers} API processes requires REDIS_URL.")
+
+
+def post_worker_init(worker: "Worker") -> None:
+    """Exempt the loaded application from garbage collections, which pause every request."""
+    gc.freeze()

@@ -69,7 +69,7 @@ def is_backed_by_grantor(grant: AccessGrant) -> bool:
         return False
     if grantor.role == "manager":
         return True
-    viewer = load_viewer(grantor)
+    viewer = load_viewer(grantor.id)
     source_grants = [
         source
         for source in viewer.grants

@@ -9,8 +9,9 @@ from functools import lru_cache
 from typing import Any, NamedTuple, cast
 from uuid import UUID
 
-from sqlalchemy import Executable, Result, Uuid, bindparam
+from sqlalchemy import ClauseElement, Executable, Result, Uuid, bindparam
 from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.sql.compiler import SQLCompiler
 
 from rivetlog.access.models import AccessGrant
 from rivetlog.access.viewer import Viewer
@@ -66,6 +67,28 @@ def build_shared_statement(
     return build_statement(build_template_viewer(rights), *arguments)
 
 
+@lru_cache(maxsize=MAX_CACHED_STATEMENT_COUNT)
+def compile_shared_statement(
+    build_statement: Callable[..., ClauseElement], rights: Rights, *arguments: Hashable
+) -> tuple[str, dict[str, object]]:
+    """Return the SQL, and the default value of each parameter in the order of the placeholders."""
+    statement = build_statement(build_template_viewer(rights), *arguments)
+    compiled = cast(SQLCompiler, statement.compile(db.engine))
+    unbound_names = [name for name, parameter in compiled.binds.items() if parameter.required]
+    expanded = compiled.construct_expanded_state(dict.fromkeys(unbound_names))
+    return expanded.statement, {
+        name: expanded.parameters[name] for name in expanded.positiontup or []
+    }
+
+
+def build_viewer_parameters(viewer: Viewer) -> dict[str, object]:
+    return {
+        USER_ID.key: viewer.user_id,
+        ORGANISATION_ID.key: viewer.organisation_id,
+        LOCATION_IDS.key: viewer.location_ids,
+    }
+
+
 def execute_for_viewer(
     build_statement: Callable[..., Executable],
     viewer: Viewer,
@@ -77,9 +100,19 @@ def execute_for_viewer(
     `build_statement` must be a pure function: its result is cached.
     """
     statement = build_shared_statement(build_statement, get_rights(viewer), *arguments)
-    viewer_parameters = {
-        USER_ID.key: viewer.user_id,
-        ORGANISATION_ID.key: viewer.organisation_id,
-        LOCATION_IDS.key: viewer.location_ids,
-    }
-    return db.session.execute(statement, viewer_parameters | parameters)
+    return db.session.execute(statement, build_viewer_parameters(viewer) | parameters)
+
+
+def execute_compiled_for_viewer(
+    build_statement: Callable[..., ClauseElement],
+    viewer: Viewer,
+    *arguments: Hashable,
+    **parameters: object,
+) -> Result[*tuple[Any, ...]]:
+    """Like `execute_for_viewer`, without a flush and without SQLAlchemy's type conversions.
+
+    For a statement over every collection, SQLAlchemy's cache lookup alone takes a millisecond.
+    """
+    sql, defaults = compile_shared_statement(build_statement, get_rights(viewer), *arguments)
+    values = defaults | build_viewer_parameters(viewer) | parameters
+    return db.session.connection().exec_driver_sql(sql, tuple(values[name] for name in defaults))

@@ -17,12 +17,11 @@ Right = Literal["view", "use"]
 
 # A viewer is out of date after a write to one of these.
 VIEWER_MODELS = {AccessGrant, Organisation, User}
-SELECT_MODULES_AND_GRANTS = (
-    select(Organisation.enabled_modules, AccessGrant)
-    .outerjoin(
-        AccessGrant, (AccessGrant.to_user_id == bindparam("user_id")) & ~AccessGrant.is_ended
-    )
-    .where(Organisation.id == bindparam("organisation_id"))
+SELECT_VIEWER = (
+    select(User, Organisation.enabled_modules, AccessGrant)
+    .join_from(User, Organisation, Organisation.id == User.organisation_id)
+    .outerjoin(AccessGrant, (AccessGrant.to_user_id == User.id) & ~AccessGrant.is_ended)
+    .where(User.id == bindparam("user_id"))
 )
 
 
@@ -83,7 +82,7 @@ def build_viewer(
     )
 
 
-def load_viewer(user: User) -> Viewer:
-    parameters = {"organisation_id": user.organisation_id, "user_id": user.id}
-    rows = db.session.execute(SELECT_MODULES_AND_GRANTS, parameters).all()
-    return build_viewer(user, rows[0].enabled_modules, [grant for _, grant in rows if grant])
+def load_viewer(user_id: UUID) -> Viewer:
+    rows = db.session.execute(SELECT_VIEWER, {"user_id": user_id}).all()
+    user, enabled_modules, _ = rows[0]
+    return build_viewer(user, enabled_modules, [grant for _, _, grant in rows if grant])

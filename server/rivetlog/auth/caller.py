@@ -36,7 +36,7 @@ class Caller(NamedTuple):
 
     def load_viewer(self) -> Viewer:
         if self.has_grants:
-            return load_viewer(self.user)
+            return load_viewer(self.user.id)
         return build_viewer(self.user, self.enabled_modules, grants=[])
 
 

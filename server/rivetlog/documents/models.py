@@ -2,15 +2,16 @@
 
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
+from rivetlog.database import build_array_index
 from rivetlog.sync.models import SyncedRecord
 
 
 class Document(SyncedRecord):
     __tablename__ = "documents"
-    __table_args__ = (Index(None, "intervention_ids", postgresql_using="gin"),)
+    __table_args__ = (build_array_index("intervention_ids"),)
 
     name: Mapped[str]
     mime: Mapped[str]

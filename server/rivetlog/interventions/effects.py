@@ -3,7 +3,7 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, select
+from sqlalchemy import Select, bindparam, literal_column, select
 
 from rivetlog.access.statements import execute_for_viewer
 from rivetlog.access.viewer import Viewer, build_viewer
@@ -18,7 +18,7 @@ from rivetlog.notifications.sending import notify_users
 from rivetlog.organisations.models import User
 from rivetlog.organisations.queries import list_manager_ids
 from rivetlog.sync.models import HistoryEntry
-from rivetlog.sync.queries import select_subtree_ids
+from rivetlog.sync.queries import matches_target, select_subtree_ids
 from rivetlog.sync.registry import get_collection
 from rivetlog.sync.transaction import WriteTransaction
 from rivetlog.sync.write import Write
@@ -45,9 +45,9 @@ def stop_timers(write: Write[Intervention]) -> None:
 
 def select_outside_locations(viewer: Viewer) -> Select[UUID]:
     in_locations = build_location_scope_filter(Equipment.location_id, viewer, "view")
-    subtree_ids = select_subtree_ids(Equipment, Equipment.id == bindparam("equipment_id"))
-    query = select(Equipment.id).where(Equipment.id.in_(subtree_ids), in_locations.is_not(True))
-    return query.limit(1)
+    subtree = select_subtree_ids(Equipment, Equipment.id == bindparam("equipment_id")).subquery()
+    is_outside = matches_target(subtree.c.id, Equipment, in_locations.is_not(True))
+    return select(subtree.c.id).where(is_outside).limit(literal_column("1"))
 
 
 def is_outside_locations(equipment_id: UUID, user: User) -> bool:

@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from rivetlog.database import PydanticJson
+from rivetlog.database import PydanticJson, build_array_index
 from rivetlog.interventions.schemas import ImportedHistory, StepTick
 from rivetlog.procedures.schemas import Step
 from rivetlog.sync.models import SyncedRecord
@@ -15,7 +15,7 @@ from rivetlog.sync.models import SyncedRecord
 class Intervention(SyncedRecord):
     __tablename__ = "interventions"
     __allow_unmapped__ = True
-    __table_args__ = (Index(None, "assignee_ids", postgresql_using="gin"),)
+    __table_args__ = (build_array_index("assignee_ids"),)
 
     number: Mapped[str]
     title: Mapped[str]

@@ -84,7 +84,7 @@ def upload_file(form: UploadForm) -> dict[str, Any]:
 @blueprint.get("/media/<fileKey>", responses={200: BINARY_RESPONSE})
 def download_file(path: FileReference) -> Response:
     """Read the file of a record that the user may see."""
-    viewer = load_viewer(authenticate_request())
+    viewer = load_viewer(authenticate_request().id)
     media_file = db.session.get(MediaFile, path.file_key)
     file_path = get_file_path(path.file_key)
     if not (media_file and can_view_file(viewer, path.file_key) and file_path.exists()):

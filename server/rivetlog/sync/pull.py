@@ -6,7 +6,7 @@ from typing import Any
 
 from sqlalchemy import Row
 
-from rivetlog.access.statements import execute_for_viewer
+from rivetlog.access.statements import execute_compiled_for_viewer
 from rivetlog.auth.caller import Caller
 from rivetlog.database import db
 from rivetlog.organisations.models import User
@@ -39,7 +39,7 @@ def read_page(caller: Caller, cursor: Cursor | None) -> str:
     viewer = caller.load_viewer()
     start = cursor or Cursor(0, counter.value, user.scope_version, counter.generation)
     db.session.execute(PLANNER_SETTINGS)
-    groups = execute_for_viewer(
+    groups = execute_compiled_for_viewer(
         select_page,
         viewer,
         PAGE_SIZE,
@@ -48,7 +48,7 @@ def read_page(caller: Caller, cursor: Cursor | None) -> str:
     ).all()
     end = start._replace(change_number=find_page_end(groups, counter))
     if cursor is None and not is_at_end(end, counter):
-        priority_groups = execute_for_viewer(
+        priority_groups = execute_compiled_for_viewer(
             select_priority_rows, viewer, after=end.change_number, download_start=end.download_start
         )
         groups = [*groups, *priority_groups]

@@ -36,12 +36,13 @@ def push_entries(
     user: User, headers: list[EntryHeader], cursor: Cursor | None, generation: UUID | None
 ) -> dict[str, Any]:
     """Return the body of a push response. `generation` is the last one that the device saw."""
-    organisation_id = user.organisation_id
+    # Taking the lock expires `user`, and reading its ids then would cost a query.
+    user_id, organisation_id = user.id, user.organisation_id
     with admit_push(organisation_id), begin_write(organisation_id) as transaction:
         is_restored = generation not in (None, transaction.generation) or (
             cursor is not None and cursor.generation != transaction.generation
         )
-        results = [] if is_restored else Push(transaction, user).apply(headers)
+        results = [] if is_restored else Push(transaction, user_id).apply(headers)
         status = SyncStatus(
             requires_reset=is_restored
             or (cursor is not None and cursor.scope_version != user.scope_version),
@@ -53,16 +54,16 @@ def push_entries(
 class Push:
     """One user's entries within one write transaction."""
 
-    def __init__(self, transaction: WriteTransaction, user: User) -> None:
+    def __init__(self, transaction: WriteTransaction, user_id: UUID) -> None:
         self.transaction = transaction
-        self.user = user
-        self.initial_viewer = load_viewer(user)
-        transaction.user_id = user.id
+        self.user_id = user_id
+        self.initial_viewer = load_viewer(user_id)
+        transaction.user_id = user_id
 
     def get_viewer(self) -> Viewer:
         """An earlier entry of the batch may have changed the user's rights."""
         if self.transaction.written_ids.keys() & VIEWER_MODELS:
-            return load_viewer(self.user)
+            return load_viewer(self.user_id)
         return self.initial_viewer
 
     def apply(self, headers: list[EntryHeader]) -> list[dict[str, Any]]:
@@ -127,13 +128,13 @@ class Push:
         return outcome
 
     def load_receipts(self, entry_ids: list[UUID]) -> dict[UUID, dict[str, Any]]:
-        parameters = {"user_id": self.user.id, "record_ids": entry_ids}
+        parameters = {"user_id": self.user_id, "record_ids": entry_ids}
         return {
             row.entry_id: row.outcome for row in db.session.execute(SELECT_RECEIPTS, parameters)
         }
 
     def store_receipts(self, outcomes: dict[UUID, dict[str, Any]]) -> None:
-        common_values = {"user_id": self.user.id, "created_at": self.transaction.now}
+        common_values = {"user_id": self.user_id, "created_at": self.transaction.now}
         receipts = [
             {**common_values, "entry_id": entry_id, "outcome": outcome}
             for entry_id, outcome in outcomes.items()
