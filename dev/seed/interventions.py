@@ -1,9 +1,11 @@
 """Months of finished work, and the open work around today."""
 
 from datetime import datetime, timedelta
+from itertools import product
 from typing import NamedTuple
 
 from dev.seed.equipment import AREAS, MACHINES
+from dev.seed.planning import is_absent
 from dev.seed.plant import HISTORY_DAYS, Plant
 from rivetlog.interventions.models import Intervention, TimeEntry
 from rivetlog.interventions.schemas import FailureCause
@@ -88,6 +90,13 @@ PAST_JOBS = [
 ]
 # The share of corrective work for which the machine stopped.
 STOPPAGE_RATE = 0.7
+# Before the last BUSY_DAYS days, the history is sparse, which keeps seeding fast.
+BUSY_DAYS = 35
+COMING_DAYS = 12
+# The chance that a technician has a job in a given half of a working day.
+BUSY_BOOKING_RATE = 0.6
+SPARSE_BOOKING_RATE = 0.15
+UNVALIDATED_JOB_COUNT = 6
 LINE_LEADERS = ["Lena Roth", "Marc Dubois", "Inês Carvalho"]
 SOUTH_CODES = {
     description.split()[0] for area in AREAS["South warehouse"] for description in MACHINES[area]
@@ -102,8 +111,9 @@ def plan_job(
     start: datetime | None,
     hours: float = 2,
     priority: int = 3,
+    lead_time: timedelta = timedelta(hours=20),
 ) -> Intervention:
-    created_at = min(start or plant.now, plant.now) - timedelta(hours=20)
+    created_at = min((start or plant.now) - lead_time, plant.now - timedelta(hours=20))
     plant.act_as(plant.manager, created_at)
     return plant.create(
         Intervention,
@@ -149,36 +159,58 @@ def complete_job(plant: Plant, job: Job, work: Intervention, user: User, start: 
     plant.update(work, status="done")
 
 
-def pick_job(plant: Plant) -> tuple[Job, str, User]:
-    """Pick a job, a machine that it suits, and a technician of that machine's site."""
-    job = plant.randomizer.choice(PAST_JOBS)
-    code = plant.randomizer.choice([code for code in plant.ids if code.startswith(job.code_prefix)])
-    north_team = [plant.technician, *plant.colleagues]
-    user = plant.south_technician if code in SOUTH_CODES else plant.randomizer.choice(north_team)
-    return job, code, user
+class Booking(NamedTuple):
+    job: Job
+    code: str
+    user: User
+    start: datetime
+
+
+def pick_job(plant: Plant, user: User) -> tuple[Job, str]:
+    """Pick a job, and a machine that it suits at the site of `user`."""
+    is_south = user is plant.south_technician
+    codes = [code for code in plant.ids if (code in SOUTH_CODES) == is_south]
+    return plant.randomizer.choice(
+        [(job, code) for job in PAST_JOBS for code in codes if code.startswith(job.code_prefix)]
+    )
+
+
+def pick_bookings(plant: Plant, day_offsets: range) -> list[Booking]:
+    """Fill some mornings and afternoons of each technician's working days, in time order."""
+    team = [plant.technician, plant.south_technician, *plant.colleagues]
+    bookings = []
+    for day_offset in day_offsets:
+        if plant.get_time(day_offset, 0).weekday() >= 5:
+            continue
+        rate = BUSY_BOOKING_RATE if day_offset >= -BUSY_DAYS else SPARSE_BOOKING_RATE
+        for first_hour, user in product((7, 12), team):
+            if plant.randomizer.random() < rate and not is_absent(plant, user, day_offset):
+                start = plant.get_time(day_offset, first_hour + plant.randomizer.randint(0, 1))
+                bookings.append(Booking(*pick_job(plant, user), user, start))
+    return bookings
+
+
+def plan_booking(plant: Plant, booking: Booking) -> Intervention:
+    job, code, user, start = booking
+    hours = plant.randomizer.choice([1, 2, 2, 3, 3])
+    priority = 3 if job.is_preventive else plant.randomizer.randint(1, 3)
+    lead_time = timedelta(hours=plant.randomizer.randint(20, 24 * COMING_DAYS))
+    return plan_job(plant, job, code, user, start, hours, priority, lead_time)
 
 
 def seed_history(plant: Plant) -> None:
-    for day_offset in range(-HISTORY_DAYS, 0):
-        is_recent = day_offset > -4
-        if plant.get_time(day_offset, 0).weekday() >= 5 and not is_recent:
-            continue
-        for hour in plant.randomizer.sample([8, 11, 14], plant.randomizer.randint(1, 2)):
-            job, code, user = pick_job(plant)
-            start = plant.get_time(day_offset, hour)
-            priority = 3 if job.is_preventive else plant.randomizer.randint(1, 3)
-            work = plan_job(plant, job, code, user, start, 3, priority)
-            complete_job(plant, job, work, user, start)
-            if not is_recent:
-                plant.act_as(plant.manager, plant.get_time(day_offset + 1, 9))
-                plant.update(work, status="validated")
+    bookings = pick_bookings(plant, range(-HISTORY_DAYS + COMING_DAYS, 0))
+    for index, booking in enumerate(bookings):
+        work = plan_booking(plant, booking)
+        complete_job(plant, booking.job, work, booking.user, booking.start)
+        if index < len(bookings) - UNVALIDATED_JOB_COUNT:
+            plant.act_as(plant.manager, booking.start + timedelta(hours=4))
+            plant.update(work, status="validated")
 
 
 def seed_coming_days(plant: Plant) -> None:
-    for day_offset in range(1, 10):
-        for hour in (8, 11, 14):
-            job, code, user = pick_job(plant)
-            plan_job(plant, job, code, user, plant.get_time(day_offset, hour), 2.5)
+    for booking in pick_bookings(plant, range(1, COMING_DAYS + 1)):
+        plan_booking(plant, booking)
 
 
 def seed_today(plant: Plant) -> None:
