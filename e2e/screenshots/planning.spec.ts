@@ -1,24 +1,19 @@
-import { isWeekend } from 'date-fns';
-
-import type { Device } from '../support/device';
 import { dragOver } from '../support/drag';
 import { test } from '../support/fixtures';
 import { captureScreen, DEMO } from '../support/screenshots';
 
-/** At a weekend, the coming week has the open work. */
-async function openBusyWeek(device: Device) {
-  await device.openLink('/planning');
-  if (isWeekend(new Date())) await device.tap(device.t('planning.nextWeek'));
-}
-
 test('the team’s planning', async ({ openDevice }) => {
   const device = await openDevice(DEMO.manager);
   const { t } = device;
-  await openBusyWeek(device);
+  await device.openLink('/planning');
   await device.goOffline();
   const rows = device.app.getByTestId('staff-row');
   await rows.first().waitFor();
   await captureScreen(device, 'planning', 'team');
+
+  await device.tap(t('planning.nextWeek'));
+  await captureScreen(device, 'planning', 'next-week');
+  await device.tap(t('planning.thisWeek'));
 
   const card = rows.getByRole('button', { name: t('statuses.assigned') }).first();
   const cells = rows.getByRole('button', {
@@ -46,11 +41,15 @@ test('the team’s planning', async ({ openDevice }) => {
   await device.tap(t('common.close'));
   await device.getButton(t('planning.reasons.leave')).click();
   await captureScreen(device, 'absence-form', 'edit');
+  await device.tap(t('common.back'));
+  await device.tap(t('planning.addAbsence'));
+  await device.tap(t('common.save'));
+  await captureScreen(device, 'absence-form', 'invalid');
 });
 
 test('a technician’s week', async ({ openDevice }) => {
   const device = await openDevice(DEMO.technician);
-  await openBusyWeek(device);
+  await device.openLink('/planning');
   await device.getButton(/^Tomás Ferreira/).waitFor();
   await captureScreen(device, 'planning', 'own-week');
 });

@@ -12,7 +12,6 @@ import { Text } from '@/components/text';
 import { RADIUS, SPACING, type Tone, TOUCH_TARGET } from '@/constants/tokens';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { usePalette } from '@/hooks/use-palette';
-import { joinParts } from '@/lib/format';
 
 import { useBoard } from './board-context';
 import { describeDay } from './describe';
@@ -45,7 +44,6 @@ export function PersonLoad({ row, isStacked }: { row: StaffRow; isStacked?: bool
   return (
     <Pressable
       role="button"
-      aria-label={joinParts(person.displayName, ...lines)}
       onPress={() => navigation.navigate('Availability', { userId: person.id })}
       style={({ pressed }) => [
         styles.person,
@@ -58,7 +56,9 @@ export function PersonLoad({ row, isStacked }: { row: StaffRow; isStacked?: bool
         <Text variant="strong" numberOfLines={2} style={isStacked && styles.smallName}>
           {person.displayName}
         </Text>
-        <ProgressBar fraction={fraction} label={load} tone={tone} />
+        <Column aria-hidden>
+          <ProgressBar fraction={fraction} label={load} tone={tone} />
+        </Column>
         <Text variant="secondary" color={tone === 'red' ? 'error' : undefined}>
           {lines.filter(Boolean).join(isStacked || hasLargeText ? '\n' : ' · ')}
         </Text>

@@ -10,6 +10,7 @@ import { OUTLINE_WIDTH, SPACING } from '@/constants/tokens';
 import { STATUS_STYLES } from '@/data/statuses';
 import { getOverdueMs, isOpen } from '@/features/interventions';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
+import { useIsCompactLayout } from '@/hooks/use-is-compact-layout';
 import { usePalette, useToneColors } from '@/hooks/use-palette';
 import { joinParts } from '@/lib/format';
 
@@ -45,6 +46,7 @@ export function JobTile({ card, isRoomy = false }: JobTileProps): ReactNode {
   const { formatter, now, openCard, getUserName } = useBoard();
   const getTrayNote = useTrayNote();
   const hasLargeText = useHasLargeText();
+  const isCompact = useIsCompactLayout();
   const { job, cell } = card;
   const { tone, icon } = STATUS_STYLES[job.status];
   const colors = useToneColors(tone);
@@ -54,17 +56,22 @@ export function JobTile({ card, isRoomy = false }: JobTileProps): ReactNode {
   const durationMs = booking ? booking.endMs - booking.startMs : getDurationMs(job);
   const start = booking ? formatter.formatTime(new Date(booking.startMs)) : `P${job.priority}`;
   const duration = durationMs > 0 ? formatter.formatDuration(durationMs) : '';
-  const code = joinParts(start, duration);
+  const code =
+    isRoomy && !hasLargeText
+      ? joinParts(start, duration)
+      : `${start} ${duration.replace(/\s/g, '')}`;
   const note = cell ? '' : getTrayNote(job);
   const isOverdue = getOverdueMs(job, now) > 0;
   const status = t(`statuses.${job.status}`);
+  // Voice control needs the visible text unbroken and in order, so the rest follows it.
   const description = joinParts(
     job.title,
-    cell ? joinParts(getUserName(cell.userId), describeDay(cell.day, formatter)) : note,
+    note,
+    clash && t(`planning.clashes.${clash}`),
     code,
     status,
     isOverdue && t('planning.overdue'),
-    clash && t(`planning.clashes.${clash}`),
+    cell && joinParts(getUserName(cell.userId), describeDay(cell.day, formatter)),
   );
   return (
     <PressableSurface
@@ -72,26 +79,6 @@ export function JobTile({ card, isRoomy = false }: JobTileProps): ReactNode {
       onPress={() => openCard(card)}
       faceStyle={[styles.face, isOverdue && [styles.overdue, { borderColor: palette.error }]]}
     >
-      <Row
-        gap="xs"
-        wraps={isRoomy}
-        style={[styles.band, isRoomy && styles.roomy, { backgroundColor: colors.fill }]}
-      >
-        <Icon name={icon} size={isRoomy ? 18 : 13} color={colors.text} />
-        <Text
-          variant="code"
-          color={colors.text}
-          isFlexible={!isRoomy}
-          style={isRoomy ? styles.code : styles.smallCode}
-        >
-          {isRoomy && !hasLargeText ? code : `${start} ${duration.replace(/\s/g, '')}`}
-        </Text>
-        {isRoomy && (
-          <Text variant="label" color={colors.text}>
-            {status}
-          </Text>
-        )}
-      </Row>
       <Column gap="none" style={[styles.body, isRoomy && styles.roomy]}>
         <Text variant={isRoomy ? 'strong' : 'caption'} numberOfLines={3}>
           {job.title}
@@ -110,6 +97,26 @@ export function JobTile({ card, isRoomy = false }: JobTileProps): ReactNode {
           </Row>
         )}
       </Column>
+      <Row
+        gap="xs"
+        wraps={isRoomy}
+        style={[styles.band, isRoomy && styles.roomy, { backgroundColor: colors.fill }]}
+      >
+        <Icon name={icon} size={isRoomy ? 18 : 13} color={colors.text} />
+        <Text
+          variant="code"
+          color={colors.text}
+          isFlexible={!isRoomy}
+          style={isRoomy ? styles.code : styles.smallCode}
+        >
+          {code}
+        </Text>
+        {isRoomy && !isCompact && (
+          <Text variant="label" color={colors.text}>
+            {status}
+          </Text>
+        )}
+      </Row>
     </PressableSurface>
   );
 }
@@ -125,11 +132,12 @@ export function DraggableJobTile(props: JobTileProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  face: { overflow: 'hidden' },
+  // The title is read first, and the band is drawn above it.
+  face: { flexDirection: 'column-reverse', overflow: 'hidden' },
   overdue: { borderWidth: OUTLINE_WIDTH + 1 },
   band: { paddingHorizontal: 3, paddingVertical: 3, columnGap: 2 },
   code: { flexGrow: 1 },
   smallCode: { fontSize: 11, lineHeight: 15, letterSpacing: -0.3 },
-  body: { paddingHorizontal: 6, paddingVertical: 6 },
+  body: { flexGrow: 1, paddingHorizontal: 5, paddingVertical: 6 },
   roomy: { paddingHorizontal: SPACING.md, columnGap: SPACING.sm },
 });

@@ -42,7 +42,7 @@ export function PlanningBoard(): ReactNode {
   const now = useNow();
   const formatter = useFormatter();
   const getUserName = useUserNames();
-  const { fitsGrid, fitsTray } = useBoardLayout();
+  const { fitsGrid, fitsSideColumns } = useBoardLayout();
   const { reschedule, showError } = useRescheduler();
   const today = formatIsoDate(now);
   const [selectedDay, setSelectedDay] = useState(today);
@@ -72,7 +72,7 @@ export function PlanningBoard(): ReactNode {
   const closeSheet = (): void => setSheet(null);
   const openCell = (cell: Cell): void => setSheet({ kind: 'assign', cell });
   const isTeamView = canViewTeam(viewer);
-  const hasTrayPane = isTeamView && fitsTray;
+  const hasTrayPane = isTeamView && fitsSideColumns;
   const trayTitle = joinParts(
     t(isTeamView ? 'planning.unassigned' : 'planning.undated'),
     String(trayCount),
@@ -103,6 +103,7 @@ export function PlanningBoard(): ReactNode {
       <Screen
         title={t(isTeamView ? 'modules.planning' : 'planning.myWeek')}
         body="fill"
+        isFullWidth={isTeamView}
         actions={actions}
         footer={trayButton}
       >

@@ -5,10 +5,16 @@ import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
 
 /** At the default text size. Larger text needs proportionally more. */
 const MIN_WIDTH_FOR_GRID = 640;
-const MIN_WIDTH_FOR_TRAY = 1000;
+const MIN_WIDTH_FOR_SIDE_COLUMNS = 1000;
 
-/** Without room for the grid, one day is shown. Without room for the tray, it opens as a sheet. */
-export function useBoardLayout(): { fitsGrid: boolean; fitsTray: boolean } {
+interface BoardLayout {
+  /** Otherwise one day is shown. */
+  fitsGrid: boolean;
+  /** Otherwise the tray opens as a sheet, and each person is named above their days. */
+  fitsSideColumns: boolean;
+}
+
+export function useBoardLayout(): BoardLayout {
   const isWide = useIsWideLayout();
   const { width } = useSafeAreaFrame();
   const { fontScale } = useWindowDimensions();
@@ -16,6 +22,6 @@ export function useBoardLayout(): { fitsGrid: boolean; fitsTray: boolean } {
   const scaledWidth = width / Math.max(1, fontScale);
   return {
     fitsGrid: isWide && scaledWidth >= MIN_WIDTH_FOR_GRID,
-    fitsTray: scaledWidth >= MIN_WIDTH_FOR_TRAY,
+    fitsSideColumns: scaledWidth >= MIN_WIDTH_FOR_SIDE_COLUMNS,
   };
 }

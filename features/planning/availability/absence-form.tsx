@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button';
@@ -7,14 +8,17 @@ import { ChoiceGroup } from '@/components/choice-group';
 import { ConfirmSheet } from '@/components/confirm-sheet';
 import { DateField } from '@/components/date-field';
 import { FormField, FormScreen } from '@/components/form';
-import { Text } from '@/components/text';
+import { FormPreview } from '@/components/form-preview';
 import { useWorkspace } from '@/contexts/workspace';
 import { ConflictNotes } from '@/features/sync';
 import { useDraftForm } from '@/hooks/use-draft-form';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useNow } from '@/hooks/use-now';
 import type { User } from '@/lib/database/tables/organisations';
 import type { Absence } from '@/lib/database/tables/planning';
 
 import type { Day } from '../bookings';
+import { describeDayRange } from '../describe';
 import { deleteAbsence, saveAbsence } from '../mutations';
 import { ABSENCE_REASONS, absenceSchema } from './schemas';
 
@@ -28,6 +32,8 @@ export function AbsenceForm({ person, absence }: AbsenceFormProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const workspace = useWorkspace();
+  const formatter = useFormatter();
+  const now = useNow();
   const [isDeleting, setIsDeleting] = useState(false);
   const draft = useDraftForm({
     draftKey: `absences/${person.id}/${absence?.id ?? 'new'}`,
@@ -42,6 +48,7 @@ export function AbsenceForm({ person, absence }: AbsenceFormProps): ReactNode {
     onSaved: () => navigation.goBack(),
   });
   const { control, getValues, setValue } = draft.form;
+  const [reason, firstDay, lastDay] = useWatch({ control, name: ['reason', 'start', 'end'] });
 
   function changeStart(start: Day): void {
     setValue('start', start, { shouldValidate: true });
@@ -54,7 +61,16 @@ export function AbsenceForm({ person, absence }: AbsenceFormProps): ReactNode {
   }));
   return (
     <FormScreen title={t('collections.absences')} draft={draft}>
-      <Text variant="heading">{person.displayName}</Text>
+      <FormPreview
+        icon="event-busy"
+        label={t(`planning.reasons.${reason}`)}
+        name={person.displayName}
+        subtitle={
+          firstDay && lastDay
+            ? describeDayRange(firstDay, lastDay, formatter, now)
+            : t('planning.chooseDays')
+        }
+      />
       {absence && <ConflictNotes docId={absence.id} />}
       <FormField
         control={control}

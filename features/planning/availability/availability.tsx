@@ -23,6 +23,7 @@ import { HOUR_MS } from '../bookings';
 import { describeDayRange } from '../describe';
 import { listAbsences } from '../queries';
 import { canEditPlanning, canViewTeam } from '../rights';
+import { AbsenceCalendar } from './absence-calendar';
 import { HoursSheet } from './hours-sheet';
 
 function AbsenceSections({ userId, canPlan }: { userId: string; canPlan: boolean }): ReactNode {
@@ -51,6 +52,7 @@ function AbsenceSections({ userId, canPlan }: { userId: string; canPlan: boolean
     const past = absences.filter(({ end }) => end < today);
     return (
       <>
+        <AbsenceCalendar absences={absences} now={now} />
         <Section title={t('planning.absences')}>
           <ListGroup>
             {upcoming.length === 0 && <HintRow text={t('planning.noAbsences')} />}

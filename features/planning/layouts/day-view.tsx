@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ComponentRef, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
@@ -12,12 +12,13 @@ import { joinParts } from '@/lib/format';
 import { useBoard } from '../board-context';
 import type { Day } from '../bookings';
 import { CellContent, PersonLoad, useAssignLabel } from '../cell-parts';
+import { describeDay } from '../describe';
 import { DropZone } from '../drag/zones';
 import type { Week } from '../queries';
 import { StaffList } from '../staff-list';
 import { type Cell, countJobsOnDay, type StaffRow } from '../week';
 
-const MAX_TAB_FONT_SCALE = 1.3;
+const MAX_TAB_FONT_SCALE = 1.2;
 
 interface DayTabProps {
   day: Day;
@@ -42,7 +43,7 @@ function DayTab({ day, jobCount, isSelected, onPress }: DayTabProps): ReactNode 
         role="tab"
         aria-selected={isSelected}
         aria-label={joinParts(
-          formatter.formatPattern(day, 'EEEE d MMMM'),
+          describeDay(day, formatter),
           t('planning.jobCount', { count: jobCount }),
         )}
         onPress={onPress}
@@ -53,7 +54,7 @@ function DayTab({ day, jobCount, isSelected, onPress }: DayTabProps): ReactNode 
         ]}
       >
         <Text variant="label" {...textProps}>
-          {formatter.formatPattern(day, 'EEEEEE')}
+          {formatter.formatPattern(day, 'EEE')}
         </Text>
         <Text variant="cardTitle" {...textProps}>
           {formatter.formatPattern(day, 'd')}
@@ -98,11 +99,18 @@ interface DayViewProps extends Week {
 /** The phone's layout: everyone on one day. A card can be dropped on a person or on a day's tab. */
 export function DayView({ days, rows, selectedDay, onSelectDay }: DayViewProps): ReactNode {
   const palette = usePalette();
+  const tabBar = useRef<ComponentRef<typeof ScrollView>>(null);
 
   const dayIndex = Math.max(0, days.indexOf(selectedDay));
+  const isLastDay = dayIndex === days.length - 1;
+  useEffect(() => {
+    if (isLastDay) tabBar.current?.scrollToEnd({ animated: false });
+  }, [isLastDay]);
+
   return (
     <>
       <ScrollView
+        ref={tabBar}
         horizontal
         showsHorizontalScrollIndicator={false}
         style={[styles.tabBar, { borderColor: palette.outline, backgroundColor: palette.surface }]}

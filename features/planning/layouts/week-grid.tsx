@@ -13,6 +13,7 @@ import { describeDay } from '../describe';
 import { DropZone } from '../drag/zones';
 import type { Week } from '../queries';
 import { StaffList } from '../staff-list';
+import { useBoardLayout } from '../use-board-layout';
 import { type Cell, countJobsOnDay } from '../week';
 
 const PERSON_COLUMN_WIDTH = 124;
@@ -69,6 +70,7 @@ function GridCell({ cell, isNarrow }: { cell: Cell; isNarrow: boolean }): ReactN
 /** The tablet's layout. A weekend day without work takes a narrow column. */
 export function WeekGrid({ days, rows }: Week): ReactNode {
   const palette = usePalette();
+  const { fitsSideColumns } = useBoardLayout();
 
   const narrowDays = days.filter(
     (day) => isWeekend(parseISO(day)) && countJobsOnDay(rows, day) === 0,
@@ -76,6 +78,7 @@ export function WeekGrid({ days, rows }: Week): ReactNode {
   return (
     <View style={[styles.grid, { borderColor: palette.outline, backgroundColor: palette.surface }]}>
       <View style={[styles.header, { borderColor: palette.outline }]}>
+        {fitsSideColumns && <View style={styles.personColumn} />}
         {days.map((day) => (
           <DayHeader key={day} day={day} isNarrow={narrowDays.includes(day)} />
         ))}
@@ -84,12 +87,21 @@ export function WeekGrid({ days, rows }: Week): ReactNode {
         rows={rows}
         renderRow={(row) => (
           <View testID="staff-row" style={[styles.row, { borderColor: palette.divider }]}>
-            <View style={styles.person}>
-              <PersonLoad row={row} isStacked />
+            {!fitsSideColumns && (
+              <View style={[styles.personBand, { backgroundColor: palette.background }]}>
+                <PersonLoad row={row} />
+              </View>
+            )}
+            <View style={styles.cells}>
+              {fitsSideColumns && (
+                <View style={styles.personColumn}>
+                  <PersonLoad row={row} isStacked />
+                </View>
+              )}
+              {row.cells.map((cell, index) => (
+                <GridCell key={index} cell={cell} isNarrow={narrowDays.includes(cell.day)} />
+              ))}
             </View>
-            {row.cells.map((cell, index) => (
-              <GridCell key={index} cell={cell} isNarrow={narrowDays.includes(cell.day)} />
-            ))}
           </View>
         )}
       />
@@ -102,12 +114,13 @@ const styles = StyleSheet.create({
   header: {
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
-    paddingLeft: PERSON_COLUMN_WIDTH,
     borderBottomWidth: OUTLINE_WIDTH,
   },
   dayLabel: { paddingLeft: SPACING.sm, paddingVertical: SPACING.md },
-  row: { flexDirection: 'row', borderBottomWidth: 1 },
-  person: { width: PERSON_COLUMN_WIDTH, padding: SPACING.md },
+  row: { borderBottomWidth: 1 },
+  cells: { flexDirection: 'row' },
+  personColumn: { width: PERSON_COLUMN_WIDTH, padding: SPACING.md },
+  personBand: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
   column: { flex: 1 },
   narrowColumn: { width: NARROW_COLUMN_WIDTH },
   cell: { borderLeftWidth: 1 },

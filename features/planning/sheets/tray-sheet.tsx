@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { IconTile } from '@/components/icon-tile';
 import { PickerSheet } from '@/components/picker-sheet';
 import { useViewer } from '@/contexts/workspace';
+import { STATUS_STYLES } from '@/data/statuses';
 import { joinParts } from '@/lib/format';
 
 import type { Job } from '../bookings';
@@ -30,6 +32,7 @@ export function TraySheet(props: TraySheetProps): ReactNode {
       queryKey={['traySheet', viewer]}
       search={(orm, searchText, page) => listTrayJobs(orm, viewer, searchText, page)}
       describeItem={(job) => ({
+        leading: <IconTile {...STATUS_STYLES[job.status]} />,
         title: job.title,
         subtitle: joinParts(t(`priorities.${job.priority}`), getTrayNote(job)),
       })}
