@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { Chip, ChipBar, ChoiceGroup } from '@/components/choice-group';
 import { FilterChip } from '@/components/filter-chip';
-import { Column } from '@/components/layout';
+import { Column, Row } from '@/components/layout';
 import { PickerSheet } from '@/components/picker-sheet';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
 import { useRecord } from '@/hooks/use-local-query';
 import { useOrganisationDay } from '@/hooks/use-organisation-day';
 import { getRecordLabel } from '@/lib/database/queries';
@@ -61,33 +62,48 @@ export function FilterBar({ filters, onChange }: FilterBarProps): ReactNode {
   const { t } = useTranslation();
   const { formatPattern } = useFormatter();
   const { today } = useOrganisationDay();
+  const isWide = useIsWideLayout();
 
   const months = listRecentMonths(today);
   const monthOptions = months.map((value) => ({
     value,
     label: formatPattern(`${value}-01`, 'LLLL yyyy'),
   }));
+  const periodChoice = (
+    <ChoiceGroup<string>
+      label={t('indicators.period')}
+      isLabelHidden
+      options={ROLLING_PERIODS.map((value) => ({
+        value,
+        label: t(`indicators.periods.${value}`),
+      }))}
+      value={filters.period}
+      onChange={(period) => onChange({ ...filters, period })}
+    />
+  );
+  const chips = (
+    <>
+      <FilterChip
+        label={t('indicators.month')}
+        options={[{ value: null, label: t('indicators.rollingPeriod') }, ...monthOptions]}
+        value={months.includes(filters.period) ? filters.period : null}
+        onChange={(month) => onChange({ ...filters, period: month ?? DEFAULT_PERIOD })}
+      />
+      <LocationChip filters={filters} onChange={onChange} />
+    </>
+  );
+  if (isWide) {
+    return (
+      <Row wraps justify="space-between">
+        {periodChoice}
+        <Row wraps>{chips}</Row>
+      </Row>
+    );
+  }
   return (
     <Column gap="sm">
-      <ChoiceGroup<string>
-        label={t('indicators.period')}
-        isLabelHidden
-        options={ROLLING_PERIODS.map((value) => ({
-          value,
-          label: t(`indicators.periods.${value}`),
-        }))}
-        value={filters.period}
-        onChange={(period) => onChange({ ...filters, period })}
-      />
-      <ChipBar>
-        <FilterChip
-          label={t('indicators.month')}
-          options={[{ value: null, label: t('indicators.rollingPeriod') }, ...monthOptions]}
-          value={months.includes(filters.period) ? filters.period : null}
-          onChange={(month) => onChange({ ...filters, period: month ?? DEFAULT_PERIOD })}
-        />
-        <LocationChip filters={filters} onChange={onChange} />
-      </ChipBar>
+      {periodChoice}
+      <ChipBar>{chips}</ChipBar>
     </Column>
   );
 }

@@ -15,7 +15,7 @@ import { useFormatter } from '@/hooks/use-formatter';
 
 import { CostDetail } from './costs/cost-detail';
 import { parseCostSubject } from './costs/subjects';
-import { FigureValue } from './figure-grid';
+import { FigureValue } from './figure-value';
 import { describeScope } from './figures';
 import { type Indicators, useIndicators } from './queries';
 import { type IndicatorFilters, useScope } from './scope';
@@ -84,7 +84,7 @@ function WorkIndicatorDetail(props: IndicatorDetailProps): ReactNode {
   return (
     <RecordScreen query={query}>
       {(data) => (
-        <Screen title={t('indicators.detail')} body="fill">
+        <Screen title={t('indicators.detail')} body="fill" isFullWidth>
           <SubjectView {...props} data={data} />
         </Screen>
       )}

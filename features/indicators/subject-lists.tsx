@@ -5,7 +5,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HintRow, ListCard, ListGroup } from '@/components/list-row';
-import { PagedList } from '@/components/paged-list';
 import { InterventionCard, listInterventions } from '@/features/interventions';
 import { listPlanSummaries, PlanCard } from '@/features/preventives';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -16,6 +15,7 @@ import { listEquipmentReliability } from './failure-queries';
 import { formatHours, formatPercent } from './figures';
 import { getMachineSubject } from './rankings';
 import { matchPlans, type Scope } from './scope';
+import { SubjectList } from './subject-list';
 import { describeDowntime } from './subjects';
 
 interface ListProps {
@@ -46,7 +46,7 @@ export function WorkList({
     listInterventions(orm, condition, page, [order]),
   );
   return (
-    <PagedList
+    <SubjectList
       query={query}
       header={header}
       gap="lg"
@@ -68,7 +68,7 @@ export function LatePlanList({ scope, header }: ListProps): ReactNode {
     return summaries.filter((summary) => summary.state === 'overdue');
   });
   return (
-    <PagedList
+    <SubjectList
       query={query}
       header={header}
       gap="lg"
@@ -106,7 +106,7 @@ export function MachineList({
 
   const formatMeasure = measure === 'mtbfHours' ? formatHours : formatPercent;
   return (
-    <PagedList
+    <SubjectList
       query={query}
       header={header}
       gap="sm"

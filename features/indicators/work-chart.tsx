@@ -16,17 +16,18 @@ import { HintRow } from '@/components/list-row';
 import { Text } from '@/components/text';
 import { OUTLINE_WIDTH, SPACING, TONES } from '@/constants/tokens';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
 import { usePalette } from '@/hooks/use-palette';
 
 import { formatBucketDate } from './figures';
 import type { BucketUnit } from './periods';
 import type { Bucket } from './work-queries';
 
-const PLOT_HEIGHT = 130;
+const PLOT_HEIGHTS = { phone: 130, tablet: 200 };
 /** The share of the plot's height that the tallest bar takes. Its count fits above it. */
 const TALLEST_BAR_SHARE = 0.82;
 const GROUP_GAP_SHARE = 0.2;
-const MIN_BUCKET_WIDTHS: Record<BucketUnit, number> = { day: 36, week: 46, month: 54 };
+const MIN_BUCKET_WIDTHS: Record<BucketUnit, number> = { day: 36, week: 46, month: 46 };
 const SERIES_FILLS = [TONES.blue.fill, TONES.green.fill];
 
 interface BarsProps {
@@ -49,10 +50,11 @@ interface BucketLabelsProps {
   bucket: Bucket;
   unit: BucketUnit;
   plotMaxCount: number;
+  plotHeight: number;
 }
 
 /** Native text over the canvas, which screen readers can read. */
-function BucketLabels({ bucket, unit, plotMaxCount }: BucketLabelsProps): ReactNode {
+function BucketLabels({ bucket, unit, plotMaxCount, plotHeight }: BucketLabelsProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
 
@@ -65,12 +67,9 @@ function BucketLabels({ bucket, unit, plotMaxCount }: BucketLabelsProps): ReactN
       aria-label={t('indicators.bucketSummary', { ...bucket, date })}
       style={styles.fill}
     >
-      <View style={styles.counts}>
+      <View style={[styles.counts, { height: plotHeight }]}>
         {[bucket.openedCount, bucket.closedCount].map((count, index) => (
-          <View
-            key={index}
-            style={[styles.count, { bottom: (count / plotMaxCount) * PLOT_HEIGHT }]}
-          >
+          <View key={index} style={[styles.count, { bottom: (count / plotMaxCount) * plotHeight }]}>
             <Text variant="caption" {...textProps}>
               {count}
             </Text>
@@ -88,6 +87,7 @@ function BucketLabels({ bucket, unit, plotMaxCount }: BucketLabelsProps): ReactN
 export function WorkChart({ buckets, unit }: { buckets: Bucket[]; unit: BucketUnit }): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
+  const plotHeight = PLOT_HEIGHTS[useIsWideLayout() ? 'tablet' : 'phone'];
   const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
 
   const counts = buckets.flatMap((bucket) => [bucket.openedCount, bucket.closedCount]);
@@ -120,7 +120,7 @@ export function WorkChart({ buckets, unit }: { buckets: Bucket[]; unit: BucketUn
           contentContainerStyle={{ flexGrow: 1, minWidth }}
           onContentSizeChange={() => scrollView.current?.scrollToEnd({ animated: false })}
         >
-          <View style={styles.plot} aria-hidden>
+          <View style={[styles.plot, { height: plotHeight }]} aria-hidden>
             <CartesianChart
               data={buckets.map((bucket, index) => ({ ...bucket, index }))}
               xKey="index"
@@ -143,6 +143,7 @@ export function WorkChart({ buckets, unit }: { buckets: Bucket[]; unit: BucketUn
               bucket={bucket}
               unit={unit}
               plotMaxCount={plotMaxCount}
+              plotHeight={plotHeight}
             />
           ))}
         </ScrollView>
@@ -154,9 +155,8 @@ export function WorkChart({ buckets, unit }: { buckets: Bucket[]; unit: BucketUn
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   legend: { maxWidth: '100%' },
-  plot: { position: 'absolute', left: 0, right: 0, height: PLOT_HEIGHT, pointerEvents: 'none' },
+  plot: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
   counts: {
-    height: PLOT_HEIGHT,
     flexDirection: 'row',
     alignItems: 'flex-end',
     justifyContent: 'center',

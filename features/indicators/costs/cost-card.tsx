@@ -10,14 +10,13 @@ import { useMoneyFormat } from '@/features/commercial';
 import { joinParts } from '@/lib/format';
 
 import { COST_KINDS, type CostRow, type Costs } from './queries';
-import { FigureValue } from '../figure-grid';
+import { FigureValue } from '../figure-value';
 
 const KIND_TONES = { labour: 'blue', parts: 'yellow', contractors: 'purple' } as const;
 
 interface CostCardProps {
   title: string;
   costs: Costs;
-  isSelected?: boolean;
   onPress?: () => void;
   children?: ReactNode;
 }

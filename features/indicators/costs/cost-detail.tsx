@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { LinkButton } from '@/components/button';
 import { Column } from '@/components/layout';
 import { ListCard } from '@/components/list-row';
-import { PagedList } from '@/components/paged-list';
 import { QuoteBox } from '@/components/quote-box';
 import { RecordScreen } from '@/components/record-screen';
 import { Screen } from '@/components/screen';
@@ -21,6 +20,7 @@ import { type CostSubject, getCostSubjectId } from './subjects';
 import { useCosts } from './use-costs';
 import { describeScope } from '../figures';
 import { type IndicatorFilters, useScope } from '../scope';
+import { SubjectList } from '../subject-list';
 
 interface CostDetailProps extends CostSubject {
   filters: IndicatorFilters;
@@ -74,8 +74,8 @@ function CostBreakdown({ filters, siteId, equipmentId }: CostDetailProps): React
         if (costs.sites.length === 0)
           return <Screen title={t('indicators.detail')}>{header}</Screen>;
         return (
-          <Screen title={t('indicators.detail')} body="fill">
-            <PagedList
+          <Screen title={t('indicators.detail')} body="fill" isFullWidth>
+            <SubjectList
               query={rowQuery}
               gap="sm"
               header={header}

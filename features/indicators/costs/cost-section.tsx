@@ -3,29 +3,24 @@ import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow } from '@/components/list-row';
 import { Section } from '@/components/section';
-import type { ListSelection } from '@/components/two-panes';
 
 import { CostCard, useDescribeCost } from './cost-card';
 import type { Costs } from './queries';
 import { getCostSubjectId, TOTAL_COST_SUBJECT } from './subjects';
 
-export function CostSection({
-  costs,
-  selectedId,
-  onOpen,
-}: ListSelection & { costs: Costs }): ReactNode {
+interface CostSectionProps {
+  costs: Costs;
+  onOpen: (subjectId: string) => void;
+}
+
+export function CostSection({ costs, onOpen }: CostSectionProps): ReactNode {
   const { t } = useTranslation();
   const describeCost = useDescribeCost();
 
   const openTotal = (): void => onOpen(TOTAL_COST_SUBJECT);
   return (
     <>
-      <CostCard
-        title={t('indicators.costs.title')}
-        costs={costs}
-        isSelected={selectedId === TOTAL_COST_SUBJECT}
-        onPress={openTotal}
-      />
+      <CostCard title={t('indicators.costs.title')} costs={costs} onPress={openTotal} />
       {costs.sites.length > 0 && (
         <Section title={t('indicators.costs.perSite')}>
           <ListGroup>
