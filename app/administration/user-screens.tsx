@@ -20,6 +20,7 @@ export function UserListScreen(): ReactNode {
   const navigation = useNavigation();
   return (
     <TwoPanes
+      opensFirstRow
       renderList={(selection) => <UserList {...selection} />}
       renderDetail={(id) => <UserRecord id={id} />}
       onNavigate={(id) => navigation.navigate('UserDetail', { id })}

@@ -24,6 +24,7 @@ export function ContractListScreen(): ReactNode {
   const navigation = useNavigation();
   return (
     <TwoPanes
+      opensFirstRow
       renderList={(selection) => <ContractList {...selection} />}
       renderDetail={(id) => <ContractDetail id={id} />}
       onNavigate={(id) => navigation.navigate('ContractDetail', { id })}

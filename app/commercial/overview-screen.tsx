@@ -5,17 +5,19 @@ import { useTranslation } from 'react-i18next';
 import { IconTile } from '@/components/icon-tile';
 import { ListCard } from '@/components/list-row';
 import { Screen } from '@/components/screen';
+import { SideBySide } from '@/components/side-by-side';
 import { useViewer } from '@/contexts/workspace';
 import { CommercialOverview } from '@/features/commercial';
-import { InvoiceBalances } from '@/features/trade';
+import { AwaitedTrade, InvoiceBalances } from '@/features/trade';
 import { isModuleEnabled } from '@/lib/viewer';
 
 export function CommercialScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const viewer = useViewer();
-  return (
-    <Screen title={t('commercial.title')} isRefreshable>
+
+  const directory = (
+    <>
       <InvoiceBalances />
       <CommercialOverview />
       {viewer.isManager && isModuleEnabled(viewer, 'interventions') && (
@@ -25,6 +27,11 @@ export function CommercialScreen(): ReactNode {
           onPress={() => navigation.navigate('HourlyRates')}
         />
       )}
+    </>
+  );
+  return (
+    <Screen title={t('commercial.title')} isRefreshable isFullWidth>
+      <SideBySide main={directory} side={<AwaitedTrade />} />
     </Screen>
   );
 }

@@ -44,6 +44,7 @@ export function createPartyScreens(partyType: PartyType): PartyScreens {
     const navigation = useNavigation();
     return (
       <TwoPanes
+        opensFirstRow
         renderList={(selection) => <PartyList partyType={partyType} {...selection} />}
         renderDetail={renderDetail}
         onNavigate={(id) => navigation.navigate(PARTY_ROUTES[partyType].detail, { id })}

@@ -14,6 +14,7 @@ export function ImportExportScreen(): ReactNode {
   const navigation = useNavigation();
   return (
     <TwoPanes
+      opensFirstRow
       renderList={(selection) => <FormatList {...selection} />}
       renderDetail={(name) => (
         <WithFormat name={name}>

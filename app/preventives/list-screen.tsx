@@ -13,6 +13,7 @@ export function PreventiveListScreen(): ReactNode {
   const navigation = useNavigation();
   return (
     <TwoPanes
+      opensFirstRow
       renderList={(selection) => <PlanList {...selection} />}
       renderDetail={(id) => <PreventiveDetail id={id} />}
       onNavigate={(id) => navigation.navigate('PreventiveDetail', { id })}

@@ -16,6 +16,7 @@ export function ProcedureListScreen(): ReactNode {
   const navigation = useNavigation();
   return (
     <TwoPanes
+      opensFirstRow
       renderList={(selection) => <ProcedureList {...selection} />}
       renderDetail={(id) => <ProcedureDetail id={id} />}
       onNavigate={(id) => navigation.navigate('ProcedureDetail', { id })}

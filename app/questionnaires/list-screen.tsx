@@ -13,6 +13,7 @@ export function QuestionnaireListScreen(): ReactNode {
   const navigation = useNavigation();
   return (
     <TwoPanes
+      opensFirstRow
       renderList={(selection) => <QuestionnaireList {...selection} />}
       renderDetail={(id) => <QuestionnairePane id={id} />}
       onNavigate={(id) => navigation.navigate('QuestionnaireDetail', { id })}

@@ -34,6 +34,7 @@ export function defineScreens(collection: TradeCollection, formPath: string): Co
     const navigation = useNavigation();
     return (
       <TwoPanes
+        opensFirstRow
         renderList={(selection) => (
           <TradeList
             collection={collection}

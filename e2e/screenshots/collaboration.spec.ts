@@ -17,6 +17,9 @@ test('chat and notifications', async ({ openDevice }) => {
     .first()
     .waitFor();
   await captureScreen(device, 'notifications', 'opened');
+  await device.getButton(t('modules.chat')).click();
+  await expect(device.getField(t('chat.message'))).toBeVisible();
+  await captureScreen(device, 'intervention-chat', 'first-message');
 
   await device.openLink('/chat');
   await expect(device.getText('Day shift')).toBeVisible();
@@ -49,6 +52,9 @@ test('shared access', async ({ openDevice }) => {
   const device = await openDevice(DEMO.manager);
   const { t } = device;
   await device.goOffline();
+
+  await device.getButton(t('notifications.title')).click();
+  await captureScreen(device, 'notifications', 'manager');
 
   await device.openLink('/access');
   await expect(device.getText(t('access.sections.given'))).toBeVisible();

@@ -21,6 +21,24 @@ test('parties, contracts, prices and costs', async ({ openDevice }) => {
   await expect(device.getField(t('commercial.phone'))).toBeVisible();
   await captureScreen(device, 'supplier', 'form');
 
+  await device.followLink('/customers');
+  await expect(device.getButton('Norvik')).toBeVisible();
+  await captureScreen(device, 'customers', 'list');
+  await device.getButton('Laiterie').click();
+  await expect(device.getButton('Vibration survey')).toBeVisible();
+  await captureScreen(device, 'customer', 'detail');
+
+  await device.followLink('/quotes');
+  await expect(device.getButton('Vibration survey')).toBeVisible();
+  await captureScreen(device, 'quotes', 'list');
+  await device.getField(t('trade.search')).fill('zeppelin');
+  await expect(device.getText(t('states.noResults'))).toBeVisible();
+  await captureScreen(device, 'quotes', 'no-results');
+
+  await device.followLink('/orders');
+  await expect(device.getButton('Laser alignment')).toBeVisible();
+  await captureScreen(device, 'orders', 'list');
+
   await device.followLink('/contracts');
   await expect(device.getButton('Line 2 upkeep')).toBeVisible();
   await captureScreen(device, 'contracts', 'list');
@@ -34,6 +52,12 @@ test('parties, contracts, prices and costs', async ({ openDevice }) => {
   await device.followLink('/hourly-rates');
   await expect(device.getButton('Tomás Ferreira')).toBeVisible();
   await captureScreen(device, 'hourly-rates', 'list');
+  await device.app
+    .getByRole('button', { name: t('prices.rate.default') })
+    .first()
+    .click();
+  await captureScreen(device, 'hourly-rates', 'edit');
+  await device.tap(t('common.close'));
 
   await device.followLink('/stock');
   await device.getButton('Ball bearing 6205').click();
@@ -56,6 +80,17 @@ test('before the first customer and contract', async ({ organisation, openDevice
   await device.followLink('/customers');
   await expect(device.getText(t('commercial.customer.empty'))).toBeVisible();
   await captureScreen(device, 'customers', 'empty');
+  await device.tap(t('commercial.customer.new'));
+  await device.tap(t('common.save'));
+  await captureScreen(device, 'customer', 'invalid');
+
+  await device.followLink('/commercial');
+  await expect(device.getText(t('trade.waiting.none')).first()).toBeVisible();
+  await captureScreen(device, 'commercial', 'empty');
+
+  await device.followLink('/reorder');
+  await expect(device.getText(t('trade.reorder.empty'))).toBeVisible();
+  await captureScreen(device, 'reorder', 'empty');
 
   await device.followLink('/contracts');
   await expect(device.getText(t('contracts.empty'))).toBeVisible();

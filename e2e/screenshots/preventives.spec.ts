@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { expect, test } from '../support/fixtures';
 import { openSharedDocument } from '../support/printing';
 import { buildScreenshotPath, captureScreen, DEMO } from '../support/screenshots';
@@ -9,7 +11,7 @@ test('preventives and indicators of the demo plant', async ({ openDevice }) => {
   await device.goOffline();
 
   await device.openLink('/preventives');
-  await expect(device.getText('Pump bearing service')).toBeVisible();
+  await expect(device.getText('Pump bearing service').first()).toBeVisible();
   await captureScreen(device, 'preventives', 'list');
   await device.openTab(t('preventives.forecast', { dayCount: 90 }));
   await expect(device.getText('Generator test run').first()).toBeVisible();
@@ -21,6 +23,11 @@ test('preventives and indicators of the demo plant', async ({ openDevice }) => {
   await device.tap(t('common.edit'));
   await expect(device.getField(t('preventives.fields.title'))).toBeVisible();
   await captureScreen(device, 'preventive-form', 'meter');
+
+  await device.openLink('/preventives');
+  await app.getByRole('button', { name: 'Generator test run' }).first().click();
+  await device.getText(t('modules.interventions')).scrollIntoViewIfNeeded();
+  await captureScreen(device, 'preventive', 'history');
 
   await device.openLink('/indicators');
   await expect(app.getByTestId('figure-open')).toBeVisible();
@@ -40,6 +47,10 @@ test('preventives and indicators of the demo plant', async ({ openDevice }) => {
   await app.getByTestId('figure-availability').click();
   await expect(device.getText(t('indicators.formula'))).toBeVisible();
   await captureScreen(device, 'indicator', 'availability');
+  await device.tap(t('common.back'));
+  await app.getByTestId('figure-latePlans').click();
+  await expect(device.getText('Pump bearing service')).toBeVisible();
+  await captureScreen(device, 'indicator', 'late-plans');
 });
 
 test('a technician’s indicators', async ({ openDevice }) => {
@@ -66,6 +77,10 @@ test('preventives, procedures and indicators without data', async ({
   await device.tap(t('preventives.new'));
   await device.tap(t('common.save'));
   await captureScreen(device, 'preventive-form', 'invalid');
+
+  await device.openLink(`/preventives/${randomUUID()}`);
+  await expect(device.getText(t('states.gone'))).toBeVisible();
+  await captureScreen(device, 'preventive', 'gone');
 
   await device.openLink('/procedures');
   await expect(device.getText(t('procedures.empty'))).toBeVisible();

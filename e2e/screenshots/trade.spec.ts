@@ -68,9 +68,9 @@ test('a quote, from an empty list to its invoice', async ({
   await page.close();
 
   await device.openLink('/invoices');
-  await expect(device.getText('Boiler inspection')).toBeVisible();
+  await expect(device.getButton('Boiler inspection')).toBeVisible();
   await captureScreen(device, 'invoices', 'list');
-  await device.getText('Boiler inspection').click();
+  await device.getButton('Boiler inspection').click();
   await expect(getTotal(device)).toBeVisible();
   await captureScreen(device, 'invoice', 'overdue');
 });
@@ -93,6 +93,7 @@ test('an order, from low stock to a partial delivery', async ({
   await device.tap(t('trade.reorder.prepare'));
   await device.tap(t('trade.lines.add'));
   await fillLine(device, 'Express carriage', '1', '25');
+  await captureScreen(device, 'order-form', 'from-low-stock');
   await device.tap(t('common.save'));
   await confirmAction(device, t('trade.actions.sent'));
   await device.tap(t('trade.actions.receive'));
@@ -143,6 +144,9 @@ test('invoicing finished work', async ({ openDevice, organisation, managerApi })
   await device.tap(t('trade.actions.invoices'));
   await expect(device.getText('INV-1001')).toBeVisible();
   await captureScreen(device, 'invoice', 'from-work');
+  await device.tap(t('trade.actions.edit'));
+  await expect(device.getButton(t('common.save'))).toBeVisible();
+  await captureScreen(device, 'invoice-form', 'edit');
 });
 
 test('a contractor’s quote with a file, a conflict and a view grant', async ({
@@ -186,4 +190,11 @@ test('a contractor’s quote with a file, a conflict and a view grant', async ({
   await expect(viewerDevice.getText(t('states.viewOnly'))).toBeVisible();
   await expect(viewerDevice.getText('Offer')).toBeVisible();
   await captureScreen(viewerDevice, 'quote', 'view-only');
+  await viewerDevice.getButton('Offer').click();
+  await expect(viewerDevice.getText(t('documents.page', { page: 1, pageCount: 1 }))).toBeVisible();
+  await captureScreen(viewerDevice, 'attachment', 'pdf');
+
+  await viewerDevice.openLink('/access');
+  await expect(viewerDevice.getText(t('access.sections.received'))).toBeVisible();
+  await captureScreen(viewerDevice, 'access', 'received');
 });

@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormField, FormScreen, FormTextField } from '@/components/form';
+import { FormPreview } from '@/components/form-preview';
 import { PickerSheet } from '@/components/picker-sheet';
 import { SelectField } from '@/components/select-field';
 import { useDraftForm } from '@/hooks/use-draft-form';
 import type { Organisation } from '@/lib/database/tables/organisations';
+import { joinParts } from '@/lib/format';
 import { showToast } from '@/stores/toast';
 
 import { updateOrganisation } from './mutations';
@@ -70,10 +73,21 @@ export function OrganisationForm({ organisation }: { organisation: Organisation 
       navigation.goBack();
     },
   });
-
   const { control } = draft.form;
+  const [newName, newTimeZone, newCurrency] = useWatch({
+    control,
+    name: ['name', 'timeZone', 'currency'],
+  });
+
   return (
     <FormScreen title={t('administration.organisation')} draft={draft}>
+      <FormPreview
+        icon="factory"
+        label={t('administration.organisation')}
+        code={organisation.code}
+        name={newName}
+        subtitle={joinParts(formatTimeZone(newTimeZone), newCurrency)}
+      />
       <FormTextField control={control} name="name" label={t('administration.organisationName')} />
       <FormField
         control={control}

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListGroup, ListRow, ValueRow } from '@/components/list-row';
+import { FigureGrid, FigureTile } from '@/components/figure-tile';
+import { ListGroup, ValueRow } from '@/components/list-row';
 import { Section } from '@/components/section';
 import { Text } from '@/components/text';
 import { useViewer } from '@/contexts/workspace';
@@ -36,20 +37,22 @@ export function AdministrationOverview(): ReactNode {
         {organisation.name}
       </Text>
       <ConflictNotes docId={organisation.id} />
-      <ListGroup>
-        <ListRow
-          icon="group"
-          title={t('administration.people')}
-          subtitle={peopleSummary}
+      <FigureGrid>
+        <FigureTile
+          label={t('administration.people')}
+          value={counts ? String(counts.joined + counts.invited) : ''}
+          note={peopleSummary}
+          tone="purple"
           onPress={() => navigation.navigate('Users')}
         />
-        <ListRow
-          icon="widgets"
-          title={t('administration.modules')}
-          subtitle={moduleSummary}
+        <FigureTile
+          label={t('administration.modules')}
+          value={String(organisation.enabledModules.length)}
+          note={moduleSummary}
+          tone="green"
           onPress={() => navigation.navigate('Modules')}
         />
-      </ListGroup>
+      </FigureGrid>
       <Section
         title={t('administration.organisation')}
         action={{

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ChoiceGroup } from '@/components/choice-group';
 import { FormField, FormScreen, FormTextField } from '@/components/form';
+import { FormPreview } from '@/components/form-preview';
 import { useViewer } from '@/contexts/workspace';
 import { useDraftForm } from '@/hooks/use-draft-form';
 import type { User } from '@/lib/database/tables/organisations';
@@ -41,7 +42,10 @@ export function UserForm({ user }: { user: User | null }): ReactNode {
     },
   });
   const { control } = draft.form;
-  const accessLevel = useWatch({ control, name: 'accessLevel' });
+  const [displayName, email, accessLevel] = useWatch({
+    control,
+    name: ['displayName', 'email', 'accessLevel'],
+  });
 
   const hasJoined = user?.invitedAt === null;
   return (
@@ -50,6 +54,12 @@ export function UserForm({ user }: { user: User | null }): ReactNode {
       submitLabel={user ? undefined : t('administration.sendInvitation')}
       draft={draft}
     >
+      <FormPreview
+        icon="person"
+        label={t(`roles.${accessLevel}`)}
+        name={displayName}
+        subtitle={email || t('administration.noEmail')}
+      />
       <FormTextField
         control={control}
         name="displayName"

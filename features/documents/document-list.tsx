@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button';
 import { ExportButton } from '@/components/export-button';
+import { IconTile } from '@/components/icon-tile';
 import { ListCard } from '@/components/list-row';
 import { ErrorText } from '@/components/notice';
 import { SearchListScreen } from '@/components/search-list-screen';
@@ -51,13 +52,17 @@ export function DocumentList({ selectedId, onOpen }: ListSelection): ReactNode {
       onChangeSearchText={setSearchText}
       footer={uploadControls}
       query={query}
-      renderItem={(document) => (
-        <ListCard
-          {...describeDocument(document)}
-          isSelected={document.id === selectedId}
-          onPress={() => onOpen(document.id)}
-        />
-      )}
+      renderItem={(document) => {
+        const { icon, ...texts } = describeDocument(document);
+        return (
+          <ListCard
+            {...texts}
+            leading={<IconTile icon={icon} tone={document.fileState ? 'blue' : 'grey'} />}
+            isSelected={document.id === selectedId}
+            onPress={() => onOpen(document.id)}
+          />
+        );
+      }}
       emptyState={
         <EmptyState
           icon={MODULE_ICONS.documents}

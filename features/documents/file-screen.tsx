@@ -63,7 +63,13 @@ export function FileScreen({ collection, document, actions }: FileScreenProps): 
     </>
   );
   return (
-    <Screen title={t(`collections.${collection}`)} body="fill" actions={actions} footer={footer}>
+    <Screen
+      title={t(`collections.${collection}`)}
+      body="fill"
+      actions={actions}
+      footer={footer}
+      isFullWidth
+    >
       <ScrollView style={styles.heading} contentContainerStyle={styles.headingContent}>
         <Column gap="none">
           <Text variant="cardTitle" role="heading">

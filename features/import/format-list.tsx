@@ -1,12 +1,14 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { IconTile } from '@/components/icon-tile';
 import { Column } from '@/components/layout';
 import { ListCard } from '@/components/list-row';
 import { Screen } from '@/components/screen';
 import { EmptyState, NoPermissionState } from '@/components/states';
 import { Text } from '@/components/text';
 import type { ListSelection } from '@/components/two-panes';
+import { ListPaneContext } from '@/contexts/list-pane';
 import { useViewer } from '@/contexts/workspace';
 import { MODULE_ICONS } from '@/data/modules';
 import { IMPORT_FORMATS } from '@/features/formats';
@@ -37,6 +39,11 @@ export function WithFormat({ name, children }: WithFormatProps): ReactNode {
 export function FormatList({ selectedId, onOpen }: ListSelection): ReactNode {
   const { t } = useTranslation();
   const formats = useEnabledFormats();
+  const listPane = use(ListPaneContext);
+
+  const firstName = formats[0]?.name ?? null;
+  useEffect(() => listPane?.reportFirstId(firstName), [listPane, firstName]);
+
   return (
     <Screen title={t('modules.importExport')}>
       {formats.length === 0 ? (
@@ -52,7 +59,7 @@ export function FormatList({ selectedId, onOpen }: ListSelection): ReactNode {
             {formats.map(({ name, icon, labelKey }) => (
               <ListCard
                 key={name}
-                icon={icon}
+                leading={<IconTile icon={icon} tone="blue" />}
                 title={t(labelKey)}
                 isSelected={name === selectedId}
                 onPress={() => onOpen(name)}

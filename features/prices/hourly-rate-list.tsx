@@ -1,6 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Avatar } from '@/components/avatar';
+import { IconTile } from '@/components/icon-tile';
 import { Column } from '@/components/layout';
 import { ListCard } from '@/components/list-row';
 import { PagedList } from '@/components/paged-list';
@@ -40,7 +42,7 @@ function RateCard({ userId, name, prices }: RateCardProps): ReactNode {
   return (
     <Column gap="sm">
       <ListCard
-        icon={userId ? 'person' : 'groups'}
+        leading={userId ? <Avatar name={name} /> : <IconTile icon="groups" tone="blue" />}
         title={name}
         subtitle={summary || t(userId ? 'prices.rate.usesDefault' : 'prices.notSet')}
         isSelected={userId === null}

@@ -84,17 +84,17 @@ function ProcedureView({ procedure }: { procedure: Procedure }): ReactNode {
   );
   return (
     <Screen
+      title={t('collections.procedures')}
       actions={canEditProcedures(viewer) && <ProcedureActions procedure={procedure} />}
       footer={footer}
       isRefreshable
     >
-      <Card>
-        <CardBand tone="plain" icon={MODULE_ICONS.procedures} label={t('collections.procedures')} />
-        <Column gap="xs" padding="md">
+      <Card tone="blue">
+        <CardBand tone="blue" icon={MODULE_ICONS.procedures} label={describeSteps(steps, t)} />
+        <Column padding="md">
           <Text variant="heading" role="heading">
             {name}
           </Text>
-          <Text variant="secondary">{describeSteps(steps, t)}</Text>
         </Column>
       </Card>
       <ConflictNotes docId={id} />

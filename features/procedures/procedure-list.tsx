@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button';
 import { ExportButton } from '@/components/export-button';
+import { IconTile } from '@/components/icon-tile';
 import { ImportButton } from '@/components/import-button';
 import { ListCard } from '@/components/list-row';
 import { SearchListScreen } from '@/components/search-list-screen';
@@ -53,7 +54,7 @@ export function ProcedureList({ selectedId, onOpen }: ListSelection): ReactNode 
       query={query}
       renderItem={({ id, name, steps }) => (
         <ListCard
-          icon={MODULE_ICONS.procedures}
+          leading={<IconTile icon={MODULE_ICONS.procedures} tone="blue" />}
           title={name}
           subtitle={describeSteps(steps, t)}
           isSelected={id === selectedId}

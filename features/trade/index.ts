@@ -7,5 +7,6 @@ export { TradeList, type TradeListParams } from './list/trade-list';
 export { OrderReceiving } from './receiving/order-receiving';
 export { ItemOrders, ReorderNotice } from './reorder/entry-points';
 export { ReorderList } from './reorder/reorder-list';
+export { AwaitedTrade } from './sections/awaited-trade';
 export { PartyTradeSection } from './sections/party-trade-section';
 export { WorkTradeSection } from './sections/work-trade-section';

@@ -108,6 +108,7 @@ function ContractView({ contract }: ContractProps): ReactNode {
   const partyCollection = PARTY_COLLECTIONS[partyType];
   return (
     <Screen
+      title={t('collections.contracts')}
       actions={<ContractActions contract={contract} />}
       footer={<SharePdfButton contract={contract} />}
       isRefreshable

@@ -6,10 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceGroup } from '@/components/choice-group';
 import { DateField } from '@/components/date-field';
 import { FormField, FormScreen, FormTextField } from '@/components/form';
+import { FormPreview } from '@/components/form-preview';
 import { IfModuleEnabled } from '@/components/if-module-enabled';
 import { useViewer } from '@/contexts/workspace';
-import type { PartyType } from '@/data/commercial';
+import { COMMERCIAL_ICONS, type PartyType } from '@/data/commercial';
 import { useDraftForm } from '@/hooks/use-draft-form';
+import { useFormatter } from '@/hooks/use-formatter';
 import { useOrganisationDay } from '@/hooks/use-organisation-day';
 import { addDaysToDate, addMonthsToDate } from '@/lib/calendar-dates';
 import { type Contract, DEFAULT_NOTICE_DAYS } from '@/lib/database/tables/contracts';
@@ -38,6 +40,7 @@ export function ContractForm({ contract, preset = {} }: ContractFormProps): Reac
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const partyTypes = listPartyTypes(useViewer(), 'contracts', 'use');
+  const { formatDate } = useFormatter();
   const { today } = useOrganisationDay();
   const draft = useDraftForm({
     draftKey: `contracts/${contract?.id ?? JSON.stringify(preset)}`,
@@ -61,7 +64,10 @@ export function ContractForm({ contract, preset = {} }: ContractFormProps): Reac
       ),
   });
   const { control, setValue } = draft.form;
-  const partyType = useWatch({ control, name: 'partyType' });
+  const [title, partyType, start, end] = useWatch({
+    control,
+    name: ['title', 'partyType', 'start', 'end'],
+  });
 
   function handlePartyTypeChange(newPartyType: PartyType): void {
     if (newPartyType === partyType) return;
@@ -71,6 +77,12 @@ export function ContractForm({ contract, preset = {} }: ContractFormProps): Reac
 
   return (
     <FormScreen title={t(contract ? 'contracts.edit' : 'contracts.new')} draft={draft}>
+      <FormPreview
+        icon={COMMERCIAL_ICONS.contracts}
+        label={t('collections.contracts')}
+        name={title}
+        subtitle={t('contracts.term', { start: formatDate(start), end: formatDate(end) })}
+      />
       <FormTextField
         control={control}
         name="title"

@@ -3,14 +3,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/icon-button';
-import { Column } from '@/components/layout';
+import { IconTile } from '@/components/icon-tile';
+import { Row } from '@/components/layout';
 import { MenuButton } from '@/components/menu';
 import { QuoteBox } from '@/components/quote-box';
 import { RecordScreen } from '@/components/record-screen';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { useViewer, useWorkspace } from '@/contexts/workspace';
-import { PARTY_ROUTES, type PartyType } from '@/data/commercial';
+import { COMMERCIAL_ICONS, PARTY_ROUTES, type PartyType } from '@/data/commercial';
 import { ConflictNotes } from '@/features/sync';
 import { useCloseScreen } from '@/hooks/use-close-screen';
 import { useRecord } from '@/hooks/use-local-query';
@@ -72,15 +73,17 @@ export function PartyDetail({ partyType, id, children }: PartyDetailProps): Reac
   return (
     <RecordScreen query={query}>
       {(party) => (
-        <Screen actions={<PartyActions partyType={partyType} party={party} />} isRefreshable>
-          <Column gap="xs">
-            <Text variant="label" color="secondaryText">
-              {t(`collections.${collection}`)}
-            </Text>
-            <Text variant="heading" role="heading">
+        <Screen
+          title={t(`collections.${collection}`)}
+          actions={<PartyActions partyType={partyType} party={party} />}
+          isRefreshable
+        >
+          <Row gap="md">
+            <IconTile icon={COMMERCIAL_ICONS[collection]} tone="grey" />
+            <Text variant="heading" role="heading" isFlexible>
               {party.name}
             </Text>
-          </Column>
+          </Row>
           <ConflictNotes docId={id} />
           <ContactCard party={party} />
           {!!party.notes && (

@@ -1,11 +1,14 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormScreen, FormTextField } from '@/components/form';
-import { PARTY_ROUTES, type PartyType } from '@/data/commercial';
+import { FormPreview } from '@/components/form-preview';
+import { COMMERCIAL_ICONS, PARTY_ROUTES, type PartyType } from '@/data/commercial';
 import { useDraftForm } from '@/hooks/use-draft-form';
 import { type Party, PARTY_COLLECTIONS } from '@/lib/database/tables/parties';
+import { joinParts } from '@/lib/format';
 
 import { saveParty } from './mutations';
 import { partySchema } from './rules';
@@ -37,10 +40,18 @@ export function PartyForm({ partyType, party }: PartyFormProps): ReactNode {
         party ? StackActions.pop() : StackActions.replace(PARTY_ROUTES[partyType].detail, { id }),
       ),
   });
-
   const { control } = draft.form;
+  const [name, contact, phone] = useWatch({ control, name: ['name', 'contact', 'phone'] });
+
+  const collection = PARTY_COLLECTIONS[partyType];
   return (
     <FormScreen title={t(`commercial.${partyType}.${party ? 'edit' : 'new'}`)} draft={draft}>
+      <FormPreview
+        icon={COMMERCIAL_ICONS[collection]}
+        label={t(`collections.${collection}`)}
+        name={name}
+        subtitle={joinParts(contact, phone) || t('commercial.noContact')}
+      />
       <FormTextField control={control} name="name" label={t('commercial.name')} />
       <FormTextField
         control={control}

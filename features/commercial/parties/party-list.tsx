@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button';
 import { ExportButton } from '@/components/export-button';
+import { IconTile } from '@/components/icon-tile';
 import { ImportButton } from '@/components/import-button';
 import { ListCard } from '@/components/list-row';
 import { SearchListScreen } from '@/components/search-list-screen';
@@ -59,7 +60,7 @@ export function PartyList({
       query={query}
       renderItem={({ id, name, contact, phone, email }) => (
         <ListCard
-          icon={icon}
+          leading={<IconTile icon={icon} tone="grey" />}
           title={name}
           subtitle={joinParts(contact, phone.replaceAll(' ', NO_BREAK_SPACE) || email)}
           isSelected={id === selectedId}

@@ -1,8 +1,10 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormField, FormScreen, FormTextField } from '@/components/form';
+import { FormPreview } from '@/components/form-preview';
 import { IfModuleEnabled } from '@/components/if-module-enabled';
 import { RecordField } from '@/components/record-field';
 import { useWorkspace } from '@/contexts/workspace';
@@ -10,6 +12,7 @@ import { MODULE_ICONS } from '@/data/modules';
 import { EquipmentField } from '@/features/equipment';
 import { QuestionnaireField } from '@/features/questionnaires';
 import { useDraftForm } from '@/hooks/use-draft-form';
+import { useRecord } from '@/hooks/use-local-query';
 import type { PreventivePlan } from '@/lib/database/tables/preventives';
 
 import { savePlan } from '../mutations';
@@ -39,11 +42,20 @@ export function PlanForm({ plan, equipmentId }: PlanFormProps): ReactNode {
         plan ? StackActions.pop() : StackActions.replace('PreventiveDetail', { id }),
       ),
   });
-
   const { form } = draft;
   const { control } = form;
+  const [title, chosenEquipmentId] = useWatch({ control, name: ['title', 'equipmentId'] });
+  const { data: equipment } = useRecord('equipment', chosenEquipmentId);
+
   return (
     <FormScreen title={t(plan ? 'preventives.edit' : 'preventives.new')} draft={draft}>
+      <FormPreview
+        icon={MODULE_ICONS.preventives}
+        label={t('collections.preventivePlans')}
+        code={equipment?.code}
+        name={title}
+        subtitle={equipment?.name ?? t('preventives.form.noEquipment')}
+      />
       <FormTextField
         control={control}
         name="title"

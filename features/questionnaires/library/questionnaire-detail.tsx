@@ -109,7 +109,7 @@ export function QuestionnaireDetail({
   );
   return (
     <Screen
-      overline={t('collections.questionnaires')}
+      title={t('collections.questionnaires')}
       actions={actions}
       footer={canManage && <Button variant="primary" {...(isDraft ? publish : edit)} />}
       isRefreshable

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/badge';
 import { Button } from '@/components/button';
 import { ExportButton } from '@/components/export-button';
+import { IconTile } from '@/components/icon-tile';
 import { ListCard } from '@/components/list-row';
 import { SearchListScreen } from '@/components/search-list-screen';
 import { EmptyState } from '@/components/states';
@@ -52,7 +53,9 @@ export function QuestionnaireList({ selectedId, onOpen }: ListSelection): ReactN
       query={query}
       renderItem={({ id, title, questions, status }) => (
         <ListCard
-          icon={MODULE_ICONS.questionnaires}
+          leading={
+            <IconTile icon={MODULE_ICONS.questionnaires} tone={describeStatus(status, t).tone} />
+          }
           title={title}
           subtitle={t('questionnaires.questionCount', { count: questions.length })}
           isSelected={id === selectedId}
