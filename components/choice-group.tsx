@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { SPACING, TOUCH_TARGET } from '@/constants/tokens';
+import { SPACING, type Tone, TOUCH_TARGET } from '@/constants/tokens';
 import type { IconName } from '@/data/icons';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useIsCompactLayout } from '@/hooks/use-is-compact-layout';
@@ -17,6 +17,8 @@ export interface Option<Value> {
   value: Value;
   label: string;
   icon?: IconName;
+  /** In a sheet, puts the icon on a square of this colour. */
+  tone?: Tone;
 }
 
 interface ChipProps extends Pick<PressableSurfaceProps, 'role' | 'aria-checked' | 'style'> {

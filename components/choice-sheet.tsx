@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { Option } from './choice-group';
 import { Icon } from './icon';
+import { IconTile } from './icon-tile';
 import { ListGroup, ListRow } from './list-row';
 import { Sheet } from './sheet';
 import { Text } from './text';
@@ -37,7 +38,10 @@ export function ChoiceSheet<Value>({
             role="radio"
             aria-checked={option.value === value}
             title={option.label}
-            icon={option.icon}
+            icon={option.tone ? undefined : option.icon}
+            leading={
+              option.tone && option.icon && <IconTile icon={option.icon} tone={option.tone} />
+            }
             subtitle={option.note}
             trailing={option.value === value ? <Icon name="check" color="link" /> : null}
             onPress={() => {

@@ -1,13 +1,15 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { type ReactNode, use, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SPACING, type Spacing } from '@/constants/tokens';
+import { ListPaneContext } from '@/contexts/list-pane';
 import type { PagedQuery } from '@/hooks/use-local-query';
 
 import { Button } from './button';
 import { Column } from './layout';
+import { ListCell } from './list-cell';
 import { EmptyState, QueryView } from './states';
 import { SyncRefreshControl } from './sync-refresh-control';
 
@@ -40,6 +42,13 @@ export function PagedList<Item extends { id: string }>({
   footer,
 }: PagedListProps<Item>): ReactNode {
   const { t } = useTranslation();
+  const listPane = use(ListPaneContext);
+
+  const isEmpty = query.data?.length === 0 && !onClearFilters && !query.isPlaceholderData;
+  const firstId = isEmpty ? null : query.data?.[0]?.id;
+  useLayoutEffect(() => {
+    if (firstId !== undefined) listPane?.reportFirstId(firstId);
+  }, [listPane, firstId]);
 
   function loadNextPage(): void {
     if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
@@ -55,6 +64,7 @@ export function PagedList<Item extends { id: string }>({
             {renderItem(item, index)}
           </View>
         )}
+        CellRendererComponent={ListCell}
         ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
         ListFooterComponent={<Column style={styles.footer}>{footer}</Column>}
         onEndReached={loadNextPage}

@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 
 import type { LocalQuery } from '@/hooks/use-local-query';
 
+import { CloseScreenButton } from './close-screen-button';
 import { Screen } from './screen';
-import { QueryView } from './states';
+import { QueryView, RecordGoneState } from './states';
 
 interface RecordScreenProps<Data> {
   query: LocalQuery<Data>;
@@ -16,7 +17,13 @@ export function RecordScreen<Data>({ query, children }: RecordScreenProps<Data>)
   if (query.data) return children(query.data);
   return (
     <Screen>
-      <QueryView query={query}>{children}</QueryView>
+      {query.data === null ? (
+        <RecordGoneState>
+          <CloseScreenButton />
+        </RecordGoneState>
+      ) : (
+        <QueryView query={query}>{children}</QueryView>
+      )}
     </Screen>
   );
 }

@@ -2,9 +2,10 @@ import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
 
-import { INK, RADIUS, SPACING, TONES, WHITE } from '@/constants/tokens';
+import { INK, OUTLINE_WIDTH, RADIUS, SPACING, TONES, WHITE } from '@/constants/tokens';
 import { useServices } from '@/contexts/services';
 import { useCameraPermission } from '@/hooks/use-camera-permission';
+import { usePalette } from '@/hooks/use-palette';
 
 import { Button, type ButtonProps } from './button';
 import { CameraFrame } from './camera-frame';
@@ -17,6 +18,7 @@ import { Text } from './text';
 const RESCAN_DELAY_MS = 1500;
 
 const FRAME_HEIGHT = 280;
+const LARGE_FRAME_HEIGHT = 560;
 const TARGET_SIZE = 168;
 const CORNER_SIZE = 40;
 const CORNER_WIDTH = 6;
@@ -77,9 +79,16 @@ interface ScannerProps {
   onScan: (code: string) => void;
   /** False releases the camera. */
   isActive?: boolean;
+  /** For a tablet's screen. */
+  isLarge?: boolean;
 }
 
-function Viewfinder({ onScan, onError }: ScannerProps & { onError: () => void }): ReactNode {
+interface ViewfinderProps extends Pick<ScannerProps, 'onScan'> {
+  height: number;
+  onError: () => void;
+}
+
+function Viewfinder({ height, onScan, onError }: ViewfinderProps): ReactNode {
   const { camera, clock } = useServices();
   const lastSeenTimes = useRef(new Map<string, number>());
 
@@ -91,7 +100,7 @@ function Viewfinder({ onScan, onError }: ScannerProps & { onError: () => void })
   }
 
   return (
-    <CameraFrame style={styles.frame}>
+    <CameraFrame style={{ height }}>
       {(isTorchOn) => (
         <>
           <camera.ScannerView isTorchOn={isTorchOn} onScan={handleScan} onError={onError} />
@@ -103,8 +112,9 @@ function Viewfinder({ onScan, onError }: ScannerProps & { onError: () => void })
 }
 
 /** The camera, reading barcodes and QR codes, or the reason why it is off. */
-export function Scanner({ onScan, isActive = true }: ScannerProps): ReactNode {
+export function Scanner({ onScan, isActive = true, isLarge }: ScannerProps): ReactNode {
   const { t } = useTranslation();
+  const palette = usePalette();
   const isGranted = useCameraPermission(isActive);
   const [hasFailed, setHasFailed] = useState(false);
 
@@ -116,13 +126,15 @@ export function Scanner({ onScan, isActive = true }: ScannerProps): ReactNode {
     const action = { label: t('common.retry'), onPress: () => setHasFailed(false) };
     return <CameraOff hint={t('scan.cameraUnavailable')} action={action} />;
   }
-  if (!isGranted || !isActive) return <View style={[styles.frame, styles.placeholder]} />;
-  return <Viewfinder onScan={onScan} onError={() => setHasFailed(true)} />;
+  const height = isLarge ? LARGE_FRAME_HEIGHT : FRAME_HEIGHT;
+  if (!isGranted || !isActive) {
+    return <View style={[styles.placeholder, { height, borderColor: palette.outline }]} />;
+  }
+  return <Viewfinder height={height} onScan={onScan} onError={() => setHasFailed(true)} />;
 }
 
 const styles = StyleSheet.create({
-  frame: { height: FRAME_HEIGHT },
-  placeholder: { borderRadius: RADIUS.card, backgroundColor: INK },
+  placeholder: { borderWidth: OUTLINE_WIDTH, borderRadius: RADIUS.card, backgroundColor: INK },
   overlay: { flex: 1, pointerEvents: 'none' },
   targetArea: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   target: { width: TARGET_SIZE, height: TARGET_SIZE },

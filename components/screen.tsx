@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
   MAX_CONTENT_WIDTH,
@@ -14,14 +14,19 @@ import {
   TOUCH_TARGET,
 } from '@/constants/tokens';
 import { DetailPaneContext } from '@/contexts/detail-pane';
+import { PaneWidthContext } from '@/contexts/pane-width';
 import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
 import { usePalette } from '@/hooks/use-palette';
 
 import { IconButton } from './icon-button';
 import { Column, Row } from './layout';
+import { ScreenFooter } from './screen-footer';
 import { ScreenTitle } from './screen-title';
 import { SyncRefreshControl } from './sync-refresh-control';
 import { Text } from './text';
+
+/** In a shorter window, a footer above the keyboard would leave no room for the focused field. */
+const MIN_HEIGHT_FOR_STICKY_FOOTER = 480;
 
 interface HeaderProps {
   title?: string;
@@ -37,14 +42,16 @@ interface HeaderProps {
 
 export interface ScreenProps extends HeaderProps {
   children: ReactNode;
-  /** Pinned at the bottom, and above the keyboard. It holds the primary action. */
+  /** Pinned at the bottom and, under a `scroll` body, above the keyboard. It holds the primary action. */
   footer?: ReactNode;
   /** `scroll` pads and scrolls the children. `fill` leaves both to them, as a list needs. */
   body?: 'scroll' | 'fill';
   /** Adds pull to refresh to a `scroll` body. */
   isRefreshable?: boolean;
-  /** Lets a `scroll` body use the whole width of a tablet. */
+  /** Uses the whole width of a tablet, rather than a centred column. */
   isFullWidth?: boolean;
+  /** Keeps the footer above the keyboard, whatever the body and the window's height. */
+  hasFieldInFooter?: boolean;
 }
 
 function useIsInTab(): boolean {
@@ -102,48 +109,61 @@ export function Screen({
   body = 'scroll',
   isRefreshable = false,
   isFullWidth = false,
+  hasFieldInFooter = false,
   ...headerProps
 }: ScreenProps): ReactNode {
   const palette = usePalette();
+  const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
   const isInTab = useIsInTab();
   const isWide = useIsWideLayout();
+  const isInPane = use(PaneWidthContext) !== null;
   const [footerHeight, setFooterHeight] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
 
   const isAboveTabBar = isInTab && !isWide;
-  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
-  const footerStyle = isAboveTabBar
-    ? [styles.footerAboveTabBar, { borderColor: palette.divider }]
-    : [styles.footer, { backgroundColor: palette.surface, borderColor: palette.outline }];
+  const isFooterSticky =
+    hasFieldInFooter ||
+    (body === 'scroll' && !isAboveTabBar && frame.height >= MIN_HEIGHT_FOR_STICKY_FOOTER);
+  const bottomInset = isAboveTabBar || footer ? 0 : insets.bottom;
+  const columnStyle = !isFullWidth && !isInPane && styles.column;
   return (
     <View style={[styles.fill, { backgroundColor: palette.background, paddingTop: insets.top }]}>
-      <ScreenHeader {...headerProps} />
+      <View
+        style={[styles.headerBar, { borderColor: isScrolled ? palette.divider : 'transparent' }]}
+      >
+        <View style={columnStyle}>
+          <ScreenHeader {...headerProps} />
+        </View>
+      </View>
       {body === 'fill' ? (
-        <View style={[styles.fill, !footer && { paddingBottom: bottomInset }]}>{children}</View>
+        <View style={[styles.fill, columnStyle, { paddingBottom: bottomInset }]}>{children}</View>
       ) : (
         <KeyboardAwareScrollView
-          bottomOffset={footerHeight + SPACING.xl}
+          bottomOffset={(isFooterSticky ? footerHeight : 0) + SPACING.xl}
           keyboardShouldPersistTaps="handled"
           refreshControl={isRefreshable ? <SyncRefreshControl /> : undefined}
+          onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
           style={styles.fill}
           contentContainerStyle={[
             styles.content,
-            isFullWidth && styles.fullWidth,
-            { paddingBottom: SPACING.xxl + (footer ? 0 : bottomInset) },
+            columnStyle,
+            { paddingBottom: SPACING.xxl + bottomInset },
           ]}
         >
           {children}
         </KeyboardAwareScrollView>
       )}
       {footer && (
-        <KeyboardStickyView enabled={!isAboveTabBar} offset={{ opened: bottomInset }}>
-          <View
-            style={[footerStyle, { paddingBottom: bottomInset }]}
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-          >
-            <View style={styles.footerContent}>{footer}</View>
-          </View>
-        </KeyboardStickyView>
+        <ScreenFooter
+          isAboveTabBar={isAboveTabBar}
+          isSticky={isFooterSticky}
+          columnStyle={!isInPane && styles.column}
+          height={footerHeight}
+          onHeightChange={setFooterHeight}
+        >
+          {footer}
+        </ScreenFooter>
       )}
     </View>
   );
@@ -151,34 +171,15 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  headerBar: { borderBottomWidth: OUTLINE_WIDTH },
   header: {
-    minHeight: TOUCH_TARGET + SPACING.lg + SPACING.md,
+    minHeight: TOUCH_TARGET + SPACING.lg + SPACING.md - OUTLINE_WIDTH,
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.lg,
-    paddingBottom: SPACING.md,
+    paddingBottom: SPACING.md - OUTLINE_WIDTH,
   },
   titleAfterButton: { marginLeft: SPACING.xs },
   code: { fontSize: 15 },
-  content: {
-    flexGrow: 1,
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
-    gap: SPACING.lg,
-    paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.xs,
-  },
-  fullWidth: { maxWidth: '100%' },
-  footer: { borderTopWidth: OUTLINE_WIDTH },
-  // The raised Scan tab reaches into this margin.
-  footerAboveTabBar: { marginBottom: SPACING.sm, borderTopWidth: OUTLINE_WIDTH },
-  footerContent: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.md,
-    paddingBottom: SPACING.lg,
-  },
+  content: { flexGrow: 1, gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
 });

@@ -20,6 +20,7 @@ interface SelectButtonProps {
   placeholder?: string;
   icon?: IconName;
   hasError?: boolean;
+  hasChevron?: boolean;
   onPress: () => void;
 }
 
@@ -29,6 +30,7 @@ export function SelectButton({
   placeholder,
   icon,
   hasError,
+  hasChevron,
   onPress,
 }: SelectButtonProps): ReactNode {
   const { t } = useTranslation();
@@ -46,6 +48,7 @@ export function SelectButton({
       <Text color={text ? 'text' : 'secondaryText'} style={styles.text}>
         {shownText}
       </Text>
+      {hasChevron && <Icon name="expand-more" color="secondaryText" />}
     </PressableSurface>
   );
 }
@@ -55,7 +58,7 @@ export function ClearButton({ label, onPress }: { label: string; onPress: () => 
   return <FieldButton icon="close" label={t('common.clearField', { label })} onPress={onPress} />;
 }
 
-interface SelectFieldProps extends FieldProps, Omit<SelectButtonProps, 'hasError'> {
+interface SelectFieldProps extends FieldProps, Omit<SelectButtonProps, 'hasError' | 'hasChevron'> {
   /** Makes the value optional. */
   onClear?: () => void;
 }
@@ -68,11 +71,12 @@ export function SelectField({
   onClear,
   ...props
 }: SelectFieldProps): ReactNode {
+  const canClear = onClear && !!props.text;
   return (
     <Field label={props.label} isLabelHidden={isLabelHidden} hint={hint} error={error}>
       <Row gap="none">
-        <SelectButton hasError={!!error} {...props} />
-        {onClear && !!props.text && <ClearButton label={props.label} onPress={onClear} />}
+        <SelectButton hasError={!!error} hasChevron={!canClear} {...props} />
+        {canClear && <ClearButton label={props.label} onPress={onClear} />}
       </Row>
     </Field>
   );

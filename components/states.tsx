@@ -1,19 +1,17 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { RADIUS, SPACING } from '@/constants/tokens';
+import { SPACING } from '@/constants/tokens';
 import { useIsCompactLayout } from '@/hooks/use-is-compact-layout';
-import { usePalette } from '@/hooks/use-palette';
 import { describeError } from '@/lib/describe-error';
 
 import { Button } from './button';
 import { Illustration } from './illustration';
 import { Column } from './layout';
+import { Skeleton } from './skeleton';
 import { Text } from './text';
-
-const SKELETON_HEIGHTS = [104, 72, 72];
 
 interface EmptyStateProps extends ComponentProps<typeof Illustration> {
   title: string;
@@ -43,21 +41,6 @@ export function EmptyState({ title, hint, children, ...illustration }: EmptyStat
   );
 }
 
-function Skeleton(): ReactNode {
-  const { t } = useTranslation();
-  const palette = usePalette();
-  return (
-    <Column role="progressbar" aria-label={t('states.loading')} aria-busy>
-      {SKELETON_HEIGHTS.map((height, index) => (
-        <View
-          key={index}
-          style={{ height, borderRadius: RADIUS.card, backgroundColor: palette.divider }}
-        />
-      ))}
-    </Column>
-  );
-}
-
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {
   const { t } = useTranslation();
   return (
@@ -72,7 +55,7 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
   );
 }
 
-function RecordGoneState(): ReactNode {
+export function RecordGoneState({ children }: { children?: ReactNode }): ReactNode {
   const { t } = useTranslation();
   return (
     <EmptyState
@@ -80,11 +63,13 @@ function RecordGoneState(): ReactNode {
       icon="link-off"
       title={t('states.gone')}
       hint={t('states.goneHint')}
-    />
+    >
+      {children}
+    </EmptyState>
   );
 }
 
-export function NoPermissionState(): ReactNode {
+export function NoPermissionState({ children }: { children?: ReactNode }): ReactNode {
   const { t } = useTranslation();
   return (
     <EmptyState
@@ -92,7 +77,9 @@ export function NoPermissionState(): ReactNode {
       icon="lock"
       title={t('states.noPermission')}
       hint={t('states.noPermissionHint')}
-    />
+    >
+      {children}
+    </EmptyState>
   );
 }
 

@@ -4,7 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { OUTLINE_WIDTH, RADIUS, SPACING, TOUCH_TARGET, WHITE } from '@/constants/tokens';
+import {
+  OUTLINE_WIDTH,
+  RADIUS,
+  RAIL_WIDTH,
+  SPACING,
+  TOUCH_TARGET,
+  WHITE,
+} from '@/constants/tokens';
 import type { Tab, TabName } from '@/data/tabs';
 import { usePalette } from '@/hooks/use-palette';
 
@@ -84,7 +91,7 @@ export function TabBar({ variant, tabs, activeName, onSelect }: TabBarProps): Re
 
 const styles = StyleSheet.create({
   bottomBar: { flexDirection: 'row', borderTopWidth: OUTLINE_WIDTH, paddingHorizontal: SPACING.xs },
-  rail: { width: 108, gap: SPACING.lg, borderRightWidth: OUTLINE_WIDTH },
+  rail: { width: RAIL_WIDTH, gap: SPACING.lg, borderRightWidth: OUTLINE_WIDTH },
   tab: {
     minHeight: TOUCH_TARGET,
     alignItems: 'center',

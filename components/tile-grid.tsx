@@ -40,7 +40,8 @@ export function TileGrid({ tiles }: { tiles: Tile[] }): ReactNode {
             <Text
               variant="caption"
               align="center"
-              numberOfLines={1}
+              // A single word shrinks rather than break.
+              numberOfLines={label.includes(' ') ? 2 : 1}
               adjustsFontSizeToFit
               style={styles.label}
             >
@@ -64,5 +65,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.xs,
   },
-  label: { fontSize: 12 },
+  label: { fontSize: 12, lineHeight: 15 },
 });

@@ -1,13 +1,20 @@
 import { Fragment, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import { OUTLINE_WIDTH } from '@/constants/tokens';
+import { OUTLINE_WIDTH, RAIL_WIDTH } from '@/constants/tokens';
 import { DetailPaneContext } from '@/contexts/detail-pane';
+import { ListPaneContext } from '@/contexts/list-pane';
+import { PaneWidthContext } from '@/contexts/pane-width';
 import type { IconName } from '@/data/icons';
 import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
 import { usePalette } from '@/hooks/use-palette';
 
 import { EmptyState } from './states';
+
+const LIST_WIDTH_FRACTION = 0.42;
+const MIN_LIST_WIDTH = 320;
+const MAX_LIST_WIDTH = 440;
 
 export interface ListSelection {
   selectedId: string | null;
@@ -20,34 +27,60 @@ interface TwoPanesProps {
   /** Opens the record's own screen, on a phone. */
   onNavigate: (id: string) => void;
   placeholder: { icon: IconName; title: string };
+  /** Starts with the first row selected. Omit it if opening a record changes or downloads it. */
+  opensFirstRow?: boolean;
 }
 
-/** A list alone on a phone, and beside the selected record on a tablet. */
+function getListWidth(totalWidth: number): number {
+  const width = Math.round(totalWidth * LIST_WIDTH_FRACTION);
+  return Math.min(Math.max(width, MIN_LIST_WIDTH), MAX_LIST_WIDTH);
+}
+
+/** A list alone on a phone or while it is empty, and beside the selected record on a tablet. */
 export function TwoPanes({
   renderList,
   renderDetail,
   onNavigate,
   placeholder,
+  opensFirstRow = false,
 }: TwoPanesProps): ReactNode {
   const palette = usePalette();
   const isWide = useIsWideLayout();
-  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const totalWidth = useSafeAreaFrame().width - RAIL_WIDTH;
+  const [isListEmpty, setIsListEmpty] = useState(false);
+  /** Undefined until the first selection, and null once the detail pane has been closed. */
+  const [selectedId, setSelectedId] = useState<string | null>();
+
+  function reportFirstId(firstId: string | null): void {
+    setIsListEmpty(firstId === null);
+    if (opensFirstRow && firstId) setSelectedId((id) => (id === undefined ? firstId : id));
+  }
 
   const selection = isWide
-    ? { selectedId, onOpen: setSelectedId }
+    ? { selectedId: selectedId ?? null, onOpen: setSelectedId }
     : { selectedId: null, onOpen: onNavigate };
+  const hasDetailPane = isWide && (!isListEmpty || !!selectedId);
+  const listWidth = hasDetailPane ? getListWidth(totalWidth) : totalWidth;
   return (
     <View style={[styles.panes, { backgroundColor: palette.background }]}>
-      <View style={isWide ? styles.list : styles.fill}>{renderList(selection)}</View>
-      {isWide && (
+      <View style={hasDetailPane ? { width: listWidth } : styles.fill}>
+        <PaneWidthContext value={isWide ? listWidth : null}>
+          <ListPaneContext value={isWide ? { reportFirstId } : null}>
+            {renderList(selection)}
+          </ListPaneContext>
+        </PaneWidthContext>
+      </View>
+      {hasDetailPane && (
         <View style={[styles.fill, styles.detail, { borderColor: palette.outline }]}>
-          <DetailPaneContext value={{ close: () => setSelectedId(null) }}>
-            {selectedId ? (
-              <Fragment key={selectedId}>{renderDetail(selectedId)}</Fragment>
-            ) : (
-              <EmptyState {...placeholder} />
-            )}
-          </DetailPaneContext>
+          <PaneWidthContext value={totalWidth - listWidth}>
+            <DetailPaneContext value={{ close: () => setSelectedId(null) }}>
+              {selectedId ? (
+                <Fragment key={selectedId}>{renderDetail(selectedId)}</Fragment>
+              ) : (
+                <EmptyState {...placeholder} />
+              )}
+            </DetailPaneContext>
+          </PaneWidthContext>
         </View>
       )}
     </View>
@@ -57,6 +90,5 @@ export function TwoPanes({
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1 },
-  list: { width: '44%', minWidth: 320, maxWidth: 440 },
   detail: { borderLeftWidth: OUTLINE_WIDTH },
 });

@@ -1,50 +1,82 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import logo from '@/assets/logo.png';
-import { BUTTON_HEIGHT, SPACING } from '@/constants/tokens';
+import { BUTTON_HEIGHT, OUTLINE_WIDTH, SPACING } from '@/constants/tokens';
+import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
 import { usePalette } from '@/hooks/use-palette';
 
-import { Row } from './layout';
+import { Column, Row } from './layout';
 import { Text } from './text';
+import { WelcomeArt } from './welcome-art';
+
+/** The side of the square that holds the drawing and its margins, at a scale of 1. */
+const ART_AREA_SIZE = 390;
+
+/** The half of a tablet's screen, or the top third in portrait, that holds the drawing. */
+function ArtPanel({ isLandscape }: { isLandscape: boolean }): ReactNode {
+  const palette = usePalette();
+  const { width, height } = useSafeAreaFrame();
+
+  const colors = { backgroundColor: palette.tint, borderColor: palette.outline };
+  return (
+    <View style={[styles.panel, isLandscape ? styles.sidePanel : styles.topPanel, colors]}>
+      <WelcomeArt scale={Math.max(width, height) / 2 / ART_AREA_SIZE} />
+    </View>
+  );
+}
 
 /** The frame of the screens that come before the app: sign-in and the first sync. */
 export function WelcomeScreen({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const { width, height } = useSafeAreaFrame();
+  const isWide = useIsWideLayout();
 
+  const isLandscape = width > height;
   const padding = {
     paddingTop: insets.top + SPACING.xl,
     paddingBottom: insets.bottom + SPACING.xl,
   };
   return (
-    <KeyboardAwareScrollView
-      bottomOffset={2 * BUTTON_HEIGHT}
-      keyboardShouldPersistTaps="handled"
-      style={{ backgroundColor: palette.background }}
-      contentContainerStyle={[styles.content, padding]}
-    >
-      <Row gap="md">
-        <Image source={logo} accessibilityLabel="" style={styles.logo} />
-        <Text variant="title">{t('common.appName')}</Text>
-      </Row>
-      {children}
-    </KeyboardAwareScrollView>
+    <View style={[styles.fill, isLandscape && styles.row, { backgroundColor: palette.background }]}>
+      {isWide && <ArtPanel isLandscape={isLandscape} />}
+      <KeyboardAwareScrollView
+        bottomOffset={2 * BUTTON_HEIGHT}
+        keyboardShouldPersistTaps="handled"
+        style={styles.fill}
+        contentContainerStyle={[styles.content, padding]}
+      >
+        <Column gap="xl" style={!isWide && styles.fullHeight}>
+          <Row gap="md">
+            <Image source={logo} accessibilityLabel="" style={styles.logo} />
+            <Text variant="title">{t('common.appName')}</Text>
+          </Row>
+          {children}
+        </Column>
+      </KeyboardAwareScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row' },
+  fullHeight: { flexGrow: 1 },
+  panel: { justifyContent: 'center' },
+  sidePanel: { width: '50%', borderRightWidth: OUTLINE_WIDTH },
+  topPanel: { height: '30%', borderBottomWidth: OUTLINE_WIDTH },
   content: {
     flexGrow: 1,
+    justifyContent: 'center',
     width: '100%',
     maxWidth: 480,
     alignSelf: 'center',
-    gap: SPACING.xl,
     paddingHorizontal: SPACING.xl,
   },
   logo: { width: 56, height: 56 },

@@ -10,6 +10,7 @@ export const LIGHT_PALETTE = {
   secondaryText: '#525A68',
   outline: INK,
   divider: '#DDE1E8',
+  neutral: '#D5D9E0',
   primary: '#0062E6',
   link: '#0062E6',
   tint: '#E6F0FF',
@@ -27,6 +28,7 @@ export const DARK_PALETTE: Palette = {
   secondaryText: '#A7B0BF',
   outline: '#7C8799',
   divider: '#2C3442',
+  neutral: '#465063',
   primary: '#0062E6',
   link: '#5AA5FF',
   tint: '#12284A',
@@ -35,9 +37,9 @@ export const DARK_PALETTE: Palette = {
   scrim: 'rgba(0, 0, 0, 0.7)',
 };
 
-/** Fills, each with the text colour that reads on it. They are the same in both themes. */
+/** Fills, each with the text colour that reads on it. On screen, `grey` follows the theme. */
 export const TONES = {
-  grey: { fill: '#D5D9E0', text: INK },
+  grey: { fill: LIGHT_PALETTE.neutral, text: INK },
   blue: { fill: '#0062E6', text: WHITE },
   orange: { fill: '#FF9500', text: INK },
   yellow: { fill: '#FFD60A', text: INK },
@@ -103,4 +105,5 @@ export const BUTTON_HEIGHT = 54;
 export const COMPACT_LAYOUT_WIDTH = 360;
 /** From this window width, the app shows a side rail and two panes. */
 export const WIDE_LAYOUT_WIDTH = 768;
+export const RAIL_WIDTH = 108;
 export const MAX_CONTENT_WIDTH = 720;

@@ -9,5 +9,6 @@ export function usePalette(): Palette {
 
 export function useToneColors(tone: Tone): { fill: string; text: string } {
   const palette = usePalette();
+  if (tone === 'grey') return { fill: palette.neutral, text: palette.text };
   return tone === 'plain' ? { fill: palette.surface, text: palette.secondaryText } : TONES[tone];
 }

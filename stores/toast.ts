@@ -5,7 +5,17 @@ export interface Toast {
   action?: { label: string; onPress: () => void };
 }
 
-export const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
+interface ToastState {
+  toast: Toast | null;
+  /** The distance in dp from the bottom inset to the top of the focused screen's footer. */
+  footerTop: number;
+}
+
+export const useToast = create<ToastState>(() => ({ toast: null, footerTop: 0 }));
+
+export function setToastFooterTop(footerTop: number): void {
+  useToast.setState({ footerTop });
+}
 
 export function showToast(message: string, action?: Toast['action']): void {
   useToast.setState({ toast: { message, action } });

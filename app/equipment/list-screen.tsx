@@ -16,6 +16,7 @@ export function EquipmentListScreen(): ReactNode {
       renderList={(selection) => <EquipmentList {...selection} />}
       renderDetail={(id) => <EquipmentDetail id={id} />}
       onNavigate={(id) => navigation.navigate('EquipmentDetail', { id })}
+      opensFirstRow
       placeholder={{ icon: MODULE_ICONS.equipment, title: t('equipment.selectOne') }}
     />
   );

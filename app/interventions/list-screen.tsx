@@ -20,6 +20,7 @@ export function InterventionPanes({
       renderList={renderList}
       renderDetail={(id) => <InterventionDetail id={id} />}
       onNavigate={(id) => navigation.navigate('InterventionDetail', { id })}
+      opensFirstRow
       placeholder={{ icon: MODULE_ICONS.interventions, title: t('interventions.selectOne') }}
     />
   );

@@ -17,6 +17,7 @@ export function InventoryScreen(): ReactNode {
       renderList={(selection) => <ItemList {...selection} notice={<ReorderNotice />} />}
       renderDetail={(id) => <ItemDetail id={id} />}
       onNavigate={(id) => navigation.navigate('ItemDetail', { id })}
+      opensFirstRow
       placeholder={{ icon: MODULE_ICONS.inventory, title: t('inventory.selectOne') }}
     />
   );

@@ -15,6 +15,7 @@ export function LocationTreeScreen(): ReactNode {
       renderList={(selection) => <LocationTree {...selection} />}
       renderDetail={(id) => <LocationDetail id={id} />}
       onNavigate={(id) => navigation.navigate('LocationDetail', { id })}
+      opensFirstRow
       placeholder={{ icon: 'place', title: t('locations.selectOne') }}
     />
   );

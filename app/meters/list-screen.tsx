@@ -16,6 +16,7 @@ export function MeterListScreen(): ReactNode {
       renderList={(selection) => <MeterList {...selection} />}
       renderDetail={(id) => <MeterDetail id={id} />}
       onNavigate={(id) => navigation.navigate('MeterDetail', { id })}
+      opensFirstRow
       placeholder={{ icon: MODULE_ICONS.meters, title: t('meters.selectOne') }}
     />
   );

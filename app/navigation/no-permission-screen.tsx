@@ -1,12 +1,15 @@
 import type { ReactNode } from 'react';
 
+import { CloseScreenButton } from '@/components/close-screen-button';
 import { Screen } from '@/components/screen';
 import { NoPermissionState } from '@/components/states';
 
 export function NoPermissionScreen(): ReactNode {
   return (
     <Screen>
-      <NoPermissionState />
+      <NoPermissionState>
+        <CloseScreenButton />
+      </NoPermissionState>
     </Screen>
   );
 }
