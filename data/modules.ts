@@ -39,35 +39,59 @@ type RouteWithoutParams = {
   [Name in keyof Routes]: undefined extends Routes[Name] ? Name : never;
 }[keyof Routes];
 
+/** The sections of More. */
+export type ShortcutGroup = 'site' | 'methods' | 'team' | 'management';
+
 /** A screen that Today shows as a tile and More as a row. */
 export interface Shortcut extends Audience {
   route: RouteWithoutParams;
   icon: IconName;
   labelKey: ParseKeys;
+  group: ShortcutGroup;
 }
 
-function buildShortcut(route: RouteWithoutParams, module: ModuleName): Shortcut {
-  return { route, module, icon: MODULE_ICONS[module], labelKey: `modules.${module}` };
+function buildShortcut(
+  route: RouteWithoutParams,
+  module: ModuleName,
+  group: ShortcutGroup,
+): Shortcut {
+  return { route, module, group, icon: MODULE_ICONS[module], labelKey: `modules.${module}` };
 }
 
 export const SHORTCUTS: Shortcut[] = [
-  buildShortcut('Inventory', 'inventory'),
-  buildShortcut('Meters', 'meters'),
-  buildShortcut('Documents', 'documents'),
-  buildShortcut('Chat', 'chat'),
-  buildShortcut('Preventives', 'preventives'),
-  buildShortcut('Procedures', 'procedures'),
-  { route: 'Locations', module: 'equipment', icon: 'place', labelKey: 'shortcuts.locations' },
-  { route: 'Access', icon: 'vpn-key', labelKey: 'shortcuts.access' },
-  buildShortcut('Planning', 'planning'),
-  buildShortcut('Indicators', 'indicators'),
-  { route: 'Commercial', commercial: 'any', icon: 'request-quote', labelKey: 'commercial.title' },
-  { ...buildShortcut('Questionnaires', 'questionnaires'), labelKey: 'shortcuts.questionnaires' },
-  { ...buildShortcut('ImportExport', 'importExport'), ...IMPORT_EXPORT_AUDIENCE },
+  buildShortcut('Inventory', 'inventory', 'site'),
+  buildShortcut('Meters', 'meters', 'site'),
+  buildShortcut('Documents', 'documents', 'site'),
+  buildShortcut('Chat', 'chat', 'team'),
+  buildShortcut('Preventives', 'preventives', 'methods'),
+  buildShortcut('Procedures', 'procedures', 'methods'),
+  {
+    route: 'Locations',
+    module: 'equipment',
+    icon: 'place',
+    labelKey: 'shortcuts.locations',
+    group: 'site',
+  },
+  { route: 'Access', icon: 'vpn-key', labelKey: 'shortcuts.access', group: 'team' },
+  buildShortcut('Planning', 'planning', 'team'),
+  buildShortcut('Indicators', 'indicators', 'management'),
+  {
+    route: 'Commercial',
+    commercial: 'any',
+    icon: 'request-quote',
+    labelKey: 'commercial.title',
+    group: 'management',
+  },
+  {
+    ...buildShortcut('Questionnaires', 'questionnaires', 'methods'),
+    labelKey: 'shortcuts.questionnaires',
+  },
+  { ...buildShortcut('ImportExport', 'importExport', 'management'), ...IMPORT_EXPORT_AUDIENCE },
   {
     route: 'Administration',
     role: 'administrator',
     icon: 'admin-panel-settings',
     labelKey: 'shortcuts.administration',
+    group: 'management',
   },
 ];

@@ -33,7 +33,12 @@ function LocationView({ details }: { details: LocationDetails }): ReactNode {
     />
   );
   return (
-    <Screen actions={<LocationMenu location={location} />} footer={footer} isRefreshable>
+    <Screen
+      title={t('collections.locations')}
+      actions={<LocationMenu location={location} />}
+      footer={footer}
+      isRefreshable
+    >
       <LocationHeading details={details} />
       <ConflictNotes docId={location.id} />
       <LocationCoordinates location={location} />

@@ -7,7 +7,7 @@ import { ScanPanel } from '@/features/scan';
 export function ScanScreen(): ReactNode {
   const { t } = useTranslation();
   return (
-    <Screen title={t('tabs.Scan')}>
+    <Screen title={t('tabs.Scan')} isFullWidth>
       <ScanPanel />
     </Screen>
   );

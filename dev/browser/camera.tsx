@@ -20,6 +20,7 @@ function Scene({ isTorchOn }: { isTorchOn: boolean }): ReactNode {
 /** Reads the code that the toolbar presents. */
 function ScannerView({ isTorchOn, onScan }: ScannerViewProps): ReactNode {
   const code = usePresented((presented) => presented.code);
+  const isCrashing = useControls((controls) => controls.isScannerCrashing);
   const reportScan = useEffectEvent(onScan);
 
   useEffect(() => {
@@ -28,6 +29,7 @@ function ScannerView({ isTorchOn, onScan }: ScannerViewProps): ReactNode {
     reportScan(code);
   }, [code]);
 
+  if (isCrashing) throw new Error('isScannerCrashing is on.');
   return <Scene isTorchOn={isTorchOn} />;
 }
 

@@ -12,6 +12,9 @@ export interface Controls {
   forcesConflicts: boolean;
   forcesServerErrors: boolean;
   forcesDelays: boolean;
+  isDatabaseStalled: boolean;
+  isDatabaseFailing: boolean;
+  isScannerCrashing: boolean;
 }
 
 export const useControls = create<Controls>()(
@@ -26,6 +29,9 @@ export const useControls = create<Controls>()(
       forcesConflicts: false,
       forcesServerErrors: false,
       forcesDelays: false,
+      isDatabaseStalled: false,
+      isDatabaseFailing: false,
+      isScannerCrashing: false,
     }),
     { name: 'preview-controls' },
   ),

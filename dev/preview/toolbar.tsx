@@ -16,6 +16,9 @@ const SWITCHES: [keyof Omit<Controls, 'apiUrl'>, string][] = [
   ['forcesConflicts', 'Force conflicts'],
   ['forcesServerErrors', 'Force 5xx'],
   ['forcesDelays', 'Force delays'],
+  ['isDatabaseStalled', 'Stall the database'],
+  ['isDatabaseFailing', 'Fail the database'],
+  ['isScannerCrashing', 'Crash the scanner'],
   ['isPhoneSized', 'Phone size'],
   ['hasLargeText', 'Large text (after a reload)'],
 ];

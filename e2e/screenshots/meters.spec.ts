@@ -43,6 +43,9 @@ test('meters and readings', async ({ openDevice }) => {
   await device.openLink('/edit-meter');
   await expect(device.getField(t('meters.unit'))).toBeVisible();
   await captureScreen(device, 'meter-form', 'new');
+  await device.app.getByRole('radio', { name: t('meters.presets.hours.label') }).click();
+  await expect(device.getField(t('meters.unit'))).toHaveValue('h');
+  await captureScreen(device, 'meter-form', 'preset');
 });
 
 test('no meters', async ({ organisation, openDevice }) => {

@@ -1,5 +1,5 @@
 import { expect, test } from '../support/fixtures';
-import { captureScreen, DEMO } from '../support/screenshots';
+import { captureLoadingScreen, captureScreen, DEMO } from '../support/screenshots';
 
 const SEARCHABLE_SCREENS = [
   { screen: 'work', path: '/work', labelKey: 'interventions.search' },
@@ -74,4 +74,63 @@ test('a first sync that fails', async ({ openDevice, organisation }) => {
 
   await expect(device.getText(device.t('session.firstSyncStopped'))).toBeVisible();
   await captureScreen(device, 'first-sync', 'error');
+});
+
+test('a first sync that is slow', async ({ openDevice, organisation }) => {
+  const device = await openDevice();
+  await device.page.route('**/sync/pull*', () => undefined);
+
+  await device.submitLogin(organisation.technician);
+
+  await expect(device.getText(device.t('session.firstSync'))).toBeVisible();
+  await captureScreen(device, 'first-sync', 'downloading');
+});
+
+test('a slow database', async ({ openDevice }) => {
+  const device = await openDevice(DEMO.technician);
+  await device.goOffline();
+  await expect(device.getButton('Replace mechanical seal')).toBeVisible();
+  await device.setSwitch('Stall the database', true);
+
+  await device.getButton('Replace mechanical seal').click();
+  await captureLoadingScreen(device, 'intervention');
+  await device.tap(device.t('common.back'));
+  await device.openTab(device.t('tabs.Work'));
+  await captureLoadingScreen(device, 'work');
+});
+
+test('a failing database', async ({ openDevice }) => {
+  const device = await openDevice(DEMO.technician);
+  const { t } = device;
+  await device.goOffline();
+  await expect(device.getButton('Replace mechanical seal')).toBeVisible();
+  await device.setSwitch('Fail the database', true);
+
+  await device.openTab(t('tabs.Work'));
+  await expect(device.getText(t('states.error')).last()).toBeVisible();
+  await captureScreen(device, 'work', 'error');
+
+  await device.restart();
+  await expect(device.getText(t('session.openFailed'))).toBeVisible();
+  await captureScreen(device, 'app', 'open-failed');
+});
+
+test('a screen that crashes', async ({ openDevice, organisation }) => {
+  const device = await openDevice(organisation.technician);
+  await device.setSwitch('Crash the scanner', true);
+
+  await device.openTab(device.t('tabs.Scan'));
+
+  await expect(device.getText(device.t('states.crashed'))).toBeVisible();
+  await captureScreen(device, 'scan', 'crashed');
+});
+
+test('an expired session', async ({ openDevice, organisation }) => {
+  const device = await openDevice(organisation.technician);
+  await device.toolbar.getByRole('button', { name: 'End the session' }).click();
+
+  await device.restart();
+
+  await expect(device.getText(device.t('session.expired'))).toBeVisible();
+  await captureScreen(device, 'sign-in', 'expired');
 });

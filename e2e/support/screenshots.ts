@@ -21,11 +21,12 @@ export function buildScreenshotPath(screen: string, state: string) {
   return `screenshots/${screen}--${state}--${variant}.png`;
 }
 
-/** Saves the app's screen once it has loaded and stopped moving, and audits it. */
-export async function captureScreen(device: Device, screen: string, state: string) {
-  await expect(
-    device.app.getByRole('progressbar', { name: device.t('states.loading') }),
-  ).toHaveCount(0);
+function getSkeletons({ app, t }: Device) {
+  return app.getByRole('progressbar', { name: t('states.loading') });
+}
+
+/** Saves the app's screen once it has stopped moving, and audits it. */
+async function captureStillScreen(device: Device, screen: string, state: string) {
   let previous = Buffer.alloc(0);
   const path = buildScreenshotPath(screen, state);
   await expect
@@ -40,4 +41,14 @@ export async function captureScreen(device: Device, screen: string, state: strin
     )
     .toBe(true);
   expect.soft(await listScreenFaults(device), path).toEqual([]);
+}
+
+export async function captureScreen(device: Device, screen: string, state: string) {
+  await expect(getSkeletons(device)).toHaveCount(0);
+  await captureStillScreen(device, screen, state);
+}
+
+export async function captureLoadingScreen(device: Device, screen: string) {
+  await expect(getSkeletons(device).first()).toBeVisible();
+  await captureStillScreen(device, screen, 'loading');
 }

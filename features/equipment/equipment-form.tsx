@@ -27,6 +27,8 @@ import {
 
 type EquipmentControl = Control<EquipmentInput, unknown, EquipmentValues>;
 
+const PART_WIDTH_SHARES = { key: 2, value: 3 };
+
 function CharacteristicFields({ control }: { control: EquipmentControl }): ReactNode {
   const { t } = useTranslation();
   const { fields, append, remove } = useFieldArray({ control, name: 'characteristics' });
@@ -35,10 +37,10 @@ function CharacteristicFields({ control }: { control: EquipmentControl }): React
   return (
     <Section title={t('equipment.characteristics')}>
       {fields.map((field, index) => (
-        <Row key={field.id} align="flex-start">
+        <Row key={field.id} gap="none" align="flex-start">
           <Column gap="sm" isFlexible style={!isStacked && { flexDirection: 'row' }}>
             {(['key', 'value'] as const).map((part) => (
-              <Column key={part} isFlexible={!isStacked}>
+              <Column key={part} style={!isStacked && { flex: PART_WIDTH_SHARES[part] }}>
                 <FormTextField
                   control={control}
                   name={`characteristics.${index}.${part}`}

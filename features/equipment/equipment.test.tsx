@@ -32,6 +32,15 @@ test('a code that is in use is refused, naming the equipment that has it', async
   expect(await readRows(device.workspace, 'equipment')).toHaveLength(1);
 });
 
+test('a meter preset fills in the name and the unit', async () => {
+  await renderApp(await createTestDevice({ user: { role: 'manager' } }), { path: 'edit-meter' });
+
+  await fireEvent.press(await screen.findByRole('radio', { name: 'Energy' }));
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Energy used');
+  expect(screen.getByLabelText('Unit')).toHaveDisplayValue('kWh');
+});
+
 test('a manager adds a meter from its equipment', async () => {
   const device = await createTestDevice({ user: { role: 'manager' } });
   const pump = await insertRow(device.workspace, 'equipment', { name: 'Feed pump' });

@@ -1,15 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { ChoiceGroup } from '@/components/choice-group';
 import { FormField, FormScreen, FormTextField } from '@/components/form';
+import { FormPreview } from '@/components/form-preview';
+import { MODULE_ICONS } from '@/data/modules';
 import { EquipmentField } from '@/features/equipment';
 import { useDraftForm } from '@/hooks/use-draft-form';
+import { useRecord } from '@/hooks/use-local-query';
 import type { Meter } from '@/lib/database/tables/meters';
+import { joinParts } from '@/lib/format';
 import { showToast } from '@/stores/toast';
 
 import { saveMeter } from './mutations';
 import { meterSchema } from './rules';
+
+const PRESETS = ['hours', 'distance', 'cycles', 'energy'] as const;
 
 interface MeterFormProps {
   /** Null creates a meter. */
@@ -37,15 +45,45 @@ export function MeterForm({ meter, equipmentId }: MeterFormProps): ReactNode {
     },
   });
 
-  const { control } = draft.form;
+  const { control, setValue } = draft.form;
+  const [chosenId, name, unit] = useWatch({ control, name: ['equipmentId', 'name', 'unit'] });
+  const { data: equipment } = useRecord('equipment', chosenId);
+
+  function applyPreset(preset: (typeof PRESETS)[number]): void {
+    for (const field of ['name', 'unit'] as const) {
+      setValue(field, t(`meters.presets.${preset}.${field}`), {
+        shouldDirty: true,
+        shouldValidate: true,
+      });
+    }
+  }
+
   return (
     <FormScreen title={t(meter ? 'meters.edit' : 'meters.new')} draft={draft}>
+      <FormPreview
+        icon={MODULE_ICONS.meters}
+        label={t('collections.meters')}
+        code={equipment?.code}
+        name={name}
+        subtitle={joinParts(
+          equipment?.name ?? t('meters.noEquipment'),
+          unit.trim() && t('meters.readIn', { unit }),
+        )}
+      />
       {!meter && (
-        <FormField
-          control={control}
-          name="equipmentId"
-          render={(field) => <EquipmentField label={t('collections.equipment')} {...field} />}
-        />
+        <>
+          <FormField
+            control={control}
+            name="equipmentId"
+            render={(field) => <EquipmentField label={t('collections.equipment')} {...field} />}
+          />
+          <ChoiceGroup
+            label={t('meters.measures')}
+            options={PRESETS.map((value) => ({ value, label: t(`meters.presets.${value}.label`) }))}
+            value={PRESETS.find((preset) => t(`meters.presets.${preset}.unit`) === unit) ?? null}
+            onChange={applyPreset}
+          />
+        </>
       )}
       <FormTextField
         control={control}

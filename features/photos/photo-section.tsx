@@ -26,17 +26,20 @@ interface ThumbnailProps {
 function Thumbnail({ photo, number, onPress }: ThumbnailProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <PressableSurface
-      aria-label={t('photos.open', { number })}
-      onPress={onPress}
-      faceStyle={styles.thumbnail}
-    >
-      <PhotoImage photo={photo} contentFit="cover" />
+    <View>
+      <PressableSurface
+        aria-label={t('photos.open', { number })}
+        onPress={onPress}
+        faceStyle={styles.thumbnail}
+      >
+        <PhotoImage photo={photo} contentFit="cover" />
+      </PressableSurface>
+      {/* Outside the button, whose label would hide it from screen readers. */}
       <View style={styles.state}>
         {photo.fileState === 'pending' && <Badge tone="grey" label={t('photos.pending')} />}
         {photo.fileState === 'failed' && <Badge tone="red" label={t('photos.failed')} />}
       </View>
-    </PressableSurface>
+    </View>
   );
 }
 
@@ -90,5 +93,5 @@ export function PhotoSection({
 
 const styles = StyleSheet.create({
   thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, overflow: 'hidden' },
-  state: { position: 'absolute', left: SPACING.xs, bottom: SPACING.xs },
+  state: { position: 'absolute', left: SPACING.sm, bottom: SPACING.sm, pointerEvents: 'none' },
 });

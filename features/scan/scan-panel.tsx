@@ -9,11 +9,13 @@ import { ErrorText } from '@/components/notice';
 import { Scanner } from '@/components/scanner';
 import { Section } from '@/components/section';
 import { Sheet } from '@/components/sheet';
+import { SideBySide } from '@/components/side-by-side';
 import { EmptyState } from '@/components/states';
 import { useServices } from '@/contexts/services';
 import { useViewer, useWorkspace } from '@/contexts/workspace';
 import { playScanFeedback } from '@/hooks/scan-feedback';
 import { useAction } from '@/hooks/use-action';
+import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
 import { useLocalQuery } from '@/hooks/use-local-query';
 import type { CodeMatch } from '@/lib/database/code-matches';
 
@@ -36,6 +38,7 @@ export function ScanPanel(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
+  const isWide = useIsWideLayout();
   const workspace = useWorkspace();
   const viewer = useViewer();
   const { tagReader } = useServices();
@@ -74,10 +77,10 @@ export function ScanPanel(): ReactNode {
 
   const close = (): void => setUnresolved(undefined);
   const canReadTags = viewer.organisation.isNfcEnabled && collections.includes('equipment');
-  return (
+  // An iPhone cannot start an NFC session while its back camera runs.
+  const isCameraActive = isFocused && !tagRead.isPending;
+  const alternatives = (
     <>
-      {/* An iPhone cannot start an NFC session while its back camera runs. */}
-      <Scanner isActive={isFocused && !tagRead.isPending} onScan={handleCode} />
       <CodeEntry onSubmit={handleCode} />
       <ErrorText message={lookup.errorMessage} />
       {canReadTags && (
@@ -89,6 +92,14 @@ export function ScanPanel(): ReactNode {
           <MatchList matches={recentMatches} onPick={openMatch} />
         </Section>
       )}
+    </>
+  );
+  return (
+    <>
+      <SideBySide
+        main={<Scanner isActive={isCameraActive} isLarge={isWide} onScan={handleCode} />}
+        side={alternatives}
+      />
       {tagRead.isPending && <TagPromptSheet />}
       {unresolved?.matches.length === 0 && (
         <NoMatchSheet reading={unresolved.reading} onClose={close} />

@@ -1,22 +1,49 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Badge } from '@/components/badge';
 import { Button } from '@/components/button';
 import { Column, Row } from '@/components/layout';
-import { Notice } from '@/components/notice';
 import { EmptyState } from '@/components/states';
 import { Text } from '@/components/text';
 import { TextField } from '@/components/text-field';
+import { WelcomeArt } from '@/components/welcome-art';
 import { WelcomeScreen } from '@/components/welcome-screen';
 import { useServices } from '@/contexts/services';
 import { LanguageChoice } from '@/features/settings';
 import { useAction } from '@/hooks/use-action';
+import { useIsCompactLayout } from '@/hooks/use-is-compact-layout';
+import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
 import { MINIMUM_SERVER_VERSION, UnsupportedVersionError } from '@/lib/api/sign-in';
 import { RuleError } from '@/lib/errors';
 import { useSession } from '@/stores/session';
 
 import { signIn } from './mutations';
+
+/** On a shorter phone, the drawing would push the sign-in button off the screen. */
+const MIN_HEIGHT_FOR_ART = 780;
+
+function Pitch(): ReactNode {
+  const { t } = useTranslation();
+  const { height } = useSafeAreaFrame();
+  const isCompact = useIsCompactLayout();
+  const isWide = useIsWideLayout();
+
+  return (
+    <Column gap="lg" justify="center" style={{ flexGrow: 1 }}>
+      {!isWide && !isCompact && height >= MIN_HEIGHT_FOR_ART && <WelcomeArt />}
+      <Text variant={isCompact ? 'heading' : 'figure'} role="heading">
+        {t('session.headline')}
+      </Text>
+      <Text color="secondaryText">{t('session.pitch')}</Text>
+      <Row wraps>
+        <Badge tone="yellow" icon="cloud-off" label={t('session.worksOffline')} />
+        <Badge tone="green" icon="check" label={t('session.nothingLost')} />
+      </Row>
+    </Column>
+  );
+}
 
 /** `onBack` returns to the list of a shared device's users. */
 export function SignIn({ onBack }: { onBack?: () => void }): ReactNode {
@@ -46,17 +73,16 @@ export function SignIn({ onBack }: { onBack?: () => void }): ReactNode {
   }
   return (
     <WelcomeScreen>
-      <Column gap="lg" justify="center" style={{ flexGrow: 1 }}>
-        <Text variant="figure" role="heading">
-          {t('session.headline')}
-        </Text>
-        <Text color="secondaryText">{t('session.pitch')}</Text>
-        <Row wraps>
-          <Badge tone="yellow" icon="cloud-off" label={t('session.worksOffline')} />
-          <Badge tone="green" icon="check" label={t('session.nothingLost')} />
-        </Row>
-      </Column>
-      {session.hasExpired && !onBack && <Notice icon="lock-clock" message={t('session.expired')} />}
+      {session.hasExpired && !onBack ? (
+        <EmptyState
+          variant="alert"
+          icon="lock-clock"
+          title={t('session.expired')}
+          hint={t('session.expiredHint')}
+        />
+      ) : (
+        <Pitch />
+      )}
       <Column gap="lg">
         <TextField
           variant="code"

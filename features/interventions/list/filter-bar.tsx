@@ -32,12 +32,17 @@ export function FilterBar({ filters, onChange }: FilterBarProps): ReactNode {
         value={filters.status}
         onChange={(status) => onChange({ status })}
         options={[
-          { value: null, label: t('interventions.filters.anyStatus'), icon: 'list' },
-          { value: 'open', label: t('interventions.filters.open'), icon: 'pending-actions' },
+          { value: null, label: t('interventions.filters.anyStatus'), icon: 'list', tone: 'plain' },
+          {
+            value: 'open',
+            label: t('interventions.filters.open'),
+            icon: 'pending-actions',
+            tone: 'plain',
+          },
           ...STATUSES.map((value) => ({
             value,
             label: t(`statuses.${value}`),
-            icon: STATUS_STYLES[value].icon,
+            ...STATUS_STYLES[value],
           })),
         ]}
       />

@@ -26,7 +26,7 @@ export function InterventionList({ selectedId, onOpen }: ListSelection): ReactNo
   const [filters, setFilters] = useState(NO_FILTERS);
   const query = usePagedQuery(
     ['interventionList', filters, filters.period !== 'any' && now],
-    (orm, page) => listInterventions(orm, matchWorkFilters(filters, now), page),
+    async (orm, page) => listInterventions(orm, await matchWorkFilters(orm, filters, now), page),
   );
 
   function updateFilters(changes: Partial<WorkFilters>): void {
@@ -37,7 +37,7 @@ export function InterventionList({ selectedId, onOpen }: ListSelection): ReactNo
   const exportButton = (
     <ExportButton
       title={t('modules.interventions')}
-      load={(orm) => exportInterventions(orm, matchWorkFilters(filters, now))}
+      load={async (orm) => exportInterventions(orm, await matchWorkFilters(orm, filters, now))}
     />
   );
   return (

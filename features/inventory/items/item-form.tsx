@@ -1,9 +1,13 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { FormScreen, FormTextField } from '@/components/form';
+import { ChoiceGroup } from '@/components/choice-group';
+import { FormField, FormScreen, FormTextField } from '@/components/form';
+import { FormPreview } from '@/components/form-preview';
+import { MODULE_ICONS } from '@/data/modules';
 import { useDraftForm } from '@/hooks/use-draft-form';
 import type { Item } from '@/lib/database/tables/inventory';
 import { requiredText } from '@/lib/validation';
@@ -16,6 +20,8 @@ const itemSchema = z.object({
   code: z.string().trim(),
   unit: z.string().trim(),
 });
+
+const COMMON_UNITS = ['m', 'L', 'kg'] as const;
 
 /** Creates an item when `item` is null. */
 export function ItemForm({ item }: { item: Item | null }): ReactNode {
@@ -35,13 +41,31 @@ export function ItemForm({ item }: { item: Item | null }): ReactNode {
   });
 
   const { control } = draft.form;
+  const [name, code, unit] = useWatch({ control, name: ['name', 'code', 'unit'] });
+  const unitOptions = [
+    { value: '', label: t('inventory.pieces') },
+    ...COMMON_UNITS.map((value) => ({ value, label: t(`inventory.units.${value}`) })),
+  ];
   return (
     <FormScreen title={t(item ? 'inventory.editItem' : 'inventory.newItem')} draft={draft}>
-      <FormTextField control={control} name="name" label={t('inventory.name')} />
+      <FormPreview
+        icon={MODULE_ICONS.inventory}
+        label={t('collections.items')}
+        code={code}
+        name={name}
+        subtitle={unit.trim() ? t('inventory.countedIn', { unit }) : t('inventory.countedInPieces')}
+      />
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('inventory.name')}
+        placeholder={t('inventory.nameExample')}
+      />
       <FormTextField
         control={control}
         name="code"
         variant="code"
+        icon="qr-code-2"
         label={t('inventory.code')}
         hint={t('inventory.codeHint')}
       />
@@ -51,6 +75,19 @@ export function ItemForm({ item }: { item: Item | null }): ReactNode {
         autoCapitalize="none"
         label={t('inventory.unit')}
         hint={t('inventory.unitHint')}
+      />
+      <FormField
+        control={control}
+        name="unit"
+        render={({ value, onChange }) => (
+          <ChoiceGroup
+            label={t('inventory.commonUnits')}
+            isLabelHidden
+            options={unitOptions}
+            value={value}
+            onChange={onChange}
+          />
+        )}
       />
     </FormScreen>
   );

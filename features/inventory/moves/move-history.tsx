@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/card';
 import { ExportButton } from '@/components/export-button';
+import { IconTile } from '@/components/icon-tile';
 import { HintRow, ListGroup, ListRow } from '@/components/list-row';
 import { PagedList } from '@/components/paged-list';
 import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
 import { EmptyState, QueryView } from '@/components/states';
 import { Text } from '@/components/text';
+import type { Tone } from '@/constants/tokens';
 import type { IconName } from '@/data/icons';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useLocalQuery, usePagedQuery, useRecord } from '@/hooks/use-local-query';
@@ -29,6 +31,14 @@ export const MOVE_ICONS: Record<StockMove['kind'], IconName> = {
   receipt: 'move-to-inbox',
   transfer: 'swap-horiz',
   count: 'pin',
+};
+
+const MOVE_TONES: Record<StockMove['kind'], Tone> = {
+  issue: 'orange',
+  return: 'green',
+  receipt: 'green',
+  transfer: 'blue',
+  count: 'grey',
 };
 
 function MoveRow({ summary, showsItem }: { summary: MoveSummary; showsItem: boolean }): ReactNode {
@@ -56,7 +66,7 @@ function MoveRow({ summary, showsItem }: { summary: MoveSummary; showsItem: bool
   const route = [storeName, toStoreName].filter(Boolean).join(' › ');
   return (
     <ListRow
-      icon={MOVE_ICONS[move.kind]}
+      leading={<IconTile icon={MOVE_ICONS[move.kind]} tone={MOVE_TONES[move.kind]} />}
       title={(showsItem && itemName) || kindLabel}
       subtitle={joinParts(showsItem && kindLabel, route, workNumber ?? workTitle)}
       code={describeQuantity()}

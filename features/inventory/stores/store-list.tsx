@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { ConfirmSheet } from '@/components/confirm-sheet';
 import { ExportButton } from '@/components/export-button';
-import { ListCard } from '@/components/list-row';
 import { type MenuItems, MenuSheet } from '@/components/menu';
 import { PagedList } from '@/components/paged-list';
 import { Screen } from '@/components/screen';
@@ -16,6 +15,7 @@ import type { Store } from '@/lib/database/tables/inventory';
 
 import { deleteStore } from './mutations';
 import { searchStores } from './queries';
+import { StoreCard } from './store-card';
 import { StoreSheet } from './store-sheet';
 import { exportStores } from '../spreadsheet/exports';
 
@@ -61,14 +61,9 @@ export function StoreList(): ReactNode {
     >
       <PagedList
         query={query}
-        gap="sm"
+        gap="lg"
         renderItem={(store) => (
-          <ListCard
-            icon="warehouse"
-            title={store.name}
-            subtitle={store.locationName ?? undefined}
-            onPress={() => setSheet({ name: 'menu', store })}
-          />
+          <StoreCard store={store} onOpenMenu={() => setSheet({ name: 'menu', store })} />
         )}
         emptyState={
           <EmptyState
