@@ -1,8 +1,10 @@
 /** `npm run dev`: prepares the database, then runs the server's processes, the preview and Metro. */
+import { spawnSync } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { networkInterfaces } from 'node:os';
 import path from 'node:path';
+import { PassThrough } from 'node:stream';
 
 import getPort from 'get-port';
 
@@ -19,7 +21,10 @@ import {
   runSeedCommand,
 } from './stack';
 
+const MINIMUM_NODE_VERSION = 22;
 const PORTS = { api: 8000, preview: 8081, metro: 8082 };
+/** Celery can hang in its shutdown. After this, the remaining processes get SIGKILL. */
+const SHUTDOWN_TIMEOUT_MS = 5000;
 const STATE_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/.state');
 
 function exitWithAdvice(advice: string): never {
@@ -28,7 +33,13 @@ function exitWithAdvice(advice: string): never {
 }
 
 async function checkPrerequisites(): Promise<void> {
-  if (!existsSync(PYTHON)) {
+  if (parseInt(process.versions.node, 10) < MINIMUM_NODE_VERSION) {
+    exitWithAdvice(
+      `Node ${process.versions.node} is too old. Install Node 24, then run \`npm ci\`.`,
+    );
+  }
+  // Poetry installs the project itself last, so this also detects an interrupted installation.
+  if (spawnSync(PYTHON, ['-c', 'import rivetlog']).status !== 0) {
     exitWithAdvice("The server's packages are missing. Run `poetry -C server install`.");
   }
   for (const port of Object.values(PORTS)) {
@@ -57,7 +68,8 @@ function findLanAddress(): string {
 function printSummary(phoneApiUrl: string): void {
   const logins = accounts.flatMap(({ organisationCode, users }) =>
     users.map(
-      ({ email, password, role }) => `  ${organisationCode}  ${email}  ${password}  (${role})`,
+      ({ email, password, role, isAdmin }) =>
+        `  ${organisationCode}  ${email}  ${password}  (${isAdmin ? 'administrator' : role})`,
     ),
   );
   console.log(
@@ -73,8 +85,21 @@ function printSummary(phoneApiUrl: string): void {
   );
 }
 
+/** Without `exec`, the shell would exit first and leave Python out of reach of later signals. */
 function buildPythonCommand(args: string[]): string {
-  return [PYTHON, ...args].map((argument) => JSON.stringify(argument)).join(' ');
+  const quotedArguments = [PYTHON, ...args].map((argument) => JSON.stringify(argument));
+  return `exec ${quotedArguments.join(' ')}`;
+}
+
+/** Goes to the terminal until Ctrl-C, which gunicorn and Celery answer with harmless tracebacks. */
+function createLogStream(): PassThrough {
+  const stream = new PassThrough();
+  stream.pipe(process.stdout);
+  process.once('SIGINT', () => {
+    stream.unpipe().resume();
+    console.log('\nStopping…');
+  });
+  return stream;
 }
 
 async function startDevelopment(): Promise<void> {
@@ -116,8 +141,12 @@ async function startDevelopment(): Promise<void> {
   ];
   // A static import would be compiled to CommonJS, which breaks this ES module.
   const { concurrently } = await import('concurrently');
-  await concurrently(commands, { cwd: ROOT_DIRECTORY, killOthersOn: ['failure', 'success'] })
-    .result;
+  await concurrently(commands, {
+    cwd: ROOT_DIRECTORY,
+    killOthersOn: ['failure', 'success'],
+    killTimeout: SHUTDOWN_TIMEOUT_MS,
+    outputStream: createLogStream(),
+  }).result;
 }
 
 startDevelopment().catch((error: object) => {
