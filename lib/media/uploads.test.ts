@@ -1,10 +1,10 @@
-import { addDays, addHours } from 'date-fns';
+import { addHours } from 'date-fns';
 
 import { failWithStatus, type Fault } from '@/dev/stand-ins/server';
 import { listRejectedGroups, retryRejectedGroup } from '@/lib/sync/rejected';
 import { saveChanges } from '@/lib/sync/save-changes';
 import { adoptGeneration } from '@/lib/sync/state';
-import { addTestPhoto, createSyncedDevice, rejectEntries } from '@/tests/support/sync';
+import { addTestPhoto, createSyncedDevice, rejectEntries, syncDaily } from '@/tests/support/sync';
 
 import { abandonFile } from './files';
 import { MAX_UPLOAD_ATTEMPTS, resetFailedUpload, uploadPendingFiles } from './uploads';
@@ -112,9 +112,8 @@ test('the file of a rejected photo is kept for as long as the photo needs attent
   rejectEntries(device);
   await device.sync();
   await device.attemptUploads(1);
-  device.services.clock.now = () => addDays(new Date(), 60);
 
-  await device.sync();
+  await syncDaily(device, 60);
 
   expect(await device.readFiles()).toHaveLength(1);
 });
@@ -165,8 +164,7 @@ test('retrying a photo that was rejected months ago uploads its file again', asy
   rejectEntries(device);
   await device.sync();
   await device.attemptUploads(1);
-  device.services.clock.now = () => addDays(new Date(), 100);
-  await device.sync();
+  await syncDaily(device, 60);
   const [group] = await device.workspace.database.read(listRejectedGroups);
 
   await retryRejectedGroup(device.workspace, group!);

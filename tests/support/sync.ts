@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { addDays } from 'date-fns';
+
 import type { ApiRecord, ErrorCode, Payload } from '@/lib/api/types';
 import { conflictNotes, localFiles } from '@/lib/database/tables/device';
 import { saveRecordWithFile } from '@/lib/media/files';
@@ -74,4 +76,13 @@ export async function addTestPhoto({ workspace, createCacheFile }: TestDevice, p
     ),
   );
   return (await readRow(workspace, 'photos', id))!;
+}
+
+/** Advances the device's clock by `dayCount` days, with a sync after each. */
+export async function syncDaily({ services, sync }: SyncedDevice, dayCount: number) {
+  const start = services.clock.now();
+  for (let day = 1; day <= dayCount; day += 1) {
+    services.clock.now = () => addDays(start, day);
+    await sync();
+  }
 }
