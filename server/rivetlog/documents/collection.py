@@ -4,7 +4,8 @@ from collections.abc import Iterable
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select, true
+from sqlalchemy import Uuid, func, literal, select, true
+from sqlalchemy.dialects.postgresql import ARRAY, array
 
 from rivetlog.access.viewer import Right, Viewer
 from rivetlog.database import db
@@ -98,7 +99,9 @@ class Documents(Collection[Document]):
         if model is Equipment:
             query = select_equipment_document_ids(is_any_of(Equipment.id, ids))
         elif model is Intervention:
-            query = select(Document.id).where(Document.intervention_ids.overlap(list(ids)))
+            # One index lookup for each id. `overlap` compares each row with all of them.
+            work_id = func.unnest(literal(list(ids), ARRAY(Uuid))).column_valued()
+            query = select(Document.id).where(Document.intervention_ids.contains(array([work_id])))
         else:
             return set()
         return set(db.session.scalars(query))
