@@ -1,4 +1,4 @@
-import { QueryObserver } from '@tanstack/react-query';
+import { type FetchQueryOptions, QueryObserver } from '@tanstack/react-query';
 
 import { addCleanup, createTestDevice } from '@/tests/support/device';
 
@@ -56,4 +56,25 @@ test("a download's last page shows at once", async () => {
   await storeLocation('b', false);
 
   expect(getCount()).toBe(2);
+});
+
+test('a query that loses its screen while it loads keeps no result from before a write', async () => {
+  const { database } = (await createTestDevice()).workspace;
+  const client = createQueryClient();
+  addCleanup(invalidateOnWrites(client, database));
+  const options: FetchQueryOptions<number> = {
+    queryKey: ['locationCount'],
+    async queryFn(context) {
+      const count = await readForQuery(database, context, (orm) => orm.$count(locations));
+      // As between two pages of a list.
+      await database.write((orm) =>
+        orm.insert(locations).values({ id: `${count}`, name: 'Yard', rev: 1, updatedAt: '' }),
+      );
+      return count;
+    },
+  };
+
+  await client.prefetchQuery(options);
+
+  expect(client.getQueryData(options.queryKey)).toBeUndefined();
 });

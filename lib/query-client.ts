@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { type Query, QueryClient } from '@tanstack/react-query';
 
 import type { Database, Orm } from '@/lib/database/database';
 
@@ -38,9 +38,10 @@ export function invalidateOnWrites(client: QueryClient, database: Database): () 
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function invalidateTables(names: string[]): void {
-    void client.invalidateQueries({
-      predicate: (query) => names.some((name) => tablesByQuery.get(query)?.has(name)),
-    });
+    const predicate = (query: Query) => names.some((name) => tablesByQuery.get(query)?.has(name));
+    // Without an observer nothing restarts such a fetch, and its result would count as fresh.
+    client.removeQueries({ predicate, type: 'inactive', fetchStatus: 'fetching' });
+    void client.invalidateQueries({ predicate });
   }
 
   function flushDownloadedTables(): void {
