@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SPACING, type Spacing } from '@/constants/tokens';
 import { ListPaneContext } from '@/contexts/list-pane';
-import type { PagedQuery } from '@/hooks/use-local-query';
+import { loadNextPage, type PagedQuery } from '@/hooks/use-local-query';
 
 import { Button } from './button';
 import { Column } from './layout';
@@ -50,10 +50,6 @@ export function PagedList<Item extends { id: string }>({
     if (firstId !== undefined) listPane?.reportFirstId(firstId);
   }, [listPane, firstId]);
 
-  function loadNextPage(): void {
-    if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
-  }
-
   if (query.isSuccess && query.data.length > 0) {
     return (
       <FlashList
@@ -67,7 +63,7 @@ export function PagedList<Item extends { id: string }>({
         CellRendererComponent={ListCell}
         ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
         ListFooterComponent={<Column style={styles.footer}>{footer}</Column>}
-        onEndReached={loadNextPage}
+        onEndReached={() => loadNextPage(query)}
         // By default, a row added at the top would stay scrolled out of view.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"

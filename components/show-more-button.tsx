@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { PagedQuery } from '@/hooks/use-local-query';
+import { loadNextPage, type PagedQuery } from '@/hooks/use-local-query';
 
 import { LinkButton } from './button';
 
@@ -13,7 +13,7 @@ export function ShowMoreButton({ query }: { query: PagedQuery<unknown> }): React
     <LinkButton
       icon="expand-more"
       label={t('search.showMore')}
-      onPress={() => void query.fetchNextPage()}
+      onPress={() => loadNextPage(query)}
     />
   );
 }

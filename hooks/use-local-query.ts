@@ -56,6 +56,11 @@ export function usePagedQuery<Item>(
   });
 }
 
+/** Never cancels a refresh that is running, because the pages already loaded would stay stale. */
+export function loadNextPage(query: PagedQuery<unknown>): void {
+  if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
+}
+
 /** The data is null when `id` is null or the device has no such record. */
 export function useRecord<Name extends CollectionName>(
   collection: Name,

@@ -11,7 +11,7 @@ import { useViewer } from '@/contexts/workspace';
 import { MODULE_ICONS } from '@/data/modules';
 import { PhotoViewer } from '@/features/photos';
 import { useFormatter } from '@/hooks/use-formatter';
-import { useLocalQuery, usePagedQuery } from '@/hooks/use-local-query';
+import { loadNextPage, useLocalQuery, usePagedQuery } from '@/hooks/use-local-query';
 import { useUserNames } from '@/hooks/use-user-names';
 
 import { FailedMessageBubble } from './failed-message';
@@ -50,10 +50,6 @@ export function MessageList({ conversation, ref }: MessageListProps): ReactNode 
   const firstUnread = messages.findLast(
     ({ message }) => message.userId !== userId && message.position > readPosition,
   );
-
-  function loadOlderMessages(): void {
-    if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
-  }
 
   function renderMessage({
     item,
@@ -117,7 +113,7 @@ export function MessageList({ conversation, ref }: MessageListProps): ReactNode 
         }
         initialNumToRender={15}
         windowSize={7}
-        onEndReached={loadOlderMessages}
+        onEndReached={() => loadNextPage(query)}
         maintainVisibleContentPosition={SCROLL_BEHAVIOUR}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

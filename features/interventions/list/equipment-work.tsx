@@ -8,7 +8,7 @@ import { Column } from '@/components/layout';
 import { HintRow, ListGroup } from '@/components/list-row';
 import { QueryView } from '@/components/states';
 import { STATUS_STYLES } from '@/data/statuses';
-import { useLocalQuery, usePagedQuery } from '@/hooks/use-local-query';
+import { loadNextPage, useLocalQuery, usePagedQuery } from '@/hooks/use-local-query';
 import { interventions } from '@/lib/database/tables/interventions';
 
 import { listInterventions } from '../queries';
@@ -53,7 +53,7 @@ export function EquipmentHistory({ equipmentId }: { equipmentId: string }): Reac
               <Button
                 icon="expand-more"
                 label={t('common.showOlder')}
-                onPress={() => void query.fetchNextPage()}
+                onPress={() => loadNextPage(query)}
               />
             )}
           </Column>

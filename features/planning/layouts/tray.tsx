@@ -7,7 +7,7 @@ import { QueryView } from '@/components/states';
 import { Text } from '@/components/text';
 import { SPACING } from '@/constants/tokens';
 import { useViewer } from '@/contexts/workspace';
-import { usePagedQuery } from '@/hooks/use-local-query';
+import { loadNextPage, usePagedQuery } from '@/hooks/use-local-query';
 
 import { DragViewport, DropZone } from '../drag/zones';
 import { DraggableJobTile } from '../job-tile';
@@ -22,10 +22,6 @@ export function Tray({ title }: { title: string }): ReactNode {
   const query = usePagedQuery(['trayJobs', viewer], (orm, page) =>
     listTrayJobs(orm, viewer, '', page),
   );
-
-  function loadNextPage(): void {
-    if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
-  }
 
   return (
     <DropZone testID="planning-tray" target={{ kind: 'tray' }} style={styles.tray}>
@@ -44,7 +40,7 @@ export function Tray({ title }: { title: string }): ReactNode {
                 </View>
               )}
               ListEmptyComponent={<Text variant="secondary">{t('planning.trayEmpty')}</Text>}
-              onEndReached={loadNextPage}
+              onEndReached={() => loadNextPage(query)}
               maintainVisibleContentPosition={{ disabled: true }}
             />
           </DragViewport>

@@ -7,7 +7,7 @@ import { HintRow, ListGroup } from '@/components/list-row';
 import { Section } from '@/components/section';
 import { QueryView } from '@/components/states';
 import { InterventionCards, listInterventions } from '@/features/interventions';
-import { usePagedQuery } from '@/hooks/use-local-query';
+import { loadNextPage, usePagedQuery } from '@/hooks/use-local-query';
 import { interventions } from '@/lib/database/tables/interventions';
 
 export function PlanHistory({ planId }: { planId: string }): ReactNode {
@@ -32,7 +32,7 @@ export function PlanHistory({ planId }: { planId: string }): ReactNode {
         <Button
           icon="expand-more"
           label={t('common.showOlder')}
-          onPress={() => void query.fetchNextPage()}
+          onPress={() => loadNextPage(query)}
         />
       )}
     </Section>
