@@ -12,9 +12,15 @@ export function formatIsoDate(date: Date): string {
   return formatISO(date, { representation: 'date' });
 }
 
+/** By days since 1970. A list of plans formats the same few dates thousands of times. */
+const formattedDates = new Map<number, string>();
+
 /** `Date.parse` reads a date as UTC, where every day has the same length. */
 function formatUtcDate(timeMs: number): string {
-  return new Date(timeMs).toISOString().slice(0, 10);
+  const dayNumber = Math.floor(timeMs / millisecondsInDay);
+  const date = formattedDates.get(dayNumber) ?? new Date(timeMs).toISOString().slice(0, 10);
+  formattedDates.set(dayNumber, date);
+  return date;
 }
 
 const clockFormats = new Map<string, Intl.DateTimeFormat>();

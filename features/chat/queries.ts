@@ -1,4 +1,4 @@
-import { and, count, desc, eq, gt, isNotNull, ne, or, type SQL, sql } from 'drizzle-orm';
+import { and, asc, count, desc, eq, gt, isNotNull, ne, or, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
 import { useViewer } from '@/contexts/workspace';
@@ -91,6 +91,18 @@ export interface ThreadSummary {
   unreadCount: number;
 }
 
+/** Matches the name of a group, or the title or number of an intervention. */
+function matchThreadSearch(searchText: string): SQL | undefined {
+  const isWorkMatch = matchSearchText('interventions', searchText);
+  if (!isWorkMatch) return undefined;
+  const isOfThread = eq(interventions.id, chatThreads.interventionId);
+  // The unary plus makes SQLite look up the thread's intervention, and not every match.
+  return or(
+    matchSearchText('chatThreads', searchText),
+    sql`exists (select 1 from ${interventions} where ${isOfThread} and +${isWorkMatch})`,
+  );
+}
+
 /** Lists the latest conversations first, after the groups that have no message yet. */
 export function listThreads(
   orm: Orm,
@@ -102,10 +114,10 @@ export function listThreads(
   const lastMessageId = sql`(
     select ${chatMessages.id} from ${chatMessages} where ${chatMessages.threadId} = ${chatThreads.id}
     order by ${chatMessages.position} desc limit 1)`;
-  const matchesSearch = or(
-    matchSearchText('chatThreads', searchText),
-    matchSearchText('interventions', searchText),
-  );
+  const lastPosition = sql`(select max(${chatMessages.position}) from ${chatMessages}
+    where ${chatMessages.threadId} = ${chatThreads.id})`;
+  const order = [sql`${lastPosition} desc nulls first`, asc(chatThreads.id)];
+  const isListed = and(matchOwnThreads(userId), matchThreadSearch(searchText));
   return orm
     .select({
       id: chatThreads.id,
@@ -118,10 +130,8 @@ export function listThreads(
     .from(chatThreads)
     .leftJoin(interventions, eq(interventions.id, chatThreads.interventionId))
     .leftJoin(lastMessage, eq(lastMessage.id, lastMessageId))
-    .where(and(matchOwnThreads(userId), matchesSearch))
-    .orderBy(sql`${lastMessage.position} desc nulls first`, chatThreads.id)
-    .limit(page.limit)
-    .offset(page.offset);
+    .where(matchPage(chatThreads, isListed, order, page))
+    .orderBy(...order);
 }
 
 export interface MessageDetails {

@@ -6,14 +6,12 @@ export function selectHours(start: SQLWrapper, end: SQLWrapper): SQL<number> {
   return sql`max(0, unixepoch(${end}) - unixepoch(${start})) / cast(${secondsInHour} as real)`;
 }
 
-/** The hours of a row's interval that no earlier interval of the same `partition` covers. */
+/** The hours of an interval after `coveredUntil`, the latest end of the intervals that precede it. */
 export function selectUncoveredHours(
   start: SQLWrapper,
   end: SQLWrapper,
-  partition: SQLWrapper,
+  coveredUntil: SQLWrapper,
 ): SQL<number> {
-  const coveredUntil = sql`max(${end}) over (
-    partition by ${partition} order by ${start} rows between unbounded preceding and 1 preceding)`;
   return selectHours(sql`max(${start}, coalesce(${coveredUntil}, ''))`, end);
 }
 

@@ -45,12 +45,14 @@ export async function listEquipmentReliability(
   const { equipmentId, downtimeStart, downtimeEnd } = interventions;
   const { from, until } = scope.period;
   const [start, end] = [sql`max(${downtimeStart}, ${from})`, sql`min(${downtimeEnd}, ${until})`];
+  // The unary plus keeps SQLite from scanning every intervention in equipment order.
+  const coveredUntil = sql`max(${end}) over (partition by +${equipmentId} order by ${start}
+    rows between unbounded preceding and 1 preceding)`;
   const stoppages = orm
     .select({
       equipmentId,
       isFailure: sql<number>`${downtimeStart} >= ${from}`.as('isFailure'),
-      // The unary plus keeps SQLite from scanning every intervention in equipment order.
-      hours: selectUncoveredHours(start, end, sql`+${equipmentId}`).as('hours'),
+      hours: selectUncoveredHours(start, end, coveredUntil).as('hours'),
     })
     .from(interventions)
     .where(matchStoppages(scope))
@@ -73,7 +75,7 @@ function countMaintainedMachines(orm: Orm, scope: Scope, stoppedIds: string[]): 
     .select({ id })
     .from(interventions)
     .where(and(eq(equipmentId, equipment.id), lt(createdAt, scope.period.until)));
-  const isMaintained = or(isAnyOf(equipment.id, stoppedIds), exists(earlierWork));
+  const isMaintained = or(exists(earlierWork), isAnyOf(equipment.id, stoppedIds));
   const { locationId } = scope;
   const isAtSite = locationId
     ? matchSubtree(equipment.locationId, locations, locationId)

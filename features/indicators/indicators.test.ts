@@ -103,6 +103,28 @@ test('overlapping time entries count once towards the repair time', async () => 
   expect((await readIndicators()).mttrHours).toBe(5);
 });
 
+test('time entries that start together count once towards the repair time', async () => {
+  const work = await insertDoneWork(10);
+  await insertTime(work, 8, 11);
+  await insertTime(work, 8, 11);
+  await insertTime(work, 8, 9);
+
+  expect((await readIndicators()).mttrHours).toBe(3);
+});
+
+test('work is counted in the week in which it was opened or closed, unless cancelled', async () => {
+  await insertDoneWork(1, { completedAt: getInstant(8, 12) });
+  await insertDoneWork(9);
+  await insertDoneWork(9, { status: 'cancelled', completedAt: null });
+  await insertDoneWork(-3);
+
+  const { buckets, previousClosedCount } = await readIndicators();
+
+  expect(buckets.map(({ openedCount }) => openedCount)).toEqual([1, 1, 0, 0, 0]);
+  expect(buckets.map(({ closedCount }) => closedCount)).toEqual([0, 2, 0, 0, 0]);
+  expect(previousClosedCount).toBe(1);
+});
+
 test('overlapping stoppages of one machine count once towards its downtime', async () => {
   await insertFailure(10, 8, 12);
   await insertFailure(10, 10, 13);

@@ -11,7 +11,7 @@ import { locations } from '@/lib/database/tables/locations';
 import { preventivePlans } from '@/lib/database/tables/preventives';
 import { hasGrant } from '@/lib/viewer';
 
-import { type DateRange, type Period, resolvePeriod } from './periods';
+import { type Period, resolvePeriod } from './periods';
 
 export interface IndicatorFilters {
   /** A key that `resolvePeriod` accepts. */
@@ -40,15 +40,18 @@ export function useScope({ period, locationId }: IndicatorFilters): Scope {
 
 type Condition = SQL | undefined;
 
-export function matchRange(column: Column, { from, until }: DateRange): Condition {
-  return and(gte(column, from), lt(column, until));
+/** The instants that bound a period, as values or as SQL expressions. */
+export type Bounds = Record<'from' | 'until', string | SQL>;
+
+export function matchRange(column: Column, { from, until }: Bounds): Condition {
+  return sql`(${column} >= ${from} and ${column} < ${until})`;
 }
 
 export function matchLocation(equipmentIdColumn: Column, { locationId }: Scope): Condition {
   if (locationId === null) return undefined;
-  // A lookup per row keeps SQLite on the period's index, and off the site's whole equipment list.
-  return sql`(select located."locationId" from ${equipment} located
-    where located.id = ${equipmentIdColumn}) in ${selectSubtreeIds(locations, [locationId])}`;
+  // The unary plus keeps SQLite on the period's index, and off each machine's whole history.
+  return sql`+${equipmentIdColumn} in (select id from ${equipment}
+    where "locationId" in ${selectSubtreeIds(locations, [locationId])})`;
 }
 
 function matchWork(scope: Scope, ...conditions: Condition[]): Condition {
@@ -69,11 +72,14 @@ export function matchOpenWork(scope: Scope): Condition {
   return matchWork(scope, isOpenAtEnd, sql`+${interventions.createdAt} < ${until}`);
 }
 
-export function matchOpenedWork(scope: Scope, range: DateRange): Condition {
-  return matchWork(scope, matchRange(interventions.createdAt, range), isNotCancelled);
+export function matchOpenedWork(scope: Scope, range: Bounds): Condition {
+  // Unlike `isNotCancelled`, this lets SQLite count from two indexes without reading any row.
+  const isKept = sql`${interventions}.rowid not in (
+    select rowid from ${interventions} where status = 'cancelled')`;
+  return matchWork(scope, matchRange(interventions.createdAt, range), isKept);
 }
 
-export function matchClosedWork(scope: Scope, range: DateRange = scope.period): Condition {
+export function matchClosedWork(scope: Scope, range: Bounds = scope.period): Condition {
   return matchWork(scope, matchRange(interventions.completedAt, range));
 }
 

@@ -1,12 +1,13 @@
 /** The figures that come from interventions and the time spent on them. */
-import { and, count, eq, lt, sql } from 'drizzle-orm';
+import { and, count, eq, lt, type SQL, sql } from 'drizzle-orm';
 
 import type { Orm } from '@/lib/database/database';
 import { interventions, timeEntries } from '@/lib/database/tables/interventions';
 
 import { computeRatio, selectHours, selectUncoveredHours } from './durations';
-import { getPreviousRange, splitRange } from './periods';
+import { type DateRange, getPreviousRange, splitRange } from './periods';
 import {
+  type Bounds,
   matchClosedWork,
   matchDueOccurrences,
   matchLocation,
@@ -31,25 +32,42 @@ export interface WorkCounts {
   buckets: Bucket[];
 }
 
+/** Counts the work that `matchRangeWork` matches in each of `ranges`, in one statement. */
+async function countByRange(
+  orm: Orm,
+  ranges: DateRange[],
+  matchRangeWork: (range: Bounds) => SQL | undefined,
+): Promise<number[]> {
+  const bounds = { from: sql`span.value ->> 'from'`, until: sql`span.value ->> 'until'` };
+  const rows = await orm.values<[number]>(sql`
+    select (select count(*) from ${interventions} where ${matchRangeWork(bounds)})
+    from json_each(${JSON.stringify(ranges)}) span order by span.key`);
+  return rows.map(([workCount]) => workCount);
+}
+
 export async function loadWorkCounts(orm: Orm, scope: Scope, now: string): Promise<WorkCounts> {
   const { period, timeZone } = scope;
-  const buckets: Bucket[] = [];
-  for (const range of splitRange(period, period.bucketUnit, timeZone)) {
-    buckets.push({
-      startDate: range.startDate,
-      openedCount: await orm.$count(interventions, matchOpenedWork(scope, range)),
-      closedCount: await orm.$count(interventions, matchClosedWork(scope, range)),
-    });
-  }
-  // The unary plus keeps SQLite off the plannedEnd index, which would visit all past work.
-  const isOverdue = lt(sql`+${interventions.plannedEnd}`, now < period.until ? now : period.until);
-  const previousRange = getPreviousRange(period, timeZone);
+  const ranges = splitRange(period, period.bucketUnit, timeZone);
+  const openedCounts = await countByRange(orm, ranges, (range) => matchOpenedWork(scope, range));
+  const [previousClosedCount = 0, ...closedCounts] = await countByRange(
+    orm,
+    [getPreviousRange(period, timeZone), ...ranges],
+    (range) => matchClosedWork(scope, range),
+  );
+  const isOverdue = lt(interventions.plannedEnd, now < period.until ? now : period.until);
+  const [openCounts] = await orm
+    .select({ openCount: count(), overdueCount: sql<number>`count(*) filter (where ${isOverdue})` })
+    .from(interventions)
+    .where(matchOpenWork(scope));
   return {
-    openCount: await orm.$count(interventions, matchOpenWork(scope)),
-    overdueCount: await orm.$count(interventions, and(matchOpenWork(scope), isOverdue)),
-    closedCount: buckets.reduce((sum, bucket) => sum + bucket.closedCount, 0),
-    previousClosedCount: await orm.$count(interventions, matchClosedWork(scope, previousRange)),
-    buckets,
+    ...openCounts!,
+    closedCount: closedCounts.reduce((sum, closedCount) => sum + closedCount, 0),
+    previousClosedCount,
+    buckets: ranges.map(({ startDate }, index) => ({
+      startDate,
+      openedCount: openedCounts[index] ?? 0,
+      closedCount: closedCounts[index] ?? 0,
+    })),
   };
 }
 
@@ -58,22 +76,29 @@ export interface Repairs {
   mttrHours: number | null;
 }
 
-export async function loadRepairs(orm: Orm, scope: Scope): Promise<Repairs> {
+/** The hours during which anyone worked on the intervention of the enclosing query. */
+function selectRepairHours(): SQL {
   // A colleague's timer stays open on the device until the server ends it.
-  const end = sql`coalesce(${timeEntries.end}, ${interventions.completedAt})`;
-  // The unary plus keeps SQLite from scanning every intervention in id order.
-  const hours = selectUncoveredHours(timeEntries.start, end, sql`+${interventions}.rowid`);
-  const entries = orm
-    .select({ hours: hours.as('hours') })
+  const openEnd = sql`${interventions}."completedAt"`;
+  const coveredUntil = sql`(select max(coalesce(earlier."end", ${openEnd})) from ${timeEntries} earlier
+    where earlier."interventionId" = entry."interventionId"
+      and (earlier.start, earlier.rowid) < (entry.start, entry.rowid))`;
+  const hours = selectUncoveredHours(
+    sql`entry.start`,
+    sql`coalesce(entry."end", ${openEnd})`,
+    coveredUntil,
+  );
+  return sql`(select total(${hours}) from ${timeEntries} entry
+    where entry."interventionId" = ${interventions}.id)`;
+}
+
+export async function loadRepairs(orm: Orm, scope: Scope): Promise<Repairs> {
+  const [totals] = await orm
+    .select({ repairCount: count(), hours: sql<number>`total(${selectRepairHours()})` })
     .from(interventions)
-    .innerJoin(timeEntries, eq(timeEntries.interventionId, interventions.id))
-    .where(matchRepairs(scope))
-    .as('entries');
-  const [total] = await orm
-    .select({ hours: sql<number | null>`sum(${entries.hours})` })
-    .from(entries);
-  const repairCount = await orm.$count(interventions, matchRepairs(scope));
-  return { repairCount, mttrHours: total?.hours ? computeRatio(total.hours, repairCount) : null };
+    .where(matchRepairs(scope));
+  const { repairCount, hours } = totals!;
+  return { repairCount, mttrHours: hours ? computeRatio(hours, repairCount) : null };
 }
 
 export interface WorkedHours {
@@ -107,15 +132,15 @@ export async function loadRecordedCompliance(orm: Orm, scope: Scope): Promise<Co
   // SQLite knows no time zones, so it is given the instant at which each day ends.
   const days = splitRange(scope.period, 'day', scope.timeZone);
   const dayEnds = JSON.stringify(Object.fromEntries(days.map((day) => [day.startDate, day.until])));
-  const dueInstant = sql`json_extract(${dayEnds}, '$."' || ${dueDate} || '"')`;
   // Work that was cancelled ahead of time and generated again is one occurrence.
   const occurrences = orm
     .select({
-      isOnTime: sql<number>`min(${completedAt}) < ${dueInstant}`.as('isOnTime'),
+      isOnTime: sql<number>`min(${completedAt}) < day.value`.as('isOnTime'),
       missedCount: sql<number>`sum(${missedCount})`.as('missedTotal'),
     })
-    .from(interventions)
-    .where(matchDueOccurrences(scope))
+    .from(sql`json_each(${dayEnds}) day`)
+    .crossJoin(interventions)
+    .where(and(eq(dueDate, sql`day.key`), matchDueOccurrences(scope)))
     .groupBy(dueDate, preventivePlanId)
     .as('occurrences');
   const [totals] = await orm

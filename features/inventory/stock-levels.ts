@@ -1,7 +1,8 @@
 /** Stock as the user sees it: the server's quantity plus this device's later moves. */
-import { and, eq, gte, inArray, not, or, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, gte, not, type SQL, sql } from 'drizzle-orm';
 
 import type { Orm } from '@/lib/database/database';
+import { createRowDecoder, loadManyRows } from '@/lib/database/decode-rows';
 import { isAnyOf } from '@/lib/database/queries';
 import { outbox } from '@/lib/database/tables/device';
 import {
@@ -27,12 +28,13 @@ const EMPTY_STOCK = { qty: 0, minQty: 0, bin: '', lastMoveNumber: 0, needsRecoun
  */
 async function listOwnMoves(orm: Orm, condition?: SQL): Promise<StockMove[]> {
   const rows = await orm
-    .select({ move: stockMoves })
+    .select(getTableColumns(stockMoves))
     .from(outbox)
     .crossJoin(stockMoves)
     .where(and(eq(outbox.collection, 'stockMoves'), eq(stockMoves.id, outbox.docId), condition))
-    .orderBy(outbox.sequence);
-  return rows.map(({ move }) => move);
+    .orderBy(outbox.sequence)
+    .values();
+  return rows.map(createRowDecoder(stockMoves));
 }
 
 function convertToChange(move: StockMove, storeId: string): StockChange {
@@ -53,7 +55,9 @@ function groupByLevel(moves: readonly StockMove[]): Map<string, StockMove[]> {
   for (const move of moves) {
     for (const storeId of listStoreIds(move)) {
       const key = buildLevelKey(move.itemId, storeId);
-      groups.set(key, [...(groups.get(key) ?? []), move]);
+      const group = groups.get(key);
+      if (group) group.push(move);
+      else groups.set(key, [move]);
     }
   }
   return groups;
@@ -98,7 +102,7 @@ async function loadServerLevels(
     levels.set(buildLevelKey(stock.itemId, stock.storeId), { ...stock, storeName });
   }
 
-  (await orm.select().from(stocks).where(isAnyOf(stocks.itemId, itemIds))).forEach(addLevel);
+  (await loadManyRows(orm, stocks, isAnyOf(stocks.itemId, itemIds))).forEach(addLevel);
   for (const move of ownMoves) {
     const { itemId } = move;
     for (const storeId of listStoreIds(move)) {
@@ -114,10 +118,8 @@ async function loadRecentMoves(orm: Orm, pendingMoves: StockMove[]): Promise<Sto
   const [earliestTime] = pendingMoves.map(({ at }) => at).sort();
   if (!earliestTime) return [];
   const itemIds = pendingMoves.map(({ itemId }) => itemId);
-  return orm
-    .select()
-    .from(stockMoves)
-    .where(and(isAnyOf(stockMoves.itemId, itemIds), gte(stockMoves.at, earliestTime)));
+  const isRecent = and(isAnyOf(stockMoves.itemId, itemIds), gte(stockMoves.at, earliestTime));
+  return loadManyRows(orm, stockMoves, isRecent);
 }
 
 /** Lists the stock of each of `itemIds` in every store that has one, by store name. */
@@ -159,15 +161,13 @@ export async function matchItemsByLevel(
   orm: Orm,
   storeId: string | null,
   condition: LevelCondition,
-): Promise<SQL | undefined> {
+): Promise<SQL> {
   const movedIds = [...new Set((await listOwnMoves(orm)).map(({ itemId }) => itemId))];
   const matchingMovedIds = (await listStockLevels(orm, movedIds))
     .filter((level) => (!storeId || level.storeId === storeId) && condition.test(level))
     .map(({ itemId }) => itemId);
   const isInStore = storeId ? eq(stocks.storeId, storeId) : undefined;
-  const matchingStoredIds = orm
-    .select({ itemId: stocks.itemId })
-    .from(stocks)
-    .where(and(isInStore, condition.where, not(isAnyOf(stocks.itemId, movedIds))));
-  return or(isAnyOf(items.id, matchingMovedIds), inArray(items.id, matchingStoredIds));
+  const isStoredMatch = and(isInStore, condition.where, not(isAnyOf(stocks.itemId, movedIds)));
+  return sql`${items.id} in (select ${stocks.itemId} from ${stocks} where ${isStoredMatch}
+    union all select value from json_each(${JSON.stringify(matchingMovedIds)}))`;
 }

@@ -2,6 +2,7 @@ import type { Workspace } from '@/lib/workspace';
 import { createTestDevice, insertRow, readRows } from '@/tests/support/device';
 
 import { deleteLocation, saveLocation } from './mutations';
+import { listLocations, loadLocationPath } from './queries';
 import { buildLocationSchema, computeDistanceMetres } from './rules';
 import { listLocationTree } from './tree-queries';
 
@@ -52,6 +53,31 @@ describe('the tree', () => {
 
     expect(names).toEqual(['--Tank', '-Utilities']);
   });
+});
+
+test('each listed location has the path of its parent', async () => {
+  const { workspace } = await createPlant();
+
+  const summaries = await workspace.database.read((orm) =>
+    listLocations(orm, undefined, { limit: 4, offset: 0 }),
+  );
+
+  expect(summaries.map(({ name, parentPath }) => [name, parentPath])).toEqual([
+    ['boiler house', 'North'],
+    ['North', ''],
+    ['South', ''],
+    ['Tank', 'North › boiler house'],
+  ]);
+});
+
+test('a path through a cycle lists each location once', async () => {
+  const { workspace } = await createTestDevice();
+  await insertRow(workspace, 'locations', { id: 'hall', name: 'Hall', parentId: 'room' });
+  await insertRow(workspace, 'locations', { id: 'room', name: 'Room', parentId: 'hall' });
+
+  const path = await workspace.database.read((orm) => loadLocationPath(orm, 'room'));
+
+  expect(path.map(({ name }) => name)).toEqual(['Hall', 'Room']);
 });
 
 test('a location cannot move inside itself', async () => {

@@ -3,21 +3,40 @@ import { and, type Column, eq, not, type SQL, sql } from 'drizzle-orm';
 import { useViewer } from '@/contexts/workspace';
 import { type LocalQuery, useLocalQuery } from '@/hooks/use-local-query';
 import type { Orm } from '@/lib/database/database';
-import { findRow, ignoreCase, type Page, selectSubtreeIds } from '@/lib/database/queries';
+import { ignoreCase, type Page, selectSubtreeIds } from '@/lib/database/queries';
 import { type Location, locations } from '@/lib/database/tables/locations';
 import { matchSubtree } from '@/lib/database/trees';
 import { hasGrant, listGrantedIds, type Viewer } from '@/lib/viewer';
 
-/** Resolves to the location and its ancestors, from the site down. */
-export async function loadLocationPath(orm: Orm, locationId: string | null): Promise<Location[]> {
+/** Resolves to the locations `ids` and all their ancestors, by id. */
+async function loadLineages(orm: Orm, ids: (string | null)[]): Promise<Map<string, Location>> {
+  const rows = await orm
+    .select()
+    .from(locations)
+    .where(
+      sql`${locations.id} in (
+        with recursive lineage(id) as (
+          select value from json_each(${JSON.stringify(ids)})
+          union select node."parentId" from ${locations} node join lineage using (id)
+        ) select id from lineage)`,
+    );
+  return new Map(rows.map((row) => [row.id, row]));
+}
+
+function buildPath(lineages: Map<string, Location>, locationId: string | null): Location[] {
   const path: Location[] = [];
-  let location = locationId ? await findRow(orm, 'locations', locationId) : null;
+  let location = lineages.get(locationId ?? '');
   // An unsent move can form a cycle with a colleague's, until the server rejects it.
-  while (location && !path.some(({ id }) => id === location?.id)) {
+  while (location && !path.includes(location)) {
     path.unshift(location);
-    location = location.parentId ? await findRow(orm, 'locations', location.parentId) : null;
+    location = lineages.get(location.parentId ?? '');
   }
   return path;
+}
+
+/** Resolves to the location and its ancestors, from the site down. */
+export async function loadLocationPath(orm: Orm, locationId: string | null): Promise<Location[]> {
+  return buildPath(await loadLineages(orm, [locationId]), locationId);
 }
 
 export function formatLocationPath(path: Location[]): string {
@@ -64,11 +83,12 @@ export async function listLocations(
   page: Page,
 ): Promise<LocationSummary[]> {
   const rows = await selectLocations(orm, condition, page);
-  const pathsByParentId = new Map<string | null, string>();
-  for (const parentId of new Set(rows.map((row) => row.parentId))) {
-    pathsByParentId.set(parentId, formatLocationPath(await loadLocationPath(orm, parentId)));
-  }
-  return rows.map((row) => ({ ...row, parentPath: pathsByParentId.get(row.parentId) ?? '' }));
+  const parentIds = rows.map((row) => row.parentId);
+  const lineages = await loadLineages(orm, parentIds);
+  return rows.map((row) => ({
+    ...row,
+    parentPath: formatLocationPath(buildPath(lineages, row.parentId)),
+  }));
 }
 
 export interface LocationDetails {

@@ -234,6 +234,14 @@ describe('the chart', () => {
     expect(values[values.indexOf(6059) + 1]).toBe(0);
   });
 
+  test('a single reading is one point', async () => {
+    const { workspace, meter } = await setUpMeter([{ value: 5, takenAt: getInstant(0) }]);
+
+    const points = await workspace.database.read((orm) => loadChartPoints(orm, meter.id, null));
+
+    expect(points.map(({ value }) => value)).toEqual([5]);
+  });
+
   test('a period counts back from the latest reading', async () => {
     const { workspace, meter } = await setUpMeter(
       [0, 200, 210].map((day) => ({ value: day, takenAt: getInstant(24 * day) })),

@@ -1,5 +1,18 @@
 import { subMonths } from 'date-fns';
-import { and, desc, eq, getTableColumns, gt, gte, lte, ne, or, type SQL, sql } from 'drizzle-orm';
+import {
+  and,
+  asc,
+  desc,
+  eq,
+  getTableColumns,
+  gt,
+  gte,
+  lte,
+  ne,
+  or,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
 import { useViewer } from '@/contexts/workspace';
@@ -134,6 +147,15 @@ export async function loadNeighbours(
 
 export type ChartPoint = { time: number; value: number };
 
+/** Splits the span into `[from, until]` pairs of instants. One more bucket starts at `end`. */
+function listBuckets(start: string, end: string): string[][] {
+  const bucketMs = (Date.parse(end) - Date.parse(start)) / CHART_BUCKET_COUNT;
+  const starts = Array.from({ length: CHART_BUCKET_COUNT }, (_, index) =>
+    new Date(Date.parse(start) + index * bucketMs).toISOString(),
+  );
+  return [...starts, end].map((from, index, bounds) => [from, bounds[index + 1] ?? '9999']);
+}
+
 /**
  * Loads the `monthCount` months up to the latest reading, or every reading if it is null. Only the
  * lowest and highest reading of each time bucket are kept, which preserves the shape of the line.
@@ -156,14 +178,15 @@ export async function loadChartPoints(
     .where(isInPeriod)
     .orderBy(takenAt)
     .limit(1);
-  const bucket = sql`cast(
-    (julianday(${takenAt}) - julianday(${earliest.takenAt})) * ${CHART_BUCKET_COUNT}
-    / (julianday(${latest.takenAt}) - julianday(${earliest.takenAt})) as integer)`;
-  // SQLite takes `takenAt` from the row that holds the minimum or maximum.
-  const selectExtremes = (extreme: SQL<number>) =>
-    orm.select({ takenAt, value: extreme }).from(meterReadings).where(isInPeriod).groupBy(bucket);
-  const rows = await selectExtremes(sql`min(${value})`).union(selectExtremes(sql`max(${value})`));
-  return rows
-    .map((row) => ({ time: Date.parse(row.takenAt), value: row.value }))
-    .sort((first, second) => first.time - second.time);
+  const buckets = JSON.stringify(listBuckets(earliest.takenAt, latest.takenAt));
+  const selectExtremes = (order: SQL): SQL => sql`select (
+    select rowid from ${meterReadings} where ${meterReadings.meterId} = ${meterId}
+      and ${takenAt} >= bucket.value ->> 0 and ${takenAt} < bucket.value ->> 1
+    order by ${order} limit 1) from json_each(${buckets}) bucket`;
+  const rows = await orm
+    .select({ takenAt, value })
+    .from(meterReadings)
+    .where(sql`rowid in (${selectExtremes(asc(value))} union all ${selectExtremes(desc(value))})`)
+    .orderBy(...OLDEST_FIRST);
+  return rows.map((row) => ({ time: Date.parse(row.takenAt), value: row.value }));
 }

@@ -7,6 +7,7 @@ import { type LocalQuery, useLocalQuery } from '@/hooks/use-local-query';
 import { type OrganisationDay, useOrganisationDay } from '@/hooks/use-organisation-day';
 import { addDaysToDate } from '@/lib/calendar-dates';
 import type { Orm } from '@/lib/database/database';
+import { createRowDecoder } from '@/lib/database/decode-rows';
 import { ignoreCase } from '@/lib/database/queries';
 import { matchSearchText } from '@/lib/database/search';
 import { equipment } from '@/lib/database/tables/equipment';
@@ -44,19 +45,30 @@ async function loadOpenWork(orm: Orm): Promise<Map<string | null, PlanSource['op
   return new Map(rows.map((row) => [row.preventivePlanId, row]));
 }
 
+async function listPlanRows(orm: Orm, condition: SQL | undefined) {
+  const rows = await orm
+    .select({ plan: preventivePlans, equipmentName: equipment.name, locationName: locations.name })
+    .from(preventivePlans)
+    .leftJoin(equipment, eq(equipment.id, preventivePlans.equipmentId))
+    .leftJoin(locations, eq(locations.id, equipment.locationId))
+    .where(condition)
+    .orderBy(ignoreCase(preventivePlans.title))
+    .values();
+  const decodePlan = createRowDecoder(preventivePlans);
+  return rows.map((values) => ({
+    plan: decodePlan(values),
+    equipmentName: values.at(-2) as string | null,
+    locationName: values.at(-1) as string | null,
+  }));
+}
+
 /** Lists the most urgent plan first. `condition` may use the columns of `equipment`. */
 export async function listPlanSummaries(
   orm: Orm,
   condition: SQL | undefined,
   day: OrganisationDay,
 ): Promise<PlanSummary[]> {
-  const storedRows = await orm
-    .select({ plan: preventivePlans, equipmentName: equipment.name, locationName: locations.name })
-    .from(preventivePlans)
-    .leftJoin(equipment, eq(equipment.id, preventivePlans.equipmentId))
-    .leftJoin(locations, eq(locations.id, equipment.locationId))
-    .where(condition)
-    .orderBy(ignoreCase(preventivePlans.title));
+  const storedRows = await listPlanRows(orm, condition);
   if (storedRows.length === 0) return [];
 
   const rows = await applyLocalProgress(orm, storedRows, day.timeZone);

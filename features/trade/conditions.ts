@@ -3,8 +3,14 @@ import { and, eq, inArray, lt, or, type SQL, sql } from 'drizzle-orm';
 
 import { matchSearchText } from '@/lib/database/search';
 import { stockMoves } from '@/lib/database/tables/inventory';
+import { isPossiblyOpenOrder } from '@/lib/database/tables/open-orders';
 import { PARTY_COLLECTIONS, PARTY_TABLES, type PartyType } from '@/lib/database/tables/parties';
-import { TRADE_TABLES, type TradeCollection, type TradeStatus } from '@/lib/database/tables/trade';
+import {
+  orders,
+  TRADE_TABLES,
+  type TradeCollection,
+  type TradeStatus,
+} from '@/lib/database/tables/trade';
 
 /**
  * The quantity received of `line`, a row of `json_each(lines)`. The device's stock moves include
@@ -23,17 +29,21 @@ function buildReceivedQty(collection: TradeCollection): SQL {
 /** The quantity received of each line, in the order of `lines`. */
 export function selectReceivedQuantities(collection: TradeCollection): SQL<number[]> {
   return sql`(select json_group_array(${buildReceivedQty(collection)})
-    from json_each(${TRADE_TABLES[collection].lines}) line)`.mapWith(
+    from jsonb_each(${TRADE_TABLES[collection].lines}) line)`.mapWith(
     (json: string) => JSON.parse(json) as number[],
   );
 }
+
+/** Narrows orders to those of a small index, before a condition that has to parse their lines. */
+export const isIndexedAsOpen = sql`${orders}.rowid in (
+  select rowid from ${orders} where ${isPossiblyOpenOrder})`;
 
 /** Matches the records that await an answer, a payment or, from a supplier, a delivery. */
 export function matchAwaited(collection: TradeCollection): SQL {
   const { status, partyType, lines } = TRADE_TABLES[collection];
   const isSent = eq(status, 'sent');
   if (collection !== 'orders') return isSent;
-  const hasOutstandingLine = sql`exists (select 1 from json_each(${lines}) line
+  const hasOutstandingLine = sql`exists (select 1 from jsonb_each(${lines}) line
     where ${buildReceivedQty(collection)} < line.value ->> 'qty')`;
   return sql`case ${partyType} when 'supplier'
     then ${inArray(status, ['sent', 'accepted'])} and ${hasOutstandingLine}
@@ -83,6 +93,7 @@ export function matchTradeFilters(
     matchText(collection, searchText),
     partyType ? eq(table.partyType, partyType) : undefined,
     status ? eq(table.status, status) : undefined,
+    deadline && collection === 'orders' ? isIndexedAsOpen : undefined,
     deadline ? matchAwaited(collection) : undefined,
     deadline === 'overdue' ? lt(table.dueDate, today) : undefined,
   );

@@ -1,7 +1,7 @@
-import { desc, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { asc, desc, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 
 import type { Orm } from '@/lib/database/database';
-import { ALL_ROWS, findRow, isAnyOf, type Page } from '@/lib/database/queries';
+import { ALL_ROWS, findRow, isAnyOf, matchPage, type Page } from '@/lib/database/queries';
 import type { Intervention } from '@/lib/database/tables/interventions';
 import { type Item, items } from '@/lib/database/tables/inventory';
 import { customers, type Party, PARTY_COLLECTIONS, suppliers } from '@/lib/database/tables/parties';
@@ -34,6 +34,7 @@ export async function listTradeSummaries(
   page: Page = ALL_ROWS,
 ): Promise<TradeSummary[]> {
   const table = TRADE_TABLES[collection];
+  const order = [desc(table.date), sql`${table.number} desc nulls first`, asc(table.id)];
   const rows = await orm
     .select({
       ...getTableColumns(table),
@@ -44,10 +45,8 @@ export async function listTradeSummaries(
     .from(table)
     .leftJoin(customers, eq(customers.id, table.partyId))
     .leftJoin(suppliers, eq(suppliers.id, table.partyId))
-    .where(condition)
-    .orderBy(desc(table.date), sql`${table.number} desc nulls first`, table.id)
-    .limit(page.limit)
-    .offset(page.offset);
+    .where(matchPage(table, condition, order, page))
+    .orderBy(...order);
   // Drizzle cannot tell which side of the joins is nullable, since the table's name is a union.
   return (rows as SummaryRow[]).map(({ receivedQuantities, ...document }) => ({
     ...document,

@@ -6,6 +6,7 @@ import type { CollectionName } from '@/lib/api/types';
 import { foldText, normalizeLine } from '@/lib/csv/text';
 import { getTable, type Row } from '@/lib/database/collections';
 import type { Orm } from '@/lib/database/database';
+import { loadManyRows } from '@/lib/database/decode-rows';
 import { isAnyOf } from '@/lib/database/queries';
 
 import { CellError } from './errors';
@@ -71,7 +72,7 @@ export async function loadByText<Name extends CollectionName>(
   const ids = possibleMatches
     .filter(([, ...values]) => values.some((value) => keys.has(foldKeyPart(value))))
     .map(([id]) => id);
-  return (await orm.select().from(table).where(isAnyOf(table.id, ids))) as Row<Name>[];
+  return (await loadManyRows(orm, table, isAnyOf(table.id, ids))) as Row<Name>[];
 }
 
 /** Returns the one record that a cell names. Of several, only the one already in use will do. */

@@ -183,6 +183,16 @@ describe('breakdown', () => {
     expect(rows.map(({ name }) => name)).toEqual(['Gate', 'Boiler']);
   });
 
+  test("a machine's costs leave out the time and parts of other machines", async () => {
+    await insertTime(60);
+    await insertMove('issue', -1, work.id);
+
+    expect(await readCosts({ equipmentId: boilerId })).toMatchObject({
+      total: 0.1,
+      isIncomplete: false,
+    });
+  });
+
   test('a machine breaks down into its jobs', async () => {
     expect(await readCosts({ equipmentId: boilerId })).toMatchObject({
       total: 0.1,

@@ -1,5 +1,5 @@
 /** What maintenance cost in a period. SQLite sums it in one statement, in whole cents. */
-import { inArray, type SQL, sql } from 'drizzle-orm';
+import { inArray, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 import { OPEN_STATUSES } from '@/data/statuses';
 import type { Orm } from '@/lib/database/database';
@@ -36,8 +36,14 @@ export interface Costs extends Amounts {
 
 export type CostScope = Pick<Scope, 'period' | 'locationId'> & { equipmentId?: string };
 
+/** Matches the rows of one machine's work, which are then found by intervention and not by date. */
+function matchMachineWork(workId: SQLWrapper, { equipmentId }: CostScope): SQL {
+  if (!equipmentId) return sql`+${workId} is not null`;
+  return sql`${workId} in (select id from ${interventions} where "equipmentId" = ${equipmentId})`;
+}
+
 /** Labour, parts and contractors each select `workId, labour, parts, contractors, isUnpriced`. */
-function selectLabour({ period }: CostScope): SQL {
+function selectLabour(scope: CostScope): SQL {
   // A colleague's timer stays open on the device until the server ends it.
   // A timer that is still running has no end, and so no cost yet.
   const end = sql`coalesce(${timeEntries.end}, (select ${interventions.completedAt}
@@ -47,20 +53,22 @@ function selectLabour({ period }: CostScope): SQL {
   return sql`select ${timeEntries.interventionId}, ${selectHours(timeEntries.start, end)} * ${rate},
       0, 0, ${rate} is null
     from ${timeEntries} left join ${hourlyRates} on ${hourlyRates.userId} = ${timeEntries.userId}
-    where ${matchRange(timeEntries.start, period)}`;
+    where ${matchRange(timeEntries.start, scope.period)}
+      and ${matchMachineWork(timeEntries.interventionId, scope)}`;
 }
 
 /** Only issues and returns name an intervention. */
-function selectParts({ period }: CostScope): SQL {
+function selectParts(scope: CostScope): SQL {
   return sql`select ${stockMoves.interventionId}, 0, -${stockMoves.qty} * ${itemPrices.cost},
       0, ${itemPrices.cost} is null
     from ${stockMoves} left join ${itemPrices} on ${itemPrices.itemId} = ${stockMoves.itemId}
-    where ${matchRange(stockMoves.at, period)} and +${stockMoves.interventionId} is not null`;
+    where ${matchRange(stockMoves.at, scope.period)}
+      and ${matchMachineWork(stockMoves.interventionId, scope)}`;
 }
 
 /** Lines of stock items are left out: they count as parts, once issued. */
 function sumServiceLines(lines: SQL): SQL {
-  return sql`(select total((value ->> 'qty') * (value ->> 'unitPrice')) from json_each(${lines})
+  return sql`(select total((value ->> 'qty') * (value ->> 'unitPrice')) from jsonb_each(${lines})
     where value ->> 'itemId' is null)`;
 }
 
@@ -68,7 +76,8 @@ function sumServiceLines(lines: SQL): SQL {
  * An order counts until an invoice replaces it. While the job is open, an invoice made from the
  * order can be a deposit, so the rest of the order still counts.
  */
-function selectContractors({ period }: CostScope): SQL {
+function selectContractors(scope: CostScope): SQL {
+  const { period } = scope;
   const isInPeriod = sql`date >= ${period.startDate} and date < ${period.endDate}`;
   // Each unary plus keeps SQLite on the more selective index.
   const isIssued = sql`"partyType" = 'supplier' and +status in ('sent', 'paid')`;
@@ -76,15 +85,17 @@ function selectContractors({ period }: CostScope): SQL {
   const invoiceAmount = sumServiceLines(sql`invoice.lines`);
   const isWorkOpen = sql`exists (select 1 from ${interventions}
     where id = purchase."interventionId" and ${inArray(interventions.status, OPEN_STATUSES)})`;
-  return sql`select coalesce("interventionId",
-      (select "interventionId" from ${orders} where id = invoice."orderId")),
-      0, 0, ${invoiceAmount}, false
-    from ${invoices} invoice where ${isIssued} and ${isInPeriod}
+  const invoiceWorkId = sql`coalesce("interventionId",
+    (select "interventionId" from ${orders} where id = invoice."orderId"))`;
+  return sql`select ${invoiceWorkId}, 0, 0, ${invoiceAmount}, false
+    from ${invoices} invoice
+    where ${isIssued} and ${isInPeriod} and ${matchMachineWork(invoiceWorkId, scope)}
     union all
     select "interventionId", 0, 0, max(0, ${sumServiceLines(sql`purchase.lines`)}
       - (select total(${invoiceAmount}) from ${ownInvoices})), false
     from ${orders} purchase
     where "partyType" = 'supplier' and status in ('sent', 'accepted') and ${isInPeriod}
+      and ${matchMachineWork(sql`purchase."interventionId"`, scope)}
       and (not exists (select 1 from ${ownInvoices}) or ${isWorkOpen})
       and not exists (select 1 from ${invoices} where ${isIssued} and +"orderId" is null
         and "interventionId" = purchase."interventionId" and +"partyId" = purchase."partyId")`;
@@ -112,7 +123,6 @@ function selectCosts(scope: CostScope, page: Page): SQL {
         ${sumCents(sql`parts`)} as parts, ${sumCents(sql`contractors`)} as contractors,
         max("isUnpriced") as "isUnpriced"
       from entries cross join ${interventions} work on work.id = "workId"
-      ${equipmentId ? sql`where +work."equipmentId" = ${equipmentId}` : sql``}
       group by 1),
     sites("locationId", "siteRowid") as (
       select id, rowid from ${locations} where "parentId" is null

@@ -2,8 +2,9 @@ import { addDays, startOfDay, startOfISOWeek, subDays } from 'date-fns';
 import { and, eq, inArray, lt, type SQL, sql } from 'drizzle-orm';
 
 import { OPEN_STATUSES, type Priority, type Status } from '@/data/statuses';
+import type { Orm } from '@/lib/database/database';
 import { hasMember } from '@/lib/database/queries';
-import { matchSearchText } from '@/lib/database/search';
+import { matchPagedSearchText } from '@/lib/database/search';
 import { interventions } from '@/lib/database/tables/interventions';
 
 export const PERIODS = ['any', 'overdue', 'today', 'thisWeek', 'nextWeek', 'last30Days'] as const;
@@ -32,7 +33,12 @@ function matchDays(firstDay: Date, dayCount: number): SQL {
   const { plannedStart, plannedEnd, createdAt } = interventions;
   const from = startOfDay(firstDay).toISOString();
   const until = addDays(startOfDay(firstDay), dayCount).toISOString();
-  return sql`coalesce(${plannedStart}, ${plannedEnd}, ${createdAt}) < ${until}
+  // No index serves `coalesce`, so without this a page that is not full would read all history.
+  const recentRowids = [plannedStart, plannedEnd, createdAt].map(
+    (column) => sql`select rowid from ${interventions} where ${column} >= ${from}`,
+  );
+  const isRecent = sql`${interventions}.rowid in (${sql.join(recentRowids, sql` union all `)})`;
+  return sql`${isRecent} and coalesce(${plannedStart}, ${plannedEnd}, ${createdAt}) < ${until}
     and coalesce(${plannedEnd}, ${plannedStart}, ${createdAt}) >= ${from}`;
 }
 
@@ -62,9 +68,13 @@ function matchStatus(status: WorkFilters['status']): SQL | undefined {
   return status === 'open' ? isOpenWork : eq(interventions.status, status);
 }
 
-export function matchWorkFilters(filters: WorkFilters, now: Date): SQL | undefined {
+export async function matchWorkFilters(
+  orm: Orm,
+  filters: WorkFilters,
+  now: Date,
+): Promise<SQL | undefined> {
   return and(
-    matchSearchText('interventions', filters.searchText),
+    await matchPagedSearchText(orm, 'interventions', filters.searchText),
     matchStatus(filters.status),
     matchPeriod(filters.period, now),
     filters.priority ? eq(interventions.priority, filters.priority) : undefined,

@@ -6,6 +6,7 @@ import { ignoreCase, isAnyOf, type Page } from '@/lib/database/queries';
 import { matchSearchText } from '@/lib/database/search';
 import { outbox } from '@/lib/database/tables/device';
 import { type Item, items, stocks, stores } from '@/lib/database/tables/inventory';
+import { groupBy } from '@/lib/group-by';
 
 import { isLow, sumQuantities } from '../rules';
 import {
@@ -39,9 +40,9 @@ export const LEVEL_CONDITIONS = {
 
 async function addLevels(orm: Orm, rows: Item[]): Promise<StockedItem[]> {
   const itemIds = rows.map(({ id }) => id);
-  const allLevels = await listStockLevels(orm, itemIds);
+  const levelsByItemId = groupBy(await listStockLevels(orm, itemIds), ({ itemId }) => itemId);
   return rows.map((item) => {
-    const levels = allLevels.filter(({ itemId }) => itemId === item.id);
+    const levels = levelsByItemId.get(item.id) ?? [];
     return { ...item, levels, availableQty: sumQuantities(levels.map(({ qty }) => qty)) };
   });
 }

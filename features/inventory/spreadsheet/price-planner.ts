@@ -1,5 +1,6 @@
 import { derivePriceId } from '@/features/prices';
 import type { Orm } from '@/lib/database/database';
+import { loadManyRows } from '@/lib/database/decode-rows';
 import { isAnyOf } from '@/lib/database/queries';
 import type { Item } from '@/lib/database/tables/inventory';
 import { type ItemPrice, itemPrices } from '@/lib/database/tables/prices';
@@ -18,7 +19,7 @@ export async function loadPricePlanner(
   planner: ImportPlanner,
   itemIds: string[],
 ): Promise<PricePlanner> {
-  const records = await orm.select().from(itemPrices).where(isAnyOf(itemPrices.itemId, itemIds));
+  const records = await loadManyRows(orm, itemPrices, isAnyOf(itemPrices.itemId, itemIds));
   const pricesByItem = new Map(records.map((prices) => [prices.itemId, prices]));
 
   function isUnchanged(itemId: string, { values: { cost, salePrice } }: ItemRow): boolean {

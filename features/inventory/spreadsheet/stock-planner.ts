@@ -3,6 +3,7 @@ import { max } from 'drizzle-orm';
 
 import { LocationDirectory } from '@/features/locations';
 import type { Orm } from '@/lib/database/database';
+import { loadManyRows } from '@/lib/database/decode-rows';
 import { isAnyOf } from '@/lib/database/queries';
 import {
   type Item,
@@ -49,7 +50,7 @@ export async function loadStockPlanner(
   const allStores = await orm.select().from(stores);
   const storesByName = new TextIndex<StoreName>(allStores, ({ name }) => name);
   const levelsByItem = new TextIndex(await listStockLevels(orm, itemIds), ({ itemId }) => itemId);
-  const storedStocks = await orm.select().from(stocks).where(isAnyOf(stocks.itemId, itemIds));
+  const storedStocks = await loadManyRows(orm, stocks, isAnyOf(stocks.itemId, itemIds));
   const stocksById = new Map(storedStocks.map((stock) => [stock.id, stock]));
   const latestMoves = await orm
     .select({ itemId: stockMoves.itemId, at: max(stockMoves.at) })

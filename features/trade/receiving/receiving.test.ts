@@ -8,7 +8,9 @@ import { buildLine, createTradeDevice } from '@/tests/support/trade';
 
 import { receiveOrder } from './mutations';
 import { buildDeliverySchema } from './schema';
+import { matchTradeFilters, NO_TRADE_FILTERS } from '../conditions';
 import { loadInitialValues } from '../form/initial-values';
+import { listTradeSummaries } from '../queries';
 import { listReorderNeeds } from '../reorder/queries';
 
 const ORDER_ID = randomUUID();
@@ -106,6 +108,29 @@ describe('a delivery', () => {
   });
 });
 
+test.each([
+  { lineCount: 1, lastReceivedQty: 2, isAwaited: false },
+  { lineCount: 1, lastReceivedQty: 1, isAwaited: true },
+  { lineCount: 20, lastReceivedQty: 1, isAwaited: true },
+  { lineCount: 21, lastReceivedQty: 1, isAwaited: true },
+  { lineCount: 21, lastReceivedQty: 2, isAwaited: false },
+])(
+  'an accepted order with $lastReceivedQty of 2 received on line $lineCount is listed as awaited: $isAwaited',
+  async ({ lineCount, lastReceivedQty, isAwaited }) => {
+    const lines = Array.from({ length: lineCount }, (_, index) =>
+      buildLine({ qty: 2, receivedQty: index === lineCount - 1 ? lastReceivedQty : 2 }),
+    );
+    const { read } = await createOrderDevice(2, { status: 'accepted', lines });
+    const filters = { ...NO_TRADE_FILTERS, deadline: 'awaited' } as const;
+
+    const summaries = await read((orm) =>
+      listTradeSummaries(orm, 'orders', matchTradeFilters('orders', filters, '2026-03-01')),
+    );
+
+    expect(summaries).toHaveLength(isAwaited ? 1 : 0);
+  },
+);
+
 describe('an item that is 8 below its minimum', () => {
   async function createLowDevice(orderedQty: number, values?: Partial<TradeDocument>) {
     const device = await createOrderDevice(orderedQty, values);
@@ -118,6 +143,7 @@ describe('an item that is 8 below its minimum', () => {
 
   test.each([
     ['sent', 3, [5]],
+    ['accepted', 3, [5]],
     ['draft', 3, [5]],
     ['cancelled', 3, [8]],
     ['sent', 8, []],

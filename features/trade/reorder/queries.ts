@@ -1,5 +1,5 @@
 /** What to order so that every store is back at its minimum. */
-import { and, eq, inArray, or } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import { filterItems, listItemsById, type StockedItem, sumQuantities } from '@/features/inventory';
 import type { Orm } from '@/lib/database/database';
@@ -7,8 +7,9 @@ import { ALL_ROWS, isAnyOf } from '@/lib/database/queries';
 import { type Party, suppliers } from '@/lib/database/tables/parties';
 import { itemPrices } from '@/lib/database/tables/prices';
 import { orders } from '@/lib/database/tables/trade';
+import { groupBy } from '@/lib/group-by';
 
-import { matchAwaited } from '../conditions';
+import { isIndexedAsOpen } from '../conditions';
 import { listTradeSummaries, type TradeSummary } from '../queries';
 import { getOutstandingQty } from '../rules';
 
@@ -24,32 +25,38 @@ export interface ItemNeed {
 }
 
 async function loadSuppliersByItemId(orm: Orm, itemIds: string[]): Promise<Map<string, Party>> {
-  const parties = new Map((await orm.select().from(suppliers)).map((party) => [party.id, party]));
-  const prices = await orm.select().from(itemPrices).where(isAnyOf(itemPrices.itemId, itemIds));
-  return new Map(
-    prices.flatMap(({ itemId, supplierId }) => {
-      const supplier = supplierId && parties.get(supplierId);
-      return supplier ? [[itemId, supplier]] : [];
-    }),
+  const rows = await orm
+    .select({ itemId: itemPrices.itemId, supplier: suppliers })
+    .from(itemPrices)
+    .innerJoin(suppliers, eq(suppliers.id, itemPrices.supplierId))
+    .where(isAnyOf(itemPrices.itemId, itemIds));
+  return new Map(rows.map(({ itemId, supplier }) => [itemId, supplier]));
+}
+
+/** Lists the lines of `itemIds` that a draft or an awaited order still expects. */
+async function listOpenLines(orm: Orm, itemIds: string[]) {
+  const hasItem = sql`exists (select 1 from jsonb_each(${orders.lines})
+    where value ->> 'itemId' in (select value from json_each(${JSON.stringify(itemIds)})))`;
+  const summaries = await listTradeSummaries(
+    orm,
+    'orders',
+    and(isIndexedAsOpen, eq(orders.partyType, 'supplier'), hasItem),
   );
+  return summaries
+    .filter(({ status, isAwaited }) => status === 'draft' || isAwaited)
+    .flatMap((order) =>
+      order.lines.map((line) => ({ order, itemId: line.itemId, qty: getOutstandingQty(line) })),
+    )
+    .filter(({ qty }) => qty > 0);
 }
 
 async function listNeeds(orm: Orm, items: readonly StockedItem[]): Promise<ItemNeed[]> {
-  const isOpen = or(eq(orders.status, 'draft'), matchAwaited('orders'));
-  // The status condition is implied by `isOpen`, but lets SQLite use its index.
-  const hasOpenStatus = inArray(orders.status, ['draft', 'sent', 'accepted']);
-  const condition = and(eq(orders.partyType, 'supplier'), hasOpenStatus, isOpen);
-  const openLines = (await listTradeSummaries(orm, 'orders', condition)).flatMap((order) =>
-    order.lines.map((line) => ({ order, itemId: line.itemId, qty: getOutstandingQty(line) })),
-  );
-
-  const suppliersByItemId = await loadSuppliersByItemId(
-    orm,
-    items.map(({ id }) => id),
-  );
+  const itemIds = items.map(({ id }) => id);
+  const linesByItemId = groupBy(await listOpenLines(orm, itemIds), (line) => line.itemId);
+  const suppliersByItemId = await loadSuppliersByItemId(orm, itemIds);
 
   return items.map((item) => {
-    const lines = openLines.filter(({ itemId, qty }) => itemId === item.id && qty > 0);
+    const lines = linesByItemId.get(item.id) ?? [];
     const onOrderQty = sumQuantities(lines.map(({ qty }) => qty));
     const shortages = item.levels.map(({ qty, minQty }) =>
       Math.max(0, sumQuantities([minQty, -qty])),
@@ -84,14 +91,10 @@ export interface SupplierNeeds {
 
 /** Sorts the suppliers by name. The items that have none come last. */
 export function groupBySupplier(needs: readonly ItemNeed[]): SupplierNeeds[] {
-  const groups = new Map<string, SupplierNeeds>();
-  for (const need of needs) {
-    const id = need.supplier?.id ?? 'none';
-    const group = groups.get(id) ?? { id, supplier: need.supplier, needs: [] };
-    group.needs.push(need);
-    groups.set(id, group);
-  }
-  return [...groups.values()].sort(({ supplier: first }, { supplier: second }) =>
+  const groups = [...groupBy(needs, ({ supplier }) => supplier?.id ?? 'none')].map(
+    ([id, members]) => ({ id, supplier: members[0]?.supplier ?? null, needs: members }),
+  );
+  return groups.sort(({ supplier: first }, { supplier: second }) =>
     first && second ? first.name.localeCompare(second.name) : Number(!first) - Number(!second),
   );
 }
