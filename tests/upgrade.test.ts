@@ -3,15 +3,17 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { DatabaseSync } from 'node:sqlite';
 
+import { sql } from 'drizzle-orm';
+
 import type { Schemas } from '@/lib/api/types';
 import { COLLECTION_NAMES, getCollectionOptions } from '@/lib/database/collections';
 import { loadDraft } from '@/lib/database/drafts';
 import { searchRecords } from '@/lib/database/search';
 import { pushOutbox } from '@/lib/sync/push';
 import { listRejectedGroups } from '@/lib/sync/rejected';
-import { getStorageName, openWorkspace } from '@/lib/workspace';
+import { getStorageName, openWorkspace, type Workspace } from '@/lib/workspace';
 
-import { addCleanup, createTestServices } from './support/device';
+import { addCleanup, createTestDevice, createTestServices } from './support/device';
 
 const RELEASES_DIRECTORY = path.join(__dirname, 'releases');
 const PAGE = { limit: 50, offset: 0 };
@@ -30,6 +32,12 @@ function readTables(databasePath: string): Tables {
   const tables = Object.fromEntries(tableNames.map((name) => [name, readRows(name)]));
   database.close();
   return structuredClone(tables);
+}
+
+function listIndexes({ database }: Workspace) {
+  return database.read((orm) =>
+    orm.all(sql`select name, sql from sqlite_schema where type = 'index' order by name`),
+  );
 }
 
 async function upgradePhone(version: string) {
@@ -59,6 +67,13 @@ describe.each(readdirSync(RELEASES_DIRECTORY))('a phone upgraded from %s', (vers
     delete storedTables[RESET_TABLE_NAME];
 
     expect(readTables(databasePath)).toMatchObject(storedTables);
+  });
+
+  test('has the indexes of a new phone', async () => {
+    const { workspace } = await upgradePhone(version);
+    const newDevice = await createTestDevice();
+
+    expect(await listIndexes(workspace)).toEqual(await listIndexes(newDevice.workspace));
   });
 
   test('finds each record by its name', async () => {

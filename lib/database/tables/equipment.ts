@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { isNotNull, sql } from 'drizzle-orm';
 import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { ApiRecord, Schemas } from '@/lib/api/types';
@@ -23,8 +23,10 @@ export const equipment = sqliteTable(
   (table) => [
     index('equipment_name').on(sql`${table.name} collate nocase`),
     index('equipment_code').on(sql`${table.code} collate nocase`),
-    index('equipment_tagId').on(sql`${table.tagId} collate nocase`),
-    index('equipment_locationId').on(table.locationId),
+    index('equipment_tagId')
+      .on(sql`${table.tagId} collate nocase`)
+      .where(isNotNull(table.tagId)),
+    index('equipment_locationId').on(table.locationId, table.id),
     index('equipment_parentId').on(table.parentId),
     index('equipment_documented')
       .on(sql`${table.name} collate nocase`)

@@ -48,8 +48,10 @@ export const interventions = sqliteTable(
   },
   (table) => [
     index('interventions_createdAt').on(table.createdAt, table.assigneeIds),
-    index('interventions_preventivePlanId').on(table.preventivePlanId),
-    index('interventions_followUpOfId').on(table.followUpOfId),
+    index('interventions_preventivePlanId')
+      .on(table.preventivePlanId)
+      .where(isNotNull(table.preventivePlanId)),
+    index('interventions_followUpOfId').on(table.followUpOfId).where(isNotNull(table.followUpOfId)),
     index('interventions_plannedStart').on(table.plannedStart),
     index('interventions_completedAt').on(table.completedAt),
     index('interventions_plannedEnd').on(table.plannedEnd),

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { defineBooleanColumn, defineTextColumn, recordColumns } from '../columns';
@@ -41,6 +42,9 @@ export const meterReadings = sqliteTable(
   },
   (table) => [
     index('meterReadings_history').on(table.meterId, table.takenAt, table.replaced, table.value),
+    index('meterReadings_replaced')
+      .on(table.meterId)
+      .where(sql`${table.replaced} = 1`),
   ],
 );
 

@@ -4,6 +4,7 @@ import type { ApiRecord } from '@/lib/api/types';
 
 import { defineListColumn } from '../columns';
 import type { OptionsOf } from '../options';
+import { isPossiblyOpenOrder } from './open-orders';
 import { agreementColumns, agreementFields } from './parties';
 
 export type TradeCollection = 'quotes' | 'invoices' | 'orders';
@@ -38,6 +39,9 @@ function defineTradeTable(name: TradeCollection) {
       index(`${name}_status`).on(table.status, table.date),
       index(`${name}_quoteId`).on(table.quoteId),
       index(`${name}_orderId`).on(table.orderId),
+      ...(name === 'orders'
+        ? [index('orders_open').on(table.date).where(isPossiblyOpenOrder)]
+        : []),
     ],
   );
 }

@@ -1,0 +1,12 @@
+DROP INDEX `equipment_tagId`;--> statement-breakpoint
+DROP INDEX `equipment_locationId`;--> statement-breakpoint
+CREATE INDEX `equipment_tagId` ON `equipment` ("tagId" collate nocase) WHERE "equipment"."tagId" is not null;--> statement-breakpoint
+CREATE INDEX `equipment_locationId` ON `equipment` (`locationId`,`id`);--> statement-breakpoint
+DROP INDEX `interventions_preventivePlanId`;--> statement-breakpoint
+DROP INDEX `interventions_followUpOfId`;--> statement-breakpoint
+CREATE INDEX `interventions_preventivePlanId` ON `interventions` (`preventivePlanId`) WHERE "interventions"."preventivePlanId" is not null;--> statement-breakpoint
+CREATE INDEX `interventions_followUpOfId` ON `interventions` (`followUpOfId`) WHERE "interventions"."followUpOfId" is not null;--> statement-breakpoint
+CREATE INDEX `meterReadings_replaced` ON `meterReadings` (`meterId`) WHERE "meterReadings"."replaced" = 1;--> statement-breakpoint
+CREATE INDEX `orders_open` ON `orders` (`date`) WHERE case when status = 'accepted' and "partyType" = 'supplier'
+    then json_array_length(lines) > 20 or lines ->> '$[0].receivedQty' is not lines ->> '$[0].qty' or lines ->> '$[1].receivedQty' is not lines ->> '$[1].qty' or lines ->> '$[2].receivedQty' is not lines ->> '$[2].qty' or lines ->> '$[3].receivedQty' is not lines ->> '$[3].qty' or lines ->> '$[4].receivedQty' is not lines ->> '$[4].qty' or lines ->> '$[5].receivedQty' is not lines ->> '$[5].qty' or lines ->> '$[6].receivedQty' is not lines ->> '$[6].qty' or lines ->> '$[7].receivedQty' is not lines ->> '$[7].qty' or lines ->> '$[8].receivedQty' is not lines ->> '$[8].qty' or lines ->> '$[9].receivedQty' is not lines ->> '$[9].qty' or lines ->> '$[10].receivedQty' is not lines ->> '$[10].qty' or lines ->> '$[11].receivedQty' is not lines ->> '$[11].qty' or lines ->> '$[12].receivedQty' is not lines ->> '$[12].qty' or lines ->> '$[13].receivedQty' is not lines ->> '$[13].qty' or lines ->> '$[14].receivedQty' is not lines ->> '$[14].qty' or lines ->> '$[15].receivedQty' is not lines ->> '$[15].qty' or lines ->> '$[16].receivedQty' is not lines ->> '$[16].qty' or lines ->> '$[17].receivedQty' is not lines ->> '$[17].qty' or lines ->> '$[18].receivedQty' is not lines ->> '$[18].qty' or lines ->> '$[19].receivedQty' is not lines ->> '$[19].qty'
+    else status in ('draft', 'sent') end;
