@@ -3,7 +3,7 @@ import { desc, eq, type SQL, sql } from 'drizzle-orm';
 import type { Status } from '@/data/statuses';
 import type { Orm } from '@/lib/database/database';
 import { ignoreCase, matchPage, type Page } from '@/lib/database/queries';
-import { matchSearchText } from '@/lib/database/search';
+import { matchPagedSearchText } from '@/lib/database/search';
 import { contracts } from '@/lib/database/tables/contracts';
 import { documents } from '@/lib/database/tables/documents';
 import { equipment } from '@/lib/database/tables/equipment';
@@ -127,7 +127,7 @@ export async function searchCollection(
   searchText: string,
   page: Page,
 ): Promise<SearchResult[]> {
-  const condition = matchSearchText(collection, searchText);
+  const condition = await matchPagedSearchText(orm, collection, searchText);
   const rows = condition ? await SEARCHES[collection](orm, condition, page) : [];
   return rows.map((row) => ({ ...row, collection }));
 }

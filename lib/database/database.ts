@@ -37,7 +37,7 @@ export interface Database {
 
 // Drizzle always quotes table names.
 const READ_TABLE_PATTERN = /\b(?:from|join)\s+"(\w+)"/gi;
-const WRITTEN_TABLE_PATTERN = /^\s*(?:insert into|update|delete from)\s+"(\w+)"/gi;
+const WRITTEN_TABLE_PATTERN = /^\s*(?:insert(?: or fail)? into|update|delete from)\s+"(\w+)"/gi;
 
 const BEGIN_DURABLE = 'pragma synchronous = full; begin immediate';
 const BEGIN_DOWNLOADED = 'pragma synchronous = normal; begin immediate';

@@ -2,7 +2,7 @@ import type { DatabaseService, SqlConnection } from '@/lib/device/types';
 
 import { createDatabase, createOrm, type Database, runInTransaction } from './database';
 import migrations from './migrations/bundle.json';
-import { buildSearchSchema } from './search';
+import { buildSearchSchema } from './search-index';
 import { CONNECTION_SETTINGS } from './settings';
 import { syncState } from './tables/device';
 

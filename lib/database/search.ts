@@ -1,42 +1,15 @@
-/** Full-text search, through one external-content FTS5 table per searchable collection. */
+/** Full-text search, through the indexes of `search-index.ts`. */
 import { type SQL, sql } from 'drizzle-orm';
 
 import type { CollectionName } from '@/lib/api/types';
 
-import { COLLECTION_NAMES, getCollectionOptions, getTable, type Row } from './collections';
+import { getCollectionOptions, getTable, type Row } from './collections';
 import type { Orm } from './database';
 import type { Page } from './queries';
+import { getSearchIndexName } from './search-index';
 
-function buildIndexScript(name: CollectionName, fields: string[]): string {
-  const index = `${name}Search`;
-  const listColumns = (prefix: string): string =>
-    fields.map((field) => `${prefix}"${field}"`).join(', ');
-  const columns = listColumns('');
-  const addRow = `insert into ${index} (rowid, ${columns}) values (new.rowid, ${listColumns('new.')});`;
-  const removeRow = `insert into ${index} (${index}, rowid, ${columns})
-    values ('delete', old.rowid, ${listColumns('old.')});`;
-  return `
-    drop trigger if exists ${index}Insert;
-    drop trigger if exists ${index}Update;
-    drop trigger if exists ${index}Delete;
-    drop table if exists ${index};
-    create virtual table ${index} using fts5(
-      ${columns}, content = '${name}', columnsize = 0, tokenize = 'unicode61 remove_diacritics 2');
-    create trigger ${index}Insert after insert on "${name}" begin ${addRow} end;
-    create trigger ${index}Delete after delete on "${name}" begin ${removeRow} end;
-    create trigger ${index}Update after update on "${name}"
-      when (${listColumns('old.')}) is not (${listColumns('new.')})
-      begin ${removeRow} ${addRow} end;
-    insert into ${index} (${index}) values ('rebuild');`;
-}
-
-/** Returns the script that drops and rebuilds every index. */
-export function buildSearchSchema(): string {
-  return COLLECTION_NAMES.map((name) => {
-    const { searchFields } = getCollectionOptions(name);
-    return searchFields ? buildIndexScript(name, searchFields) : '';
-  }).join('');
-}
+/** Reading one row by its rowid takes about as long as scanning this many index entries. */
+const INDEX_ENTRIES_PER_ROW_READ = 50;
 
 /** Quotes each word as a prefix phrase, so that nothing the user types is FTS5 syntax. */
 function buildMatchExpression(searchText: string): string {
@@ -47,16 +20,43 @@ function buildMatchExpression(searchText: string): string {
     .join(' ');
 }
 
-/** Matches rows that contain every word of `searchText`. Blank text gives no condition. */
-export function matchSearchText(name: CollectionName, searchText: string): SQL | undefined {
+function selectMatchingRowids(name: CollectionName, searchText: string): SQL | undefined {
   const expression = buildMatchExpression(searchText);
   if (!expression) return undefined;
-  const index = sql.identifier(`${name}Search`);
-  return sql`${getTable(name)}.rowid in (select rowid from ${index} where ${index} match ${expression})`;
+  const index = sql.identifier(getSearchIndexName(name));
+  return sql`select rowid from ${index} where ${index} match ${expression}`;
+}
+
+/** Matches rows that contain every word of `searchText`. Blank text gives no condition. */
+export function matchSearchText(name: CollectionName, searchText: string): SQL | undefined {
+  const rowids = selectMatchingRowids(name, searchText);
+  return rowids && sql`${getTable(name)}.rowid in (${rowids})`;
+}
+
+/**
+ * Matches the same rows as `matchSearchText`, for one page in the order of an index.
+ *
+ * SQLite would read and sort every matching row. If there are many, a unary plus makes it scan the
+ * ordering index instead, and stop once the page is full.
+ */
+export async function matchPagedSearchText(
+  orm: Orm,
+  name: CollectionName,
+  searchText: string,
+): Promise<SQL | undefined> {
+  const rowids = selectMatchingRowids(name, searchText);
+  if (!rowids) return undefined;
+  const table = getTable(name);
+  const commonMatchCount = sql`(
+    select cast(coalesce(max(rowid), 0) / ${INDEX_ENTRIES_PER_ROW_READ} as integer) from ${table})`;
+  const [isCommon] = await orm.get<[number]>(
+    sql`select exists (${rowids} limit 1 offset ${commonMatchCount})`,
+  );
+  return isCommon ? sql`+${table}.rowid in (${rowids})` : sql`${table}.rowid in (${rowids})`;
 }
 
 /** Lists a collection's matches in the order of their labels. */
-export function searchRecords(
+export async function searchRecords(
   orm: Orm,
   name: CollectionName,
   searchText: string,
@@ -66,7 +66,7 @@ export function searchRecords(
   return orm
     .select()
     .from(getTable(name))
-    .where(searchFields && matchSearchText(name, searchText))
+    .where(searchFields && (await matchPagedSearchText(orm, name, searchText)))
     .orderBy(sql`${sql.identifier(labelField)} collate nocase`)
     .limit(page.limit)
     .offset(page.offset);

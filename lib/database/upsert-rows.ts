@@ -1,69 +1,54 @@
-import { Column, getTableColumns, is, SQL, sql } from 'drizzle-orm';
-import { getTableConfig } from 'drizzle-orm/sqlite-core';
+import { type SQL, sql } from 'drizzle-orm';
 
-import type { RecordTable } from './collections';
+import { getTable } from './collections';
 import type { Orm } from './database';
+import { indexNewRowsInBulk } from './search-index';
+import { joinFields, type StagedRecords } from './staged-records';
 
-/** The records from index `start` to before `end` of an array in JSON or JSONB. Their ids differ. */
-export interface RecordRange {
-  array: string | Uint8Array;
-  start: number;
-  end: number;
-}
-
-/** The `from` and `where` clauses that give each record that is not deleted, as `value`. */
-export function fromLiveRecords({ array, start, end }: RecordRange): SQL {
-  return sql`from jsonb_each(${array})
-    where key >= ${start} and key < ${end} and value ->> '$.deleted' is not true`;
-}
-
-function listIndexedFields(table: RecordTable): string[] {
-  return getTableConfig(table)
-    .indexes.flatMap((index) => index.config.columns)
-    .flatMap((term) => (is(term, SQL) ? term.queryChunks : [term]))
-    .flatMap((chunk) => (is(chunk, Column) ? [chunk.name] : []));
-}
-
-function joinFields(fields: string[], format: (field: string) => string): SQL {
-  return sql.raw(fields.map(format).join(', '));
-}
+/** Below this, the search index's trigger costs less than suspending it. */
+export const MIN_BULK_ROW_COUNT = 100;
 
 /**
- * Inserts or replaces the rows of `records`. Fields that the table lacks are ignored.
- *
- * SQLite rewrites the index entries of every column that an update sets, even to the same value.
- * So rows whose indexed fields are unchanged get an update that leaves those columns out.
+ * Unlike the default `abort`, `or fail` spares SQLite a copy of every page that the statement
+ * changes, provided that it runs no function, trigger or update. The caller's transaction undoes a
+ * failed statement instead.
  */
-export async function upsertRows(
+function buildInsert({ name, fields, liveRecords }: StagedRecords, epoch: number): SQL {
+  // Without a `where` clause, SQLite would parse `on conflict` as a join constraint.
+  return sql`insert or fail into ${getTable(name)} (epoch, ${joinFields(fields)})
+    select ${epoch}, ${joinFields(fields)} from ${liveRecords} where true`;
+}
+
+/** Resolves to the number of rows inserted. */
+async function insertNewRows(orm: Orm, records: StagedRecords, epoch: number): Promise<number> {
+  await orm.run(sql`${buildInsert(records, epoch)} on conflict (id) do nothing`);
+  const [insertedCount] = await orm.get<[number]>(sql`select changes()`);
+  return insertedCount;
+}
+
+/** Lists the fields in which any of `records` differs from its row. */
+async function listChangedFields(
   orm: Orm,
-  table: RecordTable,
-  records: RecordRange,
-  epoch: number,
-): Promise<void> {
-  const fields = Object.keys(getTableColumns(table)).filter((field) => field !== 'epoch');
-  const indexedFields = ['id', ...listIndexedFields(table)];
-  const isIndexUnchanged = sql`(${joinFields(indexedFields, (field) => `"${field}"`)})
-    is (${joinFields(indexedFields, (field) => `excluded."${field}"`)})`;
+  { name, fields, liveRecords }: StagedRecords,
+): Promise<string[]> {
+  const changeFlags = await orm.get<number[]>(sql`
+    select ${joinFields(fields, (field) => `max(staged."${field}" is not stored."${field}")`)}
+    from ${liveRecords} staged cross join ${getTable(name)} stored on stored.id = staged.id`);
+  return fields.filter((_field, index) => changeFlags[index]);
+}
 
-  function runUpsert(updatedFields: string[], condition: SQL): Promise<unknown> {
-    return orm.run(sql`
-      insert into ${table} (epoch, ${joinFields(fields, (field) => `"${field}"`)})
-      select ${epoch}, ${joinFields(fields, (field) => `value ->> '$.${field}'`)}
-      ${fromLiveRecords(records)}
-      on conflict (id) do update
-      set ${joinFields(['epoch', ...updatedFields], (field) => `"${field}" = excluded."${field}"`)}
-      where ${condition}`);
-  }
+/** SQLite rewrites the index entries of every column that an update sets, even to the same value. */
+async function updateChangedFields(orm: Orm, records: StagedRecords, epoch: number): Promise<void> {
+  const fields = ['epoch', ...(await listChangedFields(orm, records))];
+  await orm.run(sql`${buildInsert(records, epoch)} on conflict (id)
+    do update set ${joinFields(fields, (field) => `"${field}" = excluded."${field}"`)}`);
+}
 
-  await runUpsert(
-    fields.filter((field) => !indexedFields.includes(field)),
-    isIndexUnchanged,
-  );
-  const [writtenCount] = await orm.get<[number]>(sql`select changes()`);
-  if (writtenCount < records.end - records.start) {
-    await runUpsert(
-      fields.filter((field) => field !== 'id'),
-      sql`not (${isIndexUnchanged})`,
-    );
-  }
+/** Inserts or replaces the rows of the records that are not deleted. It needs a transaction. */
+export async function upsertRows(orm: Orm, records: StagedRecords, epoch: number): Promise<void> {
+  const insertedCount =
+    records.liveCount < MIN_BULK_ROW_COUNT
+      ? await insertNewRows(orm, records, epoch)
+      : await indexNewRowsInBulk(orm, records.name, () => insertNewRows(orm, records, epoch));
+  if (insertedCount < records.liveCount) await updateChangedFields(orm, records, epoch);
 }

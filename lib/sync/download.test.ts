@@ -6,12 +6,13 @@ import { replyWithError } from '@/dev/stand-ins/replies';
 import { delayReply } from '@/dev/stand-ins/server';
 import { searchRecords } from '@/lib/database/search';
 import { locations } from '@/lib/database/tables/locations';
-import { readRow, readRows } from '@/tests/support/device';
+import { createTestDevice, readRow, readRows } from '@/tests/support/device';
 import { createSyncedDevice, pullPage, type SyncedDevice } from '@/tests/support/sync';
 
 import { downloadPage, SLICE_SIZE, storePage } from './pull';
 import { saveChanges } from './save-changes';
 import { loadSyncState } from './state';
+import { synchronizeRecords } from './synchronize';
 
 function addServerLocations({ server }: SyncedDevice, count: number) {
   const ids = Array.from({ length: count }, () => randomUUID());
@@ -95,6 +96,19 @@ test('a reset deletes the undelivered rows of every slice', async () => {
   await device.sync();
 
   expect(await readRows(device.workspace, 'locations')).toMatchObject([{ id: keptId }]);
+});
+
+test('a reset deletes the undelivered rows of epoch 0', async () => {
+  const { server, workspace } = await createTestDevice();
+  const id = randomUUID();
+  server.sync.storeRecord('locations', { id, name: 'Bay' });
+  await synchronizeRecords(workspace);
+  server.sync.hideRecord(id);
+  server.sync.changeScope();
+
+  await synchronizeRecords(workspace);
+
+  expect(await readRows(workspace, 'locations')).toEqual([]);
 });
 
 test('one page inserts, changes an indexed field and changes another field', async () => {

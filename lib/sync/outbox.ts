@@ -1,5 +1,4 @@
-import { subDays } from 'date-fns';
-import { and, desc, eq, lt } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
 import isEqual from 'fast-deep-equal';
 
 import { isFreeText } from '@/lib/database/collections';
@@ -8,8 +7,6 @@ import { localFiles, outbox, type OutboxEntry } from '@/lib/database/tables/devi
 
 import { type Change, isCreate } from './entries';
 import { applyChange } from './records';
-
-const RETENTION_DAYS = 30;
 
 export function isTextEdit(change: Change): boolean {
   const [field, ...otherFields] = Object.keys(change.payload);
@@ -64,16 +61,4 @@ export async function requeueAcknowledgedWork(orm: Orm): Promise<void> {
     .update(localFiles)
     .set({ state: 'pending', attempts: 0 })
     .where(eq(localFiles.state, 'uploaded'));
-}
-
-export async function expireAcknowledgedWork(orm: Orm, now: Date): Promise<void> {
-  const cutoff = subDays(now, RETENTION_DAYS).toISOString();
-  await orm
-    .delete(outbox)
-    .where(and(eq(outbox.state, 'acknowledged'), lt(outbox.settledAt, cutoff)));
-  // From here on, the file is only a cached copy.
-  await orm
-    .update(localFiles)
-    .set({ state: 'downloaded' })
-    .where(and(eq(localFiles.state, 'uploaded'), lt(localFiles.transferredAt, cutoff)));
 }

@@ -8,31 +8,37 @@ export interface EncodedRecords {
   /** An array of records in SQLite's JSONB format. */
   jsonb: Uint8Array;
   count: number;
-  deletedIds: string[];
 }
 
 export interface ParsedPage extends Omit<PullPage, 'changes'> {
   changes: Partial<Record<CollectionName, EncodedRecords>>;
 }
 
-type EnvelopeRow = [name: null, envelopeJson: string];
-type CollectionRow = [name: CollectionName, jsonb: Uint8Array, count: number, idsJson: string];
+type FieldRow = [field: string, valueJson: string, name: null, jsonb: null, count: null];
+type CollectionRow = [
+  field: 'changes',
+  valueJson: null,
+  name: CollectionName,
+  jsonb: Uint8Array,
+  count: number,
+];
 
-/** `body` is the response's JSON in UTF-8. */
+/** `body` is the response's JSON in UTF-8. SQLite parses it once. */
 export async function parsePage(orm: Orm, body: Uint8Array): Promise<ParsedPage> {
-  const rows = await orm.all<EnvelopeRow | CollectionRow>(sql`
-    with page(body) as materialized (select jsonb(cast(${body} as text)))
-    select null, json_remove(body, '$.changes'), null, null from page
-    union all
-    select list.key, list.value, json_array_length(list.value), (
-      select json_group_array(record.value ->> '$.id') from jsonb_each(list.value) record
-      where record.value ->> '$.deleted')
-    from page, jsonb_each(body, '$.changes') list`);
+  const rows = await orm.all<FieldRow | CollectionRow>(sql`
+    select field.key,
+      case when list.key is not null then null
+        when field.type in ('true', 'false') then field.type
+        else json_quote(field.value) end,
+      list.key, list.value, json_array_length(list.value)
+    from jsonb_each(cast(${body} as text)) field
+    left join jsonb_each(iif(field.key = 'changes', field.value, null)) list`);
 
-  const [[, envelopeJson], ...collectionRows] = rows as [EnvelopeRow, ...CollectionRow[]];
-  const page: ParsedPage = { ...JSON.parse(envelopeJson), changes: {} };
-  for (const [name, jsonb, count, idsJson] of collectionRows) {
-    page.changes[name] = { jsonb, count, deletedIds: JSON.parse(idsJson) };
+  const fields: Record<string, unknown> = {};
+  const changes: ParsedPage['changes'] = {};
+  for (const [field, valueJson, name, jsonb, count] of rows) {
+    if (name === null) fields[field] = JSON.parse(valueJson);
+    else changes[name] = { jsonb, count };
   }
-  return page;
+  return { ...fields, changes } as ParsedPage;
 }

@@ -7,7 +7,7 @@ import { syncState } from '@/lib/database/tables/device';
 import type { Workspace } from '@/lib/workspace';
 
 import { type ParsedPage, parsePage } from './page';
-import { deleteRemovedRows, deleteSettledRows, upsertServerRecords } from './records';
+import { deleteRemovedRows, deleteSettledRows, storeRecordRange } from './records';
 import { adoptGeneration, loadSyncState } from './state';
 
 /** The most rows that are written before a waiting screen or save gets the database. */
@@ -41,17 +41,17 @@ async function storeCollection(
   page: ParsedPage,
   name: CollectionName,
 ): Promise<void> {
-  const { jsonb = '[]', count = 0, deletedIds = [] } = page.changes[name] ?? {};
-  const goneIds = [...(page.removedIds[name] ?? []), ...deletedIds];
-  for (let start = 0; start < goneIds.length; start += SLICE_SIZE) {
-    const ids = goneIds.slice(start, start + SLICE_SIZE);
+  const { jsonb = '[]', count = 0 } = page.changes[name] ?? {};
+  const removedIds = page.removedIds[name] ?? [];
+  for (let start = 0; start < removedIds.length; start += SLICE_SIZE) {
+    const ids = removedIds.slice(start, start + SLICE_SIZE);
     await reserveRows(ids.length);
     await deleteRemovedRows(orm, name, ids);
   }
   for (let start = 0; start < count; start += SLICE_SIZE) {
     const end = Math.min(start + SLICE_SIZE, count);
     await reserveRows(end - start);
-    await upsertServerRecords(orm, name, { array: jsonb, start, end }, epoch);
+    await storeRecordRange(orm, name, { array: jsonb, start, end }, epoch);
   }
 }
 
@@ -74,6 +74,12 @@ async function deleteEarlierEpochs(
   }
 }
 
+async function hasRecordRows(orm: Orm): Promise<boolean> {
+  const tests = COLLECTION_NAMES.map((name) => sql`exists (select 1 from ${getTable(name)})`);
+  const [hasRows] = await orm.get<[number]>(sql`select ${sql.join(tests, sql` or `)}`);
+  return hasRows === 1;
+}
+
 /** The cursor is stored last, so a page that is interrupted is downloaded and applied again. */
 async function storeRecords(
   orm: Orm,
@@ -81,16 +87,17 @@ async function storeRecords(
   yieldLock: () => Promise<void>,
 ): Promise<void> {
   const state = await loadSyncState(orm);
-  // A download starts a new epoch, which marks every existing row as unconfirmed.
   const isFirstPage = state.cursor === null;
-  const epoch = isFirstPage ? state.epoch + 1 : state.epoch;
+  // A download starts a new epoch, which marks every existing row as unconfirmed. One into an empty
+  // database stays in epoch 0, so it need not look for such rows when it ends.
+  const epoch = isFirstPage && (await hasRecordRows(orm)) ? state.epoch + 1 : state.epoch;
   const isDownloading = isFirstPage || state.isDownloading;
   if (isFirstPage) await orm.update(syncState).set({ epoch });
 
   const writer = createPageWriter(orm, epoch, yieldLock);
   for (const name of COLLECTION_NAMES) {
     await storeCollection(writer, page, name);
-    if (isDownloading && !page.hasMore) await deleteEarlierEpochs(writer, name);
+    if (isDownloading && !page.hasMore && epoch > 0) await deleteEarlierEpochs(writer, name);
   }
   await orm
     .update(syncState)

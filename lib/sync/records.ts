@@ -5,8 +5,9 @@ import type { ApiRecord, CollectionName } from '@/lib/api/types';
 import { type RecordTable, getTable } from '@/lib/database/collections';
 import type { Orm } from '@/lib/database/database';
 import { findRow, isAnyOf } from '@/lib/database/queries';
+import { type RecordRange, type StagedRecords, stageRecords } from '@/lib/database/staged-records';
 import { type FieldValues, outbox } from '@/lib/database/tables/device';
-import { fromLiveRecords, type RecordRange, upsertRows } from '@/lib/database/upsert-rows';
+import { upsertRows } from '@/lib/database/upsert-rows';
 
 import { type Change, isCreate, rebaseValues } from './entries';
 
@@ -57,33 +58,37 @@ export function deleteRemovedRows(
   return deleteSettledRows(orm, table, isAnyOf(table.id, ids));
 }
 
-async function reapplyQueuedChanges(
-  orm: Orm,
-  name: CollectionName,
-  records: RecordRange,
-): Promise<void> {
-  const isQueued = sql`${eq(outbox.state, 'queued')} and ${outbox.collection} = ${name}`;
-  // Listing the records' ids costs a pass over them, and the queue is usually empty.
-  if ((await orm.$count(outbox, isQueued)) === 0) return;
+export async function hasQueuedEntries(orm: Orm): Promise<boolean> {
+  return (await orm.$count(outbox, eq(outbox.state, 'queued'))) > 0;
+}
+
+async function reapplyQueuedChanges(orm: Orm, { name, liveRecords }: StagedRecords): Promise<void> {
   const queuedEntries = await orm
     .select()
     .from(outbox)
     .where(
-      sql`${isQueued} and ${outbox.docId} in (select value ->> '$.id' ${fromLiveRecords(records)})`,
+      and(
+        eq(outbox.state, 'queued'),
+        sql`${outbox.collection} = ${name}`,
+        sql`${outbox.docId} in (select id from ${liveRecords})`,
+      ),
     )
     .orderBy(outbox.sequence);
   for (const entry of queuedEntries) await applyChange(orm, entry);
 }
 
-/** Upserts those of `records` that are not deleted, then re-applies the queued changes on top. */
-export async function upsertServerRecords(
+/** Stores or deletes the rows of `range`, then re-applies the queued changes on top. */
+export async function storeRecordRange(
   orm: Orm,
   name: CollectionName,
-  records: RecordRange,
+  range: RecordRange,
   epoch: number,
 ): Promise<void> {
-  await upsertRows(orm, getTable(name), records, epoch);
-  await reapplyQueuedChanges(orm, name, records);
+  const records = await stageRecords(orm, name, range);
+  if (records.deletedIds.length > 0) await deleteRemovedRows(orm, name, records.deletedIds);
+  await upsertRows(orm, records, epoch);
+  // The queue is usually empty, and counting costs less than building the query for its entries.
+  if (await hasQueuedEntries(orm)) await reapplyQueuedChanges(orm, records);
 }
 
 /** Stores what the server says of a collection, then re-applies the queued changes on top. */
@@ -93,12 +98,10 @@ export async function storeServerRecords(
   { records, removedIds }: { records: readonly ApiRecord[]; removedIds: readonly string[] },
   epoch: number,
 ): Promise<void> {
-  const deletedIds = records.filter((record) => record.deleted).map((record) => record.id);
-  const goneIds = [...removedIds, ...deletedIds];
-  if (goneIds.length > 0) await deleteRemovedRows(orm, name, goneIds);
+  if (removedIds.length > 0) await deleteRemovedRows(orm, name, removedIds);
   // A push returns a record once for each of its entries.
   const latestRecords = [...new Map(records.map((record) => [record.id, record])).values()];
   if (latestRecords.length === 0) return;
   const range = { array: JSON.stringify(latestRecords), start: 0, end: latestRecords.length };
-  await upsertServerRecords(orm, name, range, epoch);
+  await storeRecordRange(orm, name, range, epoch);
 }

@@ -1,15 +1,14 @@
-import { eq } from 'drizzle-orm';
-
 import type { Orm } from '@/lib/database/database';
-import { outbox, syncState } from '@/lib/database/tables/device';
+import { syncState } from '@/lib/database/tables/device';
 import { deleteOrphanedFiles } from '@/lib/media/files';
 import type { Workspace } from '@/lib/workspace';
 
-import { expireAcknowledgedWork } from './outbox';
 import { type ParsedPage, parsePage } from './page';
 import { deleteUnconfirmedRows, listProvisionalIds } from './provisional';
 import { downloadPage, type PageRequest, requestPage, storePage } from './pull';
 import { pushOutbox } from './push';
+import { hasQueuedEntries } from './records';
+import { expireAcknowledgedWork } from './retention';
 
 export interface SyncOptions {
   /** Called before each page, once the outbox is empty. */
@@ -17,10 +16,6 @@ export interface SyncOptions {
   /** Called after each commit but the last. */
   onProgress?: (fraction: number) => void;
   signal?: AbortSignal;
-}
-
-async function hasQueuedEntries(orm: Orm): Promise<boolean> {
-  return (await orm.$count(outbox, eq(outbox.state, 'queued'))) > 0;
 }
 
 /**
@@ -67,9 +62,9 @@ export async function synchronizeRecords(
 
   const now = workspace.services.clock.now();
   await workspace.database.write(async (orm) => {
+    await expireAcknowledgedWork(orm, now);
     await orm.update(syncState).set({ lastSyncedAt: now.toISOString() });
     await deleteUnconfirmedRows(orm, provisionalIds);
-    await expireAcknowledgedWork(orm, now);
   });
   await deleteOrphanedFiles(workspace);
 }
