@@ -29,10 +29,10 @@ async function loadWorkPage(
   condition: SQL | undefined,
   limit: number,
 ): Promise<WorkPage> {
-  return {
-    summaries: await listInterventions(orm, condition, { limit, offset: 0 }, URGENCY_ORDER),
-    totalCount: await orm.$count(interventions, condition),
-  };
+  const summaries = await listInterventions(orm, condition, { limit, offset: 0 }, URGENCY_ORDER);
+  const isComplete = summaries.length < limit;
+  const totalCount = isComplete ? summaries.length : await orm.$count(interventions, condition);
+  return { summaries, totalCount };
 }
 
 /** Work that is started, unscheduled or planned up to the end of `day`, and work done that day. */
