@@ -1,9 +1,11 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { BUTTON_HEIGHT, SPACING, TONES, TOUCH_TARGET, WHITE } from '@/constants/tokens';
+import { ListPaneContext } from '@/contexts/list-pane';
 import type { IconName } from '@/data/icons';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useIsCompactLayout } from '@/hooks/use-is-compact-layout';
 import { usePalette } from '@/hooks/use-palette';
 
@@ -32,8 +34,12 @@ export function Button({
 }: ButtonProps): ReactNode {
   const palette = usePalette();
   const isCompact = useIsCompactLayout();
+  // Large text needs the icon's width to stay on one line.
+  const hasLargeText = useHasLargeText();
+  // Beside an open record, that record has the primary action.
+  const isBesideRecord = use(ListPaneContext)?.hasSelection;
   const fills: Partial<Record<typeof variant, string>> = {
-    primary: palette.primary,
+    primary: isBesideRecord ? undefined : palette.primary,
     danger: TONES.red.fill,
   };
   const fill = fills[variant];
@@ -51,7 +57,7 @@ export function Button({
       faceStyle={[styles.face, variant === 'dashed' && styles.dashed]}
     >
       {isBusy && <ActivityIndicator size={20} color={color} aria-hidden />}
-      {!isBusy && icon && <Icon name={icon} size={22} color={color} />}
+      {!isBusy && !hasLargeText && icon && <Icon name={icon} size={22} color={color} />}
       <Text variant="button" color={color} align="center" style={isCompact && styles.compactLabel}>
         {label}
       </Text>

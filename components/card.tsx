@@ -42,7 +42,9 @@ export function Card({
   const shadowColor = tone === 'plain' ? undefined : toneColors.fill;
   const faceStyle = [
     styles.face,
-    { borderColor: palette.outline, backgroundColor: isSelected ? palette.tint : palette.surface },
+    isSelected
+      ? { borderColor: palette.link, backgroundColor: palette.tint }
+      : { borderColor: palette.outline, backgroundColor: palette.surface },
     isAlert && { borderColor: palette.error, borderWidth: ALERT_OUTLINE_WIDTH },
   ];
   if (onPress) {

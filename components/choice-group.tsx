@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { SPACING, type Tone, TOUCH_TARGET } from '@/constants/tokens';
 import type { IconName } from '@/data/icons';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
+import { useHasTabletWidth } from '@/hooks/use-has-tablet-width';
 import { useIsCompactLayout } from '@/hooks/use-is-compact-layout';
 import { usePalette } from '@/hooks/use-palette';
 
@@ -47,8 +48,12 @@ export function Chip({ label, isActive, trailingIcon, ...props }: ChipProps): Re
   );
 }
 
-/** A line of filter chips that scrolls sideways, out to the edges of the screen. */
+/** A line of filter chips that scrolls sideways, out to the edges of the screen or pane. */
 export function ChipBar({ children }: { children: ReactNode }): ReactNode {
+  // A tablet's centred column has no edge to scroll out to.
+  const wraps = useHasTabletWidth();
+
+  if (wraps) return <Row wraps>{children}</Row>;
   return (
     <ScrollView
       horizontal
@@ -76,8 +81,9 @@ export function ChoiceGroup<Value>({
   ...fieldProps
 }: ChoiceGroupProps<Value>): ReactNode {
   const hasLargeText = useHasLargeText();
+  const hasTabletWidth = useHasTabletWidth();
 
-  const isGrid = options.length === 4 && !hasLargeText;
+  const isGrid = options.length === 4 && !hasLargeText && !hasTabletWidth;
   return (
     <Field {...fieldProps}>
       <Row role="radiogroup" aria-label={fieldProps.label} align="stretch" wraps>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { INK, OUTLINE_WIDTH, RADIUS, TONES } from '@/constants/tokens';
 import type { IconName } from '@/data/icons';
+import { useIsCompactLayout } from '@/hooks/use-is-compact-layout';
 import { usePalette } from '@/hooks/use-palette';
 
 import { Icon } from './icon';
@@ -17,6 +18,7 @@ interface IllustrationProps {
 
 export function Illustration({ icon, tagIcon, variant = 'default' }: IllustrationProps): ReactNode {
   const palette = usePalette();
+  const isCompact = useIsCompactLayout();
 
   if (variant === 'alert') {
     const colors = { borderColor: palette.outline, boxShadow: `4px 4px 0 ${palette.outline}` };
@@ -32,8 +34,8 @@ export function Illustration({ icon, tagIcon, variant = 'default' }: Illustratio
     boxShadow: `8px 8px 0 ${palette.primary}`,
   };
   return (
-    <View style={[styles.box, styles.large, colors]}>
-      <Icon name={icon} size={80} />
+    <View style={[styles.box, isCompact ? styles.compact : styles.large, colors]}>
+      <Icon name={icon} size={isCompact ? 52 : 80} />
       {tagIcon && (
         <View style={[styles.box, styles.tag]}>
           <Icon name={tagIcon} color={INK} />
@@ -51,6 +53,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
   },
   large: { width: 132, height: 132, marginTop: 24, marginBottom: 8, borderWidth: 3 },
+  compact: { width: 88, height: 88, marginTop: 8, borderWidth: 3 },
   alert: { width: 88, height: 88, backgroundColor: TONES.yellow.fill },
   tag: {
     position: 'absolute',

@@ -59,10 +59,13 @@ export function ListRow({
   ...pressableProps
 }: ListRowProps): ReactNode {
   const palette = usePalette();
+  const hasLargeText = useHasLargeText();
 
+  // An icon without a colour of its own only decorates, and large text needs its width.
+  const hasIcon = icon && (!hasLargeText || color);
   const content = (
     <>
-      {icon && <Icon name={icon} color={color ?? 'link'} />}
+      {hasIcon && <Icon name={icon} color={color ?? 'link'} />}
       {leading}
       <AsideLayout aside={code ? <Text variant="code">{code}</Text> : aside}>
         <Text variant={titleVariant} color={color}>
@@ -144,5 +147,5 @@ const styles = StyleSheet.create({
   },
   valueRow: { minHeight: 44 },
   wrappingRow: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 0 },
-  valueLabel: { maxWidth: '50%' },
+  valueLabel: { maxWidth: '60%' },
 });

@@ -45,7 +45,7 @@ export function PagedList<Item extends { id: string }>({
   const listPane = use(ListPaneContext);
 
   const isEmpty = query.data?.length === 0 && !onClearFilters && !query.isPlaceholderData;
-  const firstId = isEmpty ? null : query.data?.[0]?.id;
+  const firstId = isEmpty || query.isError ? null : query.data?.[0]?.id;
   useLayoutEffect(() => {
     if (firstId !== undefined) listPane?.reportFirstId(firstId);
   }, [listPane, firstId]);

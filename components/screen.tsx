@@ -15,6 +15,7 @@ import {
 } from '@/constants/tokens';
 import { DetailPaneContext } from '@/contexts/detail-pane';
 import { PaneWidthContext } from '@/contexts/pane-width';
+import { useIsExtraWideLayout } from '@/hooks/use-is-extra-wide-layout';
 import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
 import { usePalette } from '@/hooks/use-palette';
 
@@ -76,7 +77,7 @@ function ScreenHeader({ title, overline, name, code, actions }: HeaderProps): Re
             {overline}
           </Text>
         )}
-        {!!title && <ScreenTitle title={title} isSmall={hasBackButton} />}
+        {!!title && <ScreenTitle title={title} isSmall={!isInTab || isInPane} />}
         {!!name && (
           <Text
             variant="cardTitle"
@@ -117,6 +118,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const isInTab = useIsInTab();
   const isWide = useIsWideLayout();
+  const isExtraWide = useIsExtraWideLayout();
   const isInPane = use(PaneWidthContext) !== null;
   const [footerHeight, setFooterHeight] = useState(0);
   const [isScrolled, setIsScrolled] = useState(false);
@@ -158,7 +160,7 @@ export function Screen({
         <ScreenFooter
           isAboveTabBar={isAboveTabBar}
           isSticky={isFooterSticky}
-          columnStyle={!isInPane && styles.column}
+          columnStyle={isFullWidth && isExtraWide && !isInPane ? styles.sideColumn : columnStyle}
           height={footerHeight}
           onHeightChange={setFooterHeight}
         >
@@ -172,6 +174,8 @@ export function Screen({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  // Lines up with the side column of `SideBySide`.
+  sideColumn: { width: '43.6%', alignSelf: 'flex-end' },
   headerBar: { borderBottomWidth: OUTLINE_WIDTH },
   header: {
     minHeight: TOUCH_TARGET + SPACING.lg + SPACING.md - OUTLINE_WIDTH,

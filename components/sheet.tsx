@@ -95,7 +95,9 @@ export function Sheet({
             ) : (
               <SheetScrollView>{children}</SheetScrollView>
             )}
-            {footer && <Column style={styles.footer}>{footer}</Column>}
+            {footer && (
+              <Column style={[styles.footer, { borderColor: palette.divider }]}>{footer}</Column>
+            )}
           </View>
         </KeyboardAvoidingView>
       </Modal>
@@ -124,5 +126,5 @@ const styles = StyleSheet.create({
     borderBottomWidth: OUTLINE_WIDTH,
     borderRadius: 2 * RADIUS.card,
   },
-  footer: { padding: SPACING.lg, paddingTop: SPACING.sm },
+  footer: { padding: SPACING.lg, paddingTop: SPACING.md, borderTopWidth: OUTLINE_WIDTH },
 });

@@ -1,29 +1,48 @@
 import { type ReactNode, use } from 'react';
 import { StyleSheet } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
+import { RAIL_WIDTH } from '@/constants/tokens';
 import { PaneWidthContext } from '@/contexts/pane-width';
-import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
+import { useHasTabletWidth } from '@/hooks/use-has-tablet-width';
+import { useIsExtraWideLayout } from '@/hooks/use-is-extra-wide-layout';
 
 import { Column } from './layout';
 
+const MAIN_FRACTION = 4 / 7;
+
+interface SideBySideProps {
+  main: ReactNode;
+  side: ReactNode;
+  /** Keeps one column on a tablet in portrait too. */
+  needsExtraWidth?: boolean;
+}
+
 /** Two columns of a screen's content on a tablet, and one column on a phone or in a pane. */
-export function SideBySide({ main, side }: { main: ReactNode; side: ReactNode }): ReactNode {
-  const isInPane = use(PaneWidthContext) !== null;
-  const isWide = useIsWideLayout() && !isInPane;
+export function SideBySide({ main, side, needsExtraWidth = false }: SideBySideProps): ReactNode {
+  const isExtraWide = useIsExtraWideLayout();
+  const isSplit = useHasTabletWidth() && (isExtraWide || !needsExtraWidth);
+  const totalWidth = useSafeAreaFrame().width - RAIL_WIDTH;
+  const parentWidth = use(PaneWidthContext);
+
+  function renderColumn(children: ReactNode, fraction: number): ReactNode {
+    return (
+      <Column gap="lg" style={isSplit && { flex: fraction }}>
+        <PaneWidthContext value={isSplit ? totalWidth * fraction : parentWidth}>
+          {children}
+        </PaneWidthContext>
+      </Column>
+    );
+  }
+
   return (
-    <Column gap={isWide ? 'xl' : 'lg'} style={isWide && styles.columns}>
-      <Column gap="lg" style={isWide && styles.main}>
-        {main}
-      </Column>
-      <Column gap="lg" style={isWide && styles.side}>
-        {side}
-      </Column>
+    <Column gap={isSplit ? 'xl' : 'lg'} style={isSplit && styles.columns}>
+      {renderColumn(main, MAIN_FRACTION)}
+      {renderColumn(side, 1 - MAIN_FRACTION)}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row' },
-  main: { flex: 4 },
-  side: { flex: 3 },
 });

@@ -22,9 +22,14 @@ interface EmptyStateProps extends ComponentProps<typeof Illustration> {
 }
 
 export function EmptyState({ title, hint, children, ...illustration }: EmptyStateProps): ReactNode {
-  const paddingHorizontal = useIsCompactLayout() ? SPACING.sm : SPACING.lg;
+  const isCompact = useIsCompactLayout();
   return (
-    <Column gap="xl" align="center" justify="center" style={[styles.state, { paddingHorizontal }]}>
+    <Column
+      gap={isCompact ? 'lg' : 'xl'}
+      align="center"
+      justify="center"
+      style={[styles.state, isCompact && styles.compactState]}
+    >
       <Illustration {...illustration} />
       <Column gap="sm">
         <Text variant="heading" role="heading" align="center">
@@ -99,9 +104,11 @@ const styles = StyleSheet.create({
   state: {
     flexGrow: 1,
     width: '100%',
-    maxWidth: 400,
+    maxWidth: 480,
     alignSelf: 'center',
     paddingVertical: SPACING.xl,
+    paddingHorizontal: SPACING.lg,
   },
-  actions: { alignSelf: 'stretch' },
+  compactState: { paddingVertical: SPACING.md, paddingHorizontal: SPACING.sm },
+  actions: { width: '100%', maxWidth: 368 },
 });

@@ -2,9 +2,10 @@ import { selectionAsync } from 'expo-haptics';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
+  COMPACT_LAYOUT_WIDTH,
   OUTLINE_WIDTH,
   RADIUS,
   RAIL_WIDTH,
@@ -32,6 +33,7 @@ export function TabBar({ variant, tabs, activeName, onSelect }: TabBarProps): Re
   const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const isNarrow = useSafeAreaFrame().width < COMPACT_LAYOUT_WIDTH;
 
   const isRail = variant === 'rail';
   const barStyle = [
@@ -78,7 +80,7 @@ export function TabBar({ variant, tabs, activeName, onSelect }: TabBarProps): Re
               numberOfLines={1}
               adjustsFontSizeToFit
               allowFontScaling={false}
-              style={styles.label}
+              style={[styles.label, isNarrow && styles.narrowLabel]}
             >
               {t(`tabs.${name}`)}
             </Text>
@@ -110,4 +112,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
   },
   label: { fontSize: 11, lineHeight: 14, letterSpacing: 0 },
+  narrowLabel: { fontSize: 10 },
 });

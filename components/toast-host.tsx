@@ -4,7 +4,8 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { FONTS, RADIUS, SPACING, TOUCH_TARGET } from '@/constants/tokens';
+import { FONTS, RADIUS, RAIL_WIDTH, SPACING, TOUCH_TARGET } from '@/constants/tokens';
+import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
 import { hideToast, useToast } from '@/stores/toast';
 
 import { Text } from './text';
@@ -19,13 +20,14 @@ const MIN_BOTTOM_OFFSET = 84;
 export function ToastHost(): ReactNode {
   const { toast, footerTop } = useToast();
   const insets = useSafeAreaInsets();
+  const isWide = useIsWideLayout();
 
   if (!toast) return null;
   return (
     <KeyboardStickyView
       offset={{ opened: insets.bottom }}
       pointerEvents="box-none"
-      style={StyleSheet.absoluteFill}
+      style={[StyleSheet.absoluteFill, isWide && { left: RAIL_WIDTH }]}
     >
       <Snackbar
         key={toast.message}

@@ -65,7 +65,7 @@ export function TwoPanes({
     <View style={[styles.panes, { backgroundColor: palette.background }]}>
       <View style={hasDetailPane ? { width: listWidth } : styles.fill}>
         <PaneWidthContext value={isWide ? listWidth : null}>
-          <ListPaneContext value={isWide ? { reportFirstId } : null}>
+          <ListPaneContext value={isWide ? { hasSelection: !!selectedId, reportFirstId } : null}>
             {renderList(selection)}
           </ListPaneContext>
         </PaneWidthContext>

@@ -17,22 +17,36 @@ import { WelcomeArt } from './welcome-art';
 /** The side of the square that holds the drawing and its margins, at a scale of 1. */
 const ART_AREA_SIZE = 390;
 
-/** The half of a tablet's screen, or the top third in portrait, that holds the drawing. */
+function Brand(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Row gap="md">
+      <Image source={logo} accessibilityLabel="" style={styles.logo} />
+      <Text variant="title">{t('common.appName')}</Text>
+    </Row>
+  );
+}
+
+/** The half of a tablet's screen, or the top third in portrait, that holds the logo and the drawing. */
 function ArtPanel({ isLandscape }: { isLandscape: boolean }): ReactNode {
   const palette = usePalette();
+  const insets = useSafeAreaInsets();
   const { width, height } = useSafeAreaFrame();
 
+  const padding = { paddingTop: insets.top + SPACING.xl };
   const colors = { backgroundColor: palette.tint, borderColor: palette.outline };
   return (
-    <View style={[styles.panel, isLandscape ? styles.sidePanel : styles.topPanel, colors]}>
-      <WelcomeArt scale={Math.max(width, height) / 2 / ART_AREA_SIZE} />
+    <View style={[styles.panel, isLandscape ? styles.sidePanel : styles.topPanel, colors, padding]}>
+      <Brand />
+      <Column justify="center" isFlexible>
+        <WelcomeArt scale={Math.max(width, height) / 2 / ART_AREA_SIZE} />
+      </Column>
     </View>
   );
 }
 
 /** The frame of the screens that come before the app: sign-in and the first sync. */
 export function WelcomeScreen({ children }: { children: ReactNode }): ReactNode {
-  const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const { width, height } = useSafeAreaFrame();
@@ -53,10 +67,7 @@ export function WelcomeScreen({ children }: { children: ReactNode }): ReactNode 
         contentContainerStyle={[styles.content, padding]}
       >
         <Column gap="xl" style={!isWide && styles.fullHeight}>
-          <Row gap="md">
-            <Image source={logo} accessibilityLabel="" style={styles.logo} />
-            <Text variant="title">{t('common.appName')}</Text>
-          </Row>
+          {!isWide && <Brand />}
           {children}
         </Column>
       </KeyboardAwareScrollView>
@@ -68,9 +79,9 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
   fullHeight: { flexGrow: 1 },
-  panel: { justifyContent: 'center' },
+  panel: { padding: SPACING.xl },
   sidePanel: { width: '50%', borderRightWidth: OUTLINE_WIDTH },
-  topPanel: { height: '30%', borderBottomWidth: OUTLINE_WIDTH },
+  topPanel: { height: '33%', borderBottomWidth: OUTLINE_WIDTH },
   content: {
     flexGrow: 1,
     justifyContent: 'center',

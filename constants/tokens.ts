@@ -105,5 +105,7 @@ export const BUTTON_HEIGHT = 54;
 export const COMPACT_LAYOUT_WIDTH = 360;
 /** From this window width, the app shows a side rail and two panes. */
 export const WIDE_LAYOUT_WIDTH = 768;
+/** From this window width, as on a tablet in landscape, a record's own screen has two columns. */
+export const EXTRA_WIDE_LAYOUT_WIDTH = 1000;
 export const RAIL_WIDTH = 108;
 export const MAX_CONTENT_WIDTH = 720;

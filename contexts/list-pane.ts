@@ -2,6 +2,7 @@ import { createContext } from 'react';
 
 /** Provided inside the left-hand pane of a two-pane screen. */
 export const ListPaneContext = createContext<{
-  /** `firstId` is null when the list has no records at all, as opposed to no search results. */
+  hasSelection: boolean;
+  /** `firstId` is null when the list failed or has no records at all, whatever its filters. */
   reportFirstId: (firstId: string | null) => void;
 } | null>(null);

@@ -5,6 +5,7 @@ import { IfModuleEnabled } from '@/components/if-module-enabled';
 import { Row } from '@/components/layout';
 import { RecordScreen } from '@/components/record-screen';
 import { Screen } from '@/components/screen';
+import { SideBySide } from '@/components/side-by-side';
 import { TabStrip } from '@/components/tab-strip';
 import { useViewer } from '@/contexts/workspace';
 import type { ModuleName } from '@/data/modules';
@@ -68,6 +69,7 @@ function EquipmentView({ details }: { details: EquipmentDetails }): ReactNode {
       }
       footer={canCreateWork && <NewInterventionButton equipmentId={equipment.id} />}
       isRefreshable
+      isFullWidth
     >
       <EquipmentHeading details={details}>
         <IfModuleEnabled module="interventions">
@@ -80,23 +82,34 @@ function EquipmentView({ details }: { details: EquipmentDetails }): ReactNode {
       <ConflictNotes docId={equipment.id} />
       <TabStrip options={tabOptions} value={tab} onChange={setTab} />
       {tab === 'overview' && (
-        <>
-          <IfModuleEnabled module="meters">
-            <EquipmentMeters equipmentId={equipment.id} serviceValues={serviceValues} />
-          </IfModuleEnabled>
-          <Characteristics equipment={equipment} />
-          <Row gap="md" wraps>
-            <IfModuleEnabled module="meters">
-              <ReadingButton equipmentId={equipment.id} canEdit={canUse} />
-            </IfModuleEnabled>
-            {canUse && <AddPhotoButton parent={photoParent} grow={1} label={t('photos.photo')} />}
-          </Row>
-          <PhotoSection parent={photoParent} canEdit={canUse} hasAddButton={false} />
-          <IfModuleEnabled module="preventives">
-            <EquipmentPlans equipmentId={equipment.id} />
-          </IfModuleEnabled>
-          <EquipmentContracts equipmentId={equipment.id} />
-        </>
+        <SideBySide
+          needsExtraWidth
+          main={
+            <>
+              <IfModuleEnabled module="meters">
+                <EquipmentMeters equipmentId={equipment.id} serviceValues={serviceValues} />
+              </IfModuleEnabled>
+              <Characteristics equipment={equipment} />
+            </>
+          }
+          side={
+            <>
+              <Row gap="md" wraps>
+                <IfModuleEnabled module="meters">
+                  <ReadingButton equipmentId={equipment.id} canEdit={canUse} />
+                </IfModuleEnabled>
+                {canUse && (
+                  <AddPhotoButton parent={photoParent} grow={1} label={t('photos.photo')} />
+                )}
+              </Row>
+              <PhotoSection parent={photoParent} canEdit={canUse} hasAddButton={false} />
+              <IfModuleEnabled module="preventives">
+                <EquipmentPlans equipmentId={equipment.id} />
+              </IfModuleEnabled>
+              <EquipmentContracts equipmentId={equipment.id} />
+            </>
+          }
+        />
       )}
       {tab === 'parts' && (
         <Nomenclature

@@ -30,7 +30,6 @@ function TodayWork(): ReactNode {
     <>
       {firstSteps && <FirstSteps progress={firstSteps} />}
       <MyWork />
-      {!isManager && <SiteWork />}
       {isManager && (!firstSteps || firstSteps.openWorkId) && (
         <>
           <ManagerWork />
@@ -49,6 +48,7 @@ export function TodayScreen(): ReactNode {
   const { t } = useTranslation();
   const { formatPattern } = useFormatter();
   const now = useNow();
+  const { isManager } = useViewer();
   const shortcuts = useShortcuts();
 
   return (
@@ -74,6 +74,7 @@ export function TodayScreen(): ReactNode {
         }
         side={
           <>
+            <IfModuleEnabled module="interventions">{!isManager && <SiteWork />}</IfModuleEnabled>
             <IfModuleEnabled module="questionnaires">
               <ResponsesToValidate />
             </IfModuleEnabled>

@@ -1,9 +1,11 @@
-import type { ReactNode } from 'react';
+import { type ComponentRef, type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 
 import { IfModuleEnabled } from '@/components/if-module-enabled';
 import { RecordScreen } from '@/components/record-screen';
 import { Screen } from '@/components/screen';
+import { SideBySide } from '@/components/side-by-side';
 import { useViewer } from '@/contexts/workspace';
 import { ChatButton } from '@/features/chat';
 import { CustomerSection } from '@/features/commercial';
@@ -40,6 +42,7 @@ function InterventionView({ details }: { details: InterventionDetails }): ReactN
   const { t } = useTranslation();
   const { intervention, rights } = details;
   const reportEditor = useReportEditor(intervention);
+  const reportFieldRef = useRef<ComponentRef<typeof TextInput>>(null);
   const listParts = isModuleEnabled(useViewer(), 'inventory') ? listPartsUsed : null;
   const shareReport = useReportSharing(intervention.id, reportEditor, listParts);
 
@@ -55,34 +58,54 @@ function InterventionView({ details }: { details: InterventionDetails }): ReactN
           <InterventionMenu details={details} onShareReport={shareReport} />
         </>
       }
-      footer={rights.nextStep && <WorkActions details={details} reportEditor={reportEditor} />}
+      footer={
+        rights.nextStep && (
+          <WorkActions
+            details={details}
+            reportEditor={reportEditor}
+            onReportMissing={() => reportFieldRef.current?.focus()}
+          />
+        )
+      }
       isRefreshable
+      isFullWidth
     >
-      <InterventionHeading details={details} />
-      <ConflictNotes docId={intervention.id} />
-      <Checklist details={details} />
-      <IfModuleEnabled module="questionnaires">
-        <InterventionQuestionnaire intervention={intervention} canWork={rights.canAttach} />
-      </IfModuleEnabled>
-      <IfModuleEnabled module="inventory">
-        <PartsUsedSection intervention={intervention} canEdit={rights.canAttach} />
-      </IfModuleEnabled>
-      <PhotoSection
-        parent={{ type: 'interventions', id: intervention.id, label: intervention.title }}
-        canEdit={rights.canAttach}
+      <SideBySide
+        needsExtraWidth
+        main={
+          <>
+            <InterventionHeading details={details} />
+            <ConflictNotes docId={intervention.id} />
+            <Checklist details={details} />
+            <IfModuleEnabled module="questionnaires">
+              <InterventionQuestionnaire intervention={intervention} canWork={rights.canAttach} />
+            </IfModuleEnabled>
+            <IfModuleEnabled module="inventory">
+              <PartsUsedSection intervention={intervention} canEdit={rights.canAttach} />
+            </IfModuleEnabled>
+          </>
+        }
+        side={
+          <>
+            <PhotoSection
+              parent={{ type: 'interventions', id: intervention.id, label: intervention.title }}
+              canEdit={rights.canAttach}
+            />
+            <ReportSection details={details} editor={reportEditor} fieldRef={reportFieldRef} />
+            <FailureSection details={details} />
+            <SignatureSection details={details} />
+            <IfModuleEnabled module="documents">
+              <InterventionDocuments intervention={intervention} canEdit={rights.canAttach} />
+            </IfModuleEnabled>
+            <TeamSection details={details} />
+            <TimeSection details={details} />
+            <WorkTradeSection intervention={intervention} />
+            <CustomerSection intervention={intervention} />
+            <LinkedWork intervention={intervention} />
+            <ActivitySection intervention={intervention} />
+          </>
+        }
       />
-      <ReportSection details={details} editor={reportEditor} />
-      <FailureSection details={details} />
-      <SignatureSection details={details} />
-      <IfModuleEnabled module="documents">
-        <InterventionDocuments intervention={intervention} canEdit={rights.canAttach} />
-      </IfModuleEnabled>
-      <TeamSection details={details} />
-      <TimeSection details={details} />
-      <WorkTradeSection intervention={intervention} />
-      <CustomerSection intervention={intervention} />
-      <LinkedWork intervention={intervention} />
-      <ActivitySection intervention={intervention} />
     </Screen>
   );
 }

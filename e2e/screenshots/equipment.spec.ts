@@ -95,7 +95,7 @@ test('locations', async ({ openDevice }) => {
   await device.tap(t('shortcuts.locations'));
   await captureScreen(device, 'locations', 'tree');
 
-  await device.getText('North plant').click();
+  await device.getButton(/^North plant/).click();
   await device.tap(t('locations.position.show'));
   await expect(device.getText(t('locations.position.distance'))).toBeVisible();
   await captureScreen(device, 'location-detail', 'position');

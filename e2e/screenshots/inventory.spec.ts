@@ -6,7 +6,7 @@ test('stock, for a manager', async ({ openDevice }) => {
   const { t } = device;
   await device.goOffline();
   await device.openLink('/stock');
-  await expect(device.getText('Air tube 8 mm')).toBeVisible();
+  await expect(device.getButton('Air tube 8 mm')).toBeVisible();
   await captureScreen(device, 'stock', 'list');
 
   await device.getField(t('inventory.search')).fill('hydraulic oil');

@@ -1,5 +1,5 @@
 import { expect, test } from '../support/fixtures';
-import { captureLoadingScreen, captureScreen, DEMO } from '../support/screenshots';
+import { captureLoadingScreen, captureScreen, DEMO, waitUntilLoaded } from '../support/screenshots';
 
 const SEARCHABLE_SCREENS = [
   { screen: 'work', path: '/work', labelKey: 'interventions.search' },
@@ -23,6 +23,8 @@ test('searches without results', async ({ openDevice }) => {
 
   for (const { screen, path, labelKey } of SEARCHABLE_SCREENS) {
     await device.openLink(path);
+    await expect(device.getField(device.t(labelKey))).toBeVisible();
+    await waitUntilLoaded(device);
     await device.getField(device.t(labelKey)).fill('zeppelin');
     await expect(device.getText(device.t('states.noResults'))).toBeVisible();
     await captureScreen(device, screen, 'no-results');

@@ -16,6 +16,8 @@ export const DEMO = {
   southTechnician: southTechnician!,
 };
 
+const STOPWATCH = /^\d\d+:\d\d:\d\d$/;
+
 export function buildScreenshotPath(screen: string, state: string) {
   const variant = test.info().project.name.replace('screenshots-', '');
   return `screenshots/${screen}--${state}--${variant}.png`;
@@ -27,12 +29,15 @@ function getSkeletons({ app, t }: Device) {
 
 /** Saves the app's screen once it has stopped moving, and audits it. */
 async function captureStillScreen(device: Device, screen: string, state: string) {
-  let previous = Buffer.alloc(0);
   const path = buildScreenshotPath(screen, state);
+  const options = { path, animations: 'disabled' } as const;
+  let previous = Buffer.alloc(0);
+  // On a busy machine, no two screenshots of a running stopwatch fall within the same second.
+  const stopwatches = device.getText(STOPWATCH);
   await expect
     .poll(
       async () => {
-        const current = await device.app.screenshot({ path, animations: 'disabled' });
+        const current = await device.app.screenshot({ ...options, mask: [stopwatches] });
         const isStill = current.equals(previous);
         previous = current;
         return isStill;
@@ -40,11 +45,16 @@ async function captureStillScreen(device: Device, screen: string, state: string)
       { intervals: [100] },
     )
     .toBe(true);
+  if ((await stopwatches.count()) > 0) await device.app.screenshot(options);
   expect.soft(await listScreenFaults(device), path).toEqual([]);
 }
 
-export async function captureScreen(device: Device, screen: string, state: string) {
+export async function waitUntilLoaded(device: Device) {
   await expect(getSkeletons(device)).toHaveCount(0);
+}
+
+export async function captureScreen(device: Device, screen: string, state: string) {
+  await waitUntilLoaded(device);
   await captureStillScreen(device, screen, state);
 }
 

@@ -106,7 +106,12 @@ export function EquipmentForm({ equipment, preset = {} }: EquipmentFormProps): R
   const { control } = draft.form;
   return (
     <FormScreen title={t(equipment ? 'equipment.edit' : 'equipment.new')} draft={draft}>
-      <FormTextField control={control} name="name" label={t('equipment.name')} />
+      <FormTextField
+        control={control}
+        name="name"
+        autoFocus={!equipment}
+        label={t('equipment.name')}
+      />
       <FormTextField
         control={control}
         name="code"

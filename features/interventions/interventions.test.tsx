@@ -4,6 +4,7 @@ import { fileURLToPath } from 'node:url';
 
 import { Skia } from '@shopify/react-native-skia';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 
 import { addPhoto } from '@/features/photos';
 import {
@@ -49,6 +50,18 @@ test('a half-written report is stored without leaving the field, so a kill loses
   expect(await readRow(device.workspace, 'interventions', id)).toMatchObject({
     report: 'The seal was',
   });
+});
+
+test('Complete with an empty report focuses the report field', async () => {
+  const device = await createTestDevice();
+  const { id } = await insertIntervention(device.workspace);
+  await renderApp(device, { path: `work/${id}` });
+  const focus = jest.mocked(TextInput.prototype.focus).mockClear();
+
+  for (const name of ['Start', 'Complete']) await pressButton(name);
+
+  await screen.findByText('Write the report first.');
+  expect(focus.mock.contexts).toMatchObject([{ props: { 'aria-label': 'Report' } }]);
 });
 
 test.each([

@@ -5,7 +5,7 @@ import { Card } from '@/components/card';
 import { Column } from '@/components/layout';
 import { Section } from '@/components/section';
 import { Text } from '@/components/text';
-import { TextField } from '@/components/text-field';
+import { TextField, type TextFieldProps } from '@/components/text-field';
 import { useWorkspace } from '@/contexts/workspace';
 import { type AutosavedText, useAutosavedText } from '@/hooks/use-autosaved-text';
 import type { Intervention } from '@/lib/database/tables/interventions';
@@ -24,9 +24,10 @@ export function useReportEditor(intervention: Intervention): AutosavedText {
 interface ReportSectionProps {
   details: InterventionDetails;
   editor: AutosavedText;
+  fieldRef: TextFieldProps['ref'];
 }
 
-export function ReportSection({ details, editor }: ReportSectionProps): ReactNode {
+export function ReportSection({ details, editor, fieldRef }: ReportSectionProps): ReactNode {
   const { t } = useTranslation();
 
   const { report } = details.intervention;
@@ -36,6 +37,7 @@ export function ReportSection({ details, editor }: ReportSectionProps): ReactNod
     return (
       <Section title={title} note={isSaved ? t('interventions.reportSaved') : undefined}>
         <TextField
+          ref={fieldRef}
           variant="paragraph"
           label={title}
           isLabelHidden

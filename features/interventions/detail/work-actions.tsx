@@ -10,6 +10,7 @@ import { ErrorText } from '@/components/notice';
 import { useWorkspace } from '@/contexts/workspace';
 import { useAction } from '@/hooks/use-action';
 import type { AutosavedText } from '@/hooks/use-autosaved-text';
+import { RuleError } from '@/lib/errors';
 
 import { FailureSheet } from '../failure/failure-sheet';
 import { reopenWork, validateWork } from '../mutations';
@@ -26,21 +27,36 @@ import { AssignSheet } from './team-section';
 interface WorkActionsProps {
   details: InterventionDetails;
   reportEditor: AutosavedText;
+  /** Called when completion is refused because the report is empty. */
+  onReportMissing: () => void;
 }
 
 function signalSuccess(): void {
   void notificationAsync(NotificationFeedbackType.Success);
 }
 
+function isReportMissing(error: unknown): boolean {
+  return error instanceof RuleError && error.messageKey === 'interventions.reportRequired';
+}
+
 /** The pinned buttons that move an intervention to its next status. */
-export function WorkActions({ details, reportEditor }: WorkActionsProps): ReactNode {
+export function WorkActions({
+  details,
+  reportEditor,
+  onReportMissing,
+}: WorkActionsProps): ReactNode {
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const [sheet, setSheet] = useState<'assign' | 'pause' | 'switch' | 'failure' | null>(null);
   const { intervention, rights, runningWork } = details;
   const action = useAction(async (mutate: typeof startWork) => {
     await reportEditor.flush();
-    await mutate(workspace, intervention.id);
+    try {
+      await mutate(workspace, intervention.id);
+    } catch (error) {
+      if (isReportMissing(error)) onReportMissing();
+      throw error;
+    }
     if (mutate === checkCompletable) setSheet('failure');
     else signalSuccess();
   });

@@ -91,6 +91,7 @@ export function InterventionForm({
       <FormTextField
         control={control}
         name="title"
+        autoFocus={!intervention && !presets.title}
         label={t('interventions.title')}
         placeholder={t('interventions.titleExample')}
       />

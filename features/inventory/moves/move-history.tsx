@@ -68,13 +68,14 @@ function MoveRow({ summary, showsItem }: { summary: MoveSummary; showsItem: bool
     <ListRow
       leading={<IconTile icon={MOVE_ICONS[move.kind]} tone={MOVE_TONES[move.kind]} />}
       title={(showsItem && itemName) || kindLabel}
-      subtitle={joinParts(showsItem && kindLabel, route, workNumber ?? workTitle)}
+      subtitle={joinParts(showsItem && kindLabel, route)}
       code={describeQuantity()}
       trailing={null}
       onPress={getPressHandler()}
     >
       <Text variant="secondary">
         {joinParts(
+          workNumber ?? workTitle,
           getUserName(move.userId),
           formatTimestamp(move.at),
           move.creationNumber === null && t('inventory.unsent'),
