@@ -42,9 +42,11 @@ function InterventionView({ details }: { details: InterventionDetails }): ReactN
   const { t } = useTranslation();
   const { intervention, rights } = details;
   const reportEditor = useReportEditor(intervention);
+  // The editor changes at each keystroke, and would re-render whatever received it.
+  const flushReport = reportEditor.flush;
   const reportFieldRef = useRef<ComponentRef<typeof TextInput>>(null);
   const listParts = isModuleEnabled(useViewer(), 'inventory') ? listPartsUsed : null;
-  const shareReport = useReportSharing(intervention.id, reportEditor, listParts);
+  const shareReport = useReportSharing(intervention.id, flushReport, listParts);
 
   return (
     <Screen
@@ -62,7 +64,7 @@ function InterventionView({ details }: { details: InterventionDetails }): ReactN
         rights.nextStep && (
           <WorkActions
             details={details}
-            reportEditor={reportEditor}
+            flushReport={flushReport}
             onReportMissing={() => reportFieldRef.current?.focus()}
           />
         )

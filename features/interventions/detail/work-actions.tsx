@@ -9,7 +9,6 @@ import { Row } from '@/components/layout';
 import { ErrorText } from '@/components/notice';
 import { useWorkspace } from '@/contexts/workspace';
 import { useAction } from '@/hooks/use-action';
-import type { AutosavedText } from '@/hooks/use-autosaved-text';
 import { RuleError } from '@/lib/errors';
 
 import { FailureSheet } from '../failure/failure-sheet';
@@ -26,7 +25,8 @@ import { AssignSheet } from './team-section';
 
 interface WorkActionsProps {
   details: InterventionDetails;
-  reportEditor: AutosavedText;
+  /** Saves the report's pending text. */
+  flushReport: () => Promise<void>;
   /** Called when completion is refused because the report is empty. */
   onReportMissing: () => void;
 }
@@ -42,7 +42,7 @@ function isReportMissing(error: unknown): boolean {
 /** The pinned buttons that move an intervention to its next status. */
 export function WorkActions({
   details,
-  reportEditor,
+  flushReport,
   onReportMissing,
 }: WorkActionsProps): ReactNode {
   const { t } = useTranslation();
@@ -50,7 +50,7 @@ export function WorkActions({
   const [sheet, setSheet] = useState<'assign' | 'pause' | 'switch' | 'failure' | null>(null);
   const { intervention, rights, runningWork } = details;
   const action = useAction(async (mutate: typeof startWork) => {
-    await reportEditor.flush();
+    await flushReport();
     try {
       await mutate(workspace, intervention.id);
     } catch (error) {

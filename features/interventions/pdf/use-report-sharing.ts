@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/contexts/services';
 import { useViewer, useWorkspace } from '@/contexts/workspace';
-import type { AutosavedText } from '@/hooks/use-autosaved-text';
 import { useFormatter } from '@/hooks/use-formatter';
 import { usePdfSharing } from '@/hooks/use-pdf-sharing';
 
@@ -12,7 +11,7 @@ import { type ListParts, loadReportContent } from './load-content';
 /** Returns a function that offers the PDF report to the share sheet. Null `listParts` omits parts. */
 export function useReportSharing(
   id: string,
-  reportEditor: AutosavedText,
+  flushReport: () => Promise<void>,
   listParts: ListParts | null,
 ): () => void {
   const { t, i18n } = useTranslation();
@@ -22,7 +21,7 @@ export function useReportSharing(
   const formatter = useFormatter();
 
   return usePdfSharing(t('interventions.pdf.preparing'), async () => {
-    await reportEditor.flush();
+    await flushReport();
     return buildReportDocument(await loadReportContent(workspace, id, listParts), {
       t,
       formatter,
