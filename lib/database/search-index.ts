@@ -36,7 +36,8 @@ function buildIndexScript(name: CollectionName, fields: string[]): string {
     drop trigger if exists ${index}Delete;
     drop table if exists ${index};
     create virtual table ${index} using fts5(
-      ${columns}, content = '${name}', columnsize = 0, tokenize = 'unicode61 remove_diacritics 2');
+      ${columns}, content = '${name}', columnsize = 0, prefix = 1,
+      tokenize = 'unicode61 remove_diacritics 2');
     ${buildInsertTrigger(name, fields)};
     create trigger ${index}Delete after delete on "${name}" begin ${rowRemoval} end;
     create trigger ${index}Update after update on "${name}"

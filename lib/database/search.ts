@@ -34,7 +34,8 @@ export function matchSearchText(name: CollectionName, searchText: string): SQL |
 }
 
 /**
- * Matches the same rows as `matchSearchText`, for one page in the order of an index.
+ * Matches the same rows as `matchSearchText`, for one page in the order of an index. The
+ * condition is valid only in the callback that received `orm`.
  *
  * SQLite would read and sort every matching row. If there are many, a unary plus makes it scan the
  * ordering index instead, and stop once the page is full.
@@ -47,16 +48,17 @@ export async function matchPagedSearchText(
   const rowids = selectMatchingRowids(name, searchText);
   if (!rowids) return undefined;
   const table = getTable(name);
-  const commonMatchCount = sql`(
-    select cast(coalesce(max(rowid), 0) / ${INDEX_ENTRIES_PER_ROW_READ} as integer) from ${table})`;
-  const [isCommon] = await orm.get<[number]>(
-    sql`select exists (${rowids} limit 1 offset ${commonMatchCount})`,
-  );
-  return isCommon ? sql`+${table}.rowid in (${rowids})` : sql`${table}.rowid in (${rowids})`;
+  const commonCount = sql`(
+    select cast(coalesce(max(rowid), 0) / ${INDEX_ENTRIES_PER_ROW_READ} as integer) + 1 from ${table})`;
+  const [isCommon, rowidsJson] = await orm.get<[number, string]>(sql`
+    select count(*) = ${commonCount}, json_group_array(rowid) from (${rowids} limit ${commonCount})`);
+  return isCommon
+    ? sql`+${table}.rowid in (${rowids})`
+    : sql`${table}.rowid in (select value from json_each(${rowidsJson}))`;
 }
 
 /** Lists a collection's matches in the order of their labels. */
-export async function searchRecords(
+export function searchRecords(
   orm: Orm,
   name: CollectionName,
   searchText: string,
@@ -66,7 +68,7 @@ export async function searchRecords(
   return orm
     .select()
     .from(getTable(name))
-    .where(searchFields && (await matchPagedSearchText(orm, name, searchText)))
+    .where(searchFields && matchSearchText(name, searchText))
     .orderBy(sql`${sql.identifier(labelField)} collate nocase`)
     .limit(page.limit)
     .offset(page.offset);
