@@ -9,13 +9,14 @@ import { SideBySide } from '@/components/side-by-side';
 import { TileGrid } from '@/components/tile-grid';
 import { useViewer } from '@/contexts/workspace';
 import { FirstSteps, useFirstStepsProgress } from '@/features/first-steps';
-import { ManagerWork, MyWork, SiteWork } from '@/features/interventions';
+import { ManagerWork, MyWork, SiteWork, TeamWork } from '@/features/interventions';
 import { NotificationBell } from '@/features/notifications';
 import { ResponsesToValidate } from '@/features/questionnaires';
 import { SearchButton } from '@/features/search';
 import { CurrentUserButton } from '@/features/session';
 import { SyncBadge } from '@/features/sync';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useIsExtraWideLayout } from '@/hooks/use-is-extra-wide-layout';
 import { useNow } from '@/hooks/use-now';
 
 import { useShortcuts } from './use-shortcuts';
@@ -38,6 +39,7 @@ function TodayWork(): ReactNode {
             label={t('interventions.new')}
             onPress={() => navigation.navigate('InterventionForm', {})}
           />
+          <TeamWork />
         </>
       )}
     </>
@@ -50,7 +52,9 @@ export function TodayScreen(): ReactNode {
   const now = useNow();
   const { isManager } = useViewer();
   const shortcuts = useShortcuts();
+  const isExtraWide = useIsExtraWideLayout();
 
+  const siteWork = !isManager && <SiteWork />;
   return (
     <Screen
       title={t('tabs.Today')}
@@ -70,15 +74,16 @@ export function TodayScreen(): ReactNode {
         main={
           <IfModuleEnabled module="interventions">
             <TodayWork />
+            {!isExtraWide && siteWork}
           </IfModuleEnabled>
         }
         side={
           <>
-            <IfModuleEnabled module="interventions">{!isManager && <SiteWork />}</IfModuleEnabled>
             <IfModuleEnabled module="questionnaires">
               <ResponsesToValidate />
             </IfModuleEnabled>
             <TileGrid tiles={shortcuts} />
+            <IfModuleEnabled module="interventions">{isExtraWide && siteWork}</IfModuleEnabled>
           </>
         }
       />

@@ -12,7 +12,7 @@ export { NewInterventionButton } from './form/new-intervention-button';
 export { EquipmentHistory, OpenWorkBadges } from './list/equipment-work';
 export { InterventionCard, InterventionCards } from './list/intervention-card';
 export { InterventionList } from './list/intervention-list';
-export { MyWork, SiteWork } from './list/today-work';
+export { MyWork, SiteWork, TeamWork } from './list/today-work';
 export { ManagerWork } from './manager/manager-work';
 export type { QueueName } from './manager/queries';
 export { WorkQueue } from './manager/work-queue';

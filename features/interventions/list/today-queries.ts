@@ -1,5 +1,5 @@
 import { addDays, startOfDay } from 'date-fns';
-import { and, asc, eq, gte, inArray, isNull, lt, not, or, type SQL, sql } from 'drizzle-orm';
+import { and, asc, eq, gte, inArray, isNull, lt, ne, not, or, type SQL, sql } from 'drizzle-orm';
 
 import { STARTED_STATUSES } from '@/data/statuses';
 import type { Orm } from '@/lib/database/database';
@@ -36,7 +36,7 @@ async function loadWorkPage(
 }
 
 /** Work that is started, unscheduled or planned up to the end of `day`, and work done that day. */
-export function loadMyWork(orm: Orm, userId: string, day: Date, limit: number): Promise<WorkPage> {
+function matchWorkOfDay(day: Date): SQL | undefined {
   const dayStart = startOfDay(day);
   const isDue = or(
     inArray(status, STARTED_STATUSES),
@@ -44,8 +44,22 @@ export function loadMyWork(orm: Orm, userId: string, day: Date, limit: number): 
     lt(plannedStart, addDays(dayStart, 1).toISOString()),
   );
   const isDoneThatDay = and(eq(status, 'done'), gte(completedAt, dayStart.toISOString()));
-  const condition = and(hasMember(assigneeIds, userId), or(and(isOpenWork, isDue), isDoneThatDay));
-  return loadWorkPage(orm, condition, limit);
+  return or(and(isOpenWork, isDue), isDoneThatDay);
+}
+
+export function loadMyWork(orm: Orm, userId: string, day: Date, limit: number): Promise<WorkPage> {
+  return loadWorkPage(orm, and(hasMember(assigneeIds, userId), matchWorkOfDay(day)), limit);
+}
+
+/** The day's work that is assigned to other people. */
+export function loadTeamWork(
+  orm: Orm,
+  userId: string,
+  day: Date,
+  limit: number,
+): Promise<WorkPage> {
+  const isAssignedToOthers = and(ne(status, 'planned'), not(hasMember(assigneeIds, userId)));
+  return loadWorkPage(orm, and(isAssignedToOthers, matchWorkOfDay(day)), limit);
 }
 
 /** Unassigned work, and colleagues' paused work. The device holds only the user's sites. */

@@ -10,13 +10,14 @@ import { QueryView } from '@/components/states';
 import { useViewer } from '@/contexts/workspace';
 import { useLocalQuery } from '@/hooks/use-local-query';
 import { useNow } from '@/hooks/use-now';
+import type { Orm } from '@/lib/database/database';
 
 import { InterventionCards } from './intervention-card';
-import { loadMyWork, loadSiteWork, type WorkPage } from './today-queries';
+import { loadMyWork, loadSiteWork, loadTeamWork, type WorkPage } from './today-queries';
 import { NewInterventionButton } from '../form/new-intervention-button';
 
 const PAGE_SIZE = 20;
-const FIRST_SITE_PAGE_SIZE = 3;
+const FIRST_SECTION_PAGE_SIZE = 3;
 
 function WorkCards({ page, onShowMore }: { page: WorkPage; onShowMore: () => void }): ReactNode {
   const { t } = useTranslation();
@@ -72,20 +73,49 @@ export function MyWork(): ReactNode {
   );
 }
 
-export function SiteWork(): ReactNode {
-  const { t } = useTranslation();
-  const { user } = useViewer();
-  const [limit, setLimit] = useState(FIRST_SITE_PAGE_SIZE);
-  const { data: page } = useLocalQuery(
-    ['siteWork', user.id, limit],
-    (orm) => loadSiteWork(orm, user.id, limit),
-    { keepsPreviousData: true },
-  );
+interface WorkSectionProps {
+  title: string;
+  /** Must hold every variable that `loadPage` uses, apart from its arguments. */
+  queryKey: readonly unknown[];
+  loadPage: (orm: Orm, limit: number) => Promise<WorkPage>;
+}
+
+/** Starts with a few cards, and takes no room while it has none. */
+function WorkSection({ title, queryKey, loadPage }: WorkSectionProps): ReactNode {
+  const [limit, setLimit] = useState(FIRST_SECTION_PAGE_SIZE);
+  const { data: page } = useLocalQuery([...queryKey, limit], (orm) => loadPage(orm, limit), {
+    keepsPreviousData: true,
+  });
 
   if (!page?.totalCount) return null;
   return (
-    <Section title={t('interventions.siteWork')} note={String(page.totalCount)}>
+    <Section title={title} note={String(page.totalCount)}>
       <WorkCards page={page} onShowMore={() => setLimit(limit + PAGE_SIZE)} />
     </Section>
+  );
+}
+
+export function SiteWork(): ReactNode {
+  const { t } = useTranslation();
+  const { user } = useViewer();
+  return (
+    <WorkSection
+      title={t('interventions.siteWork')}
+      queryKey={['siteWork', user.id]}
+      loadPage={(orm, limit) => loadSiteWork(orm, user.id, limit)}
+    />
+  );
+}
+
+export function TeamWork(): ReactNode {
+  const { t } = useTranslation();
+  const { user } = useViewer();
+  const day = startOfDay(useNow());
+  return (
+    <WorkSection
+      title={t('interventions.teamWork')}
+      queryKey={['teamWork', user.id, day]}
+      loadPage={(orm, limit) => loadTeamWork(orm, user.id, day, limit)}
+    />
   );
 }
