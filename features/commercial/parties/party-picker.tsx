@@ -45,7 +45,7 @@ function NewPartySheet({ partyType, onPick, onClose }: PartyPickerProps): ReactN
       <TextField
         autoFocus
         label={t('commercial.name')}
-        value={name}
+        defaultValue={name}
         onChangeText={setName}
         error={create.errorMessage}
       />

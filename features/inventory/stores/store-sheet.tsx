@@ -42,7 +42,7 @@ export function StoreSheet({ store, onSaved, onClose }: StoreSheetProps): ReactN
       {store && <ConflictNotes docId={store.id} />}
       <TextField
         label={t('inventory.name')}
-        value={name}
+        defaultValue={name}
         onChangeText={setName}
         error={isSubmitted && !trimmedName ? t('validation.required') : undefined}
       />
