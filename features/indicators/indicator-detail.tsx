@@ -53,7 +53,7 @@ function SubjectView({
           <Text variant="cardTitle" role="heading">
             {subject.label}
           </Text>
-          <FigureValue {...subject} />
+          <FigureValue value={subject.value} note={subject.note} />
           <QuoteBox title={t('indicators.formula')}>
             <Text>{subject.formula}</Text>
           </QuoteBox>
