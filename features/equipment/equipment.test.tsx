@@ -32,6 +32,17 @@ test('a code that is in use is refused, naming the equipment that has it', async
   expect(await readRows(device.workspace, 'equipment')).toHaveLength(1);
 });
 
+test('equipment that is missing can be added from a new intervention', async () => {
+  await renderApp(await createTestDevice(), { path: 'edit-work' });
+  await fireEvent.press(await screen.findByRole('button', { name: 'Equipment: Choose' }));
+
+  await fireEvent.press(await screen.findByRole('button', { name: 'Add equipment' }));
+  await fireEvent.changeText(await screen.findByLabelText('Name'), 'Feed pump');
+  await fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+  expect(await screen.findByRole('button', { name: 'Equipment: Feed pump' })).toBeOnTheScreen();
+});
+
 test('a meter preset fills in the name and the unit', async () => {
   await renderApp(await createTestDevice({ user: { role: 'manager' } }), { path: 'edit-meter' });
 

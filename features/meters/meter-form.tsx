@@ -75,7 +75,9 @@ export function MeterForm({ meter, equipmentId }: MeterFormProps): ReactNode {
           <FormField
             control={control}
             name="equipmentId"
-            render={(field) => <EquipmentField label={t('collections.equipment')} {...field} />}
+            render={(field) => (
+              <EquipmentField label={t('collections.equipment')} canAdd {...field} />
+            )}
           />
           <ChoiceGroup
             label={t('meters.measures')}

@@ -98,7 +98,7 @@ export function InterventionForm({
       <FormField
         control={control}
         name="equipmentId"
-        render={(field) => <EquipmentField label={t('collections.equipment')} {...field} />}
+        render={(field) => <EquipmentField label={t('collections.equipment')} canAdd {...field} />}
       />
       <FormField
         control={control}

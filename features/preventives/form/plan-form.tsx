@@ -70,6 +70,7 @@ export function PlanForm({ plan, equipmentId }: PlanFormProps): ReactNode {
             <EquipmentField
               {...field}
               label={t('collections.equipment')}
+              canAdd
               onChange={(id) => {
                 if (id !== field.value) form.setValue('meterId', null);
                 field.onChange(id);
