@@ -8,10 +8,13 @@ import type { Orm } from './database';
 export function createRowDecoder<Source extends Table>(
   table: Source,
 ): (values: readonly unknown[]) => Source['$inferSelect'] {
-  const columns = Object.entries(getTableColumns(table));
+  const columns = Object.entries(getTableColumns(table)).map(([field, column]) => ({
+    field,
+    column,
+  }));
   return (values) => {
     const row: Record<string, unknown> = {};
-    columns.forEach(([field, column], index) => {
+    columns.forEach(({ field, column }, index) => {
       const value = values[index];
       row[field] = value === null ? null : column.mapFromDriverValue(value);
     });

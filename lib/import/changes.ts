@@ -27,7 +27,8 @@ export function pickChanges(
   values: FieldValues,
 ): FieldValues {
   const changes: FieldValues = {};
-  for (const [field, value] of Object.entries(values)) {
+  for (const field of Object.keys(values)) {
+    const value = values[field];
     if (value === null || value === undefined || value === base?.[field]) continue;
     const column = base ? columns.find(({ key }) => key === field) : undefined;
     if (!base || !isSameField(column, base[field], value)) changes[field] = value;

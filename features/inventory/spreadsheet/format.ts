@@ -6,8 +6,9 @@ import { ignoreCase } from '@/lib/database/queries';
 import { type Item, items } from '@/lib/database/tables/inventory';
 import { RuleError } from '@/lib/errors';
 import { joinParts } from '@/lib/format';
+import { groupBy } from '@/lib/group-by';
 import { CodedRecordIndex } from '@/lib/import/coded-records';
-import { buildKey, loadByText, TextIndex } from '@/lib/import/lookup';
+import { buildKey, loadByText } from '@/lib/import/lookup';
 import { RowMatcher } from '@/lib/import/matcher';
 import { ImportPlanner } from '@/lib/import/planner';
 
@@ -33,7 +34,8 @@ async function planImport(orm: Orm, rows: ItemRow[], context: FormatContext): Pr
     const { name, code, unit, store } = row.values;
     const values = { name, code, unit };
     // Each store's row may claim the same item.
-    const getClaimId = (itemId: string): string => buildKey(itemId, store);
+    const storeKey = buildKey(store);
+    const getClaimId = (itemId: string): string => `${itemId}/${storeKey}`;
     const match = matcher.match({
       line: row.line,
       key: code ? buildKey(store, code) : buildKey(store, '', name),
@@ -75,10 +77,10 @@ export async function exportItems(orm: Orm, filters: ItemFilters): Promise<Expor
   const shownLevels = (await listStockLevels(orm, itemIds)).filter(
     ({ storeId }) => !filters.storeId || storeId === filters.storeId,
   );
-  const levelsByItem = new TextIndex(shownLevels, ({ itemId }) => itemId);
+  const levelsByItem = groupBy(shownLevels, ({ itemId }) => itemId);
   const rows = records.flatMap(({ id, name, code, unit }) => {
-    const levels = levelsByItem.find(id);
-    if (levels.length === 0) return { values: { name, code, unit } };
+    const levels = levelsByItem.get(id);
+    if (!levels) return { values: { name, code, unit } };
     return levels.map(({ storeName: store, bin, qty, minQty }) => ({
       values: { name, code, unit, store, bin, qty, minQty },
     }));

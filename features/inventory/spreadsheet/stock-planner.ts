@@ -15,6 +15,7 @@ import {
 } from '@/lib/database/tables/inventory';
 import { RuleError } from '@/lib/errors';
 import { joinParts } from '@/lib/format';
+import { groupBy } from '@/lib/group-by';
 import { translateNames } from '@/lib/import/columns';
 import { CellError } from '@/lib/import/errors';
 import { pickRecord, TextIndex } from '@/lib/import/lookup';
@@ -49,7 +50,7 @@ export async function loadStockPlanner(
   const locations = await LocationDirectory.load(orm);
   const allStores = await orm.select().from(stores);
   const storesByName = new TextIndex<StoreName>(allStores, ({ name }) => name);
-  const levelsByItem = new TextIndex(await listStockLevels(orm, itemIds), ({ itemId }) => itemId);
+  const levelsByItem = groupBy(await listStockLevels(orm, itemIds), ({ itemId }) => itemId);
   const storedStocks = await loadManyRows(orm, stocks, isAnyOf(stocks.itemId, itemIds));
   const stocksById = new Map(storedStocks.map((stock) => [stock.id, stock]));
   const latestMoves = await orm
@@ -62,7 +63,7 @@ export async function loadStockPlanner(
   const linesByStock = new Map<string, number>();
 
   function findLevel(itemId: string, storeId: string): StockLevel | undefined {
-    return levelsByItem.find(itemId).find((level) => level.storeId === storeId);
+    return levelsByItem.get(itemId)?.find((level) => level.storeId === storeId);
   }
 
   function isSameLevel(level: StockLevel | undefined, { values }: ItemRow): boolean {
@@ -73,9 +74,8 @@ export async function loadStockPlanner(
   /** Without a name, that is the item's own store, the only store, or the default one. */
   function listStores(itemId: string, { values }: ItemRow): readonly StoreName[] {
     if (values.store) return storesByName.find(values.store);
-    const levels = levelsByItem.find(itemId);
-    if (levels.length > 0)
-      return levels.map((level) => ({ id: level.storeId, name: level.storeName }));
+    const levels = levelsByItem.get(itemId);
+    if (levels) return levels.map((level) => ({ id: level.storeId, name: level.storeName }));
     if (allStores.length === 1) return allStores;
     return Object.values(defaultNames).flatMap(([name]) => storesByName.find(name));
   }
