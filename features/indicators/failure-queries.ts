@@ -65,7 +65,8 @@ export async function listEquipmentReliability(
     .innerJoin(equipment, eq(equipment.id, stoppages.equipmentId))
     .groupBy(stoppages.equipmentId)
     .orderBy(desc(failureCount), desc(downtimeHours));
-  return rows.map((row) => ({ ...row, ...computeReliability(row, countHours(scope.period)) }));
+  const periodHours = countHours(scope.period);
+  return rows.map((row) => ({ ...row, ...computeReliability(row, periodHours) }));
 }
 
 /** Counts `stoppedIds`, and the equipment that had any intervention by the end of the period. */

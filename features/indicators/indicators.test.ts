@@ -103,6 +103,13 @@ test('overlapping time entries count once towards the repair time', async () => 
   expect((await readIndicators()).mttrHours).toBe(5);
 });
 
+test('a repair without recorded time counts towards the number of repairs', async () => {
+  await insertTime(await insertDoneWork(10), 8, 12);
+  await insertDoneWork(11);
+
+  expect(await readIndicators()).toMatchObject({ repairCount: 2, mttrHours: 2 });
+});
+
 test('time entries that start together count once towards the repair time', async () => {
   const work = await insertDoneWork(10);
   await insertTime(work, 8, 11);

@@ -80,9 +80,10 @@ export interface Repairs {
 function selectRepairHours(): SQL {
   // A colleague's timer stays open on the device until the server ends it.
   const openEnd = sql`${interventions}."completedAt"`;
+  // A job has few entries, so looking them up again is faster than a window function.
   const coveredUntil = sql`(select max(coalesce(earlier."end", ${openEnd})) from ${timeEntries} earlier
     where earlier."interventionId" = entry."interventionId"
-      and (earlier.start, earlier.rowid) < (entry.start, entry.rowid))`;
+      and earlier.start <= entry.start and (earlier.start < entry.start or earlier.rowid < entry.rowid))`;
   const hours = selectUncoveredHours(
     sql`entry.start`,
     sql`coalesce(entry."end", ${openEnd})`,
