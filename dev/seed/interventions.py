@@ -90,12 +90,11 @@ PAST_JOBS = [
 ]
 # The share of corrective work for which the machine stopped.
 STOPPAGE_RATE = 0.7
-# Before the last BUSY_DAYS days, the history is sparse, which keeps seeding fast.
-BUSY_DAYS = 35
 COMING_DAYS = 12
-# The chance that a technician has a job in a given half of a working day.
-BUSY_BOOKING_RATE = 0.6
-SPARSE_BOOKING_RATE = 0.15
+# The chance that a technician has a job in a given half of a working day. It grows from the first
+# rate to the current one, as in a plant that records more and more of its work.
+FIRST_BOOKING_RATE = 0.05
+CURRENT_BOOKING_RATE = 0.65
 UNVALIDATED_JOB_COUNT = 6
 LINE_LEADERS = ["Lena Roth", "Marc Dubois", "Inês Carvalho"]
 SOUTH_CODES = {
@@ -164,15 +163,18 @@ class Booking(NamedTuple):
     code: str
     user: User
     start: datetime
+    lead_time: timedelta
 
 
 def pick_job(plant: Plant, user: User) -> tuple[Job, str]:
     """Pick a job, and a machine that it suits at the site of `user`."""
     is_south = user is plant.south_technician
     codes = [code for code in plant.ids if (code in SOUTH_CODES) == is_south]
-    return plant.randomizer.choice(
-        [(job, code) for job in PAST_JOBS for code in codes if code.startswith(job.code_prefix)]
-    )
+    codes_by_job = {
+        job: [code for code in codes if code.startswith(job.code_prefix)] for job in PAST_JOBS
+    }
+    job = plant.randomizer.choice([job for job in PAST_JOBS if codes_by_job[job]])
+    return job, plant.randomizer.choice(codes_by_job[job])
 
 
 def pick_bookings(plant: Plant, day_offsets: range) -> list[Booking]:
@@ -182,19 +184,20 @@ def pick_bookings(plant: Plant, day_offsets: range) -> list[Booking]:
     for day_offset in day_offsets:
         if plant.get_time(day_offset, 0).weekday() >= 5:
             continue
-        rate = BUSY_BOOKING_RATE if day_offset >= -BUSY_DAYS else SPARSE_BOOKING_RATE
+        growth = min(1, 1 + day_offset / HISTORY_DAYS) ** 3
+        rate = FIRST_BOOKING_RATE + (CURRENT_BOOKING_RATE - FIRST_BOOKING_RATE) * growth
         for first_hour, user in product((7, 12), team):
             if plant.randomizer.random() < rate and not is_absent(plant, user, day_offset):
                 start = plant.get_time(day_offset, first_hour + plant.randomizer.randint(0, 1))
-                bookings.append(Booking(*pick_job(plant, user), user, start))
+                lead_time = timedelta(hours=plant.randomizer.randint(20, 24 * COMING_DAYS))
+                bookings.append(Booking(*pick_job(plant, user), user, start, lead_time))
     return bookings
 
 
 def plan_booking(plant: Plant, booking: Booking) -> Intervention:
-    job, code, user, start = booking
+    job, code, user, start, lead_time = booking
     hours = plant.randomizer.choice([1, 2, 2, 3, 3])
     priority = 3 if job.is_preventive else plant.randomizer.randint(1, 3)
-    lead_time = timedelta(hours=plant.randomizer.randint(20, 24 * COMING_DAYS))
     return plan_job(plant, job, code, user, start, hours, priority, lead_time)
 
 
@@ -210,7 +213,8 @@ def seed_history(plant: Plant) -> None:
 
 def seed_coming_days(plant: Plant) -> None:
     for booking in pick_bookings(plant, range(1, COMING_DAYS + 1)):
-        plan_booking(plant, booking)
+        if booking.start - booking.lead_time < plant.now:
+            plan_booking(plant, booking)
 
 
 def seed_today(plant: Plant) -> None:
