@@ -9,14 +9,13 @@ import { useToneColors } from '@/hooks/use-palette';
 import { PressableSurface } from './pressable-surface';
 import { type Color, Text } from './text';
 
-/** A longer value takes the smaller size, to fit half the width of a phone. */
-const MAX_LARGE_VALUE_LENGTH = 7;
-
 interface FigureTileProps {
   label: string;
   value: string;
   /** Shows `value` as a remark, such as "No data". */
   isMissing?: boolean;
+  /** Shows `value` smaller, so that an amount of money fits half the width of a phone. */
+  isAmount?: boolean;
   note?: string;
   noteColor?: Color;
   tone: Tone;
@@ -29,6 +28,7 @@ export function FigureTile({
   label,
   value,
   isMissing,
+  isAmount,
   note,
   noteColor,
   tone,
@@ -37,7 +37,7 @@ export function FigureTile({
   const { fill } = useToneColors(tone);
   const isCompact = useIsCompactLayout();
 
-  const isSmall = isCompact || value.length > MAX_LARGE_VALUE_LENGTH;
+  const isSmall = isCompact || isAmount;
   return (
     <PressableSurface
       radius={RADIUS.card}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Column, Row } from '@/components/layout';
 import { HintRow, ListGroup, ListRow } from '@/components/list-row';
@@ -25,13 +25,14 @@ function RankingRow({
   onPress,
 }: RankingRowProps): ReactNode {
   const hasLargeText = useHasLargeText();
+  const minWidth = SPACING.xl * useWindowDimensions().fontScale;
 
   const measure = (
     <Row style={!hasLargeText && styles.measure}>
       <Column isFlexible aria-hidden>
         <ProgressBar fraction={failureCount / maxCount} label={label} tone="orange" />
       </Column>
-      <Text variant="strong" align="right" style={styles.count}>
+      <Text variant="strong" align="right" style={[styles.count, { minWidth }]}>
         {failureCount}
       </Text>
     </Row>
@@ -76,5 +77,5 @@ export function RankingSection({ ranking, onOpen }: RankingSectionProps): ReactN
 
 const styles = StyleSheet.create({
   measure: { width: '42%' },
-  count: { minWidth: SPACING.xl, flexShrink: 0 },
+  count: { flexShrink: 0 },
 });

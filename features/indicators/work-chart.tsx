@@ -99,6 +99,12 @@ export function WorkChart({ buckets, unit }: { buckets: Bucket[]; unit: BucketUn
     );
   }
   const plotMaxCount = Math.max(...counts) / TALLEST_BAR_SHARE;
+  // As fractions, because the chart rounds any other domain up, away from the labels' scale.
+  const barHeights = buckets.map(({ openedCount, closedCount }, index) => ({
+    index,
+    opened: openedCount / plotMaxCount,
+    closed: closedCount / plotMaxCount,
+  }));
   const digitScale = Math.max(1, String(Math.max(...counts)).length / 2);
   const minWidth = buckets.length * MIN_BUCKET_WIDTHS[unit] * digitScale;
   return (
@@ -122,15 +128,15 @@ export function WorkChart({ buckets, unit }: { buckets: Bucket[]; unit: BucketUn
         >
           <View style={[styles.plot, { height: plotHeight }]} aria-hidden>
             <CartesianChart
-              data={buckets.map((bucket, index) => ({ ...bucket, index }))}
+              data={barHeights}
               xKey="index"
-              yKeys={['openedCount', 'closedCount']}
-              domain={{ x: [-0.5, buckets.length - 0.5], y: [0, plotMaxCount] }}
+              yKeys={['opened', 'closed']}
+              domain={{ x: [-0.5, buckets.length - 0.5], y: [0, 1] }}
               yAxis={[{ lineWidth: 0, labelOffset: 0 }]}
             >
               {({ points, chartBounds }) => (
                 <Bars
-                  series={[points.openedCount, points.closedCount]}
+                  series={[points.opened, points.closed]}
                   chartBounds={chartBounds}
                   outlineColor={palette.outline}
                 />

@@ -30,6 +30,7 @@ function BalanceTile({ partyType }: { partyType: PartyType }): ReactNode {
     <FigureTile
       label={t(`trade.balances.${partyType}`)}
       value={formatMoney(amount)}
+      isAmount
       note={
         isOverdue
           ? t('trade.balances.overdue', { count: overdueCount })
