@@ -17,9 +17,6 @@ test('chat and notifications', async ({ openDevice }) => {
     .first()
     .waitFor();
   await captureScreen(device, 'notifications', 'opened');
-  await device.getButton(t('modules.chat')).click();
-  await expect(device.getField(t('chat.message'))).toBeVisible();
-  await captureScreen(device, 'intervention-chat', 'first-message');
 
   await device.openLink('/chat');
   await expect(device.getText('Day shift')).toBeVisible();
@@ -46,6 +43,12 @@ test('chat and notifications', async ({ openDevice }) => {
   await device.openLink('/edit-group');
   await device.tap(t('chat.createGroup'));
   await captureScreen(device, 'chat-group', 'invalid');
+
+  await device.restart();
+  await device.getText('Conveyor belt drifts left').first().click();
+  await device.getButton(t('modules.chat')).click();
+  await expect(device.getField(t('chat.message'))).toBeVisible();
+  await captureScreen(device, 'intervention-chat', 'empty');
 });
 
 test('shared access', async ({ openDevice }) => {

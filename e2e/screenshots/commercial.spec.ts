@@ -4,7 +4,7 @@ import { captureScreen, DEMO } from '../support/screenshots';
 test('parties, contracts, prices and costs', async ({ openDevice }) => {
   test.slow();
   const device = await openDevice(DEMO.manager);
-  const { t } = device;
+  const { app, t } = device;
   await device.goOffline();
 
   await device.followLink('/commercial');
@@ -14,7 +14,7 @@ test('parties, contracts, prices and costs', async ({ openDevice }) => {
   await device.getButton(t('commercial.lists.suppliers')).click();
   await expect(device.getButton('Aerolis')).toBeVisible();
   await captureScreen(device, 'suppliers', 'list');
-  await device.getButton('Aerolis').click();
+  await app.getByRole('button', { name: 'Aerolis' }).first().click();
   await expect(device.getButton('Compressor servicing')).toBeVisible();
   await captureScreen(device, 'supplier', 'detail');
   await device.tap(t('common.edit'));
@@ -24,7 +24,7 @@ test('parties, contracts, prices and costs', async ({ openDevice }) => {
   await device.followLink('/customers');
   await expect(device.getButton('Norvik')).toBeVisible();
   await captureScreen(device, 'customers', 'list');
-  await device.getButton('Laiterie').click();
+  await app.getByRole('button', { name: 'Laiterie' }).first().click();
   await expect(device.getButton('Vibration survey')).toBeVisible();
   await captureScreen(device, 'customer', 'detail');
 
@@ -68,7 +68,7 @@ test('parties, contracts, prices and costs', async ({ openDevice }) => {
   await device.openLink('/indicators');
   await device.getText(t('indicators.costs.perSite')).scrollIntoViewIfNeeded();
   await captureScreen(device, 'indicators', 'costs');
-  await device.app.getByTestId('figure-cost').click();
+  await app.getByTestId('figure-cost').click();
   await expect(device.getText(t('indicators.costs.formula'))).toBeVisible();
   await captureScreen(device, 'indicator', 'cost');
 });

@@ -1,5 +1,5 @@
 import { dragOver } from '../support/drag';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { captureScreen, DEMO } from '../support/screenshots';
 
 test('the team’s planning', async ({ openDevice }) => {
@@ -16,20 +16,23 @@ test('the team’s planning', async ({ openDevice }) => {
   await device.tap(t('planning.thisWeek'));
 
   const card = rows.getByRole('button', { name: t('statuses.assigned') }).first();
-  const cells = rows.getByRole('button', {
-    name: t('planning.assignTo', { name: 'Jonas Weber', day: '' }),
+  const cardLabel = await card.getAttribute('aria-label');
+  const cellLabel = t('planning.assignTo', { name: 'Jonas Weber', day: '' });
+  const cell = rows.getByRole('button', {
+    name: new RegExp(`${cellLabel}.* ${new Date().getDate()}$`),
   });
-  await dragOver(device, card, cells.first());
+  await dragOver(device, card, cell);
   await captureScreen(device, 'planning', 'dragging');
   await device.page.mouse.up();
   await device.getButton(t('common.undo')).waitFor();
   await captureScreen(device, 'planning', 'moved');
   await device.tap(t('common.undo'));
+  await expect(card).toHaveAccessibleName(cardLabel!);
 
   await card.click();
   await captureScreen(device, 'planning', 'move-sheet');
   await device.tap(t('common.close'));
-  await cells.first().click();
+  await cell.click();
   await captureScreen(device, 'planning', 'assign-sheet');
   await device.tap(t('common.close'));
 

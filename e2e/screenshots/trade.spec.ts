@@ -86,7 +86,10 @@ test('an order, from low stock to a partial delivery', async ({
   await device.followLink('/stock');
   await expect(device.getText(t('trade.reorder.notice', { count: 1 }))).toBeVisible();
   await captureScreen(device, 'stock', 'to-reorder');
-  await device.tap(t('trade.reorder.action'));
+  await device.app
+    .getByRole('button', { name: t('trade.reorder.action'), exact: true })
+    .first()
+    .click();
   await expect(device.getText('Northern Seals')).toBeVisible();
   await captureScreen(device, 'reorder', 'list');
 

@@ -65,7 +65,13 @@ export function ConversationView({ conversation }: { conversation: Conversation 
     <Notice icon="visibility" message={t('states.viewOnly')} />
   );
   return (
-    <Screen {...header} name={getConversationName(conversation)} body="fill" footer={footer}>
+    <Screen
+      {...header}
+      name={getConversationName(conversation)}
+      body="fill"
+      footer={footer}
+      hasFieldInFooter
+    >
       {/* The footer rises with the keyboard, and would otherwise cover the newest messages. */}
       <Column isFlexible style={{ paddingBottom: Math.max(0, keyboardHeight - insets.bottom) }}>
         <MessageList ref={listRef} conversation={conversation} />

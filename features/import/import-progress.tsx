@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, CardBand } from '@/components/card';
-import { Column } from '@/components/layout';
+import { Row } from '@/components/layout';
 import { ProgressBar } from '@/components/progress-bar';
 import { Screen } from '@/components/screen';
+import { EmptyState } from '@/components/states';
 import { Text } from '@/components/text';
 import type { ImportFormat } from '@/lib/csv/types';
 
@@ -21,14 +21,13 @@ export function ImportProgress({ format, fileName, fraction }: ImportProgressPro
   const percent = t('importExport.progress.percent', { percent: Math.round(fraction * 100) });
   return (
     <Screen overline={t('importExport.preview.title')} title={t(format.labelKey)}>
-      <Card tone="blue">
-        <CardBand tone="blue" icon="upload-file" label={title} code={percent} />
-        <Column padding="md">
-          <Text variant="heading">{fileName}</Text>
-          <ProgressBar fraction={fraction} label={title} />
-          <Text variant="secondary">{t('importExport.progress.hint')}</Text>
-        </Column>
-      </Card>
+      <EmptyState icon="upload-file" title={fileName} hint={t('importExport.progress.hint')}>
+        <Row justify="space-between">
+          <Text variant="label">{title}</Text>
+          <Text variant="code">{percent}</Text>
+        </Row>
+        <ProgressBar fraction={fraction} label={title} />
+      </EmptyState>
     </Screen>
   );
 }

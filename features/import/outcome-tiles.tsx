@@ -5,9 +5,9 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Row } from '@/components/layout';
 import { PressableSurface } from '@/components/pressable-surface';
 import { Text } from '@/components/text';
-import { RADIUS, SPACING, TONES } from '@/constants/tokens';
+import { RADIUS, SPACING } from '@/constants/tokens';
 import { useFormatter } from '@/hooks/use-formatter';
-import { usePalette } from '@/hooks/use-palette';
+import { usePalette, useToneColors } from '@/hooks/use-palette';
 import type { ImportSummary } from '@/lib/csv/preview';
 
 const OUTCOME_TONES = {
@@ -29,6 +29,45 @@ export function findFirstOutcome(summary: ImportSummary | undefined): Outcome {
   return (['invalidRows', ...OUTCOMES] as const).find((key) => summary?.[key].length) ?? 'creates';
 }
 
+interface OutcomeTileProps {
+  outcome: Outcome;
+  rowCount: number;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function OutcomeTile({ outcome, rowCount, isSelected, onPress }: OutcomeTileProps): ReactNode {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const toneColors = useToneColors(OUTCOME_TONES[outcome]);
+  const { formatNumber } = useFormatter();
+  const { fontScale } = useWindowDimensions();
+
+  const label = t(`importExport.outcomes.${outcome}`);
+  const count = formatNumber(rowCount);
+  const color = isSelected ? 'background' : 'text';
+  return (
+    <PressableSurface
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={`${label}: ${count}`}
+      radius={RADIUS.card}
+      fill={isSelected ? palette.text : undefined}
+      shadowColor={toneColors.fill}
+      style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_TILE_WIDTH * fontScale }}
+      faceStyle={styles.face}
+      onPress={onPress}
+    >
+      <Text variant="label" color={color}>
+        {label}
+      </Text>
+      <Text variant="heading" color={color}>
+        {count}
+      </Text>
+    </PressableSurface>
+  );
+}
+
 interface OutcomeTilesProps {
   summary: ImportSummary;
   value: Outcome;
@@ -37,39 +76,17 @@ interface OutcomeTilesProps {
 
 /** The number of rows with each outcome. The selected tile's rows are listed below. */
 export function OutcomeTiles({ summary, value, onChange }: OutcomeTilesProps): ReactNode {
-  const { t } = useTranslation();
-  const palette = usePalette();
-  const { formatNumber } = useFormatter();
-  const { fontScale } = useWindowDimensions();
   return (
     <Row role="radiogroup" gap="md" align="stretch" wraps>
-      {OUTCOMES.map((outcome) => {
-        const label = t(`importExport.outcomes.${outcome}`);
-        const count = formatNumber(summary[outcome].length);
-        const isSelected = outcome === value;
-        const color = isSelected ? 'background' : 'text';
-        return (
-          <PressableSurface
-            key={outcome}
-            role="radio"
-            aria-checked={isSelected}
-            aria-label={`${label}: ${count}`}
-            radius={RADIUS.card}
-            fill={isSelected ? palette.text : undefined}
-            shadowColor={TONES[OUTCOME_TONES[outcome]].fill}
-            style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_TILE_WIDTH * fontScale }}
-            faceStyle={styles.face}
-            onPress={() => onChange(outcome)}
-          >
-            <Text variant="label" color={color}>
-              {label}
-            </Text>
-            <Text variant="heading" color={color}>
-              {count}
-            </Text>
-          </PressableSurface>
-        );
-      })}
+      {OUTCOMES.map((outcome) => (
+        <OutcomeTile
+          key={outcome}
+          outcome={outcome}
+          rowCount={summary[outcome].length}
+          isSelected={outcome === value}
+          onPress={() => onChange(outcome)}
+        />
+      ))}
     </Row>
   );
 }

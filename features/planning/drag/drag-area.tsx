@@ -1,6 +1,6 @@
 import { selectionAsync } from 'expo-haptics';
 import { type ReactNode, useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, GestureStateManager, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -15,6 +15,7 @@ import { DragContext, type ViewRef } from './zones';
 
 const LIFT_DELAY_MS = 250;
 const TRACKING_INTERVAL_MS = 32;
+/** At a font scale of 1. */
 const LIFTED_CARD_WIDTH = 148;
 const LIFTED_CARD_MARGIN = SPACING.md;
 /** Holds the lifted card above the finger that would otherwise hide it. */
@@ -41,6 +42,7 @@ export function DragArea({
   children,
 }: DragAreaProps): ReactNode {
   const palette = usePalette();
+  const cardWidth = LIFTED_CARD_WIDTH * useWindowDimensions().fontScale;
   const areaRef: ViewRef = useRef(null);
   const pointer = useSharedValue<Point>({ x: 0, y: 0 });
   const bounds = useSharedValue({ x: 0, y: 0, width: 0 });
@@ -98,8 +100,8 @@ export function DragArea({
 
   const position = useAnimatedStyle(() => {
     const { x, y, width } = bounds.get();
-    const left = pointer.get().x - x - LIFTED_CARD_WIDTH / 2;
-    const maxLeft = width - LIFTED_CARD_WIDTH - LIFTED_CARD_MARGIN;
+    const left = pointer.get().x - x - cardWidth / 2;
+    const maxLeft = width - cardWidth - LIFTED_CARD_MARGIN;
     return {
       transform: [
         { translateX: Math.max(LIFTED_CARD_MARGIN, Math.min(left, maxLeft)) },
@@ -115,7 +117,10 @@ export function DragArea({
         <View ref={areaRef} collapsable={false} style={styles.area}>
           {children}
           {card && (
-            <Animated.View testID="lifted-card" style={[styles.card, { boxShadow }, position]}>
+            <Animated.View
+              testID="lifted-card"
+              style={[styles.card, { width: cardWidth, boxShadow }, position]}
+            >
               {renderLiftedCard(card)}
             </Animated.View>
           )}
@@ -131,7 +136,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: 0,
     left: 0,
-    width: LIFTED_CARD_WIDTH,
     borderRadius: RADIUS.button,
     pointerEvents: 'none',
   },

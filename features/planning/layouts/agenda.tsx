@@ -1,6 +1,12 @@
-import type { ReactNode } from 'react';
+import { type ComponentRef, type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  type LayoutChangeEvent,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import { Card } from '@/components/card';
 import { Column, Row } from '@/components/layout';
@@ -15,6 +21,8 @@ import { type Cell, hasBookings, type StaffRow } from '../week';
 
 /** Fits the widest weekday at a font scale of 1, so that every day's jobs line up. */
 const DATE_TEXT_WIDTH = 40;
+/** What stays in view above today, which is the person's load on a Monday. */
+const TODAY_OFFSET = 120;
 
 function AgendaDay({ cell }: { cell: Cell }): ReactNode {
   const { t } = useTranslation();
@@ -50,17 +58,33 @@ function AgendaDay({ cell }: { cell: Cell }): ReactNode {
   );
 }
 
-/** One person's week, day by day. */
+/** One person's week, day by day. It opens on today. */
 export function Agenda({ row }: { row: StaffRow }): ReactNode {
+  const { today } = useBoard();
+  const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
+  const hasScrolled = useRef(false);
+
+  function scrollToDay({ nativeEvent }: LayoutChangeEvent): void {
+    if (hasScrolled.current) return;
+    hasScrolled.current = true;
+    scrollView.current?.scrollTo({ y: nativeEvent.layout.y - TODAY_OFFSET, animated: false });
+  }
+
   return (
-    <ScrollView refreshControl={<SyncRefreshControl />} contentContainerStyle={styles.content}>
+    <ScrollView
+      ref={scrollView}
+      refreshControl={<SyncRefreshControl />}
+      contentContainerStyle={styles.content}
+    >
       <Card>
         <Column padding="md">
           <PersonLoad row={row} />
         </Column>
       </Card>
       {row.cells.map((cell) => (
-        <AgendaDay key={cell.day} cell={cell} />
+        <View key={cell.day} onLayout={cell.day === today ? scrollToDay : undefined}>
+          <AgendaDay cell={cell} />
+        </View>
       ))}
     </ScrollView>
   );

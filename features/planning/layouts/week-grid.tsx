@@ -28,10 +28,11 @@ function DayHeader({ day, isNarrow }: { day: Day; isNarrow: boolean }): ReactNod
   const { formatter, today } = useBoard();
 
   const isToday = day === today;
+  const label = describeDay(day, formatter);
   return (
     <View style={[getColumnStyle(isNarrow), isToday && { backgroundColor: palette.text }]}>
       <Text variant="label" color={isToday ? 'surface' : 'text'} style={styles.dayLabel}>
-        {describeDay(day, formatter)}
+        {isNarrow ? label.replace(' ', '\n') : label}
       </Text>
     </View>
   );
@@ -89,7 +90,9 @@ export function WeekGrid({ days, rows }: Week): ReactNode {
           <View testID="staff-row" style={[styles.row, { borderColor: palette.divider }]}>
             {!fitsSideColumns && (
               <View style={[styles.personBand, { backgroundColor: palette.background }]}>
-                <PersonLoad row={row} />
+                <View style={styles.personInBand}>
+                  <PersonLoad row={row} />
+                </View>
               </View>
             )}
             <View style={styles.cells}>
@@ -121,6 +124,7 @@ const styles = StyleSheet.create({
   cells: { flexDirection: 'row' },
   personColumn: { width: PERSON_COLUMN_WIDTH, padding: SPACING.md },
   personBand: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
+  personInBand: { maxWidth: 320 },
   column: { flex: 1 },
   narrowColumn: { width: NARROW_COLUMN_WIDTH },
   cell: { borderLeftWidth: 1 },

@@ -9,6 +9,7 @@ import { MODULE_ICONS } from '@/data/modules';
 import { useLocalQuery } from '@/hooks/use-local-query';
 import { ignoreCase } from '@/lib/database/queries';
 import { meters } from '@/lib/database/tables/meters';
+import { joinParts } from '@/lib/format';
 
 interface MeterFieldProps {
   equipmentId: string | null;
@@ -39,8 +40,7 @@ export function MeterField({ equipmentId, value, onChange, error }: MeterFieldPr
             role="radio"
             aria-checked={meter.id === value}
             icon={MODULE_ICONS.meters}
-            title={meter.name}
-            code={meter.unit}
+            title={joinParts(meter.name, meter.unit)}
             trailing={
               <Icon name={meter.id === value ? 'radio-button-checked' : 'radio-button-unchecked'} />
             }

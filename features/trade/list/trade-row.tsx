@@ -8,12 +8,14 @@ import { Text } from '@/components/text';
 import { SPACING } from '@/constants/tokens';
 import { useMoneyFormat } from '@/features/commercial';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useOrganisationDay } from '@/hooks/use-organisation-day';
 import { usePushScreen } from '@/hooks/use-push-screen';
 import { joinParts } from '@/lib/format';
 
 import { describeStatus } from '../describe-status';
 import { TRADE_KINDS } from '../kinds';
-import type { TradeSummary } from '../queries';
+import { OverdueBadge } from '../overdue-badge';
+import { isOverdue, type TradeSummary } from '../queries';
 
 interface TradeRowProps {
   summary: TradeSummary;
@@ -27,6 +29,7 @@ export function TradeRow({ summary, isPartyHidden = false }: TradeRowProps): Rea
   const pushScreen = usePushScreen();
   const formatMoney = useMoneyFormat();
   const { formatDay } = useFormatter();
+  const { today } = useOrganisationDay();
   const { id, collection, number, title, partyName, date, total } = summary;
   const { icon, detailRoute } = TRADE_KINDS[collection];
 
@@ -38,7 +41,11 @@ export function TradeRow({ summary, isPartyHidden = false }: TradeRowProps): Rea
       onPress={() => pushScreen(detailRoute, { id })}
     >
       <Row wraps justify="space-between" style={{ marginTop: SPACING.xs }}>
-        <Badge {...describeStatus(summary, t)} />
+        {isOverdue(summary, today) ? (
+          <OverdueBadge summary={summary} />
+        ) : (
+          <Badge {...describeStatus(summary, t)} />
+        )}
         <Text variant="code">{formatMoney(total)}</Text>
       </Row>
     </ListRow>
