@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { type ReactNode, use, useLayoutEffect } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactNode, use, useEffect, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -50,9 +50,16 @@ export function PagedList<Item extends { id: string }>({
     if (firstId !== undefined) listPane?.reportFirstId(firstId);
   }, [listPane, firstId]);
 
+  const listRef = useRef<FlashListRef<Item>>(null);
+  const isFiltered = onClearFilters !== undefined;
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [isFiltered]);
+
   if (query.isSuccess && query.data.length > 0) {
     return (
       <FlashList
+        ref={listRef}
         data={query.data}
         keyExtractor={(item) => item.id}
         renderItem={({ item, index }) => (

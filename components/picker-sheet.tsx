@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { IconName } from '@/data/icons';
 import { usePagedQuery } from '@/hooks/use-local-query';
@@ -38,6 +39,7 @@ function PickerList<Item extends { id: string }>({
   onPick,
   searchAction,
 }: PickerListProps<Item>): ReactNode {
+  const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const query = usePagedQuery([...queryKey, searchText], (orm, page) =>
     search(orm, searchText, page),
@@ -69,7 +71,9 @@ function PickerList<Item extends { id: string }>({
         query={query}
         renderItem={renderItem}
         gap="sm"
-        emptyState={<EmptyState icon={icon} title={emptyTitle} />}
+        emptyState={
+          <EmptyState icon={icon} title={emptyTitle} hint={t('states.nothingToChooseHint')} />
+        }
         onClearFilters={searchText ? () => setSearchText('') : undefined}
       />
     </>

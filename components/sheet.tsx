@@ -15,6 +15,7 @@ import { SheetScrollView } from './sheet-scroll-view';
 import { Text } from './text';
 
 const MAX_SHEET_WIDTH = 560;
+const MAX_DIALOG_HEIGHT = 800;
 
 interface SheetProps {
   title: string;
@@ -123,6 +124,7 @@ const styles = StyleSheet.create({
   },
   dialog: {
     maxWidth: MAX_SHEET_WIDTH,
+    maxHeight: MAX_DIALOG_HEIGHT,
     borderBottomWidth: OUTLINE_WIDTH,
     borderRadius: 2 * RADIUS.card,
   },

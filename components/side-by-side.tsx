@@ -9,7 +9,7 @@ import { useIsExtraWideLayout } from '@/hooks/use-is-extra-wide-layout';
 
 import { Column } from './layout';
 
-const MAIN_FRACTION = 4 / 7;
+const EXTRA_WIDE_MAIN_FRACTION = 4 / 7;
 
 interface SideBySideProps {
   main: ReactNode;
@@ -25,6 +25,8 @@ export function SideBySide({ main, side, needsExtraWidth = false }: SideBySidePr
   const totalWidth = useSafeAreaFrame().width - RAIL_WIDTH;
   const parentWidth = use(PaneWidthContext);
 
+  const mainFraction = isExtraWide ? EXTRA_WIDE_MAIN_FRACTION : 1 / 2;
+
   function renderColumn(children: ReactNode, fraction: number): ReactNode {
     return (
       <Column gap="lg" style={isSplit && { flex: fraction }}>
@@ -37,8 +39,8 @@ export function SideBySide({ main, side, needsExtraWidth = false }: SideBySidePr
 
   return (
     <Column gap={isSplit ? 'xl' : 'lg'} style={isSplit && styles.columns}>
-      {renderColumn(main, MAIN_FRACTION)}
-      {renderColumn(side, 1 - MAIN_FRACTION)}
+      {renderColumn(main, mainFraction)}
+      {renderColumn(side, 1 - mainFraction)}
     </Column>
   );
 }

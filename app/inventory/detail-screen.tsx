@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { RecordScreen } from '@/components/record-screen';
 import { Screen } from '@/components/screen';
 import {
-  ItemActionButton,
   ItemHeading,
   ItemMenu,
   ItemStock,
+  PrimaryItemButton,
   RecentMoves,
   useItemDetails,
 } from '@/features/inventory';
@@ -25,7 +25,7 @@ export function ItemDetail({ id }: { id: string }): ReactNode {
         <Screen
           code={item.code}
           actions={<ItemMenu item={item} />}
-          footer={<ItemActionButton item={item} action="issue" isPrimary />}
+          footer={<PrimaryItemButton item={item} />}
           isRefreshable
         >
           <ItemHeading item={item} />

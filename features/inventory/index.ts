@@ -4,7 +4,7 @@ export { ItemHeading } from './items/item-heading';
 export { ItemList } from './items/item-list';
 export { ItemMenu } from './items/item-menu';
 export { ItemPicker } from './items/item-picker';
-export { ItemActionButton, ItemStock } from './items/item-stock';
+export { ItemStock, PrimaryItemButton } from './items/item-stock';
 export {
   filterItems,
   findDefaultStoreId,

@@ -97,6 +97,7 @@ export function ScanPanel(): ReactNode {
   return (
     <>
       <SideBySide
+        needsExtraWidth
         main={<Scanner isActive={isCameraActive} isLarge={isWide} onScan={handleCode} />}
         side={alternatives}
       />

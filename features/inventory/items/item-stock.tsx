@@ -35,7 +35,7 @@ interface ActionButtonProps {
   isPrimary?: boolean;
 }
 
-export function ItemActionButton({ item, action, isPrimary }: ActionButtonProps): ReactNode {
+function ItemActionButton({ item, action, isPrimary }: ActionButtonProps): ReactNode {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -54,6 +54,16 @@ export function ItemActionButton({ item, action, isPrimary }: ActionButtonProps)
       )}
     </>
   );
+}
+
+/** A manager's first step with an item that no store holds is to receive it. */
+function usePrimaryAction(item: ItemDetails): ActionName {
+  return canManageInventory(useViewer()) && item.levels.length === 0 ? 'receive' : 'issue';
+}
+
+export function PrimaryItemButton({ item }: { item: ItemDetails }): ReactNode {
+  const action = usePrimaryAction(item);
+  return <ItemActionButton key={action} item={item} action={action} isPrimary />;
 }
 
 function LevelRow({ item, level }: { item: ItemDetails; level: StockLevel }): ReactNode {
@@ -112,6 +122,7 @@ function LevelRow({ item, level }: { item: ItemDetails; level: StockLevel }): Re
 export function ItemStock({ item }: { item: ItemDetails }): ReactNode {
   const { t } = useTranslation();
   const canManage = canManageInventory(useViewer());
+  const primaryAction = usePrimaryAction(item);
   const [isPickingStore, setIsPickingStore] = useState(false);
   const [addedStoreId, setAddedStoreId] = useState<string | null>(null);
 
@@ -131,7 +142,9 @@ export function ItemStock({ item }: { item: ItemDetails }): ReactNode {
         </ListGroup>
       </Section>
       <Row wraps>
-        {canManage && <ItemActionButton item={item} action="receive" />}
+        {canManage && primaryAction !== 'receive' && (
+          <ItemActionButton item={item} action="receive" />
+        )}
         {canManage && <ItemActionButton item={item} action="transfer" />}
         <ItemActionButton item={item} action="count" />
       </Row>

@@ -1,0 +1,22 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createTestDevice, insertRow } from '@/tests/support/device';
+import { renderApp } from '@/tests/support/render-app';
+
+test('an item that no store holds offers a manager Receive instead of Issue', async () => {
+  const device = await createTestDevice({ user: { role: 'manager' } });
+  const item = await insertRow(device.workspace, 'items', { name: 'Seal' });
+
+  await renderApp(device, { path: `items/${item.id}` });
+
+  expect(await screen.findByRole('button', { name: 'Receive' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Issue' })).toBeNull();
+});
+
+test('a common unit fills in the unit', async () => {
+  await renderApp(await createTestDevice({ user: { role: 'manager' } }), { path: 'edit-item' });
+
+  await fireEvent.press(await screen.findByRole('radio', { name: 'Litres' }));
+
+  expect(screen.getByLabelText('Unit')).toHaveDisplayValue('L');
+});
