@@ -5,7 +5,6 @@ test('parties, contracts, prices and costs', async ({ openDevice }) => {
   test.slow();
   const device = await openDevice(DEMO.manager);
   const { app, t } = device;
-  await device.goOffline();
 
   await device.followLink('/commercial');
   await expect(device.getButton(t('commercial.lists.suppliers'))).toBeVisible();
@@ -45,6 +44,10 @@ test('parties, contracts, prices and costs', async ({ openDevice }) => {
   await device.getButton('Compressor servicing').click();
   await expect(device.getButton(t('contracts.share'))).toBeVisible();
   await captureScreen(device, 'contract', 'detail');
+  await device.getButton('Signed contract').click();
+  await expect(device.getText(t('documents.page', { page: 1, pageCount: 1 }))).toBeVisible();
+  await captureScreen(device, 'attachment', 'pdf');
+  await device.tap(t('common.back'));
   await device.tap(t('common.edit'));
   await expect(device.getField(t('commercial.subject'))).toBeVisible();
   await captureScreen(device, 'contract', 'form');

@@ -14,13 +14,10 @@ import { useViewer } from '@/contexts/workspace';
 import { COMMERCIAL_ICONS, PARTY_ROUTES, type PartyType } from '@/data/commercial';
 import { usePagedQuery } from '@/hooks/use-local-query';
 import { PARTY_COLLECTIONS } from '@/lib/database/tables/parties';
-import { joinParts } from '@/lib/format';
 
 import { listParties } from './queries';
 import { exportParties } from './spreadsheet';
 import { canCreateCommercial } from '../rights';
-
-const NO_BREAK_SPACE = '\u00a0';
 
 export function PartyList({
   partyType,
@@ -62,7 +59,7 @@ export function PartyList({
         <ListCard
           leading={<IconTile icon={icon} tone="grey" />}
           title={name}
-          subtitle={joinParts(contact, phone.replaceAll(' ', NO_BREAK_SPACE) || email)}
+          subtitle={[contact, phone || email].filter(Boolean).join('\n')}
           isSelected={id === selectedId}
           onPress={() => onOpen(id)}
         />

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Badge } from '@/components/badge';
 import { Row } from '@/components/layout';
@@ -40,14 +41,21 @@ export function TradeRow({ summary, isPartyHidden = false }: TradeRowProps): Rea
       subtitle={joinParts(isPartyHidden ? title : partyName, formatDay(date))}
       onPress={() => pushScreen(detailRoute, { id })}
     >
-      <Row wraps justify="space-between" style={{ marginTop: SPACING.xs }}>
+      <Row wraps gap="xs" style={styles.status}>
         {isOverdue(summary, today) ? (
           <OverdueBadge summary={summary} />
         ) : (
           <Badge {...describeStatus(summary, t)} />
         )}
-        <Text variant="code">{formatMoney(total)}</Text>
+        <Text variant="code" style={styles.total}>
+          {formatMoney(total)}
+        </Text>
       </Row>
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({
+  status: { marginTop: SPACING.xs },
+  total: { marginLeft: 'auto' },
+});
