@@ -52,3 +52,15 @@ test('entries expire 30 days after a jump of the clock', async () => {
 
   expect(await readOutbox(device.workspace)).toEqual([]);
 });
+
+test('entries also expire on a device that syncs only every 10 days', async () => {
+  const device = await createDeviceWithSentEntry();
+  const start = new Date();
+
+  for (let day = 10; day <= 50; day += 10) {
+    device.services.clock.now = () => addDays(start, day);
+    await device.sync();
+  }
+
+  expect(await readOutbox(device.workspace)).toEqual([]);
+});
