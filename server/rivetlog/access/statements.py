@@ -35,6 +35,14 @@ class Rights(NamedTuple):
     grants: frozenset[tuple[str, str | None, str]]
 
 
+class CompiledStatement(NamedTuple):
+    sql: str
+    # In the order of the placeholders `$1`, `$2` and so on.
+    parameter_names: list[str]
+    # The values that the statement itself contains. The caller supplies the others.
+    constants: dict[str, object]
+
+
 def get_rights(viewer: Viewer) -> Rights:
     return Rights(
         is_manager=viewer.is_manager,
@@ -70,15 +78,14 @@ def build_shared_statement(
 @lru_cache(maxsize=MAX_CACHED_STATEMENT_COUNT)
 def compile_shared_statement(
     build_statement: Callable[..., ClauseElement], rights: Rights, *arguments: Hashable
-) -> tuple[str, dict[str, object]]:
-    """Return the SQL, and the default value of each parameter in the order of the placeholders."""
+) -> CompiledStatement:
     statement = build_statement(build_template_viewer(rights), *arguments)
     compiled = cast(SQLCompiler, statement.compile(db.engine))
     unbound_names = [name for name, parameter in compiled.binds.items() if parameter.required]
     expanded = compiled.construct_expanded_state(dict.fromkeys(unbound_names))
-    return expanded.statement, {
-        name: expanded.parameters[name] for name in expanded.positiontup or []
-    }
+    names = list(expanded.positiontup or [])
+    constants = {name: expanded.parameters[name] for name in names if name not in unbound_names}
+    return CompiledStatement(expanded.statement, names, constants)
 
 
 def build_viewer_parameters(viewer: Viewer) -> dict[str, object]:
@@ -113,6 +120,7 @@ def execute_compiled_for_viewer(
 
     For a statement over every collection, SQLAlchemy's cache lookup alone takes a millisecond.
     """
-    sql, defaults = compile_shared_statement(build_statement, get_rights(viewer), *arguments)
-    values = defaults | build_viewer_parameters(viewer) | parameters
-    return db.session.connection().exec_driver_sql(sql, tuple(values[name] for name in defaults))
+    statement = compile_shared_statement(build_statement, get_rights(viewer), *arguments)
+    values = statement.constants | build_viewer_parameters(viewer) | parameters
+    ordered_values = tuple(values[name] for name in statement.parameter_names)
+    return db.session.connection().exec_driver_sql(statement.sql, ordered_values)
