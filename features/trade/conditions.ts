@@ -45,9 +45,9 @@ export function matchAwaited(collection: TradeCollection): SQL {
   if (collection !== 'orders') return isSent;
   const hasOutstandingLine = sql`exists (select 1 from jsonb_each(${lines}) line
     where ${buildReceivedQty(collection)} < line.value ->> 'qty')`;
-  return sql`case ${partyType} when 'supplier'
+  return sql`(${isIndexedAsOpen} and case ${partyType} when 'supplier'
     then ${inArray(status, ['sent', 'accepted'])} and ${hasOutstandingLine}
-    else ${isSent} end`;
+    else ${isSent} end)`;
 }
 
 function matchPartyName(collection: TradeCollection, partyType: PartyType, text: string): SQL {
@@ -93,7 +93,6 @@ export function matchTradeFilters(
     matchText(collection, searchText),
     partyType ? eq(table.partyType, partyType) : undefined,
     status ? eq(table.status, status) : undefined,
-    deadline && collection === 'orders' ? isIndexedAsOpen : undefined,
     deadline ? matchAwaited(collection) : undefined,
     deadline === 'overdue' ? lt(table.dueDate, today) : undefined,
   );
