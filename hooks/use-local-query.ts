@@ -58,7 +58,11 @@ export function usePagedQuery<Item>(
 
 /** Never cancels a refresh that is running, because the pages already loaded would stay stale. */
 export function loadNextPage(query: PagedQuery<unknown>): void {
-  if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
+  if (!query.hasNextPage) return;
+  void query.fetchNextPage({ cancelRefetch: false }).then((result) => {
+    // During a refresh, the call has only waited for it.
+    if (query.isRefetching) loadNextPage(result);
+  });
 }
 
 /** The data is null when `id` is null or the device has no such record. */
