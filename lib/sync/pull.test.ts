@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { delayReply, failWithStatus } from '@/dev/stand-ins/server';
 import { loadDraft, saveDraft } from '@/lib/database/drafts';
 import { uploadPendingFiles } from '@/lib/media/uploads';
-import { readOutbox, readRows } from '@/tests/support/device';
+import { readRows } from '@/tests/support/device';
 import {
   acceptEntries,
   addTestPhoto,
