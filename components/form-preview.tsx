@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { IconName } from '@/data/icons';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 
 import { Card, CardBand } from './card';
 import { Column } from './layout';
@@ -28,7 +29,10 @@ export function FormPreview({
   ...bandProps
 }: FormPreviewProps): ReactNode {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
 
+  // Its lines would be cut short, and the fields need the room.
+  if (hasLargeText) return null;
   const hasName = name.trim() !== '';
   return (
     <View aria-hidden>
