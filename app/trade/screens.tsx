@@ -38,7 +38,8 @@ export function defineScreens(collection: TradeCollection, formPath: string): Co
         renderList={(selection) => (
           <TradeList
             collection={collection}
-            awaitedPartyType={params?.awaitedPartyType}
+            isAwaited={params?.isAwaited}
+            partyType={params?.partyType}
             {...selection}
           />
         )}

@@ -38,7 +38,7 @@ function BalanceTile({ partyType }: { partyType: PartyType }): ReactNode {
       }
       noteColor={isOverdue ? 'error' : undefined}
       tone={BALANCE_TONES[partyType]}
-      onPress={() => navigation.navigate('Invoices', { awaitedPartyType: partyType })}
+      onPress={() => navigation.navigate('Invoices', { isAwaited: true, partyType })}
     />
   );
 }

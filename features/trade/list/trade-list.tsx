@@ -24,8 +24,10 @@ import { exportTradeDocuments } from './spreadsheet';
 import { ReorderNotice } from '../reorder/entry-points';
 
 export interface TradeListParams {
-  /** Starts on the awaited records of this party type. */
-  awaitedPartyType?: PartyType;
+  /** Starts on the records that await an answer, a payment or a delivery. */
+  isAwaited?: boolean;
+  /** Starts on the records of this party type. */
+  partyType?: PartyType;
 }
 
 interface TradeListProps extends ListSelection, TradeListParams {
@@ -34,7 +36,8 @@ interface TradeListProps extends ListSelection, TradeListParams {
 
 export function TradeList({
   collection,
-  awaitedPartyType,
+  isAwaited,
+  partyType,
   selectedId,
   onOpen,
 }: TradeListProps): ReactNode {
@@ -42,11 +45,11 @@ export function TradeList({
   const navigation = useNavigation();
   const { today } = useOrganisationDay();
   const canCreate = listPartyTypes(useViewer(), collection, 'use').length > 0;
-  const [filters, setFilters] = useState<TradeFilters>(
-    awaitedPartyType
-      ? { ...NO_TRADE_FILTERS, partyType: awaitedPartyType, deadline: 'awaited' }
-      : NO_TRADE_FILTERS,
-  );
+  const [filters, setFilters] = useState<TradeFilters>({
+    ...NO_TRADE_FILTERS,
+    partyType: partyType ?? null,
+    deadline: isAwaited ? 'awaited' : null,
+  });
   const query = usePagedQuery(['tradeList', collection, filters, today], (orm, page) =>
     listTradeSummaries(orm, collection, matchTradeFilters(collection, filters, today), page),
   );

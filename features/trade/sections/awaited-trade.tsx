@@ -27,7 +27,7 @@ function AwaitedSection({ collection }: { collection: TradeCollection }): ReactN
 
   const showAllAction = {
     label: t('common.showAll'),
-    onPress: () => navigation.navigate(COMMERCIAL_LIST_ROUTES[collection]),
+    onPress: () => navigation.navigate(COMMERCIAL_LIST_ROUTES[collection], { isAwaited: true }),
   };
   return (
     <Section
