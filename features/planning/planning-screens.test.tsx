@@ -82,6 +82,16 @@ test('choosing only the first day saves an absence of one day', async () => {
   expect(await screen.findByText('Leave · 1 day')).toBeOnTheScreen();
 });
 
+test('the absence form names its person to a screen reader', async () => {
+  const device = await createTestDevice(MANAGER);
+  await renderApp(device, { path: `planning/${USER_ID}` });
+
+  await fireEvent.press(await screen.findByRole('button', { name: 'Add absence' }));
+
+  await screen.findByLabelText('First day: Choose');
+  expect(screen.getByRole('heading', { name: 'Sam Okafor' })).toBeOnTheScreen();
+});
+
 test('a technician cannot open a colleague’s availability', async () => {
   const device = await createTestDevice();
   const colleague = await insertRow(device.workspace, 'users', buildUserFields());

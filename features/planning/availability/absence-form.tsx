@@ -9,6 +9,7 @@ import { ConfirmSheet } from '@/components/confirm-sheet';
 import { DateField } from '@/components/date-field';
 import { FormField, FormScreen } from '@/components/form';
 import { FormPreview } from '@/components/form-preview';
+import { Text } from '@/components/text';
 import { useWorkspace } from '@/contexts/workspace';
 import { ConflictNotes } from '@/features/sync';
 import { useDraftForm } from '@/hooks/use-draft-form';
@@ -61,10 +62,13 @@ export function AbsenceForm({ person, absence }: AbsenceFormProps): ReactNode {
   }));
   return (
     <FormScreen title={t('collections.absences')} draft={draft}>
+      <Text variant="heading" role="heading">
+        {person.displayName}
+      </Text>
       <FormPreview
         icon="event-busy"
-        label={t(`planning.reasons.${reason}`)}
-        name={person.displayName}
+        label={t('collections.absences')}
+        name={t(`planning.reasons.${reason}`)}
         subtitle={
           firstDay && lastDay
             ? describeDayRange(firstDay, lastDay, formatter, now)
