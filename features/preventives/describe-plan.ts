@@ -36,9 +36,10 @@ export function describeFrequency(
 /** "Due 12 Jan or at 1,150 h" */
 export function describeDue(summary: PlanSummary, t: TFunction, formatter: Formatter): string {
   const { dueDate, dueValue } = summary;
-  const date = dueDate && formatter.formatDay(dueDate);
   // A meter that was replaced while the plan was overdue leaves a due value below 0.
-  const value = dueValue !== null && formatUsage(Math.max(dueValue, 0), summary, formatter);
+  if (dueValue !== null && dueValue < 0) return t('preventives.dueOnOldMeter');
+  const date = dueDate && formatter.formatDay(dueDate);
+  const value = dueValue !== null && formatUsage(dueValue, summary, formatter);
   // The due date of a meter-only plan's open work is no alternative to its threshold.
   const isMeterOnlyWork = summary.openWork !== null && summary.plan.intervalDays === null;
   if (date && value && !isMeterOnlyWork) return t('preventives.dueOnOrAt', { date, value });

@@ -2,10 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import { addDaysToDate, getDateInZone, getInstantInZone } from '@/lib/calendar-dates';
 import type { Row } from '@/lib/database/collections';
+import { createFormatter } from '@/lib/format';
+import { i18n } from '@/lib/i18n';
 import { saveChanges } from '@/lib/sync/save-changes';
 import type { Workspace } from '@/lib/workspace';
 import { createTestDevice, insertRow, readRow, readRows, USER_ID } from '@/tests/support/device';
 
+import { describeDue } from './describe-plan';
 import { buildForecast, listUnrecordedDates } from './forecast';
 import { addWeekTotals } from './forecast-row';
 import { buildPlanInput, buildPlanSchema, type PlanInput } from './form/schema';
@@ -102,6 +105,17 @@ describe('the state of a plan', () => {
     const { id } = await insertPlan({ meterId, meterInterval: 500, ...lastDone });
 
     expect((await readSummary(id)).dueValue).toBe(expected);
+  });
+
+  test('a threshold that the old meter had passed is not shown as a reading', async () => {
+    const meterId = await insertMeter([-5, 1600], [-2, 0, { replaced: true }]);
+    const lastDone = { lastDoneValue: 1000, lastDoneAt: getInstant(-9) };
+    const { id } = await insertPlan({ meterId, meterInterval: 500, ...lastDone });
+    const t = i18n.getFixedT('en');
+
+    const text = describeDue(await readSummary(id), t, createFormatter('en', t, new Date(NOW)));
+
+    expect(text).toBe('Due before the meter was replaced');
   });
 
   test('a search by equipment name lists its most urgent plan first', async () => {
