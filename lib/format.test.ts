@@ -18,9 +18,9 @@ test.each([
 });
 
 test.each([
-  [45, '45 min'],
-  [59.9, '1 h'],
-  [65, '1 h 05'],
+  [45, '45\u00a0min'],
+  [59.9, '1\u00a0h'],
+  [65, '1\u00a0h\u00a005'],
 ])('%d minutes read as %s', (minutes, expectedText) => {
   expect(createTestFormatter('en').formatDuration(minutes * 60_000)).toBe(expectedText);
 });

@@ -28,7 +28,7 @@ export interface Formatter {
   formatDayAndTime(value: DateValue): string;
   /** The time alone if it is today, and the day with it otherwise. */
   formatTimestamp(value: DateValue): string;
-  /** "45 min" or "1 h 20" */
+  /** "45 min" or "1 h 20", with no-break spaces. */
   formatDuration(durationMs: number): string;
   formatNumber(value: number, maxDecimals?: number): string;
   /** "340 kB" or "1.2 MB" */
