@@ -52,8 +52,10 @@ function MoveRow({ summary, showsItem }: { summary: MoveSummary; showsItem: bool
   const { itemId, interventionId } = move;
 
   function describeQuantity(): string {
-    if (move.kind === 'count') return `= ${formatQuantity(move.qty)}`;
-    return move.kind === 'transfer' ? formatQuantity(-move.qty) : formatChange(move.qty);
+    const unit = summary.itemUnit ?? undefined;
+    if (move.kind === 'count') return `= ${formatQuantity(move.qty, unit)}`;
+    if (move.kind === 'transfer') return formatQuantity(-move.qty, unit);
+    return formatChange(move.qty, unit);
   }
 
   function getPressHandler(): (() => void) | undefined {

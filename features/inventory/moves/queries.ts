@@ -12,6 +12,7 @@ export interface MoveSummary {
   move: StockMove;
   itemName: string | null;
   itemCode: string | null;
+  itemUnit: string | null;
   storeName: string | null;
   toStoreName: string | null;
   workTitle: string | null;
@@ -32,6 +33,7 @@ export function listMoves(
       move: stockMoves,
       itemName: items.name,
       itemCode: items.code,
+      itemUnit: items.unit,
       storeName: stores.name,
       toStoreName: toStores.name,
       workTitle: interventions.title,
