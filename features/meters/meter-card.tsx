@@ -13,7 +13,7 @@ import { useFormatValue } from './use-format-value';
 
 interface MeterCardProps {
   meter: MeterSummary;
-  /** The value at which the next service is due. */
+  /** The value at which the next service is due. Negative if it was due on a replaced meter. */
   serviceValue: number | undefined;
   /** How far back the chart goes. Null shows every reading. */
   monthCount: number | null;
@@ -40,6 +40,8 @@ export function MeterCard({
 
   const { latest, unit } = meter;
   const hasChart = !!points && points[0]?.time !== points.at(-1)?.time;
+  const wasDueBeforeReplacement = serviceValue !== undefined && serviceValue < 0;
+  const threshold = wasDueBeforeReplacement ? undefined : serviceValue;
   return (
     <Card tone="blue" onPress={onPress} testID="meter-card">
       <Column gap="xs" padding="md">
@@ -59,12 +61,17 @@ export function MeterCard({
         ) : (
           <Text color="secondaryText">{t('meters.noReading')}</Text>
         )}
-        {hasChart && (
-          <HistoryChart points={points} unit={unit} serviceValue={serviceValue} size={size} />
+        {wasDueBeforeReplacement && (
+          <Text variant="secondary" color="error">
+            {t('meters.serviceDueBeforeReplacement')}
+          </Text>
         )}
-        {points && !hasChart && serviceValue !== undefined && (
+        {hasChart && (
+          <HistoryChart points={points} unit={unit} serviceValue={threshold} size={size} />
+        )}
+        {points && !hasChart && threshold !== undefined && (
           <Text variant="secondary">
-            {t('meters.serviceAt', { value: formatValue(serviceValue) })}
+            {t('meters.serviceAt', { value: formatValue(threshold) })}
           </Text>
         )}
       </Column>

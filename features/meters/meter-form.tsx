@@ -50,12 +50,11 @@ export function MeterForm({ meter, equipmentId }: MeterFormProps): ReactNode {
   const { data: equipment } = useRecord('equipment', chosenId);
 
   function applyPreset(preset: (typeof PRESETS)[number]): void {
-    for (const field of ['name', 'unit'] as const) {
-      setValue(field, t(`meters.presets.${preset}.${field}`), {
-        shouldDirty: true,
-        shouldValidate: true,
-      });
-    }
+    const options = { shouldDirty: true, shouldValidate: true };
+    const presetNames = PRESETS.map((value) => t(`meters.presets.${value}.name`));
+    const hasTypedName = name.trim() !== '' && !presetNames.includes(name);
+    if (!hasTypedName) setValue('name', t(`meters.presets.${preset}.name`), options);
+    setValue('unit', t(`meters.presets.${preset}.unit`), options);
   }
 
   return (
