@@ -14,6 +14,12 @@ async function renderRejectedLocation() {
   return device;
 }
 
+test('an empty outbox says that there is nothing to send', async () => {
+  await renderApp(await createSyncedDevice(), { path: 'sync' });
+
+  expect(await screen.findByText('Nothing to send')).toBeOnTheScreen();
+});
+
 test('a rejected change shows what was entered and why it was refused', async () => {
   await renderRejectedLocation();
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { HintRow, ListGroup, ListRow } from '@/components/list-row';
+import { ListGroup, ListRow } from '@/components/list-row';
 import { Section } from '@/components/section';
-import { QueryView } from '@/components/states';
+import { EmptyState, QueryView } from '@/components/states';
 import { useFormatter } from '@/hooks/use-formatter';
 import { joinParts } from '@/lib/format';
 
@@ -13,14 +13,24 @@ export function WaitingList(): ReactNode {
   const { t } = useTranslation();
   const { formatTimestamp } = useFormatter();
   const query = useWaitingRecords();
-  const pendingCount = useSyncCounts().data?.pendingCount;
+  const { pendingCount, attentionCount } = useSyncCounts().data ?? {};
 
+  if (query.data?.length === 0) {
+    if (attentionCount !== 0) return null;
+    return (
+      <EmptyState
+        icon="cloud-done"
+        tagIcon="check"
+        title={t('sync.nothingWaiting')}
+        hint={t('sync.nothingWaitingHint')}
+      />
+    );
+  }
   return (
     <Section title={t('sync.waiting')} note={pendingCount ? String(pendingCount) : undefined}>
       <QueryView query={query}>
         {(records) => (
           <ListGroup>
-            {records.length === 0 && <HintRow text={t('sync.nothingWaiting')} />}
             {records.map(({ docId, collection, label, editedAt }) => (
               <ListRow
                 key={docId}
