@@ -15,3 +15,7 @@ test('French has the same keys and placeholders as English', () => {
     Object.fromEntries(listPlaceholders(en)),
   );
 });
+
+test('French has no breaking space before a colon, a question mark or an exclamation mark', () => {
+  expect(JSON.stringify(fr).match(/\S* [:?!]/g)).toBeNull();
+});
