@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
   },
   large: { width: 132, height: 132, marginTop: 24, marginBottom: 8, borderWidth: 3 },
-  compact: { width: 88, height: 88, marginTop: 8, marginBottom: 4, borderWidth: 3 },
+  compact: { width: 88, height: 88, marginTop: 16, marginBottom: 4, borderWidth: 3 },
   alert: { width: 88, height: 88, backgroundColor: TONES.yellow.fill },
   tag: {
     position: 'absolute',

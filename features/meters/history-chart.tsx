@@ -48,12 +48,14 @@ function TimeLabels({ start, end }: { start: number; end: number }): ReactNode {
 
 /** Native text, unlike Skia's, falls back to another font for a character that ours lacks. */
 function PlotLabel({ text, top, left }: { text: string; top: number; left: number }): ReactNode {
+  // The fill keeps a grid line from striking through the text.
+  const backgroundColor = usePalette().surface;
   return (
     <Text
       variant="caption"
       color="secondaryText"
       allowFontScaling={false}
-      style={[styles.plotLabel, { top, left }]}
+      style={[styles.plotLabel, { top, left, backgroundColor }]}
     >
       {text}
     </Text>
