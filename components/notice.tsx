@@ -36,7 +36,7 @@ export function Notice({ message, icon = 'info', action }: NoticeProps): ReactNo
 export function ErrorText({ message }: { message: string | undefined }): ReactNode {
   if (!message) return null;
   return (
-    <Row role="alert" aria-live="assertive" align="flex-start">
+    <Row role="alert" aria-live="assertive">
       <Icon name="error" size={18} color="error" />
       <Text variant="secondary" color="error" isFlexible>
         {message}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet } from 'react-native';
 
 import { OUTLINE_WIDTH, SPACING, TOUCH_TARGET } from '@/constants/tokens';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { usePalette } from '@/hooks/use-palette';
 
 import type { Option } from './choice-group';
@@ -16,6 +17,7 @@ interface TabStripProps<Value> {
 /** Underlined tabs that switch the content within a screen. */
 export function TabStrip<Value>({ options, value, onChange }: TabStripProps<Value>): ReactNode {
   const palette = usePalette();
+  const hasLargeText = useHasLargeText();
   return (
     <ScrollView
       horizontal
@@ -34,6 +36,7 @@ export function TabStrip<Value>({ options, value, onChange }: TabStripProps<Valu
             onPress={() => onChange(option.value)}
             style={({ pressed }) => [
               styles.tab,
+              hasLargeText && styles.largeTab,
               { borderColor: isSelected ? palette.link : 'transparent' },
               pressed && { backgroundColor: palette.tint },
             ]}
@@ -63,5 +66,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm - OUTLINE_WIDTH,
     borderBottomWidth: 4,
   },
+  largeTab: { paddingHorizontal: SPACING.md },
   label: { fontSize: 12, letterSpacing: 0.4 },
 });

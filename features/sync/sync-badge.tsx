@@ -9,6 +9,7 @@ import { PressableSurface } from '@/components/pressable-surface';
 import { ProgressBar } from '@/components/progress-bar';
 import { Text } from '@/components/text';
 import { RADIUS } from '@/constants/tokens';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { usePalette } from '@/hooks/use-palette';
 import { useSyncStatus } from '@/stores/sync-status';
 
@@ -20,6 +21,8 @@ export function SyncBadge(): ReactNode {
   const palette = usePalette();
   const progress = useSyncStatus((status) => status.progress);
   const { icon, headline, lastSync, attentionCount } = useSyncSummary();
+  // Otherwise only some headlines would wrap, and each sync would move the screen's content.
+  const isStacked = useHasLargeText();
 
   return (
     <PressableSurface
@@ -30,7 +33,7 @@ export function SyncBadge(): ReactNode {
     >
       <Column gap="sm" padding="md">
         <Row justify="space-between" wraps>
-          <Row style={{ flexShrink: 1 }}>
+          <Row style={isStacked ? { width: '100%' } : { flexShrink: 1 }}>
             <Icon name={icon} size={20} />
             <Text variant="caption">{headline}</Text>
           </Row>
