@@ -52,7 +52,7 @@ test('parts and a count, for a technician', async ({ openDevice }) => {
 
   await device.openLink('/stock');
   await device.tap(t('inventory.count.start'));
-  await device.getButton('Main store').click();
+  await device.getSheet().getByRole('button', { name: 'Main store' }).click();
   await expect(device.getText('Mechanical seal 45 mm')).toBeVisible();
   await captureScreen(device, 'stock-count', 'counting');
   await device.getButton('Mechanical seal 35 mm').click();
