@@ -35,7 +35,12 @@ export function TileGrid({ tiles }: { tiles: Tile[] }): ReactNode {
     >
       {tiles.map(({ label, icon, onPress, count }) => (
         <View key={label} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
-          <PressableSurface onPress={onPress} radius={RADIUS.card} faceStyle={styles.tile}>
+          <PressableSurface
+            onPress={onPress}
+            radius={RADIUS.card}
+            style={styles.tile}
+            faceStyle={styles.face}
+          >
             <Icon name={icon} size={28} color="link" />
             <Text
               variant="caption"
@@ -58,7 +63,8 @@ export function TileGrid({ tiles }: { tiles: Tile[] }): ReactNode {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
   cell: { padding: SPACING.xs },
-  tile: {
+  tile: { flexGrow: 1 },
+  face: {
     minHeight: 70,
     paddingVertical: SPACING.sm,
     alignItems: 'center',
