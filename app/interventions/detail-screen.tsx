@@ -85,15 +85,15 @@ function InterventionView({ details }: { details: InterventionDetails }): ReactN
             <IfModuleEnabled module="inventory">
               <PartsUsedSection intervention={intervention} canEdit={rights.canAttach} />
             </IfModuleEnabled>
-          </>
-        }
-        side={
-          <>
             <PhotoSection
               parent={{ type: 'interventions', id: intervention.id, label: intervention.title }}
               canEdit={rights.canAttach}
             />
             <ReportSection details={details} editor={reportEditor} fieldRef={reportFieldRef} />
+          </>
+        }
+        side={
+          <>
             <FailureSection details={details} />
             <SignatureSection details={details} />
             <IfModuleEnabled module="documents">
