@@ -60,6 +60,7 @@ export function BrowserPdfView({ uri, onPageChange, onError }: PdfViewProps): Re
   return (
     <div
       ref={container}
+      tabIndex={0}
       onScroll={handleScroll}
       style={{ position: 'absolute', inset: 0, overflowY: 'auto' }}
     />
