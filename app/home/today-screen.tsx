@@ -16,7 +16,7 @@ import { SearchButton } from '@/features/search';
 import { CurrentUserButton } from '@/features/session';
 import { SyncBadge } from '@/features/sync';
 import { useFormatter } from '@/hooks/use-formatter';
-import { useIsExtraWideLayout } from '@/hooks/use-is-extra-wide-layout';
+import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
 import { useNow } from '@/hooks/use-now';
 
 import { useShortcuts } from './use-shortcuts';
@@ -52,7 +52,7 @@ export function TodayScreen(): ReactNode {
   const now = useNow();
   const { isManager } = useViewer();
   const shortcuts = useShortcuts();
-  const isExtraWide = useIsExtraWideLayout();
+  const isWide = useIsWideLayout();
 
   const siteWork = !isManager && <SiteWork />;
   return (
@@ -74,7 +74,7 @@ export function TodayScreen(): ReactNode {
         main={
           <IfModuleEnabled module="interventions">
             <TodayWork />
-            {!isExtraWide && siteWork}
+            {!isWide && siteWork}
           </IfModuleEnabled>
         }
         side={
@@ -83,7 +83,7 @@ export function TodayScreen(): ReactNode {
               <ResponsesToValidate />
             </IfModuleEnabled>
             <TileGrid tiles={shortcuts} />
-            <IfModuleEnabled module="interventions">{isExtraWide && siteWork}</IfModuleEnabled>
+            <IfModuleEnabled module="interventions">{isWide && siteWork}</IfModuleEnabled>
           </>
         }
       />
