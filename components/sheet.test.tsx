@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import type { ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { BackHandler, DeviceEventEmitter, Keyboard, ScrollView, TextInput } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
@@ -7,18 +8,19 @@ import { PAPER_THEMES } from '@/constants/theme';
 import { i18n } from '@/lib/i18n';
 
 import { Sheet } from './sheet';
+import { SearchField, TextField } from './text-field';
 
 afterEach(() => {
   jest.restoreAllMocks();
 });
 
-async function renderSheet() {
+async function renderSheet(children: ReactNode = null) {
   const onClose = jest.fn();
   await render(
     <I18nextProvider i18n={i18n}>
       <PaperProvider theme={PAPER_THEMES.light}>
         <Sheet title="Pause" onClose={onClose}>
-          {null}
+          {children}
         </Sheet>
       </PaperProvider>
     </I18nextProvider>,
@@ -64,4 +66,36 @@ test('the hardware Back button closes only the sheet', async () => {
   const isHandled = await act(async () => handleBack());
 
   expect([isHandled, onClose.mock.calls.length]).toEqual([true, 1]);
+});
+
+describe('closing a sheet after typing', () => {
+  async function typeAndClose(field: ReactNode) {
+    const { onClose } = await renderSheet(field);
+    await fireEvent.changeText(screen.getByLabelText('Reason'), 'Waiting for a seal');
+    await fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+    return onClose;
+  }
+
+  test('asks first', async () => {
+    const onClose = await typeAndClose(<TextField label="Reason" />);
+
+    expect(screen.getByText('What you typed is not saved yet.')).toBeOnTheScreen();
+    expect(onClose).not.toHaveBeenCalled();
+  });
+
+  test('closes it once the user agrees', async () => {
+    const onClose = await typeAndClose(<TextField label="Reason" />);
+
+    await fireEvent.press(screen.getByRole('button', { name: 'Close without saving' }));
+
+    expect(onClose).toHaveBeenCalled();
+  });
+
+  test('does not ask about a search', async () => {
+    const onClose = await typeAndClose(
+      <SearchField label="Reason" value="" onChangeText={jest.fn()} />,
+    );
+
+    expect(onClose).toHaveBeenCalled();
+  });
 });

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -6,9 +6,11 @@ import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { OUTLINE_WIDTH, RADIUS, SPACING } from '@/constants/tokens';
+import { ReportTypingContext } from '@/contexts/typing';
 import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
 import { usePalette } from '@/hooks/use-palette';
 
+import { Button } from './button';
 import { IconButton } from './icon-button';
 import { Column, Row } from './layout';
 import { SheetScrollView } from './sheet-scroll-view';
@@ -26,8 +28,25 @@ interface SheetProps {
   body?: 'scroll' | 'fill';
 }
 
+interface DiscardPromptProps {
+  onKeep: () => void;
+  onDiscard: () => void;
+}
+
+function DiscardPrompt({ onKeep, onDiscard }: DiscardPromptProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Text role="alert">{t('common.discardQuestion')}</Text>
+      <Button variant="primary" label={t('common.keepEditing')} onPress={onKeep} />
+      <Button label={t('common.discardText')} onPress={onDiscard} />
+    </>
+  );
+}
+
 /**
- * A bottom sheet, or a centred dialog on a tablet. It is open for as long as it is mounted.
+ * A bottom sheet, or a centred dialog on a tablet. It is open for as long as it is mounted. After
+ * the user has typed text in it, it asks before it calls `onClose`.
  *
  * The portal renders `children` one commit late, so a phone would undo and redo each keystroke of
  * a text field whose `value` is state of the sheet's parent. Keep that state in a child, as
@@ -44,15 +63,27 @@ export function Sheet({
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
+  const [textState, setTextState] = useState<'none' | 'typed' | 'confirming'>('none');
 
   useEffect(() => Keyboard.dismiss(), []);
+
+  function markTyped(): void {
+    setTextState('typed');
+  }
+
+  function requestClose(): void {
+    if (textState === 'none') onClose();
+    else setTextState('confirming');
+  }
 
   // A number pad has no key that closes it, so the first tap must not discard what was typed.
   function handleOutsidePress(): void {
     if (Keyboard.isVisible()) Keyboard.dismiss();
-    else onClose();
+    else requestClose();
   }
 
+  const currentFooter =
+    textState === 'confirming' ? <DiscardPrompt onKeep={markTyped} onDiscard={onClose} /> : footer;
   const sheetStyle = [
     styles.sheet,
     isWide
@@ -65,7 +96,7 @@ export function Sheet({
     <Portal>
       <Modal
         visible
-        onDismiss={onClose}
+        onDismiss={requestClose}
         overlayAccessibilityLabel={t('common.dismiss')}
         style={styles.modal}
         contentContainerStyle={styles.container}
@@ -89,15 +120,19 @@ export function Sheet({
               <Text variant="heading" role="heading" isFlexible>
                 {title}
               </Text>
-              <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+              <IconButton icon="close" label={t('common.close')} onPress={requestClose} />
             </Row>
-            {body === 'fill' ? (
-              <View style={styles.fill}>{children}</View>
-            ) : (
-              <SheetScrollView>{children}</SheetScrollView>
-            )}
-            {footer && (
-              <Column style={[styles.footer, { borderColor: palette.divider }]}>{footer}</Column>
+            <ReportTypingContext value={markTyped}>
+              {body === 'fill' ? (
+                <View style={styles.fill}>{children}</View>
+              ) : (
+                <SheetScrollView>{children}</SheetScrollView>
+              )}
+            </ReportTypingContext>
+            {currentFooter && (
+              <Column style={[styles.footer, { borderColor: palette.divider }]}>
+                {currentFooter}
+              </Column>
             )}
           </View>
         </KeyboardAvoidingView>

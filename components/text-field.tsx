@@ -1,4 +1,4 @@
-import { type ComponentRef, type ReactNode, type Ref, useState } from 'react';
+import { type ComponentRef, type ReactNode, type Ref, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
@@ -11,6 +11,7 @@ import {
   SPACING,
   TOUCH_TARGET,
 } from '@/constants/tokens';
+import { ReportTypingContext } from '@/contexts/typing';
 import type { IconName } from '@/data/icons';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { usePalette } from '@/hooks/use-palette';
@@ -43,9 +44,11 @@ export function TextField({
   trailing,
   onFocus,
   onBlur,
+  onChangeText,
   ...inputProps
 }: TextFieldProps): ReactNode {
   const palette = usePalette();
+  const reportTyping = use(ReportTypingContext);
   const [isFocused, setIsFocused] = useState(false);
 
   const idleColor = error ? palette.error : palette.outline;
@@ -66,6 +69,11 @@ export function TextField({
           placeholderTextColor={palette.secondaryText}
           {...VARIANT_PROPS[variant]}
           {...inputProps}
+          onChangeText={(text) => {
+            // A number or a search is quicker to type again than to confirm.
+            if (variant !== 'number' && inputProps.enterKeyHint !== 'search') reportTyping?.();
+            onChangeText?.(text);
+          }}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
