@@ -73,8 +73,8 @@ test('two failures in 720 hours give the reference MTTR, MTBF and availability',
   await insertTime(await insertFailure(10, 12, 16), 12, 14);
 
   expect(await readFigureValues()).toMatchObject({
-    mttr: '1.5 h',
-    mtbf: '357 h',
+    mttr: '1.5\u00a0h',
+    mtbf: '357\u00a0h',
     availability: '99.17%',
   });
 });
