@@ -66,7 +66,7 @@ class Documents(Collection[Document]):
     def build_priority_filter(self, viewer: Viewer) -> Filter:
         work_filter = build_open_work_filter(viewer)
         equipment_filter = build_equipment_filter_for_work(viewer, work_filter)
-        of_equipment = build_equipment_document_filter(viewer, equipment_filter)
+        of_equipment = Document.id.in_(select_equipment_document_ids(equipment_filter))
         return of_equipment | build_work_document_filter(viewer, work_filter)
 
     def authorize_create(self, write: Write[Document]) -> None:

@@ -9,6 +9,7 @@ from rivetlog.documents.models import Document
 from rivetlog.equipment.models import Equipment
 from rivetlog.interventions.models import Intervention
 from rivetlog.sync.collection import Filter
+from rivetlog.sync.queries import has_member
 
 
 def select_equipment_document_ids(*equipment_filters: Filter) -> Select[UUID]:
@@ -16,16 +17,19 @@ def select_equipment_document_ids(*equipment_filters: Filter) -> Select[UUID]:
 
 
 def build_equipment_document_filter(viewer: Viewer, equipment_filter: Filter) -> Filter:
-    """Match the documents of the equipment that matches `equipment_filter`."""
+    """Match the documents of the equipment that matches `equipment_filter`.
+
+    This costs one index lookup a document. For `EXISTS`, PostgreSQL may scan the equipment instead.
+    """
     if not viewer.is_module_enabled("equipment"):
         return false()
-    return Document.id.in_(
-        select_equipment_document_ids(
-            Equipment.organisation_id == viewer.organisation_id,
-            ~Equipment.deleted,
-            equipment_filter,
-        )
+    is_match = (
+        (Equipment.organisation_id == viewer.organisation_id)
+        & ~Equipment.deleted
+        & equipment_filter
     )
+    query = select(func.bool_or(is_match)).where(has_member(Equipment.document_ids, Document.id))
+    return query.correlate_except(Equipment).scalar_subquery().is_(True)
 
 
 def build_work_document_filter(viewer: Viewer, work_filter: Filter) -> Filter:

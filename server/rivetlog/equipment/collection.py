@@ -7,6 +7,7 @@ from sqlalchemy import select, true
 from rivetlog.access.viewer import Right, Viewer
 from rivetlog.database import db
 from rivetlog.documents.models import Document
+from rivetlog.equipment.assignees import refresh_assignee_ids
 from rivetlog.equipment.models import Equipment
 from rivetlog.equipment.schemas import EquipmentFields, EquipmentRecord
 from rivetlog.equipment.scope import (
@@ -96,8 +97,11 @@ class EquipmentCollection(Collection[Equipment]):
         equipment = write.record
         if write.has_changed("parent_id"):
             refuse_cycle(equipment)
+        if write.is_create:
+            equipment.assignee_ids = []
         if write.is_create and equipment.parent_id:
             parent = db.session.get_one(Equipment, equipment.parent_id)
+            equipment.assignee_ids = list(parent.assignee_ids)
             equipment.location_id = equipment.location_id or parent.location_id
             if equipment.location_id != parent.location_id:
                 self.authorize_location(write.viewer, equipment.location_id)
@@ -112,6 +116,8 @@ class EquipmentCollection(Collection[Equipment]):
         elif equipment.deleted:
             renumber_location_paths(write.transaction, Location.id == equipment.location_id)
         elif write.has_changed("location_id", "parent_id"):
+            if write.has_changed("parent_id"):
+                refresh_assignee_ids([equipment.id])
             self.renumber_visible_set(write.transaction, equipment)
             renumber_location_paths(write.transaction, Location.id == write.previous["location_id"])
 

@@ -5,13 +5,14 @@ from uuid import UUID
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
-from rivetlog.database import PydanticJson
+from rivetlog.database import PydanticJson, build_array_index
 from rivetlog.equipment.schemas import Characteristic, EquipmentPart
 from rivetlog.sync.queries import TreeRecord
 
 
 class Equipment(TreeRecord):
     __tablename__ = "equipment"
+    __table_args__ = (build_array_index("assignee_ids"), build_array_index("document_ids"))
 
     code: Mapped[str]
     tag_id: Mapped[str | None]
@@ -24,3 +25,6 @@ class Equipment(TreeRecord):
     )
     parts: Mapped[list[EquipmentPart]] = mapped_column(PydanticJson(list[EquipmentPart]))
     document_ids: Mapped[list[UUID]]
+    # The assignees of the undeleted work on this equipment or on an ancestor, sorted. Visibility
+    # reads it instead of a user's whole history. `equipment.assignees` maintains it.
+    assignee_ids: Mapped[list[UUID]]

@@ -1,9 +1,8 @@
 """Which equipment a user's locations, assigned work and grants cover."""
 
 from typing import Any
-from uuid import UUID
 
-from sqlalchemy import Select, SQLColumnExpression, select, true
+from sqlalchemy import SQLColumnExpression, select, true
 
 from rivetlog.access.viewer import Right, Viewer
 from rivetlog.equipment.models import Equipment
@@ -11,38 +10,32 @@ from rivetlog.interventions.models import Intervention
 from rivetlog.locations.scope import build_location_scope_filter
 from rivetlog.sync.collection import Filter
 from rivetlog.sync.queries import (
-    add_descendant_ids,
     has_member,
     is_any_of,
     match_all_if,
     matches_target,
+    select_subtree_ids,
 )
-
-
-def select_work_equipment_ids(viewer: Viewer, work_filter: Filter) -> Select[UUID]:
-    is_enabled = match_all_if(viewer.is_module_enabled("interventions"))
-    query = select(Intervention.equipment_id).where(is_enabled, work_filter, ~Intervention.deleted)
-    return query.correlate(None)
 
 
 def build_equipment_filter_for_work(viewer: Viewer, work_filter: Filter) -> Filter:
     """Match the equipment of the interventions that match `work_filter`."""
-    return Equipment.id.in_(select_work_equipment_ids(viewer, work_filter))
-
-
-def select_extra_scope_ids(viewer: Viewer, right: Right) -> Select[UUID]:
-    is_assigned = has_member(Intervention.assignee_ids, viewer.user_id)
-    root_ids = select_work_equipment_ids(viewer, is_assigned)
-    if granted_ids := viewer.list_granted_ids("equipment", right):
-        granted_roots = select(Equipment.id).where(is_any_of(Equipment.id, granted_ids))
-        root_ids = select(root_ids.union_all(granted_roots).subquery())
-    return add_descendant_ids(Equipment, root_ids)
+    is_enabled = match_all_if(viewer.is_module_enabled("interventions"))
+    ids = select(Intervention.equipment_id).where(is_enabled, work_filter, ~Intervention.deleted)
+    return Equipment.id.in_(ids.correlate(None))
 
 
 def build_extra_scope_filter(viewer: Viewer, right: Right) -> Filter:
     """Match the equipment subtrees that assigned work or a grant adds to the user's locations."""
-    ids = viewer.share_query(f"equipment/{right}", lambda: select_extra_scope_ids(viewer, right))
-    return Equipment.id.in_(ids)
+    is_enabled = match_all_if(viewer.is_module_enabled("interventions"))
+    in_scope = is_enabled & has_member(Equipment.assignee_ids, viewer.user_id)
+    if granted_ids := viewer.list_granted_ids("equipment", right):
+        is_root = is_any_of(Equipment.id, granted_ids)
+        ids = viewer.share_query(
+            f"equipment/{right}", lambda: select_subtree_ids(Equipment, is_root)
+        )
+        in_scope |= Equipment.id.in_(ids)
+    return in_scope
 
 
 def build_equipment_scope_filter(viewer: Viewer, right: Right) -> Filter:

@@ -8,6 +8,7 @@ from sqlalchemy import Select, bindparam, literal_column, select
 from rivetlog.access.statements import execute_for_viewer
 from rivetlog.access.viewer import Viewer, build_viewer
 from rivetlog.database import db
+from rivetlog.equipment.assignees import refresh_assignee_ids
 from rivetlog.equipment.models import Equipment
 from rivetlog.interventions.models import Intervention, TimeEntry
 from rivetlog.interventions.status import OPEN_STATUSES
@@ -62,11 +63,13 @@ def renumber_equipment(transaction: WriteTransaction, equipment_id: UUID) -> Non
     get_collection(Equipment).renumber_visible_set(transaction, equipment)
 
 
-def publish_assignment(
-    transaction: WriteTransaction, equipment_id: UUID, user_ids: Iterable[UUID]
-) -> None:
-    """Renumber the equipment's history if assigned work changes what one of `user_ids` sees."""
-    users = filter(None, (transaction.records.find(User, user_id) for user_id in user_ids))
+def publish_assignment(transaction: WriteTransaction, equipment_id: UUID) -> None:
+    """Renumber the equipment's history if a change of assignees changes what one of them sees."""
+    equipment = db.session.get_one(Equipment, equipment_id)
+    previous_ids = set(equipment.assignee_ids)
+    refresh_assignee_ids([equipment_id])
+    changed_ids = previous_ids ^ set(equipment.assignee_ids)
+    users = filter(None, (transaction.records.find(User, user_id) for user_id in changed_ids))
     limited_users = [
         user for user in users if user.role != "manager" and user.location_ids is not None
     ]
@@ -78,11 +81,10 @@ def publish_visibility_changes(write: Write[Intervention]) -> None:
     intervention, transaction = write.record, write.transaction
     if not write.is_create and (intervention.deleted or write.has_changed("equipment_id")):
         for equipment_id in {write.previous["equipment_id"], intervention.equipment_id}:
+            refresh_assignee_ids([equipment_id])
             renumber_equipment(transaction, equipment_id)
-    elif changed_ids := set(intervention.assignee_ids) ^ set(
-        write.previous.get("assignee_ids", [])
-    ):
-        publish_assignment(transaction, intervention.equipment_id, changed_ids)
+    elif set(intervention.assignee_ids) != set(write.previous.get("assignee_ids", [])):
+        publish_assignment(transaction, intervention.equipment_id)
 
 
 def find_overriding_user_id(write: Write[Intervention]) -> UUID | None:

@@ -77,7 +77,7 @@ def generate_work(transaction: WriteTransaction, plan: PreventivePlan) -> Interv
     work = Intervention(id=plan.occurrence_id, **dict(fields))
     initialize_intervention(transaction, work)
     transaction.create(work)
-    publish_assignment(transaction, work.equipment_id, work.assignee_ids)
+    publish_assignment(transaction, work.equipment_id)
     recipient_ids = work.assignee_ids or list_manager_ids(plan.organisation_id)
     notify_users(transaction, recipient_ids, "preventive_due", work, work.title)
     return work

@@ -59,7 +59,9 @@ def load_records(model: type[SyncedRecord], record_ids: Iterable[UUID]) -> Seque
     return db.session.scalars(select_records(model), {"record_ids": list(record_ids)}).all()
 
 
-def has_member(column: SQLColumnExpression[Any], member_id: UUID) -> ColumnElement[bool]:
+def has_member(
+    column: SQLColumnExpression[Any], member_id: UUID | SQLColumnExpression[UUID]
+) -> ColumnElement[bool]:
     """Match rows whose array `column` holds `member_id`, which may be a bind parameter."""
     return column.contains(array([member_id], type_=Uuid))
 
@@ -76,17 +78,12 @@ def matches_target(
 
 
 def select_subtree_ids(model: type[TreeRecord], root_filter: ColumnElement[bool]) -> Select[UUID]:
-    """Select the ids of the rows that match `root_filter`, and of their descendants."""
-    return add_descendant_ids(model, select(model.id).where(root_filter))
-
-
-def add_descendant_ids(model: type[TreeRecord], root_ids: Select[UUID]) -> Select[UUID]:
-    """Select `root_ids` and the ids of their descendants, some of them more than once.
+    """Select the ids of the rows that match `root_filter` and of their descendants, with repeats.
 
     Each level is one array, whose children take one index scan. For a recursive join, PostgreSQL
     may read the whole table once for each level.
     """
-    roots = func.array(root_ids.correlate(None).scalar_subquery())
+    roots = func.array(select(model.id).where(root_filter).correlate(None).scalar_subquery())
     levels = select(roots.label("ids")).cte(recursive=True, nesting=True)
     child = get_table(model).alias()
     child_ids = select(child.c.id).where(child.c.parent_id == any_(levels.c.ids)).correlate(levels)

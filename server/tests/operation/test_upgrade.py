@@ -18,6 +18,7 @@ from rivetlog.auth.models import DeviceSession
 from rivetlog.auth.tokens import issue_tokens
 from rivetlog.database import db
 from rivetlog.organisations.models import User
+from tests.assignee_support import compute_expected_assignees, read_stored_assignees
 from tests.databases import get_libpq_url, open_empty_app
 from tests.support import Device
 
@@ -80,6 +81,9 @@ def release(request, tmp_path_factory):
             stored_tables = read_tables(columns_by_table)
             upgrade()
             upgraded_tables = read_tables(columns_by_table)
+        organisation_id = manifest["account"]["organisationId"]
+        upgraded_assignees = read_stored_assignees(app, organisation_id)
+        expected_assignees = compute_expected_assignees(app, organisation_id)
         phone = resume_session(app, manifest["account"]["userId"])
         yield SimpleNamespace(
             app=app,
@@ -87,6 +91,8 @@ def release(request, tmp_path_factory):
             phone=phone,
             stored_tables=stored_tables,
             upgraded_tables=upgraded_tables,
+            upgraded_assignees=upgraded_assignees,
+            expected_assignees=expected_assignees,
             push_request=manifest["pushRequest"],
             push_response=phone.client.post("/sync/push", json=manifest["pushRequest"]).json,
         )
@@ -99,6 +105,19 @@ def test_every_stored_value_survives_the_migrations(release):
     }
 
     assert lost_rows == {table_name: set() for table_name in release.stored_tables}
+
+
+def test_the_migrations_fill_the_assignees_of_equipment(release):
+    assert any(release.expected_assignees.values())
+    assert release.upgraded_assignees == release.expected_assignees
+
+
+def test_the_released_cursor_resumes_without_a_reset(release):
+    cursor = release.push_request["cursor"]
+
+    page = release.phone.client.get("/sync/pull", query_string={"since": cursor}).json
+
+    assert not page["requiresReset"]
 
 
 def test_every_entry_of_the_released_outbox_is_accepted(release):
