@@ -6,6 +6,8 @@ import type { CollectionName } from '@/lib/api/types';
 import { COLLECTION_NAMES, getCollectionOptions } from './collections';
 import type { Orm } from './database';
 
+export const SEARCH_TOKENIZER = 'unicode61 remove_diacritics 2';
+
 export function getSearchIndexName(name: CollectionName): string {
   return `${name}Search`;
 }
@@ -37,7 +39,7 @@ function buildIndexScript(name: CollectionName, fields: string[]): string {
     drop table if exists ${index};
     create virtual table ${index} using fts5(
       ${columns}, content = '${name}', columnsize = 0, prefix = 1,
-      tokenize = 'unicode61 remove_diacritics 2');
+      tokenize = '${SEARCH_TOKENIZER}');
     ${buildInsertTrigger(name, fields)};
     create trigger ${index}Delete after delete on "${name}" begin ${rowRemoval} end;
     create trigger ${index}Update after update on "${name}"

@@ -53,12 +53,24 @@ export const interventions = sqliteTable(
       .where(isNotNull(table.preventivePlanId)),
     index('interventions_followUpOfId').on(table.followUpOfId).where(isNotNull(table.followUpOfId)),
     index('interventions_plannedStart').on(table.plannedStart),
-    index('interventions_completedAt').on(table.completedAt),
     index('interventions_plannedEnd').on(table.plannedEnd),
-    index('interventions_dueDate').on(table.dueDate).where(isNotNull(table.dueDate)),
-    index('interventions_downtimeEnd').on(table.downtimeEnd).where(isNotNull(table.downtimeEnd)),
     index('interventions_status').on(table.status, table.createdAt),
     index('interventions_equipmentId').on(table.equipmentId, table.createdAt),
+    // The indicators read these three indexes alone, without the wide rows.
+    index('interventions_completedAt').on(table.completedAt, table.type, table.id),
+    index('interventions_dueDate')
+      .on(table.dueDate, table.preventivePlanId, table.status, table.completedAt, table.missedCount)
+      .where(isNotNull(table.dueDate)),
+    index('interventions_downtimeEnd')
+      .on(
+        table.downtimeEnd,
+        table.downtimeStart,
+        table.equipmentId,
+        table.type,
+        table.status,
+        table.failureCause,
+      )
+      .where(isNotNull(table.downtimeEnd)),
   ],
 );
 
