@@ -102,7 +102,8 @@ describe('a full disk', () => {
       services: { database: { ...database, open } },
     });
     await fireEvent.changeText(await screen.findByLabelText('Title'), 'Seal change');
-    await fireEvent.changeText(screen.getByLabelText('Description'), 'Drain. '.repeat(2000));
+    // The text is larger than a database page, so it needs a new one.
+    await fireEvent.changeText(screen.getByLabelText('Description'), 'Drain. '.repeat(2800));
     await pressButton('Create');
     await screen.findByText(/out of storage/);
   }

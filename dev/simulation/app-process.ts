@@ -26,7 +26,7 @@ export class AppProcess {
   /** The number of service calls and returns that remain before the kill. */
   remainingAwaitCount = Infinity;
   readonly services: CoreServices;
-  private connection: SqlConnection | undefined;
+  private readonly connections: SqlConnection[] = [];
 
   constructor(
     private readonly context: RunContext,
@@ -67,11 +67,11 @@ export class AppProcess {
     };
   }
 
-  /** Closing the connection rolls back its open transaction, as SQLite's recovery would. */
+  /** Closing a connection rolls back its open transaction, as SQLite's recovery would. */
   kill(): void {
     if (this.isKilled) return;
     this.isKilled = true;
-    void this.connection?.close();
+    for (const connection of this.connections) void connection.close();
     this.options.onKill();
   }
 
@@ -94,7 +94,7 @@ export class AppProcess {
   private wrapConnection(connection: SqlConnection): SqlConnection {
     const { scheduler } = this.context;
     const { random, onCommit } = this.options;
-    this.connection = connection;
+    this.connections.push(connection);
 
     // Sync would retry after a failed statement, which would hide the defect.
     const failRun = (error: unknown): never => {

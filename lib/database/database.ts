@@ -3,6 +3,8 @@ import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 import type { SqlConnection, SqlValue } from '@/lib/device/types';
 
+import type { Checkpointer } from './checkpoints';
+
 export type Orm = SqliteRemoteDatabase;
 /** `isMoreExpected` is true for a page of a download that has further pages. */
 export type ChangeListener = (changedTables: ReadonlySet<string>, isMoreExpected: boolean) => void;
@@ -69,7 +71,7 @@ export function createOrm(connection: SqlConnection, onStatement?: (sql: string)
   });
 }
 
-export function createDatabase(connection: SqlConnection): Database {
+export function createDatabase(connection: SqlConnection, checkpointer: Checkpointer): Database {
   const mutex = new Mutex();
   const listeners = new Set<ChangeListener>();
   let waiterCount = 0;
@@ -88,6 +90,22 @@ export function createDatabase(connection: SqlConnection): Database {
     } finally {
       mutex.release();
     }
+  }
+
+  function runLockedTransaction<Result>(
+    callback: () => Promise<Result>,
+    beginScript: string,
+  ): Promise<Result> {
+    return runLocked(async () => {
+      const result = await runInTransaction(connection, callback, beginScript);
+      await checkpointer.startIfDue();
+      return result;
+    });
+  }
+
+  async function closeConnections(): Promise<void> {
+    await checkpointer.close();
+    await connection.close();
   }
 
   async function yieldLock(): Promise<void> {
@@ -111,7 +129,7 @@ export function createDatabase(connection: SqlConnection): Database {
     async write(callback) {
       const changedTables = new Set<string>();
       const orm = createTrackingOrm(WRITTEN_TABLE_PATTERN, (name) => changedTables.add(name));
-      const result = await runLocked(() => runInTransaction(connection, () => callback(orm)));
+      const result = await runLockedTransaction(() => callback(orm), BEGIN_DURABLE);
       listeners.forEach((listener) => listener(changedTables, false));
       return result;
     },
@@ -120,13 +138,12 @@ export function createDatabase(connection: SqlConnection): Database {
       const changedTables = new Set<string>();
       const orm = createTrackingOrm(WRITTEN_TABLE_PATTERN, (name) => changedTables.add(name));
       try {
-        await runLocked(() =>
-          runInTransaction(connection, () => callback(orm, yieldLock), BEGIN_DOWNLOADED),
-        );
+        await runLockedTransaction(() => callback(orm, yieldLock), BEGIN_DOWNLOADED);
       } finally {
         // Even after an error, `yieldLock` may have committed a part.
         listeners.forEach((listener) => listener(changedTables, isMoreExpected));
       }
+      if (isMoreExpected) await checkpointer.waitIfOverLimit();
     },
 
     subscribe(listener) {
@@ -134,6 +151,6 @@ export function createDatabase(connection: SqlConnection): Database {
       return () => listeners.delete(listener);
     },
 
-    close: () => (closing ??= runLocked(() => connection.close())),
+    close: () => (closing ??= runLocked(closeConnections)),
   };
 }

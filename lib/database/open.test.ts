@@ -29,13 +29,23 @@ test('a migration keeps a full outbox', async () => {
   expect(await readOutbox(await reopenWorkspace(device))).toEqual(entries);
 });
 
-test('a migration makes the device download again, for the fields that it had ignored', async () => {
+test('a new column makes the device download again, for the fields that it had ignored', async () => {
   const device = await createSyncedDevice();
   migrations.push('alter table locations add column floor integer;');
 
   const { database } = await reopenWorkspace(device);
 
   expect((await database.read(loadSyncState)).cursor).toBeNull();
+});
+
+test('a migration of indexes alone keeps the cursor', async () => {
+  const device = await createSyncedDevice();
+  const state = await device.workspace.database.read(loadSyncState);
+  migrations.push('create index locations_rev on locations (rev);');
+
+  const { database } = await reopenWorkspace(device);
+
+  expect(await database.read(loadSyncState)).toEqual(state);
 });
 
 test('a failed migration changes nothing', async () => {

@@ -6,13 +6,16 @@ import { getTable } from './collections';
 import type { Orm } from './database';
 
 /** The records from index `start` to before `end` of an array in JSON or JSONB. Their ids differ. */
-export interface RecordRange {
+interface RecordRange {
   array: string | Uint8Array;
   start: number;
   end: number;
 }
 
-/** Records in a temporary table, until the next `stageRecords` call for their collection. */
+/**
+ * Records in a temporary table, until the next `stageRecords` call for their collection. Only a sync
+ * stages records, and one runs at a time.
+ */
 export interface StagedRecords {
   name: CollectionName;
   /** The fields that the collection's table stores. */

@@ -15,6 +15,7 @@ export interface SqlConnection {
 }
 
 export interface DatabaseService {
+  /** Each call opens a new connection, whose statements run in parallel with the others'. */
   open(name: string): Promise<SqlConnection>;
   delete(name: string): Promise<void>;
 }

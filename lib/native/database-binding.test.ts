@@ -1,9 +1,10 @@
 import { sql } from 'drizzle-orm';
 
 import { openDatabase } from '@/lib/database/open';
+import { stageRecords } from '@/lib/database/staged-records';
 import { locations } from '@/lib/database/tables/locations';
 import { parsePage } from '@/lib/sync/page';
-import { storeRecordRange } from '@/lib/sync/records';
+import { storeStagedRecords } from '@/lib/sync/records';
 
 import { nativeDatabase } from './database';
 
@@ -27,7 +28,8 @@ test("a pull page's bytes become rows", async () => {
   await database.write(async (orm) => {
     const { changes } = await parsePage(orm, encodePage(['Bâtiment 🔧', 'Yard']));
     const { jsonb, count } = changes.locations!;
-    await storeRecordRange(orm, 'locations', { array: jsonb, start: 0, end: count }, 1);
+    const records = await stageRecords(orm, 'locations', { array: jsonb, start: 0, end: count });
+    await storeStagedRecords(orm, records, 1);
   });
 
   const rows = await database.read((orm) => orm.select().from(locations).orderBy(locations.id));

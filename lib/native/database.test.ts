@@ -26,6 +26,15 @@ test('a query resolves to rows of column values', async () => {
   expect(await connection.query('select ?, ?', ['a', 1])).toEqual([['a', 1]]);
 });
 
+test('opening a file again gives another connection', async () => {
+  await openConnection();
+
+  expect(openDatabaseAsync).toHaveBeenCalledWith(
+    'test.db',
+    expect.objectContaining({ useNewConnection: true }),
+  );
+});
+
 test('a statement is prepared once', async () => {
   const { connection, database } = await openConnection();
 

@@ -5,8 +5,12 @@ import type { DatabaseService, SqlConnection, SqlValue } from '@/lib/device/type
 const MAX_CACHED_STATEMENTS = 200;
 
 async function openConnection(name: string): Promise<SqlConnection> {
-  // By default, closing finalises every statement, FTS5's internal ones included, which crashes.
-  const database = await openDatabaseAsync(name, { finalizeUnusedStatementsBeforeClosing: false });
+  const database = await openDatabaseAsync(name, {
+    // By default, a file that is already open shares its connection.
+    useNewConnection: true,
+    // By default, closing finalises every statement, FTS5's internal ones included, which crashes.
+    finalizeUnusedStatementsBeforeClosing: false,
+  });
   const statements = new Map<string, SQLiteStatement>();
 
   async function finalizeStatements(): Promise<void> {

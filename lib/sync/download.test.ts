@@ -14,6 +14,9 @@ import { saveChanges } from './save-changes';
 import { loadSyncState } from './state';
 import { synchronizeRecords } from './synchronize';
 
+/** Two slices, with room in the page for other records. */
+const LARGE_PAGE_SIZE = 2 * SLICE_SIZE - 100;
+
 function addServerLocations({ server }: SyncedDevice, count: number) {
   const ids = Array.from({ length: count }, () => randomUUID());
   for (const id of ids) server.sync.storeRecord('locations', { id, name: 'Bay' });
@@ -32,7 +35,7 @@ async function interruptPage(device: SyncedDevice, interrupt: () => Promise<unkn
 describe('a large page', () => {
   test('lets a waiting save go before its last slice', async () => {
     const device = await createSyncedDevice();
-    addServerLocations(device, 3 * SLICE_SIZE);
+    addServerLocations(device, LARGE_PAGE_SIZE);
     let rowCountAtSave = 0;
 
     await interruptPage(device, () =>
@@ -41,13 +44,13 @@ describe('a large page', () => {
       }),
     );
 
-    expect(rowCountAtSave).toBeLessThan(3 * SLICE_SIZE);
-    expect(await readRows(device.workspace, 'locations')).toHaveLength(3 * SLICE_SIZE);
+    expect(rowCountAtSave).toBeLessThan(LARGE_PAGE_SIZE);
+    expect(await readRows(device.workspace, 'locations')).toHaveLength(LARGE_PAGE_SIZE);
   });
 
   test('leaves a save between its slices fully durable', async () => {
     const device = await createSyncedDevice();
-    addServerLocations(device, 3 * SLICE_SIZE);
+    addServerLocations(device, LARGE_PAGE_SIZE);
     let setting;
 
     await interruptPage(device, () =>
@@ -62,7 +65,7 @@ describe('a large page', () => {
   test('keeps the old cursor if a later slice fails', async () => {
     const device = await createSyncedDevice();
     const { cursor } = await device.workspace.database.read(loadSyncState);
-    addServerLocations(device, 3 * SLICE_SIZE);
+    addServerLocations(device, LARGE_PAGE_SIZE);
     device.server.sync.storeRecord('locations', { id: randomUUID(), name: null as never });
 
     await expect(interruptPage(device, async () => {})).rejects.toThrow();
@@ -72,7 +75,7 @@ describe('a large page', () => {
 
   test('that failed leaves no row that the next download does not deliver', async () => {
     const device = await createSyncedDevice();
-    const [hiddenId = ''] = addServerLocations(device, 3 * SLICE_SIZE);
+    const [hiddenId = ''] = addServerLocations(device, LARGE_PAGE_SIZE);
     const invalidId = randomUUID();
     device.server.sync.storeRecord('locations', { id: invalidId, name: null as never });
     device.server.sync.changeScope();

@@ -3,15 +3,16 @@ import { between, lt, max, sql } from 'drizzle-orm';
 import type { CollectionName } from '@/lib/api/types';
 import { COLLECTION_NAMES, getTable } from '@/lib/database/collections';
 import type { Orm } from '@/lib/database/database';
+import { stageRecords } from '@/lib/database/staged-records';
 import { syncState } from '@/lib/database/tables/device';
 import type { Workspace } from '@/lib/workspace';
 
 import { type ParsedPage, parsePage } from './page';
-import { deleteRemovedRows, deleteSettledRows, storeRecordRange } from './records';
+import { deleteRemovedRows, deleteSettledRows, storeStagedRecords } from './records';
 import { adoptGeneration, loadSyncState } from './state';
 
-/** The most rows that are written before a waiting screen or save gets the database. */
-export const SLICE_SIZE = 500;
+/** The most rows that are staged or written before a waiting screen or save gets the database. */
+export const SLICE_SIZE = 1000;
 const MAX_PAGES_PER_COMMIT = 5;
 
 interface PageWriter {
@@ -21,7 +22,7 @@ interface PageWriter {
   reserveRows(rowCount: number): Promise<void>;
 }
 
-/** A page of up to `SLICE_SIZE` rows never yields, so a screen sees all of it or none. */
+/** A page of up to half `SLICE_SIZE` rows never yields, so a screen sees all of it or none. */
 function createPageWriter(orm: Orm, epoch: number, yieldLock: () => Promise<void>): PageWriter {
   let sliceRowCount = 0;
   return {
@@ -51,7 +52,9 @@ async function storeCollection(
   for (let start = 0; start < count; start += SLICE_SIZE) {
     const end = Math.min(start + SLICE_SIZE, count);
     await reserveRows(end - start);
-    await storeRecordRange(orm, name, { array: jsonb, start, end }, epoch);
+    const records = await stageRecords(orm, name, { array: jsonb, start, end });
+    await reserveRows(end - start);
+    await storeStagedRecords(orm, records, epoch);
   }
 }
 

@@ -5,7 +5,7 @@ import type { ApiRecord, CollectionName } from '@/lib/api/types';
 import { type RecordTable, getTable } from '@/lib/database/collections';
 import type { Orm } from '@/lib/database/database';
 import { findRow, isAnyOf } from '@/lib/database/queries';
-import { type RecordRange, type StagedRecords, stageRecords } from '@/lib/database/staged-records';
+import { type StagedRecords, stageRecords } from '@/lib/database/staged-records';
 import { type FieldValues, outbox } from '@/lib/database/tables/device';
 import { upsertRows } from '@/lib/database/upsert-rows';
 
@@ -77,15 +77,14 @@ async function reapplyQueuedChanges(orm: Orm, { name, liveRecords }: StagedRecor
   for (const entry of queuedEntries) await applyChange(orm, entry);
 }
 
-/** Stores or deletes the rows of `range`, then re-applies the queued changes on top. */
-export async function storeRecordRange(
+/** Stores or deletes the rows of `records`, then re-applies the queued changes on top. */
+export async function storeStagedRecords(
   orm: Orm,
-  name: CollectionName,
-  range: RecordRange,
+  records: StagedRecords,
   epoch: number,
 ): Promise<void> {
-  const records = await stageRecords(orm, name, range);
-  if (records.deletedIds.length > 0) await deleteRemovedRows(orm, name, records.deletedIds);
+  const { name, deletedIds } = records;
+  if (deletedIds.length > 0) await deleteRemovedRows(orm, name, deletedIds);
   await upsertRows(orm, records, epoch);
   // The queue is usually empty, and counting costs less than building the query for its entries.
   if (await hasQueuedEntries(orm)) await reapplyQueuedChanges(orm, records);
@@ -103,5 +102,5 @@ export async function storeServerRecords(
   const latestRecords = [...new Map(records.map((record) => [record.id, record])).values()];
   if (latestRecords.length === 0) return;
   const range = { array: JSON.stringify(latestRecords), start: 0, end: latestRecords.length };
-  await storeRecordRange(orm, name, range, epoch);
+  await storeStagedRecords(orm, await stageRecords(orm, name, range), epoch);
 }
