@@ -3,7 +3,7 @@ import { desc, eq, type SQL, sql } from 'drizzle-orm';
 import type { Status } from '@/data/statuses';
 import type { Orm } from '@/lib/database/database';
 import { ignoreCase, matchPage, type Page } from '@/lib/database/queries';
-import { matchPagedSearchText } from '@/lib/database/search';
+import { matchLeadingSearchText, matchPagedSearchText } from '@/lib/database/search';
 import { contracts } from '@/lib/database/tables/contracts';
 import { documents } from '@/lib/database/tables/documents';
 import { equipment } from '@/lib/database/tables/equipment';
@@ -16,6 +16,8 @@ import { invoices, orders, quotes } from '@/lib/database/tables/trade';
 import type { SearchableCollection } from './sources';
 
 const PREVIEW_RESULT_COUNT = 4;
+const PREVIEW_PAGE = { limit: PREVIEW_RESULT_COUNT + 1, offset: 0 };
+const WORK_ORDER = desc(interventions.createdAt);
 
 interface ResultFields {
   id: string;
@@ -91,8 +93,8 @@ const SEARCHES: Record<SearchableCollection, Search> = {
       })
       .from(interventions)
       .leftJoin(equipment, eq(equipment.id, interventions.equipmentId))
-      .where(matchPage(interventions, condition, [desc(interventions.createdAt)], page))
-      .orderBy(desc(interventions.createdAt)),
+      .where(matchPage(interventions, condition, [WORK_ORDER], page))
+      .orderBy(WORK_ORDER),
 
   items: (orm, condition, { limit, offset }) =>
     orm
@@ -120,6 +122,16 @@ const SEARCHES: Record<SearchableCollection, Search> = {
   contracts: buildAgreementSearch(contracts),
 };
 
+async function listResults(
+  orm: Orm,
+  collection: SearchableCollection,
+  condition: SQL | undefined,
+  page: Page,
+): Promise<SearchResult[]> {
+  const rows = condition ? await SEARCHES[collection](orm, condition, page) : [];
+  return rows.map((row) => ({ ...row, collection }));
+}
+
 /** Blank `searchText` finds nothing. */
 export async function searchCollection(
   orm: Orm,
@@ -128,8 +140,21 @@ export async function searchCollection(
   page: Page,
 ): Promise<SearchResult[]> {
   const condition = await matchPagedSearchText(orm, collection, searchText);
-  const rows = condition ? await SEARCHES[collection](orm, condition, page) : [];
-  return rows.map((row) => ({ ...row, collection }));
+  return listResults(orm, collection, condition, page);
+}
+
+/** The history of work grows without limit, and its latest rows usually fill a preview. */
+async function matchPreview(
+  orm: Orm,
+  collection: SearchableCollection,
+  searchText: string,
+): Promise<SQL | undefined> {
+  const options = { order: WORK_ORDER, minimumCount: PREVIEW_PAGE.limit };
+  const latestMatches =
+    collection === 'interventions'
+      ? await matchLeadingSearchText(orm, collection, searchText, options)
+      : undefined;
+  return latestMatches ?? matchPagedSearchText(orm, collection, searchText);
 }
 
 /** Lists the first few results of each collection, so that no collection hides the others. */
@@ -139,9 +164,9 @@ export async function searchCollections(
   searchText: string,
 ): Promise<SearchResult[]> {
   const results: SearchResult[] = [];
-  const page = { limit: PREVIEW_RESULT_COUNT + 1, offset: 0 };
   for (const collection of collections) {
-    const [first, ...others] = await searchCollection(orm, collection, searchText, page);
+    const condition = await matchPreview(orm, collection, searchText);
+    const [first, ...others] = await listResults(orm, collection, condition, PREVIEW_PAGE);
     if (!first) continue;
     const group = { hasMore: others.length === PREVIEW_RESULT_COUNT };
     results.push({ ...first, group }, ...others.slice(0, PREVIEW_RESULT_COUNT - 1));
