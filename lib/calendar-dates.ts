@@ -68,18 +68,21 @@ function readOffsetMs(timeMs: number, timeZone: string): number {
   return Date.UTC(year, month - 1, day, hour % 24, minute) - timeMs;
 }
 
-const weekOffsets = new Map<string, number | null>();
+/** By time zone, then by weeks since 1970. */
+const weekOffsets = new Map<string, Map<number, number | null>>();
 
 /** Returns null if the offset changes during the week of `timeMs`. `Intl` is too slow per row. */
 function getWeekOffsetMs(timeMs: number, timeZone: string): number | null {
-  const weekStartMs = Math.floor(timeMs / millisecondsInWeek) * millisecondsInWeek;
-  const key = `${timeZone}/${weekStartMs}`;
-  if (!weekOffsets.has(key)) {
+  if (!weekOffsets.has(timeZone)) weekOffsets.set(timeZone, new Map());
+  const offsets = weekOffsets.get(timeZone)!;
+  const weekNumber = Math.floor(timeMs / millisecondsInWeek);
+  if (!offsets.has(weekNumber)) {
+    const weekStartMs = weekNumber * millisecondsInWeek;
     const offsetMs = readOffsetMs(weekStartMs, timeZone);
     const isConstant = offsetMs === readOffsetMs(weekStartMs + millisecondsInWeek, timeZone);
-    weekOffsets.set(key, isConstant ? offsetMs : null);
+    offsets.set(weekNumber, isConstant ? offsetMs : null);
   }
-  return weekOffsets.get(key) ?? null;
+  return offsets.get(weekNumber) ?? null;
 }
 
 /** Returns the date, hour and minute that `timeZone` shows at `timeMs`, as a UTC timestamp. */
@@ -118,10 +121,19 @@ export function countDaysBetween(startDate: string, endDate: string): number {
   return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
 }
 
-export function findEarliestDate(...dates: (string | null | undefined)[]): string | null {
-  return dates.filter(Boolean).sort()[0] ?? null;
+export function compareDates(left: string, right: string): number {
+  if (left === right) return 0;
+  return left < right ? -1 : 1;
 }
 
-export function findLatestDate(...dates: (string | null | undefined)[]): string | null {
-  return dates.filter(Boolean).sort().at(-1) ?? null;
+type OptionalDate = string | null | undefined;
+
+export function findEarliestDate(first: OptionalDate, second: OptionalDate): string | null {
+  if (!first || !second) return first || second || null;
+  return first < second ? first : second;
+}
+
+export function findLatestDate(first: OptionalDate, second: OptionalDate): string | null {
+  if (!first || !second) return first || second || null;
+  return first > second ? first : second;
 }

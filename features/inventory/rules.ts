@@ -14,6 +14,8 @@ export function deriveStockId(itemId: string, storeId: string): string {
 }
 
 export function sumQuantities(quantities: readonly number[]): number {
+  // Whole numbers add exactly, and much faster than decimals.
+  if (quantities.every(Number.isSafeInteger)) return quantities.reduce((sum, qty) => sum + qty, 0);
   return quantities.reduce((sum, qty) => sum.plus(qty), new Big(0)).toNumber();
 }
 

@@ -1,8 +1,8 @@
 /** Stock as the user sees it: the server's quantity plus this device's later moves. */
-import { and, eq, getTableColumns, gte, not, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gte, not, type SQL, sql } from 'drizzle-orm';
 
 import type { Orm } from '@/lib/database/database';
-import { createRowDecoder, loadManyRows } from '@/lib/database/decode-rows';
+import { createRowDecoder, listColumns, loadManyRows } from '@/lib/database/decode-rows';
 import { isAnyOf } from '@/lib/database/queries';
 import { outbox } from '@/lib/database/tables/device';
 import {
@@ -27,13 +27,10 @@ const EMPTY_STOCK = { qty: 0, minQty: 0, bin: '', lastMoveNumber: 0, needsRecoun
  * SQLite start from the outbox, which stays small however long the history is.
  */
 async function listOwnMoves(orm: Orm, condition?: SQL): Promise<StockMove[]> {
-  const rows = await orm
-    .select(getTableColumns(stockMoves))
-    .from(outbox)
-    .crossJoin(stockMoves)
-    .where(and(eq(outbox.collection, 'stockMoves'), eq(stockMoves.id, outbox.docId), condition))
-    .orderBy(outbox.sequence)
-    .values();
+  const isOwn = and(eq(outbox.collection, 'stockMoves'), eq(stockMoves.id, outbox.docId));
+  const rows = await orm.values(sql`
+    select ${listColumns(stockMoves)} from ${outbox} cross join ${stockMoves}
+    where ${and(isOwn, condition)} order by ${outbox.sequence}`);
   return rows.map(createRowDecoder(stockMoves));
 }
 
@@ -72,6 +69,7 @@ function addPendingMoves(
   pendingMoves: StockMove[],
   recentMoves: StockMove[],
 ): StockLevel {
+  if (pendingMoves.length === 0) return level;
   const pendingIds = new Set(pendingMoves.map(({ id }) => id));
   const appliedChanges = recentMoves
     .filter(({ id }) => !pendingIds.has(id))
@@ -124,6 +122,7 @@ async function loadRecentMoves(orm: Orm, pendingMoves: StockMove[]): Promise<Sto
 
 /** Lists the stock of each of `itemIds` in every store that has one, by store name. */
 export async function listStockLevels(orm: Orm, itemIds: readonly string[]): Promise<StockLevel[]> {
+  if (itemIds.length === 0) return [];
   const ownMoves = await listOwnMoves(orm, isAnyOf(stockMoves.itemId, itemIds));
   const ownMovesByLevel = groupByLevel(ownMoves);
   const entries = [...(await loadServerLevels(orm, itemIds, ownMoves))].map(([key, level]) => {
@@ -156,18 +155,31 @@ export interface LevelCondition {
   test: (level: StockLevel) => boolean;
 }
 
-/** Matches the items with a stock that meets `condition`, in `storeId` or, if null, anywhere. */
-export async function matchItemsByLevel(
+/**
+ * Resolves to a subquery of the `itemId` and `bin` of each stock that meets `condition`, in
+ * `storeId` or, if null, anywhere.
+ */
+export async function selectLevels(
   orm: Orm,
   storeId: string | null,
   condition: LevelCondition,
 ): Promise<SQL> {
   const movedIds = [...new Set((await listOwnMoves(orm)).map(({ itemId }) => itemId))];
-  const matchingMovedIds = (await listStockLevels(orm, movedIds))
+  const movedLevels = (await listStockLevels(orm, movedIds))
     .filter((level) => (!storeId || level.storeId === storeId) && condition.test(level))
-    .map(({ itemId }) => itemId);
+    .map(({ itemId, bin }) => ({ itemId, bin }));
   const isInStore = storeId ? eq(stocks.storeId, storeId) : undefined;
   const isStoredMatch = and(isInStore, condition.where, not(isAnyOf(stocks.itemId, movedIds)));
-  return sql`${items.id} in (select ${stocks.itemId} from ${stocks} where ${isStoredMatch}
-    union all select value from json_each(${JSON.stringify(matchingMovedIds)}))`;
+  return sql`(select "itemId", bin from ${stocks} where ${isStoredMatch}
+    union all
+    select value ->> 'itemId', value ->> 'bin' from json_each(${JSON.stringify(movedLevels)}))`;
+}
+
+/** Matches the items of `selectLevels`. */
+export async function matchItemsByLevel(
+  orm: Orm,
+  storeId: string | null,
+  condition: LevelCondition,
+): Promise<SQL> {
+  return sql`${items.id} in (select "itemId" from ${await selectLevels(orm, storeId, condition)})`;
 }

@@ -1,6 +1,6 @@
 /** The dates of a plan beyond its current occurrence. */
 import type { OrganisationDay } from '@/hooks/use-organisation-day';
-import { addDaysToDate, getDateInZone } from '@/lib/calendar-dates';
+import { addDaysToDate, compareDates, getDateInZone } from '@/lib/calendar-dates';
 
 import { getNextCalendarDate } from './calendar';
 import { estimateDayCount, type PlanSummary } from './summary';
@@ -41,8 +41,15 @@ function listPlanForecast(summary: PlanSummary, today: string, lastDate: string)
     isEstimate: state === 'upcoming' && expectedDate !== dueDate,
   };
   while (next && next.date <= lastDate) {
-    items.push({ ...next, id: `${summary.id}/${next.date}`, summary, isCurrent: !items.length });
-    next = predictNextOccurrence(summary, next.date);
+    const { date, isEstimate } = next;
+    items.push({
+      id: `${summary.id}/${date}`,
+      summary,
+      date,
+      isCurrent: !items.length,
+      isEstimate,
+    });
+    next = predictNextOccurrence(summary, date);
   }
   return items;
 }
@@ -52,7 +59,7 @@ export function buildForecast(summaries: PlanSummary[], today: string): Forecast
   const lastDate = addDaysToDate(today, FORECAST_DAYS);
   return summaries
     .flatMap((summary) => listPlanForecast(summary, today, lastDate))
-    .sort((left, right) => Number(left.date > right.date) - Number(left.date < right.date));
+    .sort((left, right) => compareDates(left.date, right.date));
 }
 
 /** Lists the due dates before today that no intervention accounts for yet. */

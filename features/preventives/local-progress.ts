@@ -21,10 +21,12 @@ interface Closing {
 /** Resolves to the closings of those of `occurrenceIds` that are closed, by id. */
 async function loadClosings(orm: Orm, occurrenceIds: string[]): Promise<Map<string, Closing>> {
   const isSkip = or(eq(outbox.op, 'delete'), sql`${outbox.payload} ->> 'status' = 'cancelled'`);
+  // The outbox is usually far shorter than `occurrenceIds`, so the unary plus has SQLite scan it.
+  const isOfOccurrence = isAnyOf(sql`+${outbox.docId}`, occurrenceIds);
   const skips = await orm
     .select({ id: outbox.docId, at: max(outbox.editedAt) })
     .from(outbox)
-    .where(and(isAnyOf(outbox.docId, occurrenceIds), ne(outbox.state, 'rejected'), isSkip))
+    .where(and(isOfOccurrence, ne(outbox.state, 'rejected'), isSkip))
     .groupBy(outbox.docId);
   const closings = new Map<string, Closing>();
   for (const { id, at } of skips) {

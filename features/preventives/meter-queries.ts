@@ -1,8 +1,7 @@
 /** What plans need to know of their meters, unsent readings included. */
 import Big from 'big.js';
 import { millisecondsInDay } from 'date-fns/constants';
-import { and, asc, desc, eq, gte, lt, lte, type SQL, sql } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/sqlite-core';
+import { and, desc, eq, lte, sql } from 'drizzle-orm';
 
 import type { Orm } from '@/lib/database/database';
 import { isAnyOf } from '@/lib/database/queries';
@@ -18,33 +17,32 @@ export interface PlanMeter extends MeterState {
   dailyUsage: number | null;
 }
 
-function selectReadingId(condition: SQL | undefined, order: SQL): SQL {
-  return sql`(select ${meterReadings.id} from ${meterReadings} where ${condition} order by ${order} limit 1)`;
-}
-
 /** Without a final value, the old meter's last reading stands for it. */
 function listReplacements(
   orm: Orm,
   meterIds: string[],
 ): Promise<(Replacement & { meterId: string })[]> {
-  const [current, previous] = [alias(meterReadings, 'current'), alias(meterReadings, 'previous')];
-  const isEarlier = and(
-    eq(meterReadings.meterId, current.meterId),
-    lt(meterReadings.takenAt, current.takenAt),
-  );
+  const { meterId, takenAt, value, finalValue, replaced } = meterReadings;
+  const previousValue = sql`(select previous.value from ${meterReadings} previous
+    where previous."meterId" = ${meterReadings}."meterId"
+      and previous."takenAt" < ${meterReadings}."takenAt"
+    order by previous."takenAt" desc limit 1)`;
   return orm
     .select({
-      meterId: current.meterId,
-      takenAt: current.takenAt,
-      initialValue: current.value,
-      finalValue: sql<number>`coalesce(${current.finalValue}, ${previous.value}, ${current.value})`,
+      meterId,
+      takenAt,
+      initialValue: value,
+      finalValue: sql<number>`coalesce(${finalValue}, ${previousValue}, ${value})`,
     })
-    .from(current)
-    .leftJoin(previous, eq(previous.id, selectReadingId(isEarlier, desc(meterReadings.takenAt))))
-    .where(and(isAnyOf(current.meterId, meterIds), eq(current.replaced, true)));
+    .from(meterReadings)
+    .where(and(isAnyOf(meterId, meterIds), eq(replaced, true)));
 }
 
 type Reading = { value: number; takenAt: string } | null;
+
+function buildReading(value: number | null, takenAt: string | null): Reading {
+  return value === null || takenAt === null ? null : { value, takenAt };
+}
 
 function estimateDailyUsage(first: Reading, last: Reading, meter: MeterState): number | null {
   if (!first || !last) return null;
@@ -53,36 +51,34 @@ function estimateDailyUsage(first: Reading, last: Reading, meter: MeterState): n
   return dayCount >= 1 && usage > 0 ? usage / dayCount : null;
 }
 
+type ReadingValues = [value: number | null, takenAt: string | null];
+type MeterValues = [id: string, name: string, unit: string, ...ReadingValues, ...ReadingValues];
+
 /** Resolves to the meters by id. `usageStartDate` begins the window of `dailyUsage`. */
 export async function loadPlanMeters(
   orm: Orm,
   meterIds: string[],
   usageStartDate: string,
 ): Promise<Map<string, PlanMeter>> {
-  const [first, last] = [alias(meterReadings, 'first'), alias(meterReadings, 'last')];
-  const isOfMeter = eq(meterReadings.meterId, meters.id);
-  const isInWindow = and(isOfMeter, gte(meterReadings.takenAt, usageStartDate));
-  const rows = await orm
-    .select({
-      meter: meters,
-      first: { value: first.value, takenAt: first.takenAt },
-      last: { value: last.value, takenAt: last.takenAt },
-    })
-    .from(meters)
-    .leftJoin(first, eq(first.id, selectReadingId(isInWindow, asc(meterReadings.takenAt))))
-    .leftJoin(last, eq(last.id, selectReadingId(isOfMeter, desc(meterReadings.takenAt))))
-    .where(isAnyOf(meters.id, meterIds));
+  const readings = sql`select rowid from ${meterReadings} where "meterId" = meter.id`;
+  const rows = await orm.values<MeterValues>(sql`
+    select meter.id, name, unit, first.value, first."takenAt", last.value, last."takenAt"
+    from ${meters} meter
+    left join ${meterReadings} first
+      on first.rowid = (${readings} and "takenAt" >= ${usageStartDate} order by "takenAt" limit 1)
+    left join ${meterReadings} last on last.rowid = (${readings} order by "takenAt" desc limit 1)
+    where meter.id in (select value from json_each(${JSON.stringify(meterIds)}))`);
   const replacements = await listReplacements(orm, meterIds);
 
   return new Map(
-    rows.map((row) => {
-      const { id, name, unit } = row.meter;
+    rows.map(([id, name, unit, firstValue, firstTakenAt, lastValue, lastTakenAt]) => {
       const state = {
-        lastValue: row.last?.value ?? null,
+        lastValue,
         replacements: replacements.filter(({ meterId }) => meterId === id),
       };
-      const dailyUsage = estimateDailyUsage(row.first, row.last, state);
-      return [id, { ...state, name, unit, lastTakenAt: row.last?.takenAt ?? null, dailyUsage }];
+      const first = buildReading(firstValue, firstTakenAt);
+      const dailyUsage = estimateDailyUsage(first, buildReading(lastValue, lastTakenAt), state);
+      return [id, { name, unit, lastTakenAt, dailyUsage, ...state }];
     }),
   );
 }

@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, isNotNull, or, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNotNull, or, type SQL, sql } from 'drizzle-orm';
 
 import { useViewer } from '@/contexts/workspace';
 import { OPEN_STATUSES } from '@/data/statuses';
@@ -7,7 +7,7 @@ import { type LocalQuery, useLocalQuery } from '@/hooks/use-local-query';
 import { type OrganisationDay, useOrganisationDay } from '@/hooks/use-organisation-day';
 import { addDaysToDate } from '@/lib/calendar-dates';
 import type { Orm } from '@/lib/database/database';
-import { createRowDecoder } from '@/lib/database/decode-rows';
+import { createRowDecoder, listColumns } from '@/lib/database/decode-rows';
 import { ignoreCase } from '@/lib/database/queries';
 import { matchSearchText } from '@/lib/database/search';
 import { equipment } from '@/lib/database/tables/equipment';
@@ -46,14 +46,12 @@ async function loadOpenWork(orm: Orm): Promise<Map<string | null, PlanSource['op
 }
 
 async function listPlanRows(orm: Orm, condition: SQL | undefined) {
-  const rows = await orm
-    .select({ plan: preventivePlans, equipmentName: equipment.name, locationName: locations.name })
-    .from(preventivePlans)
-    .leftJoin(equipment, eq(equipment.id, preventivePlans.equipmentId))
-    .leftJoin(locations, eq(locations.id, equipment.locationId))
-    .where(condition)
-    .orderBy(ignoreCase(preventivePlans.title))
-    .values();
+  const rows = await orm.values(sql`
+    select ${listColumns(preventivePlans)}, ${equipment.name}, ${locations.name}
+    from ${preventivePlans}
+    left join ${equipment} on ${equipment.id} = ${preventivePlans.equipmentId}
+    left join ${locations} on ${locations.id} = ${equipment.locationId}
+    where ${condition ?? sql`true`} order by ${ignoreCase(preventivePlans.title)}`);
   const decodePlan = createRowDecoder(preventivePlans);
   return rows.map((values) => ({
     plan: decodePlan(values),
@@ -76,10 +74,10 @@ export async function listPlanSummaries(
   const meters = await loadPlanMeters(orm, meterIds, addDaysToDate(day.today, -USAGE_WINDOW_DAYS));
   const openWorkByPlan = await loadOpenWork(orm);
   return rows
-    .map((row) => {
-      const meter = meters.get(row.plan.meterId ?? '') ?? null;
-      const openWork = openWorkByPlan.get(row.plan.id) ?? null;
-      return summarizePlan({ ...row, meter, openWork }, day);
+    .map(({ plan, equipmentName, locationName }) => {
+      const meter = meters.get(plan.meterId ?? '') ?? null;
+      const openWork = openWorkByPlan.get(plan.id) ?? null;
+      return summarizePlan({ plan, equipmentName, locationName, meter, openWork }, day);
     })
     .sort(compareByUrgency);
 }

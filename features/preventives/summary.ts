@@ -4,6 +4,7 @@ import Big from 'big.js';
 import type { OrganisationDay } from '@/hooks/use-organisation-day';
 import {
   addDaysToDate,
+  compareDates,
   findEarliestDate,
   findLatestDate,
   getDateInZone,
@@ -64,8 +65,9 @@ function getState(dueDate: string | null, remainingUsage: number | null, today: 
 }
 
 export function summarizePlan(source: PlanSource, day: OrganisationDay): PlanSummary {
-  const { plan, meter, openWork } = source;
-  const context = { ...day, meter };
+  // No spread syntax here: it takes longer than the rest of this function, which runs per plan.
+  const { plan, equipmentName, locationName, meter, openWork } = source;
+  const context = { today: day.today, timeZone: day.timeZone, meter };
   // Reopened work makes the plan due again, although its completion had moved the plan on.
   const dueDate = findEarliestDate(getDueDate(plan, context), openWork?.dueDate);
   const dueValue = getDueValue(plan, context);
@@ -73,8 +75,12 @@ export function summarizePlan(source: PlanSource, day: OrganisationDay): PlanSum
   const remainingUsage =
     dueValue === null || lastValue === null ? null : new Big(dueValue).minus(lastValue).toNumber();
   return {
-    ...source,
     id: plan.id,
+    plan,
+    equipmentName,
+    locationName,
+    meter,
+    openWork,
     state: getState(dueDate, remainingUsage, day.today),
     dueDate,
     dueValue,
@@ -84,7 +90,8 @@ export function summarizePlan(source: PlanSource, day: OrganisationDay): PlanSum
 }
 
 export function compareByUrgency(left: PlanSummary, right: PlanSummary): number {
-  const [leftDate, rightDate] = [left.expectedDate ?? '9999', right.expectedDate ?? '9999'];
-  const stateOrder = PLAN_STATES.indexOf(left.state) - PLAN_STATES.indexOf(right.state);
-  return stateOrder || Number(leftDate > rightDate) - Number(leftDate < rightDate);
+  if (left.state !== right.state) {
+    return PLAN_STATES.indexOf(left.state) - PLAN_STATES.indexOf(right.state);
+  }
+  return compareDates(left.expectedDate ?? '9999', right.expectedDate ?? '9999');
 }

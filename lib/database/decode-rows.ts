@@ -1,8 +1,13 @@
 /** Decodes large results. Drizzle looks up each cell's column type again, which is several times slower. */
-import { getTableColumns, type SQL, type Table } from 'drizzle-orm';
+import { getTableColumns, type SQL, sql, type Table } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Orm } from './database';
+
+/** The columns of `table`, in the order that `createRowDecoder` expects. */
+export function listColumns(table: Table): SQL {
+  return sql.join(Object.values(getTableColumns(table)), sql`, `);
+}
 
 /** Returns a function that builds a row from `values`, which start with every column of `table`. */
 export function createRowDecoder<Source extends Table>(
@@ -12,11 +17,13 @@ export function createRowDecoder<Source extends Table>(
     field,
     column,
   }));
+  // Copying an object that has every field is faster than adding the fields one by one.
+  const nullRow = Object.fromEntries(columns.map(({ field }) => [field, null]));
   return (values) => {
-    const row: Record<string, unknown> = {};
+    const row: Record<string, unknown> = { ...nullRow };
     columns.forEach(({ field, column }, index) => {
       const value = values[index];
-      row[field] = value === null ? null : column.mapFromDriverValue(value);
+      if (value !== null) row[field] = column.mapFromDriverValue(value);
     });
     return row;
   };

@@ -16,7 +16,7 @@ export interface Page {
 export const ALL_ROWS: Page = { limit: Number.MAX_SAFE_INTEGER, offset: 0 };
 
 /** Like `inArray`, with one parameter however many `values` there are. */
-export function isAnyOf(column: Column, values: readonly string[]): SQL {
+export function isAnyOf(column: Column | SQL, values: readonly string[]): SQL {
   return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
 }
 

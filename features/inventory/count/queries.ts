@@ -1,15 +1,15 @@
-import { and, eq, like, not, type SQL, sql } from 'drizzle-orm';
+import { and, eq, like, type SQL, sql } from 'drizzle-orm';
 
 import type { Orm } from '@/lib/database/database';
 import { loadDraft } from '@/lib/database/drafts';
-import { ignoreCase, isAnyOf, type Page } from '@/lib/database/queries';
+import { isAnyOf, type Page } from '@/lib/database/queries';
 import { matchSearchText } from '@/lib/database/search';
 import { drafts, outbox } from '@/lib/database/tables/device';
 import { type Item, items, stocks, type Store, stores } from '@/lib/database/tables/inventory';
 
 import { LEVEL_CONDITIONS } from '../items/queries';
 import { sumQuantities } from '../rules';
-import { matchItemsByLevel } from '../stock-levels';
+import { selectLevels } from '../stock-levels';
 
 const COUNT_KEY_PREFIX = 'stockCount/';
 
@@ -45,13 +45,11 @@ export function matchLineItems(lines: readonly CountLine[]): SQL {
   return isAnyOf(items.id, itemIds);
 }
 
-async function matchUncounted(
-  orm: Orm,
-  storeId: string,
-  lines: CountLine[],
-): Promise<SQL | undefined> {
-  const isStocked = await matchItemsByLevel(orm, storeId, LEVEL_CONDITIONS.stocked);
-  return and(isStocked, not(matchLineItems(lines)));
+/** Resolves to `from` and `where` clauses that give `items` and the `bin` of each. */
+async function selectUncounted(orm: Orm, storeId: string, lines: CountLine[]): Promise<SQL> {
+  const levels = await selectLevels(orm, storeId, LEVEL_CONDITIONS.stocked);
+  return sql`from ${levels} cross join ${items} on ${items.id} = "itemId"
+    where not ${matchLineItems(lines)}`;
 }
 
 export interface CountTotals {
@@ -64,9 +62,11 @@ export type CountView = keyof CountTotals;
 
 export async function loadCountTotals(orm: Orm, storeId: string): Promise<CountTotals> {
   const lines = await loadCountLines(orm, storeId);
+  const source = await selectUncounted(orm, storeId, lines);
+  const [uncounted] = await orm.get<[number]>(sql`select count(*) ${source}`);
   return {
     counted: lines.length,
-    uncounted: await orm.$count(items, await matchUncounted(orm, storeId, lines)),
+    uncounted,
     differences: listDifferences(lines).length,
   };
 }
@@ -76,22 +76,34 @@ export interface CountRow extends Pick<Item, 'id' | 'name' | 'code' | 'unit'> {
   line: CountLine | undefined;
 }
 
-/** Lists the items that match `condition` in the order of their bins, as one walks the store. */
-export async function listCountRows(
+type CountValues = [id: string, name: string, code: string, unit: string, bin: string | null];
+
+/** Lists the items of `source` in the order of their bins, as one walks the store. */
+async function listByBin(
+  orm: Orm,
+  source: SQL,
+  lines: readonly CountLine[],
+  { limit, offset }: Page,
+): Promise<CountRow[]> {
+  const rows = await orm.values<CountValues>(sql`
+    select ${items.id}, name, code, unit, bin ${source}
+    order by nullif(bin, '') collate nocase nulls last, name collate nocase, ${items.id}
+    limit ${limit} offset ${offset}`);
+  return rows.map(([id, name, code, unit, bin]) => {
+    return { id, name, code, unit, bin, line: lines.find(({ itemId }) => itemId === id) };
+  });
+}
+
+/** Lists the items that match `condition`, whether or not the store has a stock of them. */
+export function listCountRows(
   orm: Orm,
   { storeId, lines }: { storeId: string; lines: readonly CountLine[] },
-  condition: SQL | undefined,
+  condition: SQL,
   page: Page,
 ): Promise<CountRow[]> {
-  const rows = await orm
-    .select({ id: items.id, name: items.name, code: items.code, unit: items.unit, bin: stocks.bin })
-    .from(items)
-    .leftJoin(stocks, and(eq(stocks.itemId, items.id), eq(stocks.storeId, storeId)))
-    .where(condition)
-    .orderBy(sql`nullif(${stocks.bin}, '') collate nocase nulls last`, ignoreCase(items.name))
-    .limit(page.limit)
-    .offset(page.offset);
-  return rows.map((row) => ({ ...row, line: lines.find(({ itemId }) => itemId === row.id) }));
+  const isOfItem = and(eq(stocks.itemId, items.id), eq(stocks.storeId, storeId));
+  const source = sql`from ${items} left join ${stocks} on ${isOfItem} where ${condition}`;
+  return listByBin(orm, source, lines, page);
 }
 
 /** A search covers every item, because a shelf can hold one that the store should not have. */
@@ -101,11 +113,11 @@ export async function filterCountRows(
   page: Page,
 ): Promise<CountRow[]> {
   const lines = await loadCountLines(orm, storeId);
-  const condition =
-    matchSearchText('items', searchText) ??
-    (view === 'uncounted'
-      ? await matchUncounted(orm, storeId, lines)
-      : matchLineItems(view === 'counted' ? lines : listDifferences(lines)));
+  const hasText = matchSearchText('items', searchText);
+  if (!hasText && view === 'uncounted') {
+    return listByBin(orm, await selectUncounted(orm, storeId, lines), lines, page);
+  }
+  const condition = hasText ?? matchLineItems(view === 'counted' ? lines : listDifferences(lines));
   return listCountRows(orm, { storeId, lines }, condition, page);
 }
 

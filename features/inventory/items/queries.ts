@@ -2,6 +2,7 @@ import { and, desc, eq, gt, lt, ne, or, type SQL } from 'drizzle-orm';
 
 import { type LocalQuery, useLocalQuery } from '@/hooks/use-local-query';
 import type { Orm } from '@/lib/database/database';
+import { createRowDecoder } from '@/lib/database/decode-rows';
 import { ignoreCase, isAnyOf, type Page } from '@/lib/database/queries';
 import { matchSearchText } from '@/lib/database/search';
 import { outbox } from '@/lib/database/tables/device';
@@ -59,8 +60,9 @@ export async function listItems(
     .where(condition)
     .orderBy(...leadingOrder, ignoreCase(items.name))
     .limit(page.limit)
-    .offset(page.offset);
-  return addLevels(orm, rows);
+    .offset(page.offset)
+    .values();
+  return addLevels(orm, (rows as unknown[][]).map(createRowDecoder(items)));
 }
 
 export function listItemsById(orm: Orm, itemIds: readonly string[]): Promise<StockedItem[]> {

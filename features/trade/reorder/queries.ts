@@ -3,6 +3,7 @@ import { and, eq, sql } from 'drizzle-orm';
 
 import { filterItems, listItemsById, type StockedItem, sumQuantities } from '@/features/inventory';
 import type { Orm } from '@/lib/database/database';
+import { createRowDecoder, listColumns } from '@/lib/database/decode-rows';
 import { ALL_ROWS, isAnyOf } from '@/lib/database/queries';
 import { type Party, suppliers } from '@/lib/database/tables/parties';
 import { itemPrices } from '@/lib/database/tables/prices';
@@ -25,12 +26,12 @@ export interface ItemNeed {
 }
 
 async function loadSuppliersByItemId(orm: Orm, itemIds: string[]): Promise<Map<string, Party>> {
-  const rows = await orm
-    .select({ itemId: itemPrices.itemId, supplier: suppliers })
-    .from(itemPrices)
-    .innerJoin(suppliers, eq(suppliers.id, itemPrices.supplierId))
-    .where(isAnyOf(itemPrices.itemId, itemIds));
-  return new Map(rows.map(({ itemId, supplier }) => [itemId, supplier]));
+  const rows = await orm.values(sql`
+    select ${listColumns(suppliers)}, ${itemPrices.itemId}
+    from ${itemPrices} join ${suppliers} on ${suppliers.id} = ${itemPrices.supplierId}
+    where ${isAnyOf(itemPrices.itemId, itemIds)}`);
+  const decodeSupplier = createRowDecoder(suppliers);
+  return new Map(rows.map((values) => [values.at(-1) as string, decodeSupplier(values)]));
 }
 
 /** Lists the lines of `itemIds` that a draft or an awaited order still expects. */
