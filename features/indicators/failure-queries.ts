@@ -1,5 +1,6 @@
 /** The figures that come from the downtime of corrective work. */
-import { and, count, desc, eq, exists, lt, or, sql } from 'drizzle-orm';
+import { secondsInHour } from 'date-fns/constants';
+import { and, eq, exists, lt, or, sql } from 'drizzle-orm';
 
 import type { Orm } from '@/lib/database/database';
 import { isAnyOf } from '@/lib/database/queries';
@@ -7,10 +8,11 @@ import { equipment } from '@/lib/database/tables/equipment';
 import { type Intervention, interventions } from '@/lib/database/tables/interventions';
 import { locations } from '@/lib/database/tables/locations';
 import { matchSubtree } from '@/lib/database/trees';
+import { groupBy } from '@/lib/group-by';
 
-import { computeRatio, selectUncoveredHours } from './durations';
-import { countHours } from './periods';
-import { matchFailures, matchStoppages, type Scope } from './scope';
+import { computeRatio } from './durations';
+import { countHours, type Period } from './periods';
+import { matchStoppages, type Scope } from './scope';
 
 interface Downtime {
   failureCount: number;
@@ -28,45 +30,77 @@ export interface EquipmentReliability extends Reliability {
 }
 
 /** `machineHours` is the length of the period times the number of machines. */
-function computeReliability(downtime: Downtime, machineHours: number): Reliability {
-  const uptimeHours = machineHours - downtime.downtimeHours;
+function computeReliability(
+  { failureCount, downtimeHours }: Downtime,
+  machineHours: number,
+): Reliability {
+  const uptimeHours = machineHours - downtimeHours;
   return {
-    ...downtime,
-    mtbfHours: computeRatio(uptimeHours, downtime.failureCount),
+    failureCount,
+    downtimeHours,
+    mtbfHours: computeRatio(uptimeHours, failureCount),
     availability: computeRatio(uptimeHours, machineHours),
   };
 }
 
-/** Lists the equipment that was stopped during the period, with the most failures first. */
-export async function listEquipmentReliability(
-  orm: Orm,
-  scope: Scope,
-): Promise<EquipmentReliability[]> {
-  const { equipmentId, downtimeStart, downtimeEnd } = interventions;
+/** The part of a downtime that lies in the period, in seconds since 1970. */
+export interface Stoppage {
+  equipmentId: string;
+  /** Null while the device does not have the equipment. */
+  equipmentName: string | null;
+  start: number;
+  end: number;
+  /** Null for a stoppage that began before the period, which is not one of its failures. */
+  cause: Intervention['failureCause'] | null;
+}
+
+type StoppageValues = [string, string | null, number, number, Stoppage['cause']];
+
+/** Lists the stoppages by equipment, then by start. */
+export async function listStoppages(orm: Orm, scope: Scope): Promise<Stoppage[]> {
   const { from, until } = scope.period;
-  const [start, end] = [sql`max(${downtimeStart}, ${from})`, sql`min(${downtimeEnd}, ${until})`];
   // The unary plus keeps SQLite from scanning every intervention in equipment order.
-  const coveredUntil = sql`max(${end}) over (partition by +${equipmentId} order by ${start}
-    rows between unbounded preceding and 1 preceding)`;
-  const stoppages = orm
-    .select({
-      equipmentId,
-      isFailure: sql<number>`${downtimeStart} >= ${from}`.as('isFailure'),
-      hours: selectUncoveredHours(start, end, coveredUntil).as('hours'),
-    })
-    .from(interventions)
-    .where(matchStoppages(scope))
-    .as('stoppages');
-  const failureCount = sql<number>`sum(${stoppages.isFailure})`;
-  const downtimeHours = sql<number>`sum(${stoppages.hours})`;
-  const rows = await orm
-    .select({ id: equipment.id, name: equipment.name, failureCount, downtimeHours })
-    .from(stoppages)
-    .innerJoin(equipment, eq(equipment.id, stoppages.equipmentId))
-    .groupBy(stoppages.equipmentId)
-    .orderBy(desc(failureCount), desc(downtimeHours));
-  const periodHours = countHours(scope.period);
-  return rows.map((row) => ({ ...row, ...computeReliability(row, periodHours) }));
+  const rows = await orm.values<StoppageValues>(sql`
+    select "equipmentId", (select name from ${equipment} where id = "equipmentId"),
+      unixepoch(max("downtimeStart", ${from})) as start, unixepoch(min("downtimeEnd", ${until})),
+      iif("downtimeStart" >= ${from}, "failureCause", null)
+    from ${interventions} where ${matchStoppages(scope)} order by +"equipmentId", start`);
+  return rows.map(([equipmentId, equipmentName, start, end, cause]) => ({
+    equipmentId,
+    equipmentName,
+    start,
+    end,
+    cause,
+  }));
+}
+
+/** `stoppages` must be in the order of their starts. Overlapping time counts once. */
+function sumDowntime(stoppages: Stoppage[]): Downtime {
+  let [failureCount, downtimeSeconds, coveredUntil] = [0, 0, -Infinity];
+  for (const { start, end, cause } of stoppages) {
+    if (cause !== null) failureCount += 1;
+    downtimeSeconds += Math.max(0, end - Math.max(start, coveredUntil));
+    coveredUntil = Math.max(coveredUntil, end);
+  }
+  return { failureCount, downtimeHours: downtimeSeconds / secondsInHour };
+}
+
+/** Lists the equipment of `stoppages`, with the most failures first. */
+export function listEquipmentReliability(
+  stoppages: Stoppage[],
+  period: Period,
+): EquipmentReliability[] {
+  const periodHours = countHours(period);
+  const machines: EquipmentReliability[] = [];
+  for (const [id, machineStoppages] of groupBy(stoppages, ({ equipmentId }) => equipmentId)) {
+    const name = machineStoppages[0]!.equipmentName;
+    if (name === null) continue;
+    machines.push({ id, name, ...computeReliability(sumDowntime(machineStoppages), periodHours) });
+  }
+  return machines.sort(
+    (left, right) =>
+      right.failureCount - left.failureCount || right.downtimeHours - left.downtimeHours,
+  );
 }
 
 /** Counts `stoppedIds`, and the equipment that had any intervention by the end of the period. */
@@ -113,11 +147,14 @@ export interface CauseCount {
   failureCount: number;
 }
 
-export function listFailureCauses(orm: Orm, scope: Scope): Promise<CauseCount[]> {
-  return orm
-    .select({ cause: interventions.failureCause, failureCount: count() })
-    .from(interventions)
-    .where(matchFailures(scope))
-    .groupBy(interventions.failureCause)
-    .orderBy(desc(count()), interventions.failureCause);
+/** Lists the most frequent cause first. */
+export function listFailureCauses(stoppages: Stoppage[]): CauseCount[] {
+  return [...groupBy(stoppages, ({ cause }) => cause)]
+    .flatMap(([cause, failures]) =>
+      cause === null ? [] : { cause, failureCount: failures.length },
+    )
+    .sort(
+      (left, right) =>
+        right.failureCount - left.failureCount || left.cause.localeCompare(right.cause),
+    );
 }

@@ -139,6 +139,14 @@ test('overlapping stoppages of one machine count once towards its downtime', asy
   expect(await readIndicators()).toMatchObject({ failureCount: 2, downtimeHours: 5 });
 });
 
+test('a stoppage inside a longer one adds no downtime', async () => {
+  await insertFailure(10, 8, 16);
+  await insertFailure(10, 9, 10);
+  await insertFailure(10, 11, 12);
+
+  expect(await readIndicators()).toMatchObject({ failureCount: 3, downtimeHours: 8 });
+});
+
 test('a stoppage that began before the period adds downtime, but no failure', async () => {
   await insertFailure(1, -10, 1);
 
@@ -248,6 +256,18 @@ test('a location covers the locations inside it', async () => {
   await insertDoneWork(10);
 
   expect((await readIndicators({ locationId: site.id })).closedCount).toBe(1);
+});
+
+test('worked hours and stoppages are limited to the location', async () => {
+  const hall = await insertRow(workspace, 'locations', { name: 'Hall' });
+  const fan = await insertRow(workspace, 'equipment', { name: 'Fan', locationId: hall.id });
+  await insertTime(await insertFailure(10, 8, 9, { equipmentId: fan.id }), 8, 10);
+  await insertTime(await insertFailure(10, 8, 12), 8, 12);
+
+  expect(await readIndicators({ locationId: hall.id })).toMatchObject({
+    downtimeHours: 1,
+    totalHours: 2,
+  });
 });
 
 test("own figures leave out colleagues' work", async () => {

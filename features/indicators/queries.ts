@@ -10,10 +10,11 @@ import {
   type EquipmentReliability,
   listEquipmentReliability,
   listFailureCauses,
+  listStoppages,
   loadOverallReliability,
   type OverallReliability,
 } from './failure-queries';
-import { matchPlans, type Scope } from './scope';
+import { loadLocationWork, matchPlans, type Scope } from './scope';
 import {
   type Compliance,
   loadRecordedCompliance,
@@ -52,14 +53,22 @@ async function loadPlanFigures(orm: Orm, scope: Scope): Promise<PlanFigures> {
   };
 }
 
-export async function loadIndicators(orm: Orm, scope: Scope, now: string): Promise<Indicators> {
-  const location = await findRow(orm, 'locations', scope.locationId ?? '');
-  const machines = await listEquipmentReliability(orm, scope);
+export async function loadIndicators(
+  orm: Orm,
+  requestedScope: Scope,
+  now: string,
+): Promise<Indicators> {
+  const { locationId } = requestedScope;
+  const location = await findRow(orm, 'locations', locationId ?? '');
+  const locationWork = locationId === null ? undefined : await loadLocationWork(orm, locationId);
+  const scope = { ...requestedScope, locationWork };
+  const stoppages = await listStoppages(orm, scope);
+  const machines = listEquipmentReliability(stoppages, scope.period);
   return {
-    scope,
+    scope: requestedScope,
     locationName: location?.name ?? null,
     machines,
-    causes: await listFailureCauses(orm, scope),
+    causes: listFailureCauses(stoppages),
     ...(await loadOverallReliability(orm, scope, machines)),
     ...(await loadWorkCounts(orm, scope, now)),
     ...(await loadRepairs(orm, scope)),

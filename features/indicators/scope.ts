@@ -4,7 +4,9 @@ import { and, type Column, eq, gte, inArray, lt, ne, or, type SQL, sql } from 'd
 import { useViewer } from '@/contexts/workspace';
 import { OPEN_STATUSES } from '@/data/statuses';
 import { type OrganisationDay, useOrganisationDay } from '@/hooks/use-organisation-day';
+import type { Orm } from '@/lib/database/database';
 import { hasMember, selectSubtreeIds } from '@/lib/database/queries';
+import { createRowidSet, loadRowids, matchRowidSet, type RowidSet } from '@/lib/database/rowid-set';
 import { equipment } from '@/lib/database/tables/equipment';
 import { interventions, timeEntries } from '@/lib/database/tables/interventions';
 import { locations } from '@/lib/database/tables/locations';
@@ -24,6 +26,8 @@ export interface Scope extends OrganisationDay {
   locationId: string | null;
   /** Limits the figures to one person's work. */
   userId: string | null;
+  /** The result of `loadLocationWork`. It changes no figure, and spares each statement a join. */
+  locationWork?: RowidSet;
 }
 
 export function useScope({ period, locationId }: IndicatorFilters): Scope {
@@ -47,16 +51,33 @@ export function matchRange(column: Column, { from, until }: Bounds): Condition {
   return sql`(${column} >= ${from} and ${column} < ${until})`;
 }
 
-export function matchLocation(equipmentIdColumn: Column, { locationId }: Scope): Condition {
+function matchLocation(equipmentIdColumn: Column, { locationId }: Scope): Condition {
   if (locationId === null) return undefined;
   // The unary plus keeps SQLite on the period's index, and off each machine's whole history.
   return sql`+${equipmentIdColumn} in (select id from ${equipment}
     where "locationId" in ${selectSubtreeIds(locations, [locationId])})`;
 }
 
+/** Resolves to the interventions on the equipment within `locationId`, from indexes alone. */
+export async function loadLocationWork(orm: Orm, locationId: string): Promise<RowidSet> {
+  const rowids = await loadRowids(
+    orm,
+    sql`select ${interventions}.rowid as rowid
+      from ${equipment} cross join ${interventions} on ${interventions.equipmentId} = ${equipment.id}
+      where ${equipment.locationId} in ${selectSubtreeIds(locations, [locationId])}`,
+  );
+  return createRowidSet(rowids);
+}
+
+export function matchWorkLocation(scope: Scope): Condition {
+  return scope.locationWork
+    ? matchRowidSet(sql`${interventions}.rowid`, scope.locationWork)
+    : matchLocation(interventions.equipmentId, scope);
+}
+
 function matchWork(scope: Scope, ...conditions: Condition[]): Condition {
   const isOwn = scope.userId ? hasMember(interventions.assigneeIds, scope.userId) : undefined;
-  return and(...conditions, matchLocation(interventions.equipmentId, scope), isOwn);
+  return and(matchWorkLocation(scope), ...conditions, isOwn);
 }
 
 const isCorrective = eq(interventions.type, 'corrective');
@@ -121,7 +142,7 @@ export function matchWorkedPreventives(scope: Scope): Condition {
     sql`${interventions.id} in (
       select ${timeEntries.interventionId} from ${timeEntries} where ${matchTimeEntries(scope)})`,
     eq(interventions.type, 'preventive'),
-    matchLocation(interventions.equipmentId, scope),
+    matchWorkLocation(scope),
   );
 }
 

@@ -11,7 +11,7 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { usePagedQuery } from '@/hooks/use-local-query';
 import { useWholeListQuery } from '@/hooks/use-whole-list-query';
 
-import { listEquipmentReliability } from './failure-queries';
+import { listEquipmentReliability, listStoppages } from './failure-queries';
 import { formatHours, formatPercent } from './figures';
 import { getMachineSubject } from './rankings';
 import { matchPlans, type Scope } from './scope';
@@ -98,8 +98,8 @@ export function MachineList({
   const { t } = useTranslation();
   const context = { t, formatter: useFormatter() };
   const query = useWholeListQuery(['indicatorMachines', measure, scope], async (orm) => {
-    const machines = await listEquipmentReliability(orm, scope);
-    return machines
+    const stoppages = await listStoppages(orm, scope);
+    return listEquipmentReliability(stoppages, scope.period)
       .filter((machine) => machine[measure] !== null)
       .sort((left, right) => Number(left[measure]) - Number(right[measure]));
   });

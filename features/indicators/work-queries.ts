@@ -10,11 +10,11 @@ import {
   type Bounds,
   matchClosedWork,
   matchDueOccurrences,
-  matchLocation,
   matchOpenedWork,
   matchOpenWork,
   matchRepairs,
   matchTimeEntries,
+  matchWorkLocation,
   type Scope,
 } from './scope';
 
@@ -84,13 +84,12 @@ function selectRepairHours(): SQL {
   const coveredUntil = sql`(select max(coalesce(earlier."end", ${openEnd})) from ${timeEntries} earlier
     where earlier."interventionId" = entry."interventionId"
       and earlier.start <= entry.start and (earlier.start < entry.start or earlier.rowid < entry.rowid))`;
-  const hours = selectUncoveredHours(
-    sql`entry.start`,
-    sql`coalesce(entry."end", ${openEnd})`,
-    coveredUntil,
-  );
-  return sql`(select total(${hours}) from ${timeEntries} entry
-    where entry."interventionId" = ${interventions}.id)`;
+  const [start, end] = [sql`entry.start`, sql`coalesce(entry."end", ${openEnd})`];
+  const entries = sql`${timeEntries} entry where entry."interventionId" = ${interventions}.id`;
+  const mergedHours = sql`(select total(${selectUncoveredHours(start, end, coveredUntil)})
+    from ${entries})`;
+  // A single entry overlaps nothing, so it needs no further lookup.
+  return sql`(select iif(count(*) > 1, ${mergedHours}, ${selectHours(start, end)}) from ${entries})`;
 }
 
 export async function loadRepairs(orm: Orm, scope: Scope): Promise<Repairs> {
@@ -118,7 +117,7 @@ export async function loadWorkedHours(orm: Orm, scope: Scope, now: string): Prom
     })
     .from(timeEntries)
     .innerJoin(interventions, eq(interventions.id, timeEntries.interventionId))
-    .where(and(matchTimeEntries(scope), matchLocation(interventions.equipmentId, scope)));
+    .where(and(matchTimeEntries(scope), matchWorkLocation(scope)));
   return totals ?? { preventiveHours: 0, totalHours: 0 };
 }
 

@@ -3,7 +3,8 @@ import { inArray, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 import { OPEN_STATUSES } from '@/data/statuses';
 import type { Orm } from '@/lib/database/database';
-import { type Page, selectSubtreeIds } from '@/lib/database/queries';
+import type { Page } from '@/lib/database/queries';
+import { matchRowidSet, type RowidSet } from '@/lib/database/rowid-set';
 import { equipment } from '@/lib/database/tables/equipment';
 import { interventions, timeEntries } from '@/lib/database/tables/interventions';
 import { stockMoves } from '@/lib/database/tables/inventory';
@@ -12,7 +13,7 @@ import { hourlyRates, itemPrices } from '@/lib/database/tables/prices';
 import { invoices, orders } from '@/lib/database/tables/trade';
 
 import { selectHours } from '../durations';
-import { matchRange, type Scope } from '../scope';
+import { loadLocationWork, matchRange, type Scope } from '../scope';
 
 export const COST_KINDS = ['labour', 'parts', 'contractors'] as const;
 
@@ -101,16 +102,17 @@ function selectContractors(scope: CostScope): SQL {
         and "interventionId" = purchase."interventionId" and +"partyId" = purchase."partyId")`;
 }
 
-/** The inner rounding removes the binary error that would put half a cent just below the half. */
+/**
+ * Rounding to a millionth of a cent first removes the binary error that would put half a cent just
+ * below the half. `round(x, 6)` would do so through text, which is slow.
+ */
 function sumCents(amount: SQL): SQL {
-  return sql`round(round(total(${amount}) * 100, 6))`;
+  return sql`round(round(total(${amount}) * 1e8) / 1e6)`;
 }
 
-function selectCosts(scope: CostScope, page: Page): SQL {
-  const { equipmentId, locationId } = scope;
-  const isInLocation = locationId
-    ? sql`+machine."locationId" in ${selectSubtreeIds(locations, [locationId])}`
-    : sql`true`;
+function selectCosts(scope: CostScope, page: Page, locationWork: RowidSet | null): SQL {
+  const { equipmentId } = scope;
+  const isInLocation = locationWork ? matchRowidSet(sql`work.rowid`, locationWork) : sql`true`;
   const rowLabels = equipmentId
     ? sql`title as name, coalesce(number, '') as code from page join ${interventions} using (id)`
     : sql`name, code from page join ${equipment} using (id)`;
@@ -123,7 +125,7 @@ function selectCosts(scope: CostScope, page: Page): SQL {
         ${sumCents(sql`parts`)} as parts, ${sumCents(sql`contractors`)} as contractors,
         max("isUnpriced") as "isUnpriced"
       from entries cross join ${interventions} work on work.id = "workId"
-      group by 1),
+      where ${isInLocation} group by 1),
     sites("locationId", "siteRowid") as (
       select id, rowid from ${locations} where "parentId" is null
       union select child.id, "siteRowid"
@@ -131,7 +133,7 @@ function selectCosts(scope: CostScope, page: Page): SQL {
     costs as materialized (
       select sums.*, "siteRowid" from sums
       cross join ${equipment} machine on machine.id = ${equipmentId ?? sql`sums.id`}
-      left join sites using ("locationId") where ${isInLocation}),
+      left join sites using ("locationId")),
     page as (
       select * from costs where labour + parts + contractors != 0
       order by labour + parts + contractors desc, id limit ${page.limit} offset ${page.offset})
@@ -178,7 +180,8 @@ function listCostRows(results: ResultRow[]): CostRow[] {
 }
 
 export async function loadCosts(orm: Orm, scope: CostScope, page: Page): Promise<Costs> {
-  const results = await orm.values<ResultRow>(selectCosts(scope, page));
+  const locationWork = scope.locationId ? await loadLocationWork(orm, scope.locationId) : null;
+  const results = await orm.values<ResultRow>(selectCosts(scope, page, locationWork));
   const siteResults = results.filter(([isSite]) => isSite);
   const sumColumn = (index: 1 | 2 | 3): number =>
     siteResults.reduce((sum, result) => sum + result[index], 0);
