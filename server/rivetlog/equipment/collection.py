@@ -7,7 +7,6 @@ from sqlalchemy import select, true
 from rivetlog.access.viewer import Right, Viewer
 from rivetlog.database import db
 from rivetlog.documents.models import Document
-from rivetlog.equipment.assignees import refresh_assignee_ids
 from rivetlog.equipment.models import Equipment
 from rivetlog.equipment.schemas import EquipmentFields, EquipmentRecord
 from rivetlog.equipment.scope import (
@@ -16,19 +15,32 @@ from rivetlog.equipment.scope import (
     build_exposed_equipment_filter,
     has_unlimited_scope,
 )
+from rivetlog.equipment.visibility_changes import exceeds_renumbering_limit, publish_new_parent
 from rivetlog.errors import ApiError
 from rivetlog.interventions.scope import build_open_work_filter
 from rivetlog.locations.models import Location
 from rivetlog.locations.scope import build_location_scope_filter
 from rivetlog.sync.collection import Collection, Filter, Reference
 from rivetlog.sync.queries import refuse_cycle, select_ancestor_ids, select_subtree_ids
-from rivetlog.sync.registry import get_collection
+from rivetlog.sync.registry import get_collection, list_collections
 from rivetlog.sync.transaction import WriteTransaction
 from rivetlog.sync.write import Write
 
 
 def renumber_location_paths(transaction: WriteTransaction, leaf_filter: Filter) -> None:
     transaction.renumber(Location, db.session.scalars(select_ancestor_ids(Location, leaf_filter)))
+
+
+def publish_new_location(
+    transaction: WriteTransaction, equipment: Equipment, previous_location_id: UUID | None
+) -> None:
+    """The descendants are not renumbered, because each has a location of its own."""
+    for collection in list_collections():
+        if collection.model is not Equipment:
+            dependant_ids = collection.list_dependant_ids(Equipment, {equipment.id})
+            transaction.renumber_with_dependants(collection.model, dependant_ids)
+    location_ids = [previous_location_id, equipment.location_id]
+    renumber_location_paths(transaction, Location.id.in_(location_ids))
 
 
 def authorize_documents(write: Write[Equipment]) -> None:
@@ -115,11 +127,14 @@ class EquipmentCollection(Collection[Equipment]):
                 renumber_location_paths(write.transaction, Location.id == equipment.location_id)
         elif equipment.deleted:
             renumber_location_paths(write.transaction, Location.id == equipment.location_id)
-        elif write.has_changed("location_id", "parent_id"):
+        else:
             if write.has_changed("parent_id"):
-                refresh_assignee_ids([equipment.id])
-            self.renumber_visible_set(write.transaction, equipment)
-            renumber_location_paths(write.transaction, Location.id == write.previous["location_id"])
+                publish_new_parent(write.transaction, equipment, write.previous["parent_id"])
+            if write.has_changed("location_id"):
+                publish_new_location(write.transaction, equipment, write.previous["location_id"])
+
+    def is_visible_set_large(self, record: Equipment) -> bool:
+        return exceeds_renumbering_limit(select_subtree_ids(Equipment, Equipment.id == record.id))
 
     def renumber_visible_set(self, transaction: WriteTransaction, record: Equipment) -> None:
         super().renumber_visible_set(transaction, record)

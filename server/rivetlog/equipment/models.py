@@ -7,12 +7,16 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from rivetlog.database import PydanticJson, build_array_index
 from rivetlog.equipment.schemas import Characteristic, EquipmentPart
-from rivetlog.sync.queries import TreeRecord
+from rivetlog.sync.queries import TreeRecord, build_target_index
 
 
 class Equipment(TreeRecord):
     __tablename__ = "equipment"
-    __table_args__ = (build_array_index("assignee_ids"), build_array_index("document_ids"))
+    __table_args__ = (
+        build_array_index("assignee_ids"),
+        build_array_index("document_ids"),
+        build_target_index(),
+    )
 
     code: Mapped[str]
     tag_id: Mapped[str | None]

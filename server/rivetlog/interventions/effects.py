@@ -3,23 +3,19 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, literal_column, select
+from sqlalchemy import select
 
-from rivetlog.access.statements import execute_for_viewer
-from rivetlog.access.viewer import Viewer, build_viewer
 from rivetlog.database import db
 from rivetlog.equipment.assignees import refresh_assignee_ids
 from rivetlog.equipment.models import Equipment
+from rivetlog.equipment.visibility_changes import publish_assignment
 from rivetlog.interventions.models import Intervention, TimeEntry
 from rivetlog.interventions.status import OPEN_STATUSES
 from rivetlog.interventions.timers import close_entry, list_open_entries, reconcile_status
-from rivetlog.locations.scope import build_location_scope_filter
 from rivetlog.notifications.models import NotificationKind
 from rivetlog.notifications.sending import notify_users
-from rivetlog.organisations.models import User
 from rivetlog.organisations.queries import list_manager_ids
 from rivetlog.sync.models import HistoryEntry
-from rivetlog.sync.queries import matches_target, select_subtree_ids
 from rivetlog.sync.registry import get_collection
 from rivetlog.sync.transaction import WriteTransaction
 from rivetlog.sync.write import Write
@@ -44,47 +40,22 @@ def stop_timers(write: Write[Intervention]) -> None:
         reconcile_status(transaction, intervention)
 
 
-def select_outside_locations(viewer: Viewer) -> Select[UUID]:
-    in_locations = build_location_scope_filter(Equipment.location_id, viewer, "view")
-    subtree = select_subtree_ids(Equipment, Equipment.id == bindparam("equipment_id")).subquery()
-    is_outside = matches_target(subtree.c.id, Equipment, in_locations.is_not(True))
-    return select(subtree.c.id).where(is_outside).limit(literal_column("1"))
-
-
-def is_outside_locations(equipment_id: UUID, user: User) -> bool:
-    """Return whether the equipment, or any of its descendants, is outside the user's locations."""
-    viewer = build_viewer(user, enabled_modules=[], grants=[])
-    rows = execute_for_viewer(select_outside_locations, viewer, equipment_id=equipment_id)
-    return rows.first() is not None
-
-
 def renumber_equipment(transaction: WriteTransaction, equipment_id: UUID) -> None:
     equipment = db.session.get_one(Equipment, equipment_id)
     get_collection(Equipment).renumber_visible_set(transaction, equipment)
 
 
-def publish_assignment(transaction: WriteTransaction, equipment_id: UUID) -> None:
-    """Renumber the equipment's history if a change of assignees changes what one of them sees."""
-    equipment = db.session.get_one(Equipment, equipment_id)
-    previous_ids = set(equipment.assignee_ids)
-    refresh_assignee_ids([equipment_id])
-    changed_ids = previous_ids ^ set(equipment.assignee_ids)
-    users = filter(None, (transaction.records.find(User, user_id) for user_id in changed_ids))
-    limited_users = [
-        user for user in users if user.role != "manager" and user.location_ids is not None
-    ]
-    if any(is_outside_locations(equipment_id, user) for user in limited_users):
-        renumber_equipment(transaction, equipment_id)
-
-
 def publish_visibility_changes(write: Write[Intervention]) -> None:
     intervention, transaction = write.record, write.transaction
+    previous_ids = write.previous.get("assignee_ids", [])
     if not write.is_create and (intervention.deleted or write.has_changed("equipment_id")):
         for equipment_id in {write.previous["equipment_id"], intervention.equipment_id}:
             refresh_assignee_ids([equipment_id])
             renumber_equipment(transaction, equipment_id)
-    elif set(intervention.assignee_ids) != set(write.previous.get("assignee_ids", [])):
-        publish_assignment(transaction, intervention.equipment_id)
+    elif set(intervention.assignee_ids) != set(previous_ids):
+        publish_assignment(
+            transaction, intervention.equipment_id, intervention.assignee_ids, previous_ids
+        )
 
 
 def find_overriding_user_id(write: Write[Intervention]) -> UUID | None:

@@ -10,12 +10,13 @@ from rivetlog.access.viewer import Right, Viewer
 from rivetlog.database import db
 from rivetlog.equipment.models import Equipment
 from rivetlog.equipment.scope import build_exposed_equipment_filter, has_unlimited_scope
+from rivetlog.equipment.visibility_changes import exceeds_renumbering_limit
 from rivetlog.locations.models import Location
 from rivetlog.locations.scope import build_location_scope_filter
 from rivetlog.schemas import RequiredLine, Schema
 from rivetlog.sync.collection import Collection, Filter, Reference
 from rivetlog.sync.fields import RecordSchema
-from rivetlog.sync.queries import refuse_cycle, select_ancestor_ids
+from rivetlog.sync.queries import refuse_cycle, select_ancestor_ids, select_subtree_ids
 from rivetlog.sync.transaction import WriteTransaction
 from rivetlog.sync.write import Write
 
@@ -72,6 +73,12 @@ class Locations(Collection[Location]):
     def apply_effects(self, write: Write[Location]) -> None:
         if not write.is_create and (write.record.deleted or write.has_changed("parent_id")):
             self.renumber_visible_set(write.transaction, write.record)
+
+    def is_visible_set_large(self, record: Location) -> bool:
+        subtree_ids = select_subtree_ids(Location, Location.id == record.id)
+        return exceeds_renumbering_limit(
+            select(Equipment.id).where(Equipment.location_id.in_(subtree_ids))
+        )
 
     def renumber_visible_set(self, transaction: WriteTransaction, record: Location) -> None:
         super().renumber_visible_set(transaction, record)

@@ -8,10 +8,12 @@ from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from rivetlog.sync.models import SyncedRecord
+from rivetlog.sync.queries import build_target_index
 
 
 class Meter(SyncedRecord):
     __tablename__ = "meters"
+    __table_args__ = (build_target_index(),)
 
     equipment_id: Mapped[UUID] = mapped_column(ForeignKey("equipment.id"), index=True)
     name: Mapped[str]

@@ -190,6 +190,10 @@ class Collection(ABC, Generic[RecordT]):
                 dependant_ids.update(db.session.scalars(query, {"record_ids": list(ids)}))
         return dependant_ids
 
+    def is_visible_set_large(self, record: RecordT) -> bool:
+        """Return whether a user who gains or loses `record` is reset, rather than it renumbered."""
+        return False
+
     def renumber_visible_set(self, transaction: "WriteTransaction", record: RecordT) -> None:
         """Renumber everything that a user gains or loses together with `record`."""
         transaction.renumber_with_dependants(self.model, [record.id])

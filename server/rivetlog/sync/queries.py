@@ -8,6 +8,7 @@ from uuid import UUID
 from sqlalchemy import (
     BindParameter,
     ColumnElement,
+    Index,
     Select,
     SQLColumnExpression,
     Uuid,
@@ -75,6 +76,11 @@ def matches_target(
     """
     query = select(condition).select_from(target).where(target.id == id_column)
     return query.correlate_except(target).scalar_subquery().is_(True)
+
+
+def build_target_index() -> Index:
+    """Index a frequent target of `matches_target`. A hash lookup is faster than the primary key."""
+    return Index(None, "id", postgresql_using="hash")
 
 
 def select_subtree_ids(model: type[TreeRecord], root_filter: ColumnElement[bool]) -> Select[UUID]:

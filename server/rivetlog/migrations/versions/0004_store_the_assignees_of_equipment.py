@@ -1,4 +1,4 @@
-"""Store the assignees of equipment"""
+"""Store the assignees of equipment, and index the lookups of visibility filters"""
 
 import sqlalchemy as sa
 from alembic import op
@@ -38,8 +38,12 @@ def upgrade() -> None:
             postgresql_using="gin",
             postgresql_with={"fastupdate": "off"},
         )
+    for table_name in ("equipment", "meters"):
+        op.create_index(f"ix_{table_name}_id", table_name, ["id"], postgresql_using="hash")
 
 
 def downgrade() -> None:
+    op.drop_index("ix_meters_id")
+    op.drop_index("ix_equipment_id")
     op.drop_index("ix_equipment_document_ids")
     op.drop_column("equipment", "assignee_ids")
