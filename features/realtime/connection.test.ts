@@ -29,9 +29,10 @@ async function createLiveDevice() {
   const device = await createTestDevice();
   const { workspace } = device;
   let socket!: FakeSocket;
+  const scheduleSync = jest.fn();
   const stop = startLiveUpdates(
     workspace,
-    { syncNow: () => synchronizeRecords(workspace) },
+    { syncNow: () => synchronizeRecords(workspace), scheduleSync },
     { createSocket: (options) => (socket = new FakeSocket(options)) },
   );
   addCleanup(stop);
@@ -39,6 +40,7 @@ async function createLiveDevice() {
   return {
     ...device,
     socket,
+    scheduleSync,
     readNotification: () => readRow(workspace, 'notifications', NOTIFICATION.id),
     receiveNotification: () =>
       workspace.database.write((orm) =>
@@ -54,6 +56,15 @@ test('connecting pulls what the device missed', async () => {
   socket.options.onConnect();
 
   await waitFor(async () => expect(await readNotification()).not.toBeNull());
+});
+
+test('a pull event schedules a sync within its delay', async () => {
+  const { socket, scheduleSync } = await createLiveDevice();
+
+  socket.options.onPull({ maxDelayMs: 30_000 });
+
+  await waitFor(() => expect(scheduleSync).toHaveBeenCalledTimes(1));
+  expect(scheduleSync.mock.calls[0][0]).toBeLessThan(30_000);
 });
 
 test('a refused socket reconnects with a refreshed token', async () => {

@@ -9,13 +9,12 @@ import type { Workspace } from '@/lib/workspace';
 /** Keeps a socket open while the device is online. Returns a function that closes it for good. */
 export function startLiveUpdates(
   workspace: Workspace,
-  engine: Pick<SyncEngine, 'syncNow'>,
+  engine: Pick<SyncEngine, 'syncNow' | 'scheduleSync'>,
   realtime: RealtimeServices,
 ): () => void {
   const { account, database, services } = workspace;
   let refusalCount = 0;
 
-  const pullTask = createSerialTask(() => engine.syncNow());
   const connectTask = createSerialTask(async (signal) => {
     const isOnline = await services.network.isOnline().catch(() => false);
     if (isOnline && !signal.aborted) socket.connect();
@@ -27,12 +26,12 @@ export function startLiveUpdates(
       .catch(() => {
         // The pull delivers the same records, and reports a storage error.
       });
-    pullTask.schedule(Math.random() * maxDelayMs);
+    engine.scheduleSync(Math.random() * maxDelayMs);
   }
 
   async function handleRefusal(): Promise<void> {
     // A sync refreshes an expired token, or ends a revoked session.
-    await pullTask.run();
+    await engine.syncNow();
     connectTask.schedule(refusalCount === 0 ? 0 : getRetryDelayMs(refusalCount));
     refusalCount += 1;
   }
@@ -46,7 +45,7 @@ export function startLiveUpdates(
       ),
     onConnect() {
       refusalCount = 0;
-      void pullTask.run();
+      void engine.syncNow();
     },
     onPull: (event) => void handlePull(event),
     onRefused: () => void handleRefusal(),
@@ -60,7 +59,6 @@ export function startLiveUpdates(
 
   return () => {
     unsubscribeFromNetwork();
-    pullTask.stop();
     connectTask.stop();
     socket.disconnect();
   };

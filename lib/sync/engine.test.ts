@@ -60,6 +60,38 @@ test('an idle app pulls once every five minutes', async () => {
   expect(server.requestedPaths).toEqual(['/sync/pull', '/sync/pull']);
 });
 
+test('a scheduled sync runs after its delay', async () => {
+  const { server, engine } = await startEngine();
+
+  engine.scheduleSync(10_000);
+  await jest.advanceTimersByTimeAsync(10_001);
+
+  expect(server.requestedPaths).toEqual(['/sync/pull']);
+});
+
+test('the sync of a write replaces a scheduled one', async () => {
+  const { server, engine, createLocation } = await startEngine();
+
+  engine.scheduleSync(10_000);
+  await createLocation('Yard');
+  await jest.advanceTimersByTimeAsync(10_001);
+
+  expect(server.requestedPaths).toEqual(['/sync/push', '/sync/pull']);
+});
+
+test('a sync that began earlier does not replace a scheduled one', async () => {
+  const { server, engine } = await startEngine();
+  server.injectFault('/sync/pull', (respond) => {
+    engine.scheduleSync(10_000);
+    return respond();
+  });
+
+  await engine.syncNow();
+  await jest.advanceTimersByTimeAsync(10_001);
+
+  expect(server.requestedPaths).toEqual(['/sync/pull', '/sync/pull']);
+});
+
 test('nothing is attempted while offline', async () => {
   const { workspace, services, createLocation } = await startEngine();
   services.network.setOnline(false);

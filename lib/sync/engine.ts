@@ -31,6 +31,8 @@ export interface SyncListener {
 export interface SyncEngine {
   /** Resolves when records are in sync or the attempt has failed. It never throws. */
   syncNow(): Promise<void>;
+  /** Syncs after `delayMs`, unless another sync begins sooner. */
+  scheduleSync(delayMs: number): void;
   stop(): void;
 }
 
@@ -104,6 +106,7 @@ export function startSyncEngine(workspace: Workspace, listener: SyncListener): S
 
   return {
     syncNow: recordTask.run,
+    scheduleSync: recordTask.schedule,
     stop() {
       unsubscribeFromNetwork();
       unsubscribeFromDatabase();
