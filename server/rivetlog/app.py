@@ -10,7 +10,7 @@ from psycopg import RawCursor
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from rivetlog import SERVER_VERSION, health
-from rivetlog.auth import password_pages, sign_in
+from rivetlog.auth import password_pages, rate_limit_storage, sign_in
 from rivetlog.auth import routes as auth_routes
 from rivetlog.auth.rate_limits import limiter
 from rivetlog.config import MAX_BODY_BYTES, MIGRATIONS_DIRECTORY, Settings, load_settings
@@ -21,6 +21,7 @@ from rivetlog.mail import pages as mail_pages
 from rivetlog.media import cli as media_cli
 from rivetlog.media import routes as media_routes
 from rivetlog.organisations import cli as organisations_cli
+from rivetlog.pool import register_idle_ping
 from rivetlog.realtime.server import register_realtime
 from rivetlog.registry import COLLECTIONS
 from rivetlog.request_bodies import accept_push_body
@@ -54,11 +55,9 @@ def create_app(settings: Settings | None = None) -> OpenAPI:
     )
     app.config.update(
         SETTINGS=settings,
-        SECRET_KEY=settings.secret_key,
         MAX_CONTENT_LENGTH=MAX_BODY_BYTES,
         SQLALCHEMY_DATABASE_URI=settings.database_url,
         SQLALCHEMY_ENGINE_OPTIONS={
-            "pool_pre_ping": True,
             # The connections used last hold the most prepared plans.
             "pool_use_lifo": True,
             "hide_parameters": True,
@@ -76,7 +75,7 @@ def create_app(settings: Settings | None = None) -> OpenAPI:
                 ),
             },
         },
-        RATELIMIT_STORAGE_URI=settings.redis_url or "memory://",
+        RATELIMIT_STORAGE_URI=settings.redis_url or rate_limit_storage.STORAGE_URI,
         RATELIMIT_STORAGE_OPTIONS={"socket_timeout": 2} if settings.redis_url else {},
         COMPRESS_ALGORITHM="gzip",
         COMPRESS_LEVEL=3,
@@ -89,6 +88,8 @@ def create_app(settings: Settings | None = None) -> OpenAPI:
     register_request_logging(app)
     app.after_request(add_security_headers)
     db.init_app(app)
+    with app.app_context():
+        register_idle_ping(db.engine)
     limiter.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     Compress(app)

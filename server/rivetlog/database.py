@@ -72,6 +72,16 @@ def end_read() -> None:
     db.session.commit()
 
 
+def commit_without_expiring() -> None:
+    """Commit, and keep the values of the loaded objects, which other transactions may outdate."""
+    session = db.session()
+    session.expire_on_commit = False
+    try:
+        session.commit()
+    finally:
+        session.expire_on_commit = True
+
+
 def build_array_index(column_name: str) -> Index:
     """Index an array's members. Every lookup would read the whole pending list of `fastupdate`."""
     return Index(None, column_name, postgresql_using="gin", postgresql_with={"fastupdate": "off"})

@@ -8,11 +8,23 @@ import gc
 import os
 from typing import TYPE_CHECKING
 
+from gunicorn.glogging import Logger
+
 from rivetlog.logs.output import build_logging_config
 
 if TYPE_CHECKING:
     from gunicorn.arbiter import Arbiter
     from gunicorn.workers.base import Worker
+
+YOUNG_GENERATION_SIZE = 20_000
+
+
+class LoggerWithoutAccessLog(Logger):  # type: ignore[misc]  # gunicorn has no types.
+    """The application logs each request itself, without its URL."""
+
+    def access(self, *arguments: object) -> None:
+        """gunicorn would prepare a line for each request, even if the log level discards it."""
+
 
 wsgi_app = "rivetlog.app:create_app()"
 worker_class = "gevent"
@@ -24,6 +36,7 @@ keepalive = 75
 graceful_timeout = 10
 # Its default path would be shared by all the servers of one user.
 control_socket_disable = True
+logger_class = LoggerWithoutAccessLog
 logconfig_dict = build_logging_config()
 
 
@@ -35,3 +48,5 @@ def on_starting(server: "Arbiter") -> None:
 def post_worker_init(worker: "Worker") -> None:
     """Exempt the loaded application from garbage collections, which pause every request."""
     gc.freeze()
+    # At the default of 700, a request's objects survive collections and cause full ones.
+    gc.set_threshold(YOUNG_GENERATION_SIZE)

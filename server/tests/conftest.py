@@ -1,9 +1,13 @@
 """Each test process gets a throwaway database, and each test its own organisation in it."""
 
+from contextlib import contextmanager
+
 import pytest
 from argon2 import PasswordHasher, profiles
+from sqlalchemy import event
 
 from rivetlog.auth import passwords
+from rivetlog.database import db
 from tests.databases import open_migrated_app
 from tests.support import Plant
 
@@ -28,6 +32,25 @@ def override_settings(app, monkeypatch):
         monkeypatch.setitem(app.config, "SETTINGS", settings)
 
     return override
+
+
+@pytest.fixture
+def record_statements(app):
+    with app.app_context():
+        engine = db.engine
+
+    @contextmanager
+    def record():
+        statements = []
+
+        def add_statement(statement, **_):
+            statements.append(statement)
+
+        event.listen(engine, "before_cursor_execute", add_statement, named=True)
+        yield statements
+        event.remove(engine, "before_cursor_execute", add_statement)
+
+    return record
 
 
 @pytest.fixture(autouse=True, scope="session")

@@ -151,6 +151,34 @@ def test_reading_a_notification_reaches_my_other_device_only(app, connect, plant
     assert list_events(own_socket) == []
 
 
+def test_a_change_that_concerns_only_its_own_device_costs_no_query(
+    connect, manager, plant, record_statements
+):
+    work = plant.add_intervention()
+    with record_statements() as statements_without_socket:
+        work = manager.update("interventions", work, title="Replace the seal")
+    connect(manager)
+
+    with record_statements() as statements:
+        manager.update("interventions", work, title="Replace both seals")
+
+    assert statements == statements_without_socket
+
+
+def test_a_message_is_sent_once_when_another_entry_of_its_batch_is_rejected(
+    connect, manager, technician
+):
+    group = create_group(manager, technician)
+    socket = connect(technician)
+
+    manager.push(
+        build_create("chatMessages", threadId=group["id"], text="Hello"),
+        build_create("locations", name=""),
+    )
+
+    assert [message["text"] for message in list_records(socket, "chatMessages")] == ["Hello"]
+
+
 def test_other_changes_are_announced_at_most_every_30_seconds(
     connect, sweep_after, plant, technician
 ):

@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, select
 
 from rivetlog.access.models import AccessGrant
-from rivetlog.access.viewer import Right, Viewer, load_viewer
+from rivetlog.access.viewer import Right, UserRow, Viewer, load_viewer
 from rivetlog.clock import get_current_time
 from rivetlog.database import db
 from rivetlog.equipment.models import Equipment
@@ -95,12 +95,13 @@ def publish_visibility_change(transaction: WriteTransaction, grant: AccessGrant)
     collection = find_collection(grant.scope_collection or "")
     if collection and not collection.is_restricted:
         record = db.session.get_one(collection.model, UUID(grant.scope))
-        collection.renumber_visible_set(transaction, record)
-    else:
-        db.session.get_one(User, grant.to_user_id).scope_version += 1
+        if not collection.is_visible_set_large(record):
+            collection.renumber_visible_set(transaction, record)
+            return
+    db.session.get_one(User, grant.to_user_id).scope_version += 1
 
 
-def end_invalid_grants(user: User) -> None:
+def end_invalid_grants(user: UserRow) -> None:
     """End the grants to and from `user` that expired, or whose grantor lost the right."""
     if not list_invalid_grants(user.id):
         return

@@ -2,7 +2,7 @@
 
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass, field
-from typing import Literal
+from typing import Literal, NamedTuple
 from uuid import UUID
 
 from sqlalchemy import CTE, Select, bindparam, select
@@ -23,6 +23,20 @@ SELECT_VIEWER = (
     .outerjoin(AccessGrant, (AccessGrant.to_user_id == User.id) & ~AccessGrant.is_ended)
     .where(User.id == bindparam("user_id"))
 )
+
+
+class UserRow(NamedTuple):
+    """The columns of a user that decide their rights. They load faster than the whole entity."""
+
+    id: UUID
+    organisation_id: UUID
+    role: str
+    is_admin: bool
+    location_ids: list[UUID] | None
+    scope_version: int
+
+
+USER_ROW_COLUMNS = [getattr(User, name) for name in UserRow._fields]
 
 
 @dataclass(frozen=True)
@@ -68,7 +82,7 @@ class Viewer:
 
 
 def build_viewer(
-    user: User, enabled_modules: Sequence[str], grants: Sequence[AccessGrant]
+    user: User | UserRow, enabled_modules: Sequence[str], grants: Sequence[AccessGrant]
 ) -> Viewer:
     is_manager = user.role == "manager"
     return Viewer(

@@ -6,11 +6,11 @@ from typing import Any
 from flask import request
 
 from rivetlog.access.grants import end_invalid_grants, list_invalid_grants
+from rivetlog.access.viewer import UserRow
 from rivetlog.auth.caller import Caller, find_caller
 from rivetlog.auth.tokens import decode_token
 from rivetlog.database import begin_snapshot, end_read
 from rivetlog.errors import ApiError
-from rivetlog.organisations.models import User
 
 BEARER_SECURITY: list[dict[str, list[Any]]] = [{"bearer": []}]
 # Several hooks read the claims, so the request keeps them.
@@ -50,7 +50,7 @@ def require_caller() -> Caller:
     return caller
 
 
-def authenticate_request() -> User:
+def authenticate_request() -> UserRow:
     """Return the bearer token's user, whose grants are then up to date."""
     caller = require_caller()
     if caller.has_grants:

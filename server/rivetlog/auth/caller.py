@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, exists, select
 
 from rivetlog.access.models import AccessGrant
-from rivetlog.access.viewer import Viewer, build_viewer, load_viewer
+from rivetlog.access.viewer import USER_ROW_COLUMNS, UserRow, Viewer, build_viewer, load_viewer
 from rivetlog.auth.models import DeviceSession
 from rivetlog.database import db
 from rivetlog.organisations.models import Organisation, User
@@ -15,8 +15,9 @@ from rivetlog.sync.models import ChangeCounter
 IS_PARTY = (AccessGrant.to_user_id == User.id) | (AccessGrant.from_user_id == User.id)
 SELECT_CALLER = (
     select(
-        User,
-        ChangeCounter,
+        *USER_ROW_COLUMNS,
+        ChangeCounter.value,
+        ChangeCounter.generation,
         Organisation.enabled_modules,
         exists().where(IS_PARTY, ~AccessGrant.is_ended),
     )
@@ -27,9 +28,14 @@ SELECT_CALLER = (
 )
 
 
+class CounterRow(NamedTuple):
+    value: int
+    generation: UUID
+
+
 class Caller(NamedTuple):
-    user: User
-    counter: ChangeCounter
+    user: UserRow
+    counter: CounterRow
     enabled_modules: list[str]
     # True when the user gave or received a grant that has not been ended.
     has_grants: bool
@@ -44,5 +50,10 @@ def find_caller(claims: dict[str, Any] | None) -> Caller | None:
     """Return None without an access token's `claims`, or if its session or user is gone."""
     if not claims:
         return None
-    row = db.session.execute(SELECT_CALLER, {"session_id": UUID(claims["sid"])}).first()
-    return Caller(*row) if row else None
+    parameters = {"session_id": UUID(claims["sid"])}
+    row = db.session.connection().execute(SELECT_CALLER, parameters).first()
+    if row is None:
+        return None
+    *user_values, change_number, generation, enabled_modules, has_grants = row
+    counter = CounterRow(change_number, generation)
+    return Caller(UserRow(*user_values), counter, enabled_modules, has_grants)

@@ -2,6 +2,7 @@
 
 import hashlib
 from datetime import timedelta
+from functools import lru_cache
 from typing import Any, Literal
 from uuid import UUID
 
@@ -17,6 +18,7 @@ from rivetlog.organisations.models import User
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 REFRESH_TOKEN_LIFETIME = timedelta(days=90)
 ALGORITHM = "HS256"
+MAX_CACHED_TOKEN_COUNT = 10_000
 
 TokenKind = Literal["access", "refresh"]
 
@@ -52,14 +54,22 @@ def encode_token(kind: TokenKind, session: DeviceSession, lifetime: timedelta) -
     return jwt.encode(claims, load_signing_key(), ALGORITHM)
 
 
+@lru_cache(maxsize=MAX_CACHED_TOKEN_COUNT)
+def verify_token(kind: TokenKind, token: str, secret_key: str) -> dict[str, Any]:
+    """Check all but the expiry. Cached, because a device sends one token for many requests."""
+    key = jwt.Key.load(secret_key, ALGORITHM)
+    return jwt.decode(token, key, [ALGORITHM], audience=kind, options={"verify_exp": False})
+
+
 def decode_token(kind: TokenKind, token: str) -> dict[str, Any] | None:
     # PyJWT fails to encode an unpaired surrogate, with an error that is not its own.
     if not token.isascii():
         return None
     try:
-        return jwt.decode(token, load_signing_key(), [ALGORITHM], audience=kind)
+        claims = verify_token(kind, token, get_settings().secret_key)
     except jwt.InvalidTokenError:
         return None
+    return claims if claims["exp"] > get_current_time().timestamp() else None
 
 
 def issue_tokens(session: DeviceSession, user: User) -> dict[str, Any]:

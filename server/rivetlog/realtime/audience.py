@@ -13,7 +13,6 @@ from rivetlog.interventions.models import Intervention
 from rivetlog.notifications.models import Notification
 from rivetlog.organisations.models import Organisation, User
 from rivetlog.sync.models import SyncedRecord
-from rivetlog.sync.queries import load_records
 from rivetlog.sync.transaction import WriteTransaction
 
 ADDRESSED_MODELS: tuple[type[SyncedRecord], ...] = (
@@ -52,7 +51,7 @@ def find_audience(transaction: WriteTransaction) -> dict[UUID, set[type[SyncedRe
     audience = defaultdict(set)
     for model in ADDRESSED_MODELS:
         if record_ids := transaction.written_ids.get(model):
-            for record in load_records(model, record_ids):
+            for record in transaction.records.find_all(model, record_ids):
                 for user_id in list_concerned_ids(record):
                     audience[user_id].add(model)
     return audience

@@ -1,6 +1,7 @@
 """The sockets that are connected to this process."""
 
-from collections import Counter
+from collections import Counter, defaultdict
+from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
@@ -27,6 +28,7 @@ MIN_ANNOUNCEMENT_DELAY_MS = 10_000
 @dataclass
 class Connection:
     session_id: UUID
+    user_id: UUID
     organisation_id: UUID
     token_expires_at: datetime
     # The organisation's change number when the device last had a reason to pull, and when.
@@ -41,6 +43,7 @@ class Connections:
         self.app = app
         self.socketio = socketio
         self.by_socket_id: dict[str, Connection] = {}
+        self.socket_ids_by_user_id: defaultdict[UUID, set[str]] = defaultdict(set)
         self.pull_times_by_session_id: dict[UUID, datetime] = {}
         self.is_sweeping = False
 
@@ -53,11 +56,13 @@ class Connections:
         join_room(claims["sid"])
         self.by_socket_id[socket_id] = Connection(
             session_id=UUID(claims["sid"]),
+            user_id=caller.user.id,
             organisation_id=caller.user.organisation_id,
             token_expires_at=datetime.fromtimestamp(claims["exp"], UTC),
             announced_change_number=caller.counter.value,
             announced_at=get_current_time(),
         )
+        self.socket_ids_by_user_id[caller.user.id].add(socket_id)
         end_read()
         if not self.is_sweeping:
             self.is_sweeping = True
@@ -65,7 +70,8 @@ class Connections:
         return True
 
     def remove(self, socket_id: str) -> None:
-        self.by_socket_id.pop(socket_id, None)
+        if connection := self.by_socket_id.pop(socket_id, None):
+            self.socket_ids_by_user_id[connection.user_id].remove(socket_id)
 
     def record_pull(self, session_id: UUID) -> None:
         """A device that pulls by itself needs no announcement for a whole interval."""
@@ -74,6 +80,13 @@ class Connections:
 
     def includes_organisation(self, organisation_id: UUID) -> bool:
         return any(item.organisation_id == organisation_id for item in self.by_socket_id.values())
+
+    def includes_users(self, user_ids: Iterable[UUID], excluded_session_id: UUID | None) -> bool:
+        return any(
+            self.by_socket_id[socket_id].session_id != excluded_session_id
+            for user_id in user_ids
+            for socket_id in self.socket_ids_by_user_id.get(user_id, ())
+        )
 
     def drop_unauthorized(self) -> None:
         """Drop the sockets whose token expired, device signed out or user was deactivated."""

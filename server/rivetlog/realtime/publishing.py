@@ -8,7 +8,7 @@ import gevent
 from flask import has_request_context
 from sqlalchemy import bindparam, func, select
 
-from rivetlog.access.viewer import Viewer, build_viewer
+from rivetlog.access.viewer import USER_ROW_COLUMNS, UserRow, Viewer, build_viewer
 from rivetlog.auth.bearer import read_access_claims
 from rivetlog.auth.models import DeviceSession
 from rivetlog.chat.models import ChatMessage
@@ -30,8 +30,8 @@ CARRIED_MODELS = {ChatMessage, Notification}
 MAX_CARRIED_RECORD_COUNT = 100
 EMIT_TIMEOUT_SECONDS = 2
 SELECT_SESSIONS = (
-    select(User, Organisation.enabled_modules, func.array_agg(DeviceSession.id))
-    .join(DeviceSession)
+    select(*USER_ROW_COLUMNS, Organisation.enabled_modules, func.array_agg(DeviceSession.id))
+    .join_from(User, DeviceSession)
     .join(Organisation, Organisation.id == User.organisation_id)
     .where(
         is_any_of(User.id, RECORD_IDS),
@@ -53,8 +53,8 @@ def list_rooms_by_viewer(user_ids: Iterable[UUID]) -> list[tuple[Viewer, list[st
     parameters = {"record_ids": list(user_ids), "own_session_id": find_requesting_session_id()}
     return [
         # Only the user's own requests end their expired grants, so none is trusted here.
-        (build_viewer(user, modules, grants=[]), list(map(str, session_ids)))
-        for user, modules, session_ids in db.session.execute(SELECT_SESSIONS, parameters)
+        (build_viewer(UserRow(*user_values), modules, grants=[]), list(map(str, session_ids)))
+        for *user_values, modules, session_ids in db.session.execute(SELECT_SESSIONS, parameters)
     ]
 
 
@@ -87,13 +87,15 @@ def emit_pull_event(room: str, event: dict[str, Any]) -> None:
 def publish_changes(transaction: WriteTransaction) -> None:
     connections = get_connections()
     # With Redis, the sockets may be connected to other processes.
-    if not (
-        get_settings().redis_url or connections.includes_organisation(transaction.organisation_id)
-    ):
+    has_every_socket = not get_settings().redis_url
+    if has_every_socket and not connections.includes_organisation(transaction.organisation_id):
         return
     if User in transaction.written_ids:
         connections.drop_unauthorized()
     if not (audience := find_audience(transaction)):
+        return
+    # Most changes concern only the device that pushed them.
+    if has_every_socket and not connections.includes_users(audience, find_requesting_session_id()):
         return
     recipients = list_rooms_by_viewer(audience)
     max_delay_ms = get_max_delay_ms(sum(len(rooms) for _, rooms in recipients))

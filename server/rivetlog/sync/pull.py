@@ -7,11 +7,10 @@ from typing import Any
 from sqlalchemy import Row
 
 from rivetlog.access.statements import execute_compiled_for_viewer
-from rivetlog.auth.caller import Caller
+from rivetlog.access.viewer import UserRow
+from rivetlog.auth.caller import Caller, CounterRow
 from rivetlog.database import db
-from rivetlog.organisations.models import User
 from rivetlog.sync.cursor import Cursor
-from rivetlog.sync.models import ChangeCounter
 from rivetlog.sync.page_queries import PLANNER_SETTINGS, select_page, select_priority_rows
 from rivetlog.sync.protocol import PullStatus
 
@@ -55,7 +54,7 @@ def read_page(caller: Caller, cursor: Cursor | None) -> str:
     return render_page(build_status(end, counter), groups)
 
 
-def is_cursor_current(cursor: Cursor, user: User, counter: ChangeCounter) -> bool:
+def is_cursor_current(cursor: Cursor, user: UserRow, counter: CounterRow) -> bool:
     return (
         cursor.generation == counter.generation
         and cursor.scope_version == user.scope_version
@@ -64,11 +63,11 @@ def is_cursor_current(cursor: Cursor, user: User, counter: ChangeCounter) -> boo
     )
 
 
-def is_at_end(cursor: Cursor, counter: ChangeCounter) -> bool:
+def is_at_end(cursor: Cursor, counter: CounterRow) -> bool:
     return cursor.change_number == counter.value
 
 
-def find_page_end(groups: Groups, counter: ChangeCounter) -> int:
+def find_page_end(groups: Groups, counter: CounterRow) -> int:
     """A page that is not full holds all that remained, so it covers every change number."""
     if sum(group.row_count for group in groups) < PAGE_SIZE:
         return counter.value
@@ -76,7 +75,7 @@ def find_page_end(groups: Groups, counter: ChangeCounter) -> int:
     return page_end
 
 
-def build_status(end: Cursor, counter: ChangeCounter) -> PullStatus:
+def build_status(end: Cursor, counter: CounterRow) -> PullStatus:
     return PullStatus(
         requires_reset=False,
         generation=counter.generation,

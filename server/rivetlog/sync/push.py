@@ -8,10 +8,12 @@ from uuid import UUID
 from flask import current_app
 from psycopg.errors import NumericValueOutOfRange
 from pydantic import ValidationError
-from sqlalchemy import bindparam, insert, select
+from sqlalchemy import bindparam, select
 from sqlalchemy.exc import DataError
 
 from rivetlog.access.viewer import VIEWER_MODELS, Viewer, load_viewer
+from rivetlog.auth.bearer import require_caller
+from rivetlog.auth.caller import Caller
 from rivetlog.database import db, get_table
 from rivetlog.errors import TRANSIENT_ERRORS, ApiError, ErrorBody, describe_validation_error
 from rivetlog.organisations.models import User
@@ -26,45 +28,71 @@ from rivetlog.sync.registry import find_collection
 from rivetlog.sync.serialization import load_visible_records
 from rivetlog.sync.transaction import WriteTransaction, begin_write
 
-SELECT_RECEIPTS = select(PushReceipt.entry_id, PushReceipt.outcome).where(
-    PushReceipt.user_id == bindparam("user_id"), is_any_of(PushReceipt.entry_id, RECORD_IDS)
+RECEIPTS = get_table(PushReceipt)
+SELECT_RECEIPTS = select(RECEIPTS.c.entry_id, RECEIPTS.c.outcome).where(
+    RECEIPTS.c.user_id == bindparam("user_id"), is_any_of(RECEIPTS.c.entry_id, RECORD_IDS)
 )
-INSERT_RECEIPTS = insert(get_table(PushReceipt))
 
 
 def push_entries(
-    user: User, headers: list[EntryHeader], cursor: Cursor | None, generation: UUID | None
+    organisation_id: UUID,
+    headers: list[EntryHeader],
+    cursor: Cursor | None,
+    generation: UUID | None,
 ) -> dict[str, Any]:
     """Return the body of a push response. `generation` is the last one that the device saw."""
-    # Taking the lock expires `user`, and reading its ids then would cost a query.
-    user_id, organisation_id = user.id, user.organisation_id
-    with admit_push(organisation_id), begin_write(organisation_id) as transaction:
-        is_restored = generation not in (None, transaction.generation) or (
-            cursor is not None and cursor.generation != transaction.generation
-        )
-        results = [] if is_restored else Push(transaction, user_id).apply(headers)
-        status = SyncStatus(
-            requires_reset=is_restored
-            or (cursor is not None and cursor.scope_version != user.scope_version),
-            generation=transaction.generation,
-        )
-    return {**status.model_dump(mode="json"), "results": results}
+
+    def commit_push(isolates_entries: bool) -> dict[str, Any]:
+        with begin_write(organisation_id) as transaction:
+            is_restored = generation not in (None, transaction.generation) or (
+                cursor is not None and cursor.generation != transaction.generation
+            )
+            # The user's rights may have changed during the wait for the lock.
+            push = Push(transaction, require_caller(), isolates_entries)
+            results = [] if is_restored else push.apply(headers)
+            status = SyncStatus(
+                requires_reset=is_restored
+                or (cursor is not None and cursor.scope_version != push.get_scope_version()),
+                generation=transaction.generation,
+            )
+        return {**status.model_dump(mode="json"), "results": results}
+
+    with admit_push(organisation_id):
+        # Few pushes contain an entry that fails, so the first attempt pays for no savepoint.
+        try:
+            return commit_push(isolates_entries=False)
+        except TRANSIENT_ERRORS:
+            raise
+        except Exception:  # noqa: BLE001
+            return commit_push(isolates_entries=True)
 
 
 class Push:
-    """One user's entries within one write transaction."""
+    """One user's entries within one write transaction.
 
-    def __init__(self, transaction: WriteTransaction, user_id: UUID) -> None:
+    With `isolates_entries`, an entry that raises is rejected. Without it, `apply` raises.
+    """
+
+    def __init__(
+        self, transaction: WriteTransaction, caller: Caller, isolates_entries: bool
+    ) -> None:
         self.transaction = transaction
-        self.user_id = user_id
-        self.initial_viewer = load_viewer(user_id)
-        transaction.user_id = user_id
+        self.user_id = caller.user.id
+        self.isolates_entries = isolates_entries
+        self.initial_viewer = caller.load_viewer()
+        self.initial_scope_version = caller.user.scope_version
+        transaction.user_id = self.user_id
 
     def get_viewer(self) -> Viewer:
         """An earlier entry of the batch may have changed the user's rights."""
         if self.transaction.written_ids.keys() & VIEWER_MODELS:
             return load_viewer(self.user_id)
         return self.initial_viewer
+
+    def get_scope_version(self) -> int:
+        if self.transaction.written_ids.keys() & VIEWER_MODELS:
+            return db.session.get_one(User, self.user_id).scope_version
+        return self.initial_scope_version
 
     def apply(self, headers: list[EntryHeader]) -> list[dict[str, Any]]:
         """Return one result for each of `headers`. An entry with a receipt is not applied again."""
@@ -78,12 +106,9 @@ class Push:
                     outcomes.setdefault(header.id, build_rejection(error).model_dump())
 
         if new_entries := [entry for entry in entries.values() if entry.id not in outcomes]:
-            new_outcomes = {
-                entry.id: outcome.model_dump()
-                for entry, outcome in zip(new_entries, self.apply_batch(new_entries), strict=True)
-            }
-            self.store_receipts(new_outcomes)
-            outcomes |= new_outcomes
+            for entry, outcome in zip(new_entries, self.apply_batch(new_entries), strict=True):
+                outcomes[entry.id] = outcome.model_dump()
+                self.transaction.add_receipt(entry.id, outcomes[entry.id])
 
         records = load_entry_records(self.get_viewer(), entries.values())
         return [
@@ -92,19 +117,22 @@ class Push:
         ]
 
     def apply_batch(self, entries: list[Entry]) -> list[Outcome]:
-        """Apply `entries` in one savepoint. If one fails, apply each in a savepoint of its own."""
+        if self.isolates_entries:
+            return [self.apply_in_savepoint(entry) for entry in entries]
+        self.transaction.defers_inserts = len(entries) > 1
+        for collection, group in group_by_collection(entries).items():
+            if len(group) > 1:
+                self.transaction.records.preload_entries(collection, group)
+        return [self.apply_one(entry) for entry in entries]
+
+    def apply_in_savepoint(self, entry: Entry) -> Outcome:
         try:
-            with self.transaction.begin_savepoint(defers_inserts=len(entries) > 1):
-                for collection, group in group_by_collection(entries).items():
-                    if len(group) > 1:
-                        self.transaction.records.preload_entries(collection, group)
-                return [self.apply_one(entry) for entry in entries]
+            with self.transaction.begin_savepoint():
+                return self.apply_one(entry)
         except TRANSIENT_ERRORS:
             raise
         except Exception as error:  # noqa: BLE001
-            if len(entries) == 1:
-                return [self.reject(entries[0], error)]
-        return [outcome for entry in entries for outcome in self.apply_batch([entry])]
+            return self.reject(entry, error)
 
     def apply_one(self, entry: Entry) -> Outcome:
         self.transaction.edited_at = entry.edited_at or self.transaction.now
@@ -129,17 +157,8 @@ class Push:
 
     def load_receipts(self, entry_ids: list[UUID]) -> dict[UUID, dict[str, Any]]:
         parameters = {"user_id": self.user_id, "record_ids": entry_ids}
-        return {
-            row.entry_id: row.outcome for row in db.session.execute(SELECT_RECEIPTS, parameters)
-        }
-
-    def store_receipts(self, outcomes: dict[UUID, dict[str, Any]]) -> None:
-        common_values = {"user_id": self.user_id, "created_at": self.transaction.now}
-        receipts = [
-            {**common_values, "entry_id": entry_id, "outcome": outcome}
-            for entry_id, outcome in outcomes.items()
-        ]
-        db.session.execute(INSERT_RECEIPTS, receipts)
+        rows = db.session.connection().execute(SELECT_RECEIPTS, parameters)
+        return {row.entry_id: row.outcome for row in rows}
 
 
 def build_rejection(error: Exception) -> Outcome:

@@ -35,6 +35,12 @@ class RecordCache:
             self._records[model, record_id] = db.session.get(model, record_id)
         return cast(RecordT | None, self._records[model, record_id])
 
+    def find_all(self, model: type[SyncedRecord], record_ids: set[UUID]) -> list[SyncedRecord]:
+        """Skip the ids that name no record."""
+        if unknown_ids := {item for item in record_ids if (model, item) not in self._records}:
+            self.preload(model, unknown_ids)
+        return [record for item in record_ids if (record := self._records[model, item])]
+
     def preload_entries(self, collection: Collection[Any], entries: Sequence[Entry]) -> None:
         """Load the records that `entries` change or refer to, with one query for each field."""
         self.preload(collection.model, {entry.doc_id for entry in entries})

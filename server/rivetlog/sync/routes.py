@@ -24,7 +24,7 @@ def build_page_response(page: str) -> Response:
     """ISA-L compresses a page five times as fast as the zlib of Flask-Compress."""
     body, headers = page.encode(), {"Cache-Control": "no-store"}
     if request.accept_encodings["gzip"]:
-        body, headers["Content-Encoding"] = igzip.compress(body), "gzip"
+        body, headers["Content-Encoding"] = igzip.compress(body, compresslevel=1), "gzip"
     return Response(body, mimetype="application/json", headers=headers)
 
 
@@ -43,7 +43,8 @@ def create_blueprint() -> APIBlueprint:
     def push_changes(body: push_request_schema) -> dict[str, Any]:
         """Apply outbox entries."""
         user = authenticate_request()
-        return push_entries(user, body.entries, Cursor.decode(body.cursor), body.generation)
+        cursor = Cursor.decode(body.cursor)
+        return push_entries(user.organisation_id, body.entries, cursor, body.generation)
 
     @blueprint.get("/pull", responses={200: build_pull_response_schema()})
     def pull_changes(query: PullQuery) -> Response:

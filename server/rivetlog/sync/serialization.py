@@ -19,8 +19,9 @@ from sqlalchemy import (
 )
 from sqlalchemy.sql.selectable import NamedFromClause
 
-from rivetlog.access.statements import execute_for_viewer
+from rivetlog.access.statements import execute_compiled_for_viewer
 from rivetlog.access.viewer import Viewer
+from rivetlog.database import db
 from rivetlog.sync.collection import Collection, Filter
 from rivetlog.sync.queries import RECORD_IDS, is_any_of
 
@@ -71,7 +72,8 @@ def select_visible_records(viewer: Viewer, collection: Collection[Any]) -> Selec
 def load_visible_records(
     collection: Collection[Any], viewer: Viewer, record_ids: Iterable[UUID]
 ) -> dict[UUID, dict[str, Any]]:
-    rows = execute_for_viewer(
+    db.session.flush()
+    rows = execute_compiled_for_viewer(
         select_visible_records, viewer, collection, record_ids=list(record_ids)
     )
     return {record_id: record for record_id, record in rows}  # noqa: C416

@@ -8,12 +8,13 @@ from typing import Literal
 from uuid import UUID, uuid4
 
 from flask import current_app
+from pydantic_core import to_json
 
 from rivetlog.clock import get_current_time
-from rivetlog.database import db, end_read
+from rivetlog.database import commit_without_expiring, db, end_read
 from rivetlog.sync.dependants import collect_dependant_ids
 from rivetlog.sync.fields import Values
-from rivetlog.sync.models import ChangeCounter, NumberSequence, SyncedRecord
+from rivetlog.sync.models import NumberSequence, SyncedRecord
 from rivetlog.sync.record_cache import RecordCache
 from rivetlog.sync.registry import get_collection
 from rivetlog.sync.values import (
@@ -22,11 +23,7 @@ from rivetlog.sync.values import (
     read_values,
     serialize_values,
 )
-from rivetlog.sync.write_queries import (
-    INSERT_HISTORY,
-    LOCK_COUNTER,
-    build_renumbering,
-)
+from rivetlog.sync.write_queries import LOCK_COUNTER, STORE_BOOKKEEPING, build_renumbering
 
 HistoryAction = Literal["create", "update", "delete", "attach", "conflict"]
 
@@ -42,10 +39,10 @@ def load_sequence(organisation_id: UUID, prefix: str) -> NumberSequence:
 class WriteTransaction:
     """Stamps each write with a change number, a revision and a history entry."""
 
-    def __init__(self, counter: ChangeCounter) -> None:
-        self.organisation_id = counter.organisation_id
-        self.generation = counter.generation
-        self.last_change_number = counter.value
+    def __init__(self, organisation_id: UUID, generation: UUID, last_change_number: int) -> None:
+        self.organisation_id = organisation_id
+        self.generation = generation
+        self.last_change_number = last_change_number
         self.now = get_current_time()
         # The author of the current change and their device's time. A job has no author.
         self.user_id: UUID | None = None
@@ -53,9 +50,12 @@ class WriteTransaction:
         # The records written so far. It can name some whose savepoint was rolled back.
         self.written_ids: defaultdict[type[SyncedRecord], set[UUID]] = defaultdict(set)
         self.records = RecordCache()
+        # When true, consecutive creates in one table share a statement. A foreign key error can
+        # then be spurious, so the caller must repeat a failed transaction without it.
+        self.defers_inserts = False
         self._pending_history: list[Values] = []
+        self._pending_receipts: list[Values] = []
         self._sequences: dict[str, NumberSequence] = {}
-        self._defers_inserts = False
         self._last_created_model: type[SyncedRecord] | None = None
 
     @property
@@ -71,7 +71,6 @@ class WriteTransaction:
         apply_column_defaults(record)
         self._stamp(record)
         self._add_history(record, "create", serialize_values(record, read_values(record)), {})
-        self.records.add(record)
         self._insert(record)
 
     def save(self, record: SyncedRecord, previous: Values, lost_values: Values) -> None:
@@ -107,6 +106,17 @@ class WriteTransaction:
         changes = {"collection": get_collection(type(child)).name, "id": str(child.id)}
         self._add_history(parent, "attach", changes, {})
 
+    def add_receipt(self, entry_id: UUID, outcome: Values) -> None:
+        """Store the outcome of the author's outbox entry. Call this outside any savepoint."""
+        self._pending_receipts.append(
+            {
+                "user_id": self.user_id,
+                "entry_id": entry_id,
+                "outcome": outcome,
+                "created_at": self.now,
+            }
+        )
+
     def issue_number(self, prefix: str) -> str:
         """Return the organisation's next human-readable number, such as `INT-1001`."""
         if prefix not in self._sequences:
@@ -129,32 +139,31 @@ class WriteTransaction:
             self.renumber(dependant_model, ids)
 
     @contextmanager
-    def begin_savepoint(self, defers_inserts: bool = False) -> Iterator[None]:
-        """Undo the block's writes, history included, if it raises.
-
-        With `defers_inserts`, consecutive creates in one table share a statement. A foreign key
-        error can then be spurious, so the caller must repeat a failed block without it.
-        """
-        self.flush_history()
-        self._defers_inserts = defers_inserts
+    def begin_savepoint(self) -> Iterator[None]:
+        """Undo the block's writes, history included, if it raises."""
+        if self._pending_history:
+            self.flush()
         try:
             with db.session.begin_nested():
                 yield
-                self.flush_history()
+                self.flush()
         except BaseException:
             self._pending_history.clear()
             self._sequences.clear()
             self.records.clear()
             raise
-        finally:
-            self._defers_inserts = False
 
-    def flush_history(self) -> None:
-        """Insert the history entries so far. Until then, a query of `HistoryEntry` misses them."""
-        if self._pending_history:
-            db.session.flush()
-            db.session.execute(INSERT_HISTORY, self._pending_history)
-            self._pending_history = []
+    def flush(self) -> None:
+        """Store the history, the receipts and the counter. Until then, queries miss them."""
+        db.session.flush()
+        parameters = {
+            "history": to_json(self._pending_history).decode(),
+            "receipts": to_json(self._pending_receipts).decode(),
+            "last_change_number": self.last_change_number,
+            "organisation_id": self.organisation_id,
+        }
+        db.session.execute(STORE_BOOKKEEPING, parameters)
+        self._pending_history, self._pending_receipts = [], []
 
     def _insert(self, record: SyncedRecord) -> None:
         # A flush keeps the order of one table's inserts, but does not order tables by foreign key.
@@ -162,7 +171,7 @@ class WriteTransaction:
             db.session.flush()
         self._last_created_model = type(record)
         db.session.add(record)
-        if not self._defers_inserts:
+        if not self.defers_inserts:
             db.session.flush()
 
     def _take_change_number(self) -> int:
@@ -174,6 +183,7 @@ class WriteTransaction:
         record.rev += 1
         record.updated_at = self.now
         self.written_ids[type(record)].add(record.id)
+        self.records.add(record)
 
     def _add_history(
         self, record: SyncedRecord, action: HistoryAction, changes: Values, lost_values: Values
@@ -230,14 +240,15 @@ def begin_write(organisation_id: UUID) -> Iterator[WriteTransaction]:
         db.session.flush()
         # Objects loaded before the lock is granted may be stale by then.
         db.session.expire_all()
-        counter = db.session.scalars(LOCK_COUNTER, {"organisation_id": organisation_id}).one()
-        transaction = WriteTransaction(counter)
+        counter = db.session.execute(LOCK_COUNTER, {"organisation_id": organisation_id}).one()
+        transaction = WriteTransaction(organisation_id, counter.generation, counter.value)
         yield transaction
-        transaction.flush_history()
-        counter.value = transaction.last_change_number
-        db.session.commit()
+        transaction.flush()
+        # The listeners read the written records, which would otherwise be loaded again.
+        commit_without_expiring()
     except BaseException:
         db.session.rollback()
         raise
     if transaction.written_ids:
         call_commit_listeners(transaction)
+    db.session.expire_all()

@@ -2,16 +2,28 @@
 
 from functools import cache
 
-from sqlalchemy import BigInteger, Update, bindparam, func, insert, select, update
+from sqlalchemy import BigInteger, Update, bindparam, func, select, text, update
 
 from rivetlog.database import get_table
-from rivetlog.sync.models import ChangeCounter, HistoryEntry, SyncedRecord
+from rivetlog.sync.models import ChangeCounter, SyncedRecord
 from rivetlog.sync.queries import RECORD_IDS
 
 LOCK_COUNTER = (
-    select(ChangeCounter).filter_by(organisation_id=bindparam("organisation_id")).with_for_update()
+    select(get_table(ChangeCounter))
+    .filter_by(organisation_id=bindparam("organisation_id"))
+    .with_for_update()
 )
-INSERT_HISTORY = insert(get_table(HistoryEntry))
+# `history` and `receipts` are JSON arrays of rows. One statement shortens the hold of the lock.
+STORE_BOOKKEEPING = text("""
+    WITH history AS (
+        INSERT INTO history_entries
+        SELECT * FROM json_populate_recordset(NULL::history_entries, CAST(:history AS json))
+    ), receipts AS (
+        INSERT INTO push_receipts
+        SELECT * FROM json_populate_recordset(NULL::push_receipts, CAST(:receipts AS json))
+    )
+    UPDATE change_counters SET value = :last_change_number WHERE organisation_id = :organisation_id
+""")
 
 
 @cache

@@ -14,6 +14,13 @@ def test_an_access_token_lasts_fifteen_minutes(flow, technician, minutes, expect
         assert flow.pull(technician.tokens["access_token"]).status_code == expected_status
 
 
+def test_an_access_token_that_was_accepted_before_still_expires(flow, technician):
+    technician.pull()
+
+    with travel_forward(minutes=16):
+        assert flow.pull(technician.tokens["access_token"]).status_code == 401
+
+
 def test_a_request_without_a_token_is_a_401(flow):
     assert flow.client.get("/sync/pull").status_code == 401
 

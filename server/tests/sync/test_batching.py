@@ -1,34 +1,15 @@
 """What sharing statements and applying entries in batches must save, and must not change."""
 
 from concurrent.futures import ThreadPoolExecutor
-from contextlib import contextmanager
 from threading import Semaphore
 
 import pytest
 from sqlalchemy import event
 
 from rivetlog.database import db
+from rivetlog.organisations.models import User
 from rivetlog.sync.transaction import begin_write
 from tests.support import build_create, build_update
-
-
-@pytest.fixture
-def record_statements(app):
-    with app.app_context():
-        engine = db.engine
-
-    @contextmanager
-    def record():
-        statements = []
-
-        def add_statement(statement, **_):
-            statements.append(statement)
-
-        event.listen(engine, "before_cursor_execute", add_statement, named=True)
-        yield statements
-        event.remove(engine, "before_cursor_execute", add_statement)
-
-    return record
 
 
 @pytest.mark.parametrize("role", ["manager", "north_technician"])
@@ -53,6 +34,15 @@ def test_a_pull_of_several_collections_runs_three_queries(
 
     assert {"equipment", "interventions", "notifications"} <= page["changes"].keys()
     assert len(statements) == 3
+
+
+def test_a_push_of_a_report_runs_eight_statements(plant, north_technician, record_statements):
+    work = plant.add_intervention(north_technician)
+
+    with record_statements() as statements:
+        north_technician.update("interventions", work, report="Fitted a new seal.")
+
+    assert len(statements) == 8
 
 
 @pytest.mark.parametrize(
@@ -108,6 +98,27 @@ def test_pushes_that_wait_for_the_counter_leave_connections_for_pulls(app, plant
 
     assert len(records["locations"]) == 2
     assert [push.result()["name"] for push in pushes] == ["Bay"] * len(writers)
+
+
+def test_a_push_that_waits_for_the_counter_has_the_rights_of_when_it_gets_it(app, plant):
+    writer = plant.add_device(role="manager")
+    authenticated = Semaphore(0)
+
+    def count_authentication(**_):
+        authenticated.release()
+
+    with ThreadPoolExecutor(1) as executor, app.app_context():
+        with begin_write(plant.organisation_id) as transaction:
+            user = db.session.get_one(User, writer.user_id)
+            event.listen(db.engine, "after_cursor_execute", count_authentication, named=True)
+            push = executor.submit(writer.push_one, build_create("locations", name="Bay"))
+            assert authenticated.acquire(timeout=20)
+            with transaction.edit(user):
+                user.role = "technician"
+        result = push.result()
+        event.remove(db.engine, "after_cursor_execute", count_authentication)
+
+    assert result["error"]["code"] == "forbidden"
 
 
 def test_users_who_share_a_statement_get_their_own_records(plant, north_technician):
