@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, use, useEffect, useLayoutEffect, useRef } from 'react';
+import { type ReactNode, use, useEffect, useInsertionEffect, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -56,11 +56,19 @@ export function PagedList<Item extends { id: string }>({
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [isFiltered]);
 
-  if (query.isSuccess && query.data.length > 0) {
+  // `query` is a new object at each render. A handler that captured it would render the list too.
+  // FlashList can call the handler from a layout effect, which an insertion effect precedes.
+  const queryRef = useRef(query);
+  useInsertionEffect(() => {
+    queryRef.current = query;
+  });
+
+  const items = query.isSuccess ? query.data : undefined;
+  if (items?.length) {
     return (
       <FlashList
         ref={listRef}
-        data={query.data}
+        data={items}
         keyExtractor={(item) => item.id}
         renderItem={({ item, index }) => (
           <View style={[styles.item, { paddingBottom: SPACING[gap] }]}>
@@ -70,7 +78,7 @@ export function PagedList<Item extends { id: string }>({
         CellRendererComponent={ListCell}
         ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
         ListFooterComponent={<Column style={styles.footer}>{footer}</Column>}
-        onEndReached={() => loadNextPage(query)}
+        onEndReached={() => loadNextPage(queryRef.current)}
         // By default, a row added at the top would stay scrolled out of view.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"

@@ -111,7 +111,11 @@ export function Screen({
   isRefreshable = false,
   isFullWidth = false,
   hasFieldInFooter = false,
-  ...headerProps
+  title,
+  overline,
+  name,
+  code,
+  actions,
 }: ScreenProps): ReactNode {
   const palette = usePalette();
   const frame = useSafeAreaFrame();
@@ -135,7 +139,13 @@ export function Screen({
         style={[styles.headerBar, { borderColor: isScrolled ? palette.divider : 'transparent' }]}
       >
         <View style={columnStyle}>
-          <ScreenHeader {...headerProps} />
+          <ScreenHeader
+            title={title}
+            overline={overline}
+            name={name}
+            code={code}
+            actions={actions}
+          />
         </View>
       </View>
       {body === 'fill' ? (

@@ -1,11 +1,14 @@
 import {
   keepPreviousData,
+  type QueryState,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { use } from 'react';
 
+import { ScreenFocusContext } from '@/contexts/screen-focus';
 import { useWorkspace } from '@/contexts/workspace';
 import type { CollectionName } from '@/lib/api/types';
 import type { Row } from '@/lib/database/collections';
@@ -19,18 +22,37 @@ export type LocalQuery<Data> = UseQueryResult<Data>;
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
 
 /**
+ * Returns the `enabled` option of a query. On a covered screen, a write only marks loaded data as
+ * stale, and the query runs again when the screen is uncovered. A running query stays enabled so
+ * that a write restarts it: otherwise its result would count as fresh.
+ */
+function useQueryEnabled(): (query: { state: QueryState }) => boolean {
+  const isFocused = use(ScreenFocusContext);
+  return ({ state }) => isFocused || state.data === undefined || state.fetchStatus === 'fetching';
+}
+
+interface LocalQueryOptions<Data> {
+  /** Shows the last key's data, rather than a skeleton, while a new key loads. */
+  keepsPreviousData?: boolean;
+  /** Narrows the data, so that a change to the rest renders nothing. */
+  select?: (data: Data) => Data;
+}
+
+/**
  * Reads from the local database, and again after any write to a table that it read.
  * `queryKey` must hold every variable that `read` uses. `read` must not resolve to undefined.
  */
 export function useLocalQuery<Data>(
   queryKey: readonly unknown[],
   read: (orm: Orm) => Promise<Data>,
-  /** `keepsPreviousData` shows the last key's data, rather than a skeleton, while a new key loads. */
-  { keepsPreviousData = false }: { keepsPreviousData?: boolean } = {},
+  { keepsPreviousData = false, select }: LocalQueryOptions<Data> = {},
 ): LocalQuery<Data> {
   const { database } = useWorkspace();
+  const enabled = useQueryEnabled();
   return useQuery({
     queryKey,
+    enabled,
+    select,
     queryFn: (context) => readForQuery(database, context, read),
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });
@@ -42,8 +64,10 @@ export function usePagedQuery<Item>(
   read: (orm: Orm, page: Page) => Promise<Item[]>,
 ): PagedQuery<Item> {
   const { database } = useWorkspace();
+  const enabled = useQueryEnabled();
   return useInfiniteQuery({
     queryKey,
+    enabled,
     queryFn: (context) =>
       readForQuery(database, context, (orm) =>
         read(orm, { limit: PAGE_SIZE, offset: context.pageParam }),

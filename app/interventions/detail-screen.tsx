@@ -1,6 +1,5 @@
-import { type ComponentRef, type ReactNode, useRef } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
 
 import { IfModuleEnabled } from '@/components/if-module-enabled';
 import { RecordScreen } from '@/components/record-screen';
@@ -18,13 +17,13 @@ import {
   InterventionHeading,
   InterventionMenu,
   LinkedWork,
+  type ReportHandle,
   ReportSection,
   ShareReportButton,
   SignatureSection,
   TeamSection,
   TimeSection,
   useInterventionDetails,
-  useReportEditor,
   useReportSharing,
   WorkActions,
 } from '@/features/interventions';
@@ -41,10 +40,8 @@ import type { ScreenProps } from '../navigation/types';
 function InterventionView({ details }: { details: InterventionDetails }): ReactNode {
   const { t } = useTranslation();
   const { intervention, rights } = details;
-  const reportEditor = useReportEditor(intervention);
-  // The editor changes at each keystroke, and would re-render whatever received it.
-  const flushReport = reportEditor.flush;
-  const reportFieldRef = useRef<ComponentRef<typeof TextInput>>(null);
+  const reportRef = useRef<ReportHandle>(null);
+  const flushReport = async (): Promise<void> => reportRef.current?.flush();
   const listParts = isModuleEnabled(useViewer(), 'inventory') ? listPartsUsed : null;
   const shareReport = useReportSharing(intervention.id, flushReport, listParts);
 
@@ -65,7 +62,7 @@ function InterventionView({ details }: { details: InterventionDetails }): ReactN
           <WorkActions
             details={details}
             flushReport={flushReport}
-            onReportMissing={() => reportFieldRef.current?.focus()}
+            onReportMissing={() => reportRef.current?.focus()}
           />
         )
       }
@@ -89,7 +86,7 @@ function InterventionView({ details }: { details: InterventionDetails }): ReactN
               parent={{ type: 'interventions', id: intervention.id, label: intervention.title }}
               canEdit={rights.canAttach}
             />
-            <ReportSection details={details} editor={reportEditor} fieldRef={reportFieldRef} />
+            <ReportSection details={details} ref={reportRef} />
           </>
         }
         side={

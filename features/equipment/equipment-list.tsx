@@ -30,7 +30,7 @@ export function EquipmentList({ selectedId, onOpen }: ListSelection): ReactNode 
   );
 
   function updateFilters(changes: Partial<EquipmentFilters>): void {
-    setFilters({ ...filters, ...changes });
+    setFilters((current) => ({ ...current, ...changes }));
   }
 
   const isFiltered = !isEqual(filters, NO_FILTERS);

@@ -3,7 +3,7 @@ export { Checklist } from './detail/checklist';
 export { InterventionHeading } from './detail/intervention-heading';
 export { InterventionMenu } from './detail/intervention-menu';
 export { LinkedWork } from './detail/linked-work';
-export { ReportSection, useReportEditor } from './detail/report-section';
+export { type ReportHandle, ReportSection } from './detail/report-section';
 export { TeamSection } from './detail/team-section';
 export { WorkActions } from './detail/work-actions';
 export { FailureSection } from './failure/failure-section';

@@ -1,36 +1,41 @@
-import type { ReactNode } from 'react';
+import { type ComponentRef, type ReactNode, type Ref, useImperativeHandle, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 
 import { Card } from '@/components/card';
 import { Column } from '@/components/layout';
 import { Section } from '@/components/section';
 import { Text } from '@/components/text';
-import { TextField, type TextFieldProps } from '@/components/text-field';
+import { TextField } from '@/components/text-field';
 import { useWorkspace } from '@/contexts/workspace';
-import { type AutosavedText, useAutosavedText } from '@/hooks/use-autosaved-text';
-import type { Intervention } from '@/lib/database/tables/interventions';
+import { useAutosavedText } from '@/hooks/use-autosaved-text';
 import { describeError } from '@/lib/describe-error';
 
-import type { InterventionDetails } from '../queries';
+import { type InterventionDetails, useInterventionReport } from '../queries';
 import { saveReport } from '../work-mutations';
 
-export function useReportEditor(intervention: Intervention): AutosavedText {
-  const workspace = useWorkspace();
-  return useAutosavedText(intervention.report, (baseText, text) =>
-    saveReport(workspace, { ...intervention, report: baseText }, text),
-  );
+export interface ReportHandle {
+  /** Saves the pending text now. It throws if that fails. */
+  flush: () => Promise<void>;
+  focus: () => void;
 }
 
 interface ReportSectionProps {
   details: InterventionDetails;
-  editor: AutosavedText;
-  fieldRef: TextFieldProps['ref'];
+  ref: Ref<ReportHandle>;
 }
 
-export function ReportSection({ details, editor, fieldRef }: ReportSectionProps): ReactNode {
+export function ReportSection({ details, ref }: ReportSectionProps): ReactNode {
   const { t } = useTranslation();
+  const workspace = useWorkspace();
+  const { intervention } = details;
+  const report = useInterventionReport(intervention.id);
+  const editor = useAutosavedText(report, (baseText, text) =>
+    saveReport(workspace, { ...intervention, report: baseText }, text),
+  );
+  const fieldRef = useRef<ComponentRef<typeof TextInput>>(null);
+  useImperativeHandle(ref, () => ({ flush: editor.flush, focus: () => fieldRef.current?.focus() }));
 
-  const { report } = details.intervention;
   const title = t('interventions.report');
   if (details.rights.canWork || editor.hasUnsavedText) {
     const isSaved = editor.fieldProps.value !== '' && !editor.hasUnsavedText;

@@ -30,7 +30,7 @@ export function InterventionList({ selectedId, onOpen }: ListSelection): ReactNo
   );
 
   function updateFilters(changes: Partial<WorkFilters>): void {
-    setFilters({ ...filters, ...changes });
+    setFilters((current) => ({ ...current, ...changes }));
   }
 
   const isFiltered = !isEqual(filters, NO_FILTERS);

@@ -87,7 +87,7 @@ export function TradeList({
         <FilterBar
           collection={collection}
           filters={filters}
-          onChange={(changes) => setFilters({ ...filters, ...changes })}
+          onChange={(changes) => setFilters((current) => ({ ...current, ...changes }))}
         />
       }
       notice={
