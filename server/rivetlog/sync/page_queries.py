@@ -38,7 +38,7 @@ PLANNER_SETTINGS = text(
 
 
 def select_later_rows(
-    collection: Collection[Any], viewer: Viewer, record: ColumnElement[Any]
+    collection: Collection[Any], viewer: Viewer, record: ColumnElement[str]
 ) -> AnySelect:
     """Select the rows after `AFTER`, except those deleted before the download began."""
     model = collection.model
@@ -48,7 +48,7 @@ def select_later_rows(
             literal_column(f"'{collection.name}'::text").label("collection"),
             model.id,
             model.change_number,
-            cast(record, Text).label("record"),
+            record.label("record"),
         )
         .where(model.change_number > AFTER, ~model.deleted | (model.change_number > DOWNLOAD_START))
     )

@@ -50,6 +50,16 @@ def test_records_match_their_published_schemas(plant, manager, technician):
             assert schema.model_validate(record).model_dump(mode="json") == record
 
 
+@pytest.mark.parametrize("text", ['"},{"id":', "C:\\%s\\ 100%", "a\n\tb", "Échangeur 🔧", "null"])
+def test_a_text_arrives_unchanged(plant, manager, text):
+    steps = [{"id": "1", "text": text.replace("\n\t", " "), "required": True}]
+    plant.add_intervention(description=text, steps=steps)
+
+    [work] = manager.pull_list("interventions")
+
+    assert (work["description"], work["steps"]) == (text, steps)
+
+
 def test_a_password_hash_is_never_sent(manager):
     assert "argon2" not in manager.client.get("/sync/pull").text
 
