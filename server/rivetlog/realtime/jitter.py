@@ -2,7 +2,7 @@
 
 MAX_IMMEDIATE_DEVICE_COUNT = 10
 DELAY_PER_DEVICE_MS = 250
-MAX_DELAY_MS = 30_000
+MAX_DELAY_MS = 60_000
 
 
 def get_max_delay_ms(device_count: int) -> int:

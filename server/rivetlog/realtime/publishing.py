@@ -18,7 +18,7 @@ from rivetlog.notifications.models import Notification
 from rivetlog.organisations.models import Organisation, User
 from rivetlog.realtime.audience import find_audience
 from rivetlog.realtime.connections import get_connections
-from rivetlog.realtime.jitter import get_max_delay_ms
+from rivetlog.realtime.jitter import MAX_DELAY_MS, get_max_delay_ms
 from rivetlog.sync.models import SyncedRecord
 from rivetlog.sync.queries import RECORD_IDS, is_any_of
 from rivetlog.sync.registry import get_collection
@@ -72,6 +72,14 @@ def load_carried_records(
     return records
 
 
+def carries_whole_change(models: set[type[SyncedRecord]], records: dict[str, list[Any]]) -> bool:
+    """Return whether `records` are messages that a device can show without a pull."""
+    messages = records.get(get_collection(ChatMessage).name)
+    if models != {ChatMessage} or not messages:
+        return False
+    return not any(message["photoId"] for message in messages)
+
+
 def emit_pull_event(room: str, event: dict[str, Any]) -> None:
     """Raise TimeoutError if Redis does not answer, because later pushes wait for this one.
 
@@ -100,6 +108,10 @@ def publish_changes(transaction: WriteTransaction) -> None:
     recipients = list_rooms_by_viewer(audience)
     max_delay_ms = get_max_delay_ms(sum(len(rooms) for _, rooms in recipients))
     for viewer, rooms in recipients:
-        records = load_carried_records(transaction, viewer, audience[viewer.user_id])
+        models = audience[viewer.user_id]
+        records = load_carried_records(transaction, viewer, models)
+        # Managers read every intervention's thread, and would otherwise pull for each message.
+        can_wait = max_delay_ms > 0 and carries_whole_change(models, records)
+        event = {"maxDelayMs": MAX_DELAY_MS if can_wait else max_delay_ms, "records": records}
         for room in rooms:
-            emit_pull_event(room, {"maxDelayMs": max_delay_ms, "records": records})
+            emit_pull_event(room, event)
