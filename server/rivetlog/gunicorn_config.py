@@ -16,7 +16,7 @@ if TYPE_CHECKING:
     from gunicorn.arbiter import Arbiter
     from gunicorn.workers.base import Worker
 
-YOUNG_GENERATION_SIZE = 20_000
+YOUNG_GENERATION_SIZE = 5000
 
 
 class LoggerWithoutAccessLog(Logger):  # type: ignore[misc]  # gunicorn has no types.
