@@ -32,6 +32,7 @@ from rivetlog.sync.registry import register_collections
 
 SESSION_PARAMETERS = {
     "timezone": "UTC",
+    "client_encoding": "UTF8",
     # JIT compilation of the visibility filters takes longer than running them.
     "jit": "off",
     # PostgreSQL then frees the locks of a machine that vanished after a minute, not two hours.

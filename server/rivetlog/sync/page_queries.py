@@ -23,6 +23,7 @@ from rivetlog.access.viewer import Viewer
 from rivetlog.sync.collection import Collection
 from rivetlog.sync.registry import list_available_collections
 from rivetlog.sync.serialization import build_record_json, select_candidates
+from rivetlog.sync.utf8_bytes import cast_to_utf8_bytes
 
 AnySelect = Select[*tuple[Any, ...]]
 
@@ -55,10 +56,11 @@ def select_later_rows(
 
 
 def group_by_collection(rows: Subquery) -> AnySelect:
-    """Select, for each collection, its records as JSON text and the ids of rows without one."""
+    """Select, for each collection, its records as JSON bytes and the ids of rows without one."""
+    records = func.string_agg(rows.c.record, literal_column("','"))
     return select(
         rows.c.collection,
-        func.string_agg(rows.c.record, literal_column("','")).label("records"),
+        cast_to_utf8_bytes(records).label("records"),
         cast(func.json_agg(rows.c.id).filter(rows.c.record.is_(None)), Text).label("removed_ids"),
         func.count().label("row_count"),
         func.max(rows.c.change_number).label("last_change_number"),

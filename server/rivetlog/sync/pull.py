@@ -20,8 +20,8 @@ PAGE_SIZE = 2000
 Groups = Sequence[Row[*tuple[Any, ...]]]
 
 
-def read_page(caller: Caller, cursor: Cursor | None) -> str:
-    """Return the JSON text of a pull response, from the snapshot that `caller` was read in."""
+def read_page(caller: Caller, cursor: Cursor | None) -> bytes:
+    """Return the JSON of a pull response, from the snapshot that `caller` was read in."""
     user, counter = caller.user, caller.counter
     if cursor and not is_cursor_current(cursor, user, counter):
         status = PullStatus(
@@ -85,17 +85,19 @@ def build_status(end: Cursor, counter: CounterRow) -> PullStatus:
     )
 
 
-def render_page(status: PullStatus, groups: Groups) -> str:
-    """Splice the JSON text from PostgreSQL into the response without parsing it."""
+def render_page(status: PullStatus, groups: Groups) -> bytes:
+    """Splice the JSON from PostgreSQL into the response without parsing it."""
     records_by_collection = defaultdict(list)
     for group in groups:
         if group.records:
             records_by_collection[group.collection].append(group.records)
-    changes = ",".join(
-        f'"{name}":[{",".join(records)}]' for name, records in records_by_collection.items()
+    changes = b",".join(
+        b'"%b":[%b]' % (name.encode(), b",".join(records))
+        for name, records in records_by_collection.items()
     )
     removed_ids = ",".join(
         f'"{group.collection}":{group.removed_ids}' for group in groups if group.removed_ids
     )
     status_members = status.model_dump_json().removeprefix("{")
-    return f'{{"changes":{{{changes}}},"removedIds":{{{removed_ids}}},{status_members}'
+    other_members = f'"removedIds":{{{removed_ids}}},{status_members}'
+    return b'{"changes":{%b},%b' % (changes, other_members.encode())

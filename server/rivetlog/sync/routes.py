@@ -20,9 +20,9 @@ from rivetlog.sync.pull import read_page
 from rivetlog.sync.push import push_entries
 
 
-def build_page_response(page: str) -> Response:
+def build_page_response(page: bytes) -> Response:
     """ISA-L compresses a page five times as fast as the zlib of Flask-Compress."""
-    body, headers = page.encode(), {"Cache-Control": "no-store"}
+    body, headers = page, {"Cache-Control": "no-store"}
     if request.accept_encodings["gzip"]:
         body, headers["Content-Encoding"] = igzip.compress(body, compresslevel=1), "gzip"
     return Response(body, mimetype="application/json", headers=headers)
