@@ -11,8 +11,8 @@ import { CHECKPOINT_WAL_BYTES, MAX_WAL_BYTES } from './checkpoints';
 import type { Orm } from './database';
 import { openDatabase } from './open';
 
-/** `beforeCheckpoint` runs first, each time that a connection is asked to checkpoint. */
-async function openTestDatabase(beforeCheckpoint = async () => {}) {
+/** `runCheckpoint` is called in place of each checkpoint, with a function that performs it. */
+async function openTestDatabase(runCheckpoint = (copy: () => Promise<void>) => copy()) {
   const { directory, services } = createTestServices();
   const openConnections = new Set<object>();
   const service: DatabaseService = {
@@ -22,9 +22,9 @@ async function openTestDatabase(beforeCheckpoint = async () => {}) {
       openConnections.add(connection);
       return {
         ...connection,
-        async executeScript(script) {
-          if (script.includes('wal_checkpoint')) await beforeCheckpoint();
-          await connection.executeScript(script);
+        executeScript(script) {
+          const execute = () => connection.executeScript(script);
+          return script.includes('wal_checkpoint') ? runCheckpoint(execute) : execute();
         },
         async close() {
           await connection.close();
@@ -37,7 +37,7 @@ async function openTestDatabase(beforeCheckpoint = async () => {}) {
   addCleanup(() => database.close());
   await database.write((orm) => orm.run(sql`create table blobs (content)`));
   const getFileSize = (name: string) => statSync(path.join(directory, name)).size;
-  return { database, getFileSize, openConnections };
+  return { database, getFileSize, openConnections, services };
 }
 
 /** Node's SQLite is synchronous, so one turn of the event loop runs all that is not stalled. */
@@ -54,7 +54,7 @@ function insertBytes(byteCount: number) {
 /** Its checkpoints wait until `releaseCheckpoints` is called. */
 async function openStalledDatabase() {
   const { promise, resolve } = Promise.withResolvers<void>();
-  const testDatabase = await openTestDatabase(() => promise);
+  const testDatabase = await openTestDatabase((copy) => promise.then(copy));
   addCleanup(resolve);
   return { ...testDatabase, releaseCheckpoints: resolve };
 }
@@ -108,10 +108,28 @@ test('the WAL shrinks after a download has waited', async () => {
   expect(getFileSize('test.db-wal')).toBeLessThan(MAX_WAL_BYTES);
 });
 
+test('the WAL shrinks although a save overlaps each checkpoint that allows it', async () => {
+  let remainingSaveCount = 5;
+  const { database, getFileSize, services } = await openTestDatabase(async (copy) => {
+    // An open read hides later commits from the checkpoint, as if it had begun before them.
+    const reader = await services.database.open('test.db');
+    await reader.executeScript('begin; select count(*) from blobs');
+    if (remainingSaveCount-- > 0) void database.write(insertBytes(1000));
+    await setImmediate();
+    await copy();
+    await reader.close();
+  });
+  await database.writeDownloaded(insertBytes(MAX_WAL_BYTES), true);
+
+  await database.writeDownloaded(insertBytes(1000), false);
+
+  expect(getFileSize('test.db-wal')).toBeLessThan(MAX_WAL_BYTES);
+});
+
 test('a failed checkpoint is tried again after the next commit', async () => {
-  const beforeCheckpoint = jest.fn(async () => {});
-  beforeCheckpoint.mockRejectedValueOnce(new Error('database or disk is full'));
-  const { database, getFileSize } = await openTestDatabase(beforeCheckpoint);
+  const runCheckpoint = jest.fn((copy: () => Promise<void>) => copy());
+  runCheckpoint.mockRejectedValueOnce(new Error('database or disk is full'));
+  const { database, getFileSize } = await openTestDatabase(runCheckpoint);
   await database.write(insertBytes(CHECKPOINT_WAL_BYTES));
   await flushCheckpoints();
 

@@ -15,10 +15,12 @@ export interface Checkpointer {
   /** Call it after each commit, before the next statement. It neither throws nor waits for the disk. */
   startIfDue(): Promise<void>;
   /**
-   * The WAL is reused only after a checkpoint that no commit overlapped. So a caller that commits
-   * without pause calls this in between, and waits for a checkpoint once the WAL is too large.
+   * The WAL is reused only after a checkpoint that no commit overlapped. A caller that commits
+   * without pause must therefore wait for one when this is true.
    */
-  waitIfOverLimit(): Promise<void>;
+  isOverLimit(): boolean;
+  /** Resolves once the commits so far are copied. It never throws. */
+  run(): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -43,19 +45,22 @@ export function createCheckpointer(
 
   const task = createSerialTask(() => runCheckpoint().catch(ignoreFailure));
 
+  function run(): Promise<void> {
+    lastRun = task.run();
+    return lastRun;
+  }
+
   async function startIfDue(): Promise<void> {
     pageSize ??= Number((await writer.query('pragma page_size', []))[0]?.[0]);
     const [[, frameCount] = []] = await writer.query('pragma wal_checkpoint(noop)', []);
     walBytes = Number(frameCount) * pageSize;
-    if (walBytes >= CHECKPOINT_WAL_BYTES) lastRun = task.run();
+    if (walBytes >= CHECKPOINT_WAL_BYTES) void run();
   }
 
   return {
     startIfDue: () => startIfDue().catch(ignoreFailure),
-
-    async waitIfOverLimit() {
-      if (walBytes >= MAX_WAL_BYTES) await lastRun;
-    },
+    isOverLimit: () => walBytes >= MAX_WAL_BYTES,
+    run,
 
     async close() {
       task.stop();

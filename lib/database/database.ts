@@ -103,6 +103,12 @@ export function createDatabase(connection: SqlConnection, checkpointer: Checkpoi
     });
   }
 
+  /** Saves go on during the long checkpoint. They wait only for one more, which copies them. */
+  async function emptyWal(): Promise<void> {
+    await checkpointer.run();
+    await runLocked(checkpointer.run);
+  }
+
   async function closeConnections(): Promise<void> {
     await checkpointer.close();
     await connection.close();
@@ -143,7 +149,7 @@ export function createDatabase(connection: SqlConnection, checkpointer: Checkpoi
         // Even after an error, `yieldLock` may have committed a part.
         listeners.forEach((listener) => listener(changedTables, isMoreExpected));
       }
-      if (isMoreExpected) await checkpointer.waitIfOverLimit();
+      if (isMoreExpected && checkpointer.isOverLimit()) await emptyWal();
     },
 
     subscribe(listener) {
