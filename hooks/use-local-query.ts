@@ -1,3 +1,4 @@
+import { NavigationRouteContext } from '@react-navigation/native';
 import {
   keepPreviousData,
   type QueryState,
@@ -31,11 +32,14 @@ function useQueryEnabled(): (query: { state: QueryState }) => boolean {
   return ({ state }) => isFocused || state.data === undefined || state.fetchStatus === 'fetching';
 }
 
-interface LocalQueryOptions<Data> {
+/** Screens share no cached data: a covered screen's can be stale, and a form would start from it. */
+function useScreenQueryKey(queryKey: readonly unknown[]): readonly unknown[] {
+  return [use(NavigationRouteContext)?.key, ...queryKey];
+}
+
+interface LocalQueryOptions {
   /** Shows the last key's data, rather than a skeleton, while a new key loads. */
   keepsPreviousData?: boolean;
-  /** Narrows the data, so that a change to the rest renders nothing. */
-  select?: (data: Data) => Data;
 }
 
 /**
@@ -45,14 +49,13 @@ interface LocalQueryOptions<Data> {
 export function useLocalQuery<Data>(
   queryKey: readonly unknown[],
   read: (orm: Orm) => Promise<Data>,
-  { keepsPreviousData = false, select }: LocalQueryOptions<Data> = {},
+  { keepsPreviousData = false }: LocalQueryOptions = {},
 ): LocalQuery<Data> {
   const { database } = useWorkspace();
   const enabled = useQueryEnabled();
   return useQuery({
-    queryKey,
+    queryKey: useScreenQueryKey(queryKey),
     enabled,
-    select,
     queryFn: (context) => readForQuery(database, context, read),
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });
@@ -66,7 +69,7 @@ export function usePagedQuery<Item>(
   const { database } = useWorkspace();
   const enabled = useQueryEnabled();
   return useInfiniteQuery({
-    queryKey,
+    queryKey: useScreenQueryKey(queryKey),
     enabled,
     queryFn: (context) =>
       readForQuery(database, context, (orm) =>
@@ -82,7 +85,8 @@ export function usePagedQuery<Item>(
 
 /** Never cancels a refresh that is running, because the pages already loaded would stay stale. */
 export function loadNextPage(query: PagedQuery<unknown>): void {
-  if (!query.hasNextPage) return;
+  // On a covered screen, a further page would make the stale ones count as fresh.
+  if (!query.hasNextPage || !query.isEnabled) return;
   void query.fetchNextPage({ cancelRefetch: false }).then((result) => {
     // During a refresh, the call has only waited for it.
     if (query.isRefetching) loadNextPage(result);

@@ -36,7 +36,7 @@ async function observeLocationCount() {
   }
 
   await jest.advanceTimersByTimeAsync(0);
-  return { storeLocation, getCount: () => observer.getCurrentResult().data };
+  return { client, observer, storeLocation, getCount: () => observer.getCurrentResult().data };
 }
 
 test("a download's first page shows at once, and the next ones together later", async () => {
@@ -47,6 +47,15 @@ test("a download's first page shows at once, and the next ones together later", 
   await jest.advanceTimersByTimeAsync(DOWNLOAD_REFRESH_MS);
 
   expect([earlyCount, getCount()]).toEqual([1, 3]);
+});
+
+test('a write drops the data of a query that nothing observes', async () => {
+  const { storeLocation, client, observer } = await observeLocationCount();
+  observer.destroy();
+
+  await storeLocation('a', false);
+
+  expect(client.getQueryData(['locationCount'])).toBeUndefined();
 });
 
 test("a download's last page shows at once", async () => {

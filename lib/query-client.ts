@@ -39,8 +39,10 @@ export function invalidateOnWrites(client: QueryClient, database: Database): () 
 
   function invalidateTables(names: string[]): void {
     const predicate = (query: Query) => names.some((name) => tablesByQuery.get(query)?.has(name));
-    // Without an observer nothing restarts such a fetch, and its result would count as fresh.
-    client.removeQueries({ predicate, type: 'inactive', fetchStatus: 'fetching' });
+    // Nothing refreshes a query without an observer, and the next one would start from its data.
+    client.removeQueries({
+      predicate: (query) => query.getObserversCount() === 0 && predicate(query),
+    });
     void client.invalidateQueries({ predicate });
   }
 
