@@ -94,7 +94,6 @@ export async function findRunningWork(
 
 export interface InterventionDetails extends InterventionSummary {
   rights: InterventionRights;
-  hasReport: boolean;
   /** The work that starting this one would pause. */
   runningWork: Intervention | null;
 }
@@ -114,38 +113,13 @@ export async function loadInterventionDetails(
   return {
     ...summary,
     rights: getInterventionRights({ ...summary, viewer, canUse, canCreateWork }),
-    hasReport: summary.intervention.report !== '',
     runningWork: await findRunningWork(orm, viewer.user.id, id),
   };
 }
 
-type FoundDetails = InterventionDetails | null;
-
-function useDetailsQuery(
-  id: string,
-  select?: (details: FoundDetails) => FoundDetails,
-): LocalQuery<FoundDetails> {
+export function useInterventionDetails(id: string): LocalQuery<InterventionDetails | null> {
   const viewer = useViewer();
-  return useLocalQuery(
-    ['interventionDetails', id, viewer],
-    (orm) => loadInterventionDetails(orm, viewer, id),
-    { select },
+  return useLocalQuery(['interventionDetails', id, viewer], (orm) =>
+    loadInterventionDetails(orm, viewer, id),
   );
-}
-
-function clearReport(details: FoundDetails): FoundDetails {
-  return details && { ...details, intervention: { ...details.intervention, report: '' } };
-}
-
-/**
- * The intervention's `report` is empty, because it changes at each autosave, which would render
- * every section. `useInterventionReport` gives the text.
- */
-export function useInterventionDetails(id: string): LocalQuery<FoundDetails> {
-  return useDetailsQuery(id, clearReport);
-}
-
-/** Shares the query of `useInterventionDetails`, so it has its data as soon as that has. */
-export function useInterventionReport(id: string): string {
-  return useDetailsQuery(id).data?.intervention.report ?? '';
 }

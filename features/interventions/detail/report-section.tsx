@@ -11,7 +11,7 @@ import { useWorkspace } from '@/contexts/workspace';
 import { useAutosavedText } from '@/hooks/use-autosaved-text';
 import { describeError } from '@/lib/describe-error';
 
-import { type InterventionDetails, useInterventionReport } from '../queries';
+import type { InterventionDetails } from '../queries';
 import { saveReport } from '../work-mutations';
 
 export interface ReportHandle {
@@ -29,7 +29,7 @@ export function ReportSection({ details, ref }: ReportSectionProps): ReactNode {
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const { intervention } = details;
-  const report = useInterventionReport(intervention.id);
+  const { report } = intervention;
   const editor = useAutosavedText(report, (baseText, text) =>
     saveReport(workspace, { ...intervention, report: baseText }, text),
   );

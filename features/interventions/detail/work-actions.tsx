@@ -62,7 +62,7 @@ export function WorkActions({
   });
 
   // An error that names a missing step or report is out of date once either changes.
-  const progressKey = `${intervention.stepsDone.join()}/${details.hasReport}`;
+  const progressKey = `${intervention.stepsDone.join()}/${intervention.report !== ''}`;
   const [errorProgressKey, setErrorProgressKey] = useState(progressKey);
 
   function run(mutate: typeof startWork): void {
