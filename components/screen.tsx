@@ -111,6 +111,7 @@ export function Screen({
   isRefreshable = false,
   isFullWidth = false,
   hasFieldInFooter = false,
+  // Named one by one, because a rest object would be new each time, and render the header again.
   title,
   overline,
   name,

@@ -67,7 +67,7 @@ export async function loadPlanMeters(
     left join ${meterReadings} first
       on first.rowid = (${readings} and "takenAt" >= ${usageStartDate} order by "takenAt" limit 1)
     left join ${meterReadings} last on last.rowid = (${readings} order by "takenAt" desc limit 1)
-    where meter.id in (select value from json_each(${JSON.stringify(meterIds)}))`);
+    where ${isAnyOf(sql`meter.id`, meterIds)}`);
   const replacements = await listReplacements(orm, meterIds);
 
   return new Map(

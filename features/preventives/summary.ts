@@ -65,7 +65,7 @@ function getState(dueDate: string | null, remainingUsage: number | null, today: 
 }
 
 export function summarizePlan(source: PlanSource, day: OrganisationDay): PlanSummary {
-  // No spread syntax here: it takes longer than the rest of this function, which runs per plan.
+  // In V8, spread syntax would take longer than the rest of this function, which runs per plan.
   const { plan, equipmentName, locationName, meter, openWork } = source;
   const context = { today: day.today, timeZone: day.timeZone, meter };
   // Reopened work makes the plan due again, although its completion had moved the plan on.

@@ -17,7 +17,7 @@ export function createRowDecoder<Source extends Table>(
     field,
     column,
   }));
-  // Copying an object that has every field is faster than adding the fields one by one.
+  // In V8, copying an object that has every field is faster than adding the fields one by one.
   const nullRow = Object.fromEntries(columns.map(({ field }) => [field, null]));
   return (values) => {
     const row: Record<string, unknown> = { ...nullRow };
