@@ -227,6 +227,16 @@ def test_a_photo_message_to_many_devices_only_spreads_their_pulls(
     assert [event["maxDelayMs"] for event in list_events(sockets[0])] == [3000]
 
 
+def test_the_people_concerned_wait_30_seconds_at_most(app, connect, plant, technician):
+    socket = connect(technician)
+    for _ in range(130):
+        sign_in_again(app, technician)
+
+    plant.add_intervention(technician)
+
+    assert [event["maxDelayMs"] for event in list_events(socket)] == [30_000]
+
+
 def test_the_first_message_of_a_thread_only_spreads_the_pulls_of_many_devices(
     app, connect, plant, manager, technician
 ):

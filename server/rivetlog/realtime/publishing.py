@@ -18,7 +18,7 @@ from rivetlog.notifications.models import Notification
 from rivetlog.organisations.models import Organisation, User
 from rivetlog.realtime.audience import find_audience
 from rivetlog.realtime.connections import get_connections
-from rivetlog.realtime.jitter import MAX_DELAY_MS, get_max_delay_ms
+from rivetlog.realtime.jitter import MAX_DELAY_MS, MAX_PROMPT_DELAY_MS, get_max_delay_ms
 from rivetlog.sync.models import SyncedRecord
 from rivetlog.sync.queries import RECORD_IDS, is_any_of
 from rivetlog.sync.registry import get_collection
@@ -106,7 +106,8 @@ def publish_changes(transaction: WriteTransaction) -> None:
     if has_every_socket and not connections.includes_users(audience, find_requesting_session_id()):
         return
     recipients = list_rooms_by_viewer(audience)
-    max_delay_ms = get_max_delay_ms(sum(len(rooms) for _, rooms in recipients))
+    device_count = sum(len(rooms) for _, rooms in recipients)
+    max_delay_ms = get_max_delay_ms(device_count, MAX_PROMPT_DELAY_MS)
     for viewer, rooms in recipients:
         models = audience[viewer.user_id]
         records = load_carried_records(transaction, viewer, models)
