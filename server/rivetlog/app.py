@@ -29,6 +29,7 @@ from rivetlog.security_headers import add_security_headers
 from rivetlog.sync import cli as sync_cli
 from rivetlog.sync import routes as sync_routes
 from rivetlog.sync.registry import register_collections
+from rivetlog.sync.utf8_bytes import register_bytes_loader
 
 SESSION_PARAMETERS = {
     "timezone": "UTC",
@@ -91,6 +92,7 @@ def create_app(settings: Settings | None = None) -> OpenAPI:
     db.init_app(app)
     with app.app_context():
         register_idle_ping(db.engine)
+        register_bytes_loader(db.engine)
     limiter.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     Compress(app)

@@ -24,6 +24,14 @@ def test_no_array_index_keeps_a_pending_list(app):
     assert all(definition.endswith("WITH (fastupdate=off)") for definition in definitions)
 
 
+def test_no_column_has_the_type_that_loads_as_bytes(app):
+    query = text("""
+        SELECT column_name FROM information_schema.columns
+        WHERE table_schema = 'public' AND udt_name IN ('bpchar', '_bpchar')""")
+    with app.app_context():
+        assert db.session.scalars(query).all() == []
+
+
 def test_the_backfill_of_assignees_follows_the_tree_and_skips_deleted_work(private_app):
     plant = Plant(private_app)
     first, second = plant.add_device(), plant.add_device()

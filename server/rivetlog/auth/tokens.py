@@ -39,8 +39,8 @@ def hash_token(token: str) -> str:
     return hashlib.sha256(token.encode()).hexdigest()
 
 
-def load_signing_key() -> jwt.Key:
-    return jwt.Key.load(get_settings().secret_key, ALGORITHM)
+def load_signing_key(secret_key: str) -> jwt.Key:
+    return jwt.Key.load(secret_key, ALGORITHM)
 
 
 def encode_token(kind: TokenKind, session: DeviceSession, lifetime: timedelta) -> str:
@@ -51,13 +51,13 @@ def encode_token(kind: TokenKind, session: DeviceSession, lifetime: timedelta) -
         "num": session.refresh_number,
         "exp": get_current_time() + lifetime,
     }
-    return jwt.encode(claims, load_signing_key(), ALGORITHM)
+    return jwt.encode(claims, load_signing_key(get_settings().secret_key), ALGORITHM)
 
 
 @lru_cache(maxsize=MAX_CACHED_TOKEN_COUNT)
 def verify_token(kind: TokenKind, token: str, secret_key: str) -> dict[str, Any]:
     """Check all but the expiry. Cached, because a device sends one token for many requests."""
-    key = jwt.Key.load(secret_key, ALGORITHM)
+    key = load_signing_key(secret_key)
     return jwt.decode(token, key, [ALGORITHM], audience=kind, options={"verify_exp": False})
 
 

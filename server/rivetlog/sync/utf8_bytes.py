@@ -5,7 +5,7 @@ from typing import Any
 import psycopg
 from psycopg.abc import Buffer
 from psycopg.adapt import Loader
-from sqlalchemy import ColumnElement, func
+from sqlalchemy import ColumnElement, Engine, event, func
 
 
 class BytesLoader(Loader):
@@ -13,8 +13,12 @@ class BytesLoader(Loader):
         return bytes(data)
 
 
-# psycopg chooses a loader by type. No column is a `bpchar`, and text converts to it unchanged.
-psycopg.adapters.register_loader("bpchar", BytesLoader)
+def register_bytes_loader(engine: Engine) -> None:
+    """psycopg chooses a loader by type. No column is a `bpchar`, and text converts to it as is."""
+
+    @event.listens_for(engine, "connect")
+    def register_loader(connection: psycopg.Connection, _entry: object) -> None:
+        connection.adapters.register_loader("bpchar", BytesLoader)
 
 
 def cast_to_utf8_bytes(text: ColumnElement[Any]) -> ColumnElement[bytes]:
