@@ -1,6 +1,6 @@
 """Maintains `Equipment.assignee_ids`, which derives from interventions and the equipment tree."""
 
-from collections.abc import Iterable
+from collections.abc import Collection, Iterable
 from typing import Any
 from uuid import UUID
 
@@ -10,7 +10,7 @@ from sqlalchemy.orm import aliased
 from rivetlog.database import db
 from rivetlog.equipment.models import Equipment
 from rivetlog.interventions.models import Intervention
-from rivetlog.sync.queries import RECORD_IDS, is_any_of
+from rivetlog.sync.queries import RECORD_IDS, is_any_of, select_subtree_ids
 
 
 def build_assignee_ids(
@@ -27,7 +27,7 @@ def build_assignee_ids(
 
 
 def select_outdated_rows() -> Select[*tuple[Any, ...]]:
-    """Select the new `assignee_ids` where it differs, in the subtrees of `record_ids`."""
+    """Select the stored and the new `assignee_ids` that differ, in the subtrees of `record_ids`."""
     parent = aliased(Equipment)
     tree = (
         select(
@@ -53,17 +53,28 @@ def select_outdated_rows() -> Select[*tuple[Any, ...]]:
             build_assignee_ids(children.c.id, tree.c.assignee_ids),
         ).join_from(tree, children, true())
     )
-    return select(tree.c.id, tree.c.assignee_ids).where(tree.c.assignee_ids != tree.c.stored_ids)
+    return select(tree).where(tree.c.assignee_ids != tree.c.stored_ids)
 
 
 SELECT_OUTDATED_ROWS = select_outdated_rows()
+SELECT_DESCENDANT_IDS = select_subtree_ids(Equipment, is_any_of(Equipment.parent_id, RECORD_IDS))
 
 
-def refresh_assignee_ids(root_ids: Iterable[UUID]) -> None:
+def list_topmost_ids(equipment_ids: Collection[UUID]) -> set[UUID]:
+    """Return the `equipment_ids` that descend from none of the others."""
+    if len(equipment_ids) <= 1:
+        return set(equipment_ids)
+    descendant_ids = db.session.scalars(SELECT_DESCENDANT_IDS, {"record_ids": list(equipment_ids)})
+    return set(equipment_ids).difference(descendant_ids)
+
+
+def refresh_assignee_ids(root_ids: Iterable[UUID]) -> dict[UUID, set[UUID]]:
     """Recompute `assignee_ids` in the subtrees of `root_ids`, which must not overlap.
 
     Call this after changing a root's parent, or the assignees of its work. It renumbers nothing.
+    Return, by the id of each changed equipment, the user ids that it gained or lost.
     """
-    result = db.session.execute(SELECT_OUTDATED_ROWS, {"record_ids": list(root_ids)})
-    if rows := [dict(row) for row in result.mappings()]:
-        db.session.execute(update(Equipment), rows)
+    rows = db.session.execute(SELECT_OUTDATED_ROWS, {"record_ids": list(root_ids)}).all()
+    if values := [{"id": row.id, "assignee_ids": row.assignee_ids} for row in rows]:
+        db.session.execute(update(Equipment), values)
+    return {row.id: set(row.stored_ids) ^ set(row.assignee_ids) for row in rows}

@@ -2,10 +2,9 @@
 
 from uuid import UUID
 
-from sqlalchemy import select, true
+from sqlalchemy import true
 
 from rivetlog.access.viewer import Right, Viewer
-from rivetlog.database import db
 from rivetlog.documents.models import Document
 from rivetlog.equipment.models import Equipment
 from rivetlog.equipment.schemas import EquipmentFields, EquipmentRecord
@@ -15,20 +14,21 @@ from rivetlog.equipment.scope import (
     build_exposed_equipment_filter,
     has_unlimited_scope,
 )
-from rivetlog.equipment.visibility_changes import exceeds_renumbering_limit, publish_new_parent
+from rivetlog.equipment.visibility_changes import (
+    are_subtrees_large,
+    publish_new_parent,
+    renumber_location_paths,
+    renumber_subtrees,
+)
 from rivetlog.errors import ApiError
 from rivetlog.interventions.scope import build_open_work_filter
 from rivetlog.locations.models import Location
 from rivetlog.locations.scope import build_location_scope_filter
 from rivetlog.sync.collection import Collection, Filter, Reference
-from rivetlog.sync.queries import refuse_cycle, select_ancestor_ids, select_subtree_ids
+from rivetlog.sync.queries import refuse_cycle
 from rivetlog.sync.registry import get_collection, list_collections
 from rivetlog.sync.transaction import WriteTransaction
 from rivetlog.sync.write import Write
-
-
-def renumber_location_paths(transaction: WriteTransaction, leaf_filter: Filter) -> None:
-    transaction.renumber(Location, db.session.scalars(select_ancestor_ids(Location, leaf_filter)))
 
 
 def publish_new_location(
@@ -112,7 +112,7 @@ class EquipmentCollection(Collection[Equipment]):
         if write.is_create:
             equipment.assignee_ids = []
         if write.is_create and equipment.parent_id:
-            parent = db.session.get_one(Equipment, equipment.parent_id)
+            parent = write.transaction.records.get_one(Equipment, equipment.parent_id)
             equipment.assignee_ids = list(parent.assignee_ids)
             equipment.location_id = equipment.location_id or parent.location_id
             if equipment.location_id != parent.location_id:
@@ -122,7 +122,8 @@ class EquipmentCollection(Collection[Equipment]):
         equipment = write.record
         if write.is_create:
             # Whoever sees the parent's subtree already sees the path to the parent's location.
-            parent = equipment.parent_id and db.session.get_one(Equipment, equipment.parent_id)
+            parent_id = equipment.parent_id
+            parent = parent_id and write.transaction.records.get_one(Equipment, parent_id)
             if parent and parent.location_id != equipment.location_id:
                 renumber_location_paths(write.transaction, Location.id == equipment.location_id)
         elif equipment.deleted:
@@ -134,10 +135,7 @@ class EquipmentCollection(Collection[Equipment]):
                 publish_new_location(write.transaction, equipment, write.previous["location_id"])
 
     def is_visible_set_large(self, record: Equipment) -> bool:
-        return exceeds_renumbering_limit(select_subtree_ids(Equipment, Equipment.id == record.id))
+        return are_subtrees_large([record.id])
 
     def renumber_visible_set(self, transaction: WriteTransaction, record: Equipment) -> None:
-        super().renumber_visible_set(transaction, record)
-        subtree_ids = select_subtree_ids(Equipment, Equipment.id == record.id)
-        location_ids = select(Equipment.location_id).where(Equipment.id.in_(subtree_ids))
-        renumber_location_paths(transaction, Location.id.in_(location_ids))
+        renumber_subtrees(transaction, [record.id])

@@ -8,7 +8,7 @@ from sqlalchemy import select
 from rivetlog.database import db
 from rivetlog.equipment.assignees import refresh_assignee_ids
 from rivetlog.equipment.models import Equipment
-from rivetlog.equipment.visibility_changes import publish_assignment
+from rivetlog.equipment.visibility_changes import publish_assignment, publish_new_work
 from rivetlog.interventions.models import Intervention, TimeEntry
 from rivetlog.interventions.status import OPEN_STATUSES
 from rivetlog.interventions.timers import close_entry, list_open_entries, reconcile_status
@@ -48,7 +48,9 @@ def renumber_equipment(transaction: WriteTransaction, equipment_id: UUID) -> Non
 def publish_visibility_changes(write: Write[Intervention]) -> None:
     intervention, transaction = write.record, write.transaction
     previous_ids = write.previous.get("assignee_ids", [])
-    if not write.is_create and (intervention.deleted or write.has_changed("equipment_id")):
+    if write.is_create:
+        publish_new_work(transaction, intervention)
+    elif intervention.deleted or write.has_changed("equipment_id"):
         for equipment_id in {write.previous["equipment_id"], intervention.equipment_id}:
             refresh_assignee_ids([equipment_id])
             renumber_equipment(transaction, equipment_id)

@@ -78,7 +78,10 @@ class PreventivePlans(Collection[PreventivePlan]):
     def authorize_create(self, write: Write[PreventivePlan]) -> None:
         if not write.viewer.has_module_grant("preventives", "use"):
             write.viewer.require_manager("add a preventive plan")
-        get_collection(Equipment).require_right(write.viewer, write.record.equipment_id, "view")
+        equipment = get_collection(Equipment)
+        # A manager sees all equipment, and the query would flush each plan of an import.
+        if not (write.viewer.is_manager and equipment.is_available(write.viewer)):
+            equipment.require_right(write.viewer, write.record.equipment_id, "view")
 
     def authorize_update(self, write: Write[PreventivePlan]) -> None:
         super().authorize_update(write)

@@ -7,7 +7,7 @@ from sqlalchemy import Select, select
 
 from rivetlog.clock import get_current_time
 from rivetlog.database import db
-from rivetlog.equipment.visibility_changes import publish_assignment
+from rivetlog.equipment.visibility_changes import publish_new_work
 from rivetlog.interventions.models import Intervention
 from rivetlog.interventions.rules import initialize_intervention
 from rivetlog.interventions.schemas import InterventionFields
@@ -77,7 +77,7 @@ def generate_work(transaction: WriteTransaction, plan: PreventivePlan) -> Interv
     work = Intervention(id=plan.occurrence_id, **dict(fields))
     initialize_intervention(transaction, work)
     transaction.create(work)
-    publish_assignment(transaction, work.equipment_id, work.assignee_ids)
+    publish_new_work(transaction, work)
     recipient_ids = work.assignee_ids or list_manager_ids(plan.organisation_id)
     notify_users(transaction, recipient_ids, "preventive_due", work, work.title)
     return work

@@ -2,6 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Iterable
+from itertools import groupby
 from typing import Any
 from uuid import UUID
 
@@ -123,7 +124,11 @@ class Push:
         for collection, group in group_by_collection(entries).items():
             if len(group) > 1:
                 self.transaction.records.preload_entries(collection, group)
-        return [self.apply_one(entry) for entry in entries]
+        outcomes: list[Outcome] = []
+        for _, run in groupby(entries, key=lambda entry: (entry.collection, entry.is_create)):
+            outcomes += [self.apply_one(entry) for entry in run]
+            self.transaction.apply_deferred_effects()
+        return outcomes
 
     def apply_in_savepoint(self, entry: Entry) -> Outcome:
         try:

@@ -35,11 +35,15 @@ class RecordCache:
             self._records[model, record_id] = db.session.get(model, record_id)
         return cast(RecordT | None, self._records[model, record_id])
 
-    def find_all(self, model: type[SyncedRecord], record_ids: set[UUID]) -> list[SyncedRecord]:
+    def get_one(self, model: type[RecordT], record_id: UUID) -> RecordT:
+        """Raise if the record is absent. A record whose insert is deferred costs no flush."""
+        return self.find(model, record_id) or db.session.get_one(model, record_id)
+
+    def find_all(self, model: type[RecordT], record_ids: set[UUID]) -> list[RecordT]:
         """Skip the ids that name no record."""
         if unknown_ids := {item for item in record_ids if (model, item) not in self._records}:
             self.preload(model, unknown_ids)
-        return [record for item in record_ids if (record := self._records[model, item])]
+        return [record for item in record_ids if (record := self.find(model, item))]
 
     def preload_entries(self, collection: Collection[Any], entries: Sequence[Entry]) -> None:
         """Load the records that `entries` change or refer to, with one query for each field."""

@@ -26,6 +26,7 @@ from rivetlog.sync.values import (
 from rivetlog.sync.write_queries import LOCK_COUNTER, STORE_BOOKKEEPING, build_renumbering
 
 HistoryAction = Literal["create", "update", "delete", "attach", "conflict"]
+BatchEffect = Callable[["WriteTransaction", set[UUID]], None]
 
 
 def load_sequence(organisation_id: UUID, prefix: str) -> NumberSequence:
@@ -50,9 +51,11 @@ class WriteTransaction:
         # The records written so far. It can name some whose savepoint was rolled back.
         self.written_ids: defaultdict[type[SyncedRecord], set[UUID]] = defaultdict(set)
         self.records = RecordCache()
-        # When true, consecutive creates in one table share a statement. A foreign key error can
-        # then be spurious, so the caller must repeat a failed transaction without it.
+        # When true, consecutive creates in one table share their insert and their batch effects.
+        # A foreign key error or a refused right can then be spurious, so the caller must repeat a
+        # failed transaction without it.
         self.defers_inserts = False
+        self._deferred_effects: defaultdict[BatchEffect, set[UUID]] = defaultdict(set)
         self._pending_history: list[Values] = []
         self._pending_receipts: list[Values] = []
         self._sequences: dict[str, NumberSequence] = {}
@@ -105,6 +108,20 @@ class WriteTransaction:
         self._stamp(parent)
         changes = {"collection": get_collection(type(child)).name, "id": str(child.id)}
         self._add_history(parent, "attach", changes, {})
+
+    def defer_effect(self, effect: BatchEffect, record_id: UUID) -> None:
+        """Call `effect` once for the `record_id` of all consecutive creates in one collection.
+
+        Those creates do not see its result, so `effect` may add rights but must remove none.
+        """
+        self._deferred_effects[effect].add(record_id)
+        if not self.defers_inserts:
+            self.apply_deferred_effects()
+
+    def apply_deferred_effects(self) -> None:
+        while self._deferred_effects:
+            effect, record_ids = self._deferred_effects.popitem()
+            effect(self, record_ids)
 
     def add_receipt(self, entry_id: UUID, outcome: Values) -> None:
         """Store the outcome of the author's outbox entry. Call this outside any savepoint."""

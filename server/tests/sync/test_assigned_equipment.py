@@ -160,6 +160,41 @@ def test_a_part_added_after_an_unassignment_in_one_push_is_closed(
     assert list_south_names(north_technician) == []
 
 
+def test_work_on_nested_equipment_in_one_push_opens_each_subtree(plant, north_technician, motor):
+    colleague = plant.add_device(location_ids=[plant.north_site["id"]])
+    north_technician.pull()
+    colleague.pull()
+
+    plant.manager.push(
+        build_work(motor["id"], colleague), build_work(plant.south_fan["id"], north_technician)
+    )
+
+    assert list_south_names(north_technician) == ["Bearing", "Fan", "Motor"]
+    assert list_south_names(colleague) == ["Bearing", "Motor"]
+
+
+def test_work_that_one_push_creates_and_unassigns_opens_nothing(plant, north_technician, motor):
+    entry = build_work(motor["id"], north_technician)
+    work = {"id": entry["docId"], "rev": 0, "assigneeIds": [north_technician.user_id]}
+
+    plant.manager.push(entry, build_update("interventions", work, assigneeIds=[]))
+
+    assert list_south_names(north_technician) == []
+
+
+def test_a_technicians_new_work_gives_rights_to_the_next_entry(plant, north_technician):
+    valve = plant.add_equipment(plant.south_site, name="Valve", parentId=plant.north_pump["id"])
+
+    results = north_technician.push(
+        build_work(plant.north_pump["id"], north_technician), build_work(valve["id"])
+    )
+
+    assert [result["record"]["equipmentId"] for result in results] == [
+        plant.north_pump["id"],
+        valve["id"],
+    ]
+
+
 def test_an_assignment_beside_a_rejected_entry_opens_the_subtree(plant, north_technician, motor):
     north_technician.pull()
 

@@ -66,6 +66,55 @@ def test_a_longer_import_runs_no_more_statements(
     assert count_statements(6) == count_statements(2)
 
 
+@pytest.mark.parametrize("site_name", ["north_site", "south_site"])
+def test_a_longer_import_of_assigned_work_runs_no_more_statements(
+    plant, manager, record_statements, site_name
+):
+    plant.add_intervention()
+    history = {"createdAt": "2024-03-04T08:00:00Z"}
+
+    def count_statements(entry_count):
+        entries = [
+            build_create(
+                "interventions",
+                title="Leak",
+                equipmentId=plant.add_equipment(getattr(plant, site_name))["id"],
+                assigneeIds=[plant.add_device(location_ids=[plant.north_site["id"]]).user_id],
+                importedHistory=history,
+            )
+            for _ in range(entry_count)
+        ]
+        with record_statements() as statements:
+            results = manager.push(*entries)
+        assert {result["status"] for result in results} == {"ok"}
+        return len(statements)
+
+    assert count_statements(6) == count_statements(2)
+
+
+def test_a_longer_import_of_plans_runs_no_more_statements(plant, manager, record_statements):
+    payload = {"title": "Service", "equipmentId": plant.north_pump["id"], "intervalDays": 7}
+
+    def count_statements(entry_count):
+        with record_statements() as statements:
+            manager.push(*(build_create("preventivePlans", **payload) for _ in range(entry_count)))
+        return len(statements)
+
+    assert count_statements(6) == count_statements(2)
+
+
+def test_a_deeper_imported_tree_runs_no_more_statements(plant, manager, record_statements):
+    def count_statements(depth):
+        entries = [build_create("equipment", name="Part", parentId=plant.north_pump["id"])]
+        for _ in range(depth):
+            entries.append(build_create("equipment", name="Part", parentId=entries[-1]["docId"]))
+        with record_statements() as statements:
+            manager.push(*entries)
+        return len(statements)
+
+    assert count_statements(6) == count_statements(2)
+
+
 def test_a_batch_may_refer_to_and_edit_what_it_created(plant, manager):
     site = build_create("locations", name="East")
     machine = build_create("equipment", name="Press", locationId=site["docId"])

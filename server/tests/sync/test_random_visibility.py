@@ -12,6 +12,8 @@ from tests.support import build_create, build_delete, build_update
 
 PUSH_COUNT = 20
 BATCH_SIZE = 3
+# The share of pushes that hold only new work, whose visibility changes are published together.
+IMPORT_SHARE = 0.15
 SEEDS = range(2)
 
 
@@ -65,14 +67,22 @@ def build_random_change(random, records, technicians):
     return random.choice(entries)
 
 
+def build_random_work(random, records, technicians):
+    return build_create(
+        "interventions",
+        title="Repair",
+        equipmentId=random.choice(list(records["equipment"])),
+        assigneeIds=[random.choice(technicians).user_id],
+    )
+
+
 def push_random_changes(seed, manager, technicians):
     """Yield after each push."""
     random = Random(seed)  # noqa: S311
     for _ in range(PUSH_COUNT):
         records = manager.pull()
-        manager.push(
-            *(build_random_change(random, records, technicians) for _ in range(BATCH_SIZE))
-        )
+        build_entry = build_random_work if random.random() < IMPORT_SHARE else build_random_change
+        manager.push(*(build_entry(random, records, technicians) for _ in range(BATCH_SIZE)))
         yield
 
 

@@ -29,6 +29,12 @@ def build_grant(grantee, record):
     )
 
 
+def build_work(equipment, assignee):
+    return build_create(
+        "interventions", title="Repair", equipmentId=equipment["id"], assigneeIds=[assignee.user_id]
+    )
+
+
 def build_assignment(plant, technician):
     work = plant.add_intervention(equipment=plant.south_fan)
     return build_update("interventions", work, assigneeIds=[technician.user_id])
@@ -143,3 +149,26 @@ def test_a_new_location_delivers_the_equipments_history(plant, manager, north_te
     manager.update("equipment", plant.south_fan, locationId=plant.north_site["id"])
 
     assert work["id"] in north_technician.pull()["interventions"]
+
+
+def test_a_batch_above_the_limit_resets_only_the_users_above_it(
+    plant, manager, north_technician, motor, set_limit
+):
+    set_limit(1)
+    colleague = plant.add_device(location_ids=[plant.north_site["id"]])
+    north_technician.pull()
+    colleague.pull()
+
+    manager.push(build_work(plant.south_fan, north_technician), build_work(motor, colleague))
+
+    assert north_technician.pull_page()["requiresReset"]
+    assert list_changed_ids(colleague) == [motor["id"]]
+
+
+def test_an_assignment_resends_only_the_equipment_outside_the_users_site(plant, north_technician):
+    valve = plant.add_equipment(plant.south_site, name="Valve", parentId=plant.north_pump["id"])
+    north_technician.pull()
+
+    plant.add_intervention(north_technician)
+
+    assert list_changed_ids(north_technician) == [valve["id"]]
