@@ -66,6 +66,7 @@ def publish_subtree_changes(
     for user, root_ids in root_ids_by_user.items():
         if may_need_reset and are_subtrees_large(root_ids):
             user.scope_version += 1
+            transaction.reset_user_ids.add(user.id)
         else:
             renumbered_ids |= root_ids
     if renumbered_ids:

@@ -5,10 +5,14 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from rivetlog.access.models import AccessGrant
 from rivetlog.database import db
-from rivetlog.equipment.assignees import refresh_assignee_ids
 from rivetlog.equipment.models import Equipment
-from rivetlog.equipment.visibility_changes import publish_assignment, publish_new_work
+from rivetlog.equipment.visibility_changes import (
+    publish_assignee_changes,
+    publish_assignment,
+    publish_new_work,
+)
 from rivetlog.interventions.models import Intervention, TimeEntry
 from rivetlog.interventions.status import OPEN_STATUSES
 from rivetlog.interventions.timers import close_entry, list_open_entries, reconcile_status
@@ -45,15 +49,31 @@ def renumber_equipment(transaction: WriteTransaction, equipment_id: UUID) -> Non
     get_collection(Equipment).renumber_visible_set(transaction, equipment)
 
 
+def is_granted(intervention: Intervention) -> bool:
+    query = select(AccessGrant.id).filter_by(
+        organisation_id=intervention.organisation_id, scope=str(intervention.id), is_ended=False
+    )
+    return db.session.scalar(query.limit(1)) is not None
+
+
+def publish_moved_or_deleted_work(write: Write[Intervention]) -> None:
+    intervention, transaction = write.record, write.transaction
+    equipment_ids = {write.previous["equipment_id"], intervention.equipment_id}
+    publish_assignee_changes(transaction, equipment_ids)
+    transaction.renumber_with_dependants(Intervention, [intervention.id])
+    # A grant on the work exposes its equipment.
+    if is_granted(intervention):
+        for equipment_id in equipment_ids:
+            renumber_equipment(transaction, equipment_id)
+
+
 def publish_visibility_changes(write: Write[Intervention]) -> None:
     intervention, transaction = write.record, write.transaction
     previous_ids = write.previous.get("assignee_ids", [])
     if write.is_create:
         publish_new_work(transaction, intervention)
     elif intervention.deleted or write.has_changed("equipment_id"):
-        for equipment_id in {write.previous["equipment_id"], intervention.equipment_id}:
-            refresh_assignee_ids([equipment_id])
-            renumber_equipment(transaction, equipment_id)
+        publish_moved_or_deleted_work(write)
     elif set(intervention.assignee_ids) != set(previous_ids):
         publish_assignment(
             transaction, intervention.equipment_id, intervention.assignee_ids, previous_ids

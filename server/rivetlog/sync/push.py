@@ -91,7 +91,8 @@ class Push:
         return self.initial_viewer
 
     def get_scope_version(self) -> int:
-        if self.transaction.written_ids.keys() & VIEWER_MODELS:
+        is_reset = self.user_id in self.transaction.reset_user_ids
+        if is_reset or self.transaction.written_ids.keys() & VIEWER_MODELS:
             return db.session.get_one(User, self.user_id).scope_version
         return self.initial_scope_version
 

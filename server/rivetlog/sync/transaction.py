@@ -50,6 +50,8 @@ class WriteTransaction:
         self.edited_at = self.now
         # The records written so far. It can name some whose savepoint was rolled back.
         self.written_ids: defaultdict[type[SyncedRecord], set[UUID]] = defaultdict(set)
+        # The users whose `scope_version` a change of equipment visibility may have raised.
+        self.reset_user_ids: set[UUID] = set()
         self.records = RecordCache()
         # When true, consecutive creates in one table share their insert and their batch effects.
         # A foreign key error or a refused right can then be spurious, so the caller must repeat a

@@ -6,7 +6,7 @@ import pytest
 
 from rivetlog.clock import get_current_time
 from rivetlog.equipment import visibility_changes
-from tests.support import build_create, build_update
+from tests.support import build_create, build_delete, build_update
 
 
 @pytest.fixture(autouse=True)
@@ -172,3 +172,55 @@ def test_an_assignment_resends_only_the_equipment_outside_the_users_site(plant, 
     plant.add_intervention(north_technician)
 
     assert list_changed_ids(north_technician) == [valve["id"]]
+
+
+def test_deleting_unassigned_work_resends_no_equipment(plant, manager):
+    work = plant.add_intervention(equipment=plant.south_fan)
+    manager.pull()
+
+    manager.push_accepted(build_delete("interventions", work))
+
+    assert list_changed_ids(manager) == []
+
+
+def test_moving_work_above_the_limit_resends_no_equipment(plant, north_technician, set_limit):
+    set_limit(1)
+    work = plant.add_intervention(north_technician, equipment=plant.south_fan)
+    plant.manager.pull()
+
+    plant.manager.update("interventions", work, equipmentId=plant.north_pump["id"])
+
+    assert list_changed_ids(plant.manager) == []
+
+
+def test_moving_work_delivers_its_activity(plant, manager, north_technician):
+    work = plant.add_intervention(equipment=plant.south_fan)
+    work = manager.update("interventions", work, title="Renamed")
+    north_technician.pull()
+
+    manager.update("interventions", work, equipmentId=plant.north_pump["id"])
+
+    assert north_technician.pull()["activities"].keys() == manager.pull()["activities"].keys()
+
+
+def test_moving_granted_work_exposes_only_its_new_equipment(plant, north_technician, motor):
+    work = plant.add_intervention(equipment=plant.south_fan)
+    plant.manager.push_accepted(build_grant(north_technician, work))
+    north_technician.pull()
+
+    plant.manager.update("interventions", work, equipmentId=motor["id"])
+
+    assert north_technician.pull()["equipment"].keys() == {plant.north_pump["id"], motor["id"]}
+
+
+def test_a_push_that_resets_its_author_says_so(plant, north_technician, set_limit):
+    set_limit(1)
+    work = plant.add_intervention(north_technician, equipment=plant.south_fan)
+    north_technician.pull()
+    entries = [build_update("interventions", work, assigneeIds=[])]
+
+    response = north_technician.client.post(
+        "/sync/push", json={"cursor": north_technician.cursor, "entries": entries}
+    )
+
+    assert response.json["requiresReset"]
