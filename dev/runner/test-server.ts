@@ -50,7 +50,8 @@ export function createTestServer(
       const api = spawn(PYTHON, apiArguments, { env, stdio: 'inherit' });
       const exit = once(api, 'exit');
       apiStoppers.push(() => {
-        api.kill();
+        // A graceful stop waits for idle connections, and never times out on a simulated clock.
+        api.kill('SIGINT');
         return exit;
       });
       await waitOn({ resources: [`${apiUrl}/health`], timeout: START_TIMEOUT_MS });
