@@ -102,8 +102,7 @@ describe('a full disk', () => {
       services: { database: { ...database, open } },
     });
     await fireEvent.changeText(await screen.findByLabelText('Title'), 'Seal change');
-    // The text is larger than a database page, so it needs a new one.
-    await fireEvent.changeText(screen.getByLabelText('Description'), 'Drain. '.repeat(2800));
+    await fireEvent.changeText(screen.getByLabelText('Description'), 'Drain. '.repeat(2000));
     await pressButton('Create');
     await screen.findByText(/out of storage/);
   }

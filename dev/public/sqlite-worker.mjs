@@ -8,7 +8,10 @@ const databases = new Map();
 
 const operations = {
   open(pool, name) {
-    databases.set(name, new pool.OpfsSAHPoolDb(`/${name}`));
+    const database = new pool.OpfsSAHPoolDb(`/${name}`);
+    // Each page read or written is one slow call into the browser, whatever its size.
+    database.exec('pragma page_size = 32768');
+    databases.set(name, database);
   },
   query: (pool, name, sql, bind) =>
     databases.get(name).exec({ sql, bind, rowMode: 'array', returnValue: 'resultRows' }),

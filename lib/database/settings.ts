@@ -1,11 +1,10 @@
 /**
- * A page of records changes index pages all over the file, so the pages (16 KiB, in a new database)
- * and the cache (16 MiB) are larger than SQLite's defaults. Without `fullfsync`, iOS leaves a commit
- * in the drive's cache, where a power failure loses it. `checkpoints.ts` replaces the automatic
- * checkpoint, and its connection can hold a lock for an instant.
+ * A page of records changes index pages all over the file, so the cache (16 MiB) is larger than
+ * SQLite's default. Without `fullfsync`, iOS leaves a commit in the drive's cache, where a power
+ * failure loses it. `checkpoints.ts` replaces the automatic checkpoint, and its connection can hold
+ * a lock for an instant.
  */
 export const CONNECTION_SETTINGS = `
-  pragma page_size = 16384;
   pragma busy_timeout = 5000;
   pragma journal_mode = wal;
   pragma journal_size_limit = 16777216;
