@@ -2,9 +2,10 @@
 
 from datetime import timedelta
 from decimal import Decimal
+from typing import NamedTuple
 from uuid import UUID, uuid5
 
-from sqlalchemy import case, exists, func, select
+from sqlalchemy import BindParameter, bindparam, case, func, select
 
 from rivetlog.database import db
 from rivetlog.errors import ApiError
@@ -19,6 +20,29 @@ from rivetlog.sync.transaction import WriteTransaction
 BULK_NOTIFICATION_LIMIT = 10
 BULK_NOTIFICATION_WINDOW = timedelta(hours=1)
 
+ITEM_ID: BindParameter[UUID] = bindparam("item_id")
+STORE_ID: BindParameter[UUID] = bindparam("store_id")
+SELECT_STOCK = select(Stock).filter_by(item_id=ITEM_ID, store_id=STORE_ID)
+IS_IN_STORE = StockMove.store_id == STORE_ID
+IS_INCOMING_TRANSFER = StockMove.to_store_id == STORE_ID
+SELECT_LATER_MOVES = select(
+    func.bool_or(IS_IN_STORE & (StockMove.kind == "count")),
+    func.sum(case((IS_INCOMING_TRANSFER, -StockMove.qty), else_=StockMove.qty)),
+).where(
+    StockMove.item_id == ITEM_ID,
+    IS_IN_STORE | IS_INCOMING_TRANSFER,
+    StockMove.at > bindparam("at"),
+)
+
+
+class LaterMoves(NamedTuple):
+    """The moves of a stock that were made after a given one."""
+
+    # A later count already reflects the given move.
+    has_count: bool
+    # Meaningful only without a count.
+    qty_change: Decimal
+
 
 def derive_stock_id(item_id: UUID, store_id: UUID) -> UUID:
     """Return the id that every device gives this stock."""
@@ -26,7 +50,7 @@ def derive_stock_id(item_id: UUID, store_id: UUID) -> UUID:
 
 
 def find_stock(item_id: UUID, store_id: UUID) -> Stock | None:
-    return db.session.scalar(select(Stock).filter_by(item_id=item_id, store_id=store_id))
+    return db.session.scalar(SELECT_STOCK, {"item_id": item_id, "store_id": store_id})
 
 
 def initialize_stock(stock: Stock) -> None:
@@ -84,30 +108,14 @@ def request_recount(transaction: WriteTransaction, stock: Stock) -> None:
             stock.needs_recount = True
 
 
-def has_later_count(stock: Stock, move: StockMove) -> bool:
-    """Return whether a count made after `move` already reflects it."""
-    later_count = exists().where(
-        StockMove.item_id == stock.item_id,
-        StockMove.store_id == stock.store_id,
-        StockMove.kind == "count",
-        StockMove.at > move.at,
-    )
-    return bool(db.session.scalar(select(later_count)))
+def load_later_moves(stock: Stock, move: StockMove) -> LaterMoves:
+    parameters = {"item_id": stock.item_id, "store_id": stock.store_id, "at": move.at}
+    has_count, qty_change = db.session.execute(SELECT_LATER_MOVES, parameters).one()
+    return LaterMoves(bool(has_count), qty_change or Decimal(0))
 
 
-def sum_later_moves(stock: Stock, count: StockMove) -> Decimal:
-    is_incoming_transfer = StockMove.to_store_id == stock.store_id
-    change = case((is_incoming_transfer, -StockMove.qty), else_=StockMove.qty)
-    query = select(func.sum(change)).where(
-        StockMove.item_id == stock.item_id,
-        (StockMove.store_id == stock.store_id) | is_incoming_transfer,
-        StockMove.at > count.at,
-    )
-    return db.session.scalar(query) or Decimal(0)
-
-
-def apply_count(transaction: WriteTransaction, stock: Stock, count: StockMove) -> None:
-    qty = count.qty + sum_later_moves(stock, count)
+def apply_count(transaction: WriteTransaction, stock: Stock, qty: Decimal) -> None:
+    """`qty` is the counted quantity plus the later moves."""
     with transaction.edit(stock):
         stock.qty = max(qty, Decimal(0))
         stock.needs_recount = False
@@ -129,12 +137,13 @@ def apply_move(transaction: WriteTransaction, move: StockMove) -> None:
         changes[move.to_store_id] = -move.qty
     for store_id, change in changes.items():
         stock = ensure_stock(transaction, move.item_id, store_id)
+        later_moves = load_later_moves(stock, move)
         with transaction.edit(stock):
             stock.last_move_number = move.creation_number
-        if has_later_count(stock, move):
+        if later_moves.has_count:
             continue
         if move.kind == "count":
-            apply_count(transaction, stock, move)
+            apply_count(transaction, stock, move.qty + later_moves.qty_change)
         else:
             apply_change(transaction, stock, change)
         report_low_stock(transaction, stock, is_rate_limited=move.kind == "count")
