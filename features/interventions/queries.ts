@@ -1,9 +1,10 @@
-import { and, desc, eq, isNull, ne, type SQL } from 'drizzle-orm';
+import { and, desc, eq, isNull, ne, type SQL, sql } from 'drizzle-orm';
 
 import { useViewer } from '@/contexts/workspace';
 import { canUseEquipment } from '@/features/equipment';
 import { type LocalQuery, useLocalQuery } from '@/hooks/use-local-query';
 import type { Orm } from '@/lib/database/database';
+import { createRowDecoder, listColumns, selectRows } from '@/lib/database/decode-rows';
 import { findRow, isAnyOf, matchPage, type Page } from '@/lib/database/queries';
 import { equipment } from '@/lib/database/tables/equipment';
 import {
@@ -28,35 +29,44 @@ export interface InterventionSummary {
   timeEntries: TimeEntry[];
 }
 
+type SummaryValues = [
+  equipmentName: string | null,
+  equipmentCode: string | null,
+  locationName: string | null,
+  ...interventionValues: unknown[],
+];
+
 export async function listInterventions(
   orm: Orm,
   condition: SQL | undefined,
   page: Page,
   order: SQL[] = [desc(interventions.createdAt)],
 ): Promise<InterventionSummary[]> {
-  const rows = await orm
-    .select({
-      intervention: interventions,
-      equipmentName: equipment.name,
-      equipmentCode: equipment.code,
-      locationName: locations.name,
-    })
-    .from(interventions)
-    .leftJoin(equipment, eq(equipment.id, interventions.equipmentId))
-    .leftJoin(locations, eq(locations.id, equipment.locationId))
-    .where(matchPage(interventions, condition, order, page))
-    .orderBy(...order);
+  const rows = await orm.values<SummaryValues>(sql`
+    select ${equipment.name}, ${equipment.code}, ${locations.name}, ${listColumns(interventions)}
+    from ${interventions}
+    left join ${equipment} on ${equipment.id} = ${interventions.equipmentId}
+    left join ${locations} on ${locations.id} = ${equipment.locationId}
+    where ${matchPage(interventions, condition, order, page)}
+    order by ${sql.join(order, sql`, `)}`);
+  const decodeIntervention = createRowDecoder(interventions);
+  const summaries = rows.map(([equipmentName, equipmentCode, locationName, ...values]) => {
+    const intervention = decodeIntervention(values);
+    return { id: intervention.id, intervention, equipmentName, equipmentCode, locationName };
+  });
 
-  const ids = rows.map((row) => row.intervention.id);
-  const entries = await orm
-    .select()
-    .from(timeEntries)
-    .where(isAnyOf(timeEntries.interventionId, ids))
-    .orderBy(timeEntries.start);
-  return rows.map((row) => ({
-    ...row,
-    id: row.intervention.id,
-    timeEntries: entries.filter((entry) => entry.interventionId === row.intervention.id),
+  const isOfPage = isAnyOf(
+    timeEntries.interventionId,
+    summaries.map(({ id }) => id),
+  );
+  const entries = await selectRows(
+    orm,
+    timeEntries,
+    sql`where ${isOfPage} order by ${timeEntries.start}`,
+  );
+  return summaries.map((summary) => ({
+    ...summary,
+    timeEntries: entries.filter((entry) => entry.interventionId === summary.id),
   }));
 }
 

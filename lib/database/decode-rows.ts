@@ -1,12 +1,17 @@
-/** Decodes large results. Drizzle looks up each cell's column type again, which is several times slower. */
-import { getTableColumns, type SQL, sql, type Table } from 'drizzle-orm';
+/**
+ * Selects and decodes whole rows for large results and frequent queries. Drizzle's query builder
+ * handles each column, and each cell, several times as slowly.
+ */
+import { getTableColumns, getTableName, type SQL, sql, type Table } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Orm } from './database';
 
 /** The columns of `table`, in the order that `createRowDecoder` expects. */
 export function listColumns(table: Table): SQL {
-  return sql.join(Object.values(getTableColumns(table)), sql`, `);
+  const tableName = getTableName(table);
+  const columns = Object.values(getTableColumns(table));
+  return sql.raw(columns.map(({ name }) => `"${tableName}"."${name}"`).join(', '));
 }
 
 /** Returns a function that builds a row from `values`, which start with every column of `table`. */
@@ -29,12 +34,21 @@ export function createRowDecoder<Source extends Table>(
   };
 }
 
-/** Like `orm.select().from(table).where(condition)`, for thousands of rows. */
-export async function loadManyRows<Source extends SQLiteTable>(
+/** Selects every column of `table`. `clauses` follow the `from` clause. */
+export async function selectRows<Source extends SQLiteTable>(
   orm: Orm,
   table: Source,
-  condition?: SQL,
+  clauses: SQL,
 ): Promise<Source['$inferSelect'][]> {
-  const rows = await orm.select().from(table).where(condition).values();
-  return (rows as unknown[][]).map(createRowDecoder(table));
+  const rows = await orm.values(sql`select ${listColumns(table)} from ${table} ${clauses}`);
+  return rows.map(createRowDecoder(table));
+}
+
+/** Like `orm.select().from(table).where(condition)`, for thousands of rows. */
+export function loadManyRows<Source extends SQLiteTable>(
+  orm: Orm,
+  table: Source,
+  condition: SQL = sql`true`,
+): Promise<Source['$inferSelect'][]> {
+  return selectRows(orm, table, sql`where ${condition}`);
 }

@@ -5,6 +5,7 @@ import type { CollectionName } from '@/lib/api/types';
 
 import { getCollectionOptions, getTable, type Row } from './collections';
 import type { Orm } from './database';
+import { selectRows } from './decode-rows';
 import { matchPage, type Page } from './queries';
 import { createRowidSet, loadRowids, matchRowidSet } from './rowid-set';
 import { getSearchIndexName, SEARCH_TOKENIZER } from './search-index';
@@ -105,11 +106,11 @@ export function searchRecords(
   page: Page,
 ): Promise<Row[]> {
   const { labelField = 'id', searchFields } = getCollectionOptions(name);
-  return orm
-    .select()
-    .from(getTable(name))
-    .where(searchFields && matchSearchText(name, searchText))
-    .orderBy(sql`${sql.identifier(labelField)} collate nocase`)
-    .limit(page.limit)
-    .offset(page.offset);
+  const condition = (searchFields && matchSearchText(name, searchText)) ?? sql`true`;
+  return selectRows(
+    orm,
+    getTable(name),
+    sql`where ${condition} order by ${sql.identifier(labelField)} collate nocase
+      limit ${page.limit} offset ${page.offset}`,
+  );
 }
